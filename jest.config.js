@@ -1,0 +1,48 @@
+const moduleNameMapper = {
+  '\\.css$': '<rootDir>/__tests__/support/emptyModule.ts',
+  '^@/(.*)$': '<rootDir>/$1',
+};
+
+/** Dependencies that are published only as ES modules or as source. */
+const ESM_PACKAGES = 'd3-|internmap|kdbush|supercluster|@shopify';
+const NATIVE_PACKAGES =
+  '@?react-native|@?expo|@gorhom|nativewind|standard-navigation';
+
+function createNodeProject(name) {
+  return {
+    displayName: name,
+    testMatch: [`<rootDir>/__tests__/${name}/**/*.test.ts`],
+    testEnvironment: 'node',
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {configFile: false, presets: ['babel-preset-expo']},
+      ],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES}|expo/)`],
+    moduleNameMapper,
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupNode.ts'],
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/__tests__/{device,routes}/**/*.test.{ts,tsx}'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ESM_PACKAGES}|${NATIVE_PACKAGES})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper,
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupPhone.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    ...['services', 'files', 'phones'].map(createNodeProject),
+    ...['ios', 'android'].map(createPhoneProject),
+  ],
+};

@@ -1,0 +1,34 @@
+import type {FileStore} from '@/services/capabilities/storage';
+import type {Unsubscribe} from '@/services/capabilities/system';
+
+import type {QueuedDatabase} from './database';
+import type {RecordChange} from './records';
+
+/** Decides how a change is stamped and whether it is queued for sync. */
+export type ChangeOrigin = 'user' | 'background' | 'sync' | 'restore';
+
+type ChangeListener = (changes: RecordChange[], origin: ChangeOrigin) => void;
+
+export type Archive = QueuedDatabase & {
+  files: FileStore;
+  deviceId: string;
+  createId: () => string;
+  /** Milliseconds since the epoch. */
+  getTime: () => number;
+  changeListeners: Set<ChangeListener>;
+};
+
+/** `listener` runs after each committed write. */
+export function subscribeToChanges(
+  archive: Archive,
+  listener: ChangeListener,
+): Unsubscribe {
+  archive.changeListeners.add(listener);
+  return () => {
+    archive.changeListeners.delete(listener);
+  };
+}
+
+export function getTimestamp(archive: Archive): string {
+  return new Date(archive.getTime()).toISOString();
+}

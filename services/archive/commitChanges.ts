@@ -1,0 +1,110 @@
+/** The one write path: every record change passes through `commitChanges`. */
+
+import isEqual from 'lodash/isEqual';
+
+import {getTimestamp, type Archive, type ChangeOrigin} from './archive';
+import {updateBrowseIndex} from './browseIndex';
+import {insertRows, isOneOf} from './bulkSql';
+import type {Database} from './database';
+import {normalizeItem} from './filing';
+import {storeRecords} from './recordRows';
+import {
+  filterChanges,
+  parseRecord,
+  type ArchiveRecord,
+  type RecordChange,
+} from './records';
+import {changeQueue, trashEntries} from './schema/records';
+
+function normalizeChange({previous, next}: RecordChange): RecordChange {
+  return {previous, next: next.record === 'item' ? normalizeItem(next) : next};
+}
+
+/**
+ * A user edit takes the later of now and the previous stamp plus 1 ms.
+ * Background work takes only the latter, so it never beats an edit elsewhere.
+ */
+function stampChange(
+  archive: Archive,
+  origin: 'user' | 'background',
+  {previous, next}: RecordChange,
+): RecordChange {
+  const base = previous ?? next;
+  const earliestMs = Date.parse(base.updatedAt) + 1;
+  const isUserEdit = origin === 'user';
+  const updatedAt = new Date(
+    isUserEdit ? Math.max(archive.getTime(), earliestMs) : earliestMs,
+  ).toISOString();
+  const basedOn = isUserEdit
+    ? {...base.basedOn, [archive.deviceId]: updatedAt}
+    : base.basedOn;
+  // Validated so that whatever is stored can also be restored.
+  return {previous, next: parseRecord({...next, updatedAt, basedOn})};
+}
+
+function finalizeChanges(
+  archive: Archive,
+  origin: ChangeOrigin,
+  changes: RecordChange[],
+): RecordChange[] {
+  // A merged record keeps the stamp and content that it arrived with.
+  if (origin === 'sync' || origin === 'restore') return changes;
+  return changes
+    .map(normalizeChange)
+    .filter(({previous, next}) => !isEqual(previous, next))
+    .map(change => stampChange(archive, origin, change));
+}
+
+async function updateTrashEntries(
+  tx: Database,
+  changes: RecordChange[],
+  seenAt: string,
+) {
+  const movedItems = filterChanges(changes, 'item')
+    .filter(
+      ({previous, next}) => (previous?.deletedAt ?? null) !== next.deletedAt,
+    )
+    .map(({next}) => next);
+  if (movedItems.length === 0) return;
+  const ids = movedItems.map(item => item.id);
+  await tx.delete(trashEntries).where(isOneOf(trashEntries.itemId, ids));
+  const entries = movedItems
+    .filter(item => item.deletedAt !== null)
+    .map(item => ({itemId: item.id, seenAt}));
+  await insertRows(tx, trashEntries, entries);
+}
+
+function enqueueForSync(tx: Database, records: ArchiveRecord[]) {
+  const entries = records.map(({record, id, updatedAt}) => ({
+    recordType: record,
+    recordId: id,
+    updatedAt,
+  }));
+  return insertRows(tx, changeQueue, entries);
+}
+
+/**
+ * In one transaction, runs `prepareChanges`, then stamps, stores, indexes and
+ * queues its result. Returns what was stored, without changes that were no-ops.
+ */
+export async function commitChanges<Value extends ArchiveRecord>(
+  archive: Archive,
+  origin: ChangeOrigin,
+  prepareChanges: (
+    tx: Database,
+  ) => RecordChange<Value>[] | Promise<RecordChange<Value>[]>,
+): Promise<RecordChange<Value>[]> {
+  const committed = await archive.runTransaction(async tx => {
+    const changes = finalizeChanges(archive, origin, await prepareChanges(tx));
+    const records = changes.map(({next}) => next);
+    await storeRecords(tx, records);
+    await updateBrowseIndex(tx, changes);
+    await updateTrashEntries(tx, changes, getTimestamp(archive));
+    if (origin !== 'sync') await enqueueForSync(tx, records);
+    return changes;
+  });
+  if (committed.length > 0) {
+    archive.changeListeners.forEach(listener => listener(committed, origin));
+  }
+  return committed as RecordChange<Value>[];
+}

@@ -1,0 +1,61 @@
+/** The rules that tie type, category, value, room and status together. */
+
+import uniqBy from 'lodash/uniqBy';
+
+import {getTermLabel} from '@/constants/vocabulary';
+import {foldText} from '@/utils/foldText';
+
+import type {Item, Tag} from './records';
+
+export type Filing = Pick<Item, 'type' | 'category' | 'value' | 'room'>;
+
+export const STATUS_LABELS: Record<Item['status'], string> = {
+  untagged: 'Untagged',
+  partial: 'Partially tagged',
+  filed: 'Filed',
+};
+
+// Ids are dotted paths, so this also holds for terms of a newer vocabulary.
+function keepIfChild(id: string | null, parentId: string | null) {
+  return parentId !== null && id?.startsWith(`${parentId}.`) ? id : null;
+}
+
+function deriveStatus(type: string | null, category: string | null) {
+  if (type === null) return 'untagged';
+  return category === null ? 'partial' : 'filed';
+}
+
+/** Equal for tags that differ only in case or accents. */
+export function getTagKey(tag: Tag): string {
+  return `${tag.facet}:${foldText(tag.value)}`;
+}
+
+export function getTagLabel(tag: Tag): string {
+  return tag.facet === 'keyword' ? tag.value : getTermLabel(tag.value);
+}
+
+/** Removes `tag` if `tags` has it, and adds it otherwise. */
+export function toggleTag(tags: Tag[], tag: Tag): Tag[] {
+  const otherTags = tags.filter(other => getTagKey(other) !== getTagKey(tag));
+  return otherTags.length < tags.length ? otherTags : [...tags, tag];
+}
+
+/** The labels from type down to value or room: Building, Civic, Atrium. */
+export function listFilingLabels(filing: Filing): string[] {
+  return [filing.type, filing.category, filing.value, filing.room]
+    .filter(id => id !== null)
+    .map(getTermLabel);
+}
+
+/** Drops terms whose parent changed and repeated tags, and derives status. */
+export function normalizeItem(item: Item): Item {
+  const category = keepIfChild(item.category, item.type);
+  return {
+    ...item,
+    category,
+    value: keepIfChild(item.value, category),
+    room: item.type === 'building' ? item.room : null,
+    status: deriveStatus(item.type, category),
+    tags: uniqBy(item.tags, getTagKey),
+  };
+}

@@ -1,0 +1,14 @@
+import {formatCaption} from './caption';
+import {STATUS_LABELS} from './filing';
+import type {Item} from './records';
+
+/** The accessible name of an item: "Photo, Opera House, Public · 2008". */
+export function describeItem(item: Item): string {
+  return [
+    item.kind === 'video' ? 'Video' : 'Photo',
+    item.title,
+    item.status === 'filed' ? formatCaption(item) : STATUS_LABELS[item.status],
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

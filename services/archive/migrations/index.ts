@@ -1,0 +1,28 @@
+import type {SqlConnection} from '@/services/capabilities/storage';
+import {UserFacingError} from '@/utils/errors';
+
+import {runInTransaction} from '../database';
+import records from './001-records';
+import browse from './002-browse';
+import places from './003-places';
+import sync from './004-sync';
+
+/** Append only: `user_version` counts how many of these a database has run. */
+export const MIGRATIONS = [records, browse, places, sync];
+
+export async function migrateDatabase(
+  connection: SqlConnection,
+): Promise<void> {
+  const rows = await connection.query('PRAGMA user_version', []);
+  const appliedCount = Number(rows[0]?.[0]);
+  if (appliedCount === MIGRATIONS.length) return;
+  if (appliedCount > MIGRATIONS.length) {
+    throw new UserFacingError(
+      'This archive was saved by a newer version of Spolia. Update the app to open it.',
+    );
+  }
+  const script = MIGRATIONS.slice(appliedCount).join('\n');
+  await runInTransaction(connection, () =>
+    connection.execute(`${script} PRAGMA user_version = ${MIGRATIONS.length}`),
+  );
+}

@@ -1,0 +1,49 @@
+import type {StorageCapabilities} from '@/services/capabilities/storage';
+
+import type {Archive} from './archive';
+import {createQueuedDatabase, type Database} from './database';
+import {getLocalValue, setLocalValue} from './localValues';
+import {prepareDirectories} from './mediaFiles';
+import {migrateDatabase} from './migrations';
+
+export const DATABASE_NAME = 'spolia.db';
+
+// FULL makes a commit survive power loss. A negative cache size is in KiB.
+const CONNECTION_PRAGMAS = `
+  PRAGMA page_size = 16384;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -32768;`;
+
+async function ensureDeviceId(db: Database, createId: () => string) {
+  const storedId = await getLocalValue(db, 'deviceId');
+  if (storedId !== null) return storedId;
+  const deviceId = createId();
+  await setLocalValue(db, 'deviceId', deviceId);
+  return deviceId;
+}
+
+/** Rejects if the database cannot be opened, and never recreates it. */
+export async function openArchive(
+  {openDatabase, files, createId}: Omit<StorageCapabilities, 'preferences'>,
+  getTime = () => Date.now(),
+): Promise<Archive> {
+  const connection = await openDatabase(DATABASE_NAME);
+  try {
+    await connection.execute(CONNECTION_PRAGMAS);
+    await migrateDatabase(connection);
+    await prepareDirectories(files);
+    const database = createQueuedDatabase(connection);
+    return {
+      ...database,
+      deviceId: await ensureDeviceId(database.db, createId),
+      files,
+      createId,
+      getTime,
+      changeListeners: new Set(),
+    };
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}

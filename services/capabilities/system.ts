@@ -1,0 +1,20 @@
+export type Unsubscribe = () => void;
+
+export type PermissionName = 'camera' | 'microphone' | 'location' | 'photos';
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+export type Permissions = {
+  /** Never prompts. */
+  getStatus(name: PermissionName): Promise<PermissionStatus>;
+  /** Prompts if the system still allows a prompt. */
+  request(name: PermissionName): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+};
+
+export type SystemCapabilities = {
+  permissions: Permissions;
+  /** Opens the share sheet for one file, under the file's own name. */
+  shareFile: (uri: string, mimeType: string) => Promise<void>;
+  /** Android's back button. Only the latest subscriber is called. */
+  subscribeToBackButton: (listener: () => void) => Unsubscribe;
+};

@@ -1,0 +1,19 @@
+/** Progress and cancellation for long-running jobs. */
+
+export type Progress = {completed: number; total: number};
+
+export type JobOptions = {
+  signal?: AbortSignal;
+  onProgress?: (progress: Progress) => void;
+};
+
+export class CancelledError extends Error {
+  constructor() {
+    super('The job was cancelled through its AbortSignal');
+  }
+}
+
+/** React Native's AbortSignal has no `throwIfAborted`. */
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new CancelledError();
+}

@@ -1,0 +1,34 @@
+/** An error whose message is written for users and is shown unchanged. */
+export class UserFacingError extends Error {}
+
+const DISK_FULL_PATTERN =
+  /ENOSPC|No space left|disk is full|out of space|enough space|quota/i;
+
+export const NOT_ENOUGH_SPACE_ADVICE =
+  'Free up some space on this device, then try again.';
+
+export class NotEnoughSpaceError extends UserFacingError {
+  constructor() {
+    super('Not enough space');
+  }
+}
+
+/** The platforms and SQLite report a full disk only in their message text. */
+export function isDiskFullError(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    (DISK_FULL_PATTERN.test(error.message) || isDiskFullError(error.cause))
+  );
+}
+
+/** The sentence to show users for `error`. */
+export function describeError(error: unknown): string {
+  if (error instanceof UserFacingError) return error.message;
+  if (isDiskFullError(error)) return new NotEnoughSpaceError().message;
+  return 'Something went wrong on this device. Please try again.';
+}
+
+/** Writes to the device's own log. Nothing is sent anywhere. */
+export function logError(context: string, error: unknown): void {
+  console.warn(`${context}:`, error);
+}

@@ -1,0 +1,55 @@
+import {Pressable, View} from 'react-native';
+
+import AppText from './AppText';
+import Icon, {type IconName} from './Icon';
+import {getToggleProps} from './toggleProps';
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  /** Omit for a chip that is an action. "mixed" is for a partial selection. */
+  selected?: boolean | 'mixed';
+  icon?: IconName;
+  trailingIcon?: IconName;
+  accessibleName?: string;
+};
+
+export default function Chip({
+  label,
+  onPress,
+  selected,
+  icon,
+  trailingIcon,
+  accessibleName,
+}: Props) {
+  const tone = selected === true ? 'paper' : 'ink';
+  const fill = selected === true ? 'bg-ink' : 'bg-stone';
+  const border = selected === 'mixed' ? 'border-ink' : 'border-transparent';
+  const leadingIcon = selected === 'mixed' ? 'remove' : icon;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibleName}
+      {...getToggleProps(selected)}
+      onPress={() => onPress()}
+      // The padding makes a 44 pt target round the 36 pt pill.
+      className="max-w-full shrink py-1 active:opacity-60"
+    >
+      <View
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${fill} ${border}`}
+      >
+        {leadingIcon && <Icon name={leadingIcon} size={15} tone={tone} />}
+        <AppText
+          variant="control"
+          tone={tone}
+          numberOfLines={1}
+          className="shrink"
+        >
+          {label}
+        </AppText>
+        {trailingIcon && <Icon name={trailingIcon} size={15} tone={tone} />}
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,35 @@
+import {Pressable} from 'react-native';
+
+import type {Tone} from './AppText';
+import Icon, {type IconName} from './Icon';
+
+type Props = {
+  /** The accessible name. */
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  tone?: Tone;
+  disabled?: boolean;
+  className?: string;
+};
+
+export default function IconButton({
+  label,
+  icon,
+  onPress,
+  tone,
+  disabled = false,
+  className = '',
+}: Props) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${disabled ? 'opacity-40' : ''} ${className}`}
+    >
+      <Icon name={icon} tone={tone} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,29 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {navigateBack} from '@/hooks/navigation';
+
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+type Props = {
+  title?: string;
+  /** Buttons at the trailing edge. */
+  children?: ReactNode;
+};
+
+export default function ScreenHeader({title, children}: Props) {
+  return (
+    <View className="min-h-[60px] flex-row items-center gap-1 pl-2 pr-5 pt-2">
+      <IconButton label="Back" icon="chevron-back" onPress={navigateBack} />
+      <View className="flex-1">
+        {title !== undefined && (
+          <AppText role="heading" variant="heading" numberOfLines={1}>
+            {title}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,98 @@
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import type {ReactNode} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {Easing} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {usePalette} from '@/hooks/usePalette';
+
+import AppText from './AppText';
+import Backdrop from './Backdrop';
+import Button from './Button';
+import Overlay from './Overlay';
+
+const MAX_WIDTH = 560;
+const TOP_MARGIN = 48;
+const ANIMATION = {duration: 180, easing: Easing.out(Easing.cubic)};
+
+// The library's defaults announce the whole sheet as one adjustable control.
+const NO_ACCESSIBILITY_PROPS = {
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+};
+
+type Props = {
+  title: string;
+  onClose: () => void;
+  closeLabel?: string;
+  /** Replaces the row with the title and the close button. */
+  header?: ReactNode;
+  children: ReactNode;
+};
+
+/** Open while mounted. Text entry belongs in a `Dialog` or on a screen. */
+export default function Sheet({
+  title,
+  onClose,
+  closeLabel = 'Done',
+  header,
+  children,
+}: Props) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const {width, height} = useWindowDimensions();
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Backdrop onPress={onClose} />
+      <BottomSheet
+        {...NO_ACCESSIBILITY_PROPS}
+        enablePanDownToClose
+        onClose={onClose}
+        animationConfigs={ANIMATION}
+        maxDynamicContentSize={height - insets.top - TOP_MARGIN}
+        backgroundComponent={null}
+        handleComponent={SheetHandle}
+        style={{
+          marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2),
+          backgroundColor: palette.sheet,
+          borderTopLeftRadius: 20,
+          borderTopRightRadius: 20,
+        }}
+      >
+        <BottomSheetScrollView stickyHeaderIndices={[0]}>
+          <View className="bg-sheet px-5 pb-2">
+            {header ?? (
+              <View className="flex-row items-center gap-2">
+                <AppText role="heading" variant="heading" className="flex-1">
+                  {title}
+                </AppText>
+                <Button
+                  label={closeLabel}
+                  variant="link"
+                  onPress={onClose}
+                  className="-mr-2"
+                />
+              </View>
+            )}
+          </View>
+          <View
+            className="gap-3 px-5"
+            style={{paddingBottom: insets.bottom + 20}}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+function SheetHandle() {
+  return (
+    <View className="items-center pb-1.5 pt-2.5">
+      <View className="h-1 w-9 rounded-full bg-rule" />
+    </View>
+  );
+}

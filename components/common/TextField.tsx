@@ -1,0 +1,28 @@
+import type {Ref} from 'react';
+import {TextInput, type TextInputProps} from 'react-native';
+
+import {usePalette} from '@/hooks/usePalette';
+
+type Props = TextInputProps & {
+  /** The accessible name. */
+  label: string;
+  ref?: Ref<TextInput>;
+};
+
+/** An unframed input in the app's font and colours. */
+export default function TextField({
+  label,
+  className = '',
+  ...inputProps
+}: Props) {
+  const palette = usePalette();
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={palette.soft}
+      cursorColor={palette.accent}
+      className={`min-h-11 min-w-0 font-regular text-[15px] text-ink outline-none ${className}`}
+      {...inputProps}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import mapKeys from 'lodash/mapKeys';
+import mapValues from 'lodash/mapValues';
+import {vars} from 'nativewind';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {PALETTES, type ColorScheme} from '@/constants/theme';
+import {PaletteContext} from '@/hooks/usePalette';
+
+const CSS_VARIABLES = mapValues(PALETTES, palette =>
+  vars(mapKeys(palette, (_, token) => `--${token}`)),
+);
+
+type Props = {scheme: ColorScheme; children: ReactNode};
+
+/** Fills its parent and sets the colour tokens for everything inside. */
+export default function ThemeScope({scheme, children}: Props) {
+  return (
+    <PaletteContext value={PALETTES[scheme]}>
+      <View className="flex-1" style={CSS_VARIABLES[scheme]}>
+        {children}
+      </View>
+    </PaletteContext>
+  );
+}

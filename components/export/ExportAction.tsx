@@ -1,0 +1,5 @@
+import type {SelectionActionProps} from '@/components/selection/actionProps';
+
+export default function ExportAction(_props: SelectionActionProps) {
+  return null;
+}

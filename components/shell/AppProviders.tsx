@@ -1,0 +1,31 @@
+import {PortalProvider} from '@gorhom/portal';
+import {QueryClientProvider} from '@tanstack/react-query';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {useArchiveQueryClient} from '@/hooks/useArchiveQueryClient';
+import {ServicesContext} from '@/hooks/useServices';
+import type {Services} from '@/services/services';
+import {useOverlayStore} from '@/store/overlayStore';
+
+import ToastHost from './ToastHost';
+
+type Props = {services: Services; children: ReactNode};
+
+export default function AppProviders({services, children}: Props) {
+  const queryClient = useArchiveQueryClient(services.archive);
+  const hasOverlay = useOverlayStore(state => state.overlayIds.length > 0);
+
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <PortalProvider>
+          <View aria-hidden={hasOverlay} collapsable={false} className="flex-1">
+            {children}
+          </View>
+        </PortalProvider>
+        <ToastHost />
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

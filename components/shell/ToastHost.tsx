@@ -1,0 +1,60 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfigParams} from 'react-native-toast-message';
+
+import AppText from '@/components/common/AppText';
+import Button from '@/components/common/Button';
+import Icon from '@/components/common/Icon';
+import {FLOATING_SHADOW} from '@/constants/theme';
+import type {ToastAction} from '@/hooks/feedback';
+
+type ToastProps = ToastConfigParams<{action?: ToastAction}>;
+
+function ToastCard({type, text1, text2, props: {action}, hide}: ToastProps) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility([text1, text2].join(' '));
+  }, [text1, text2]);
+
+  return (
+    <View
+      role={type === 'error' ? 'alert' : 'status'}
+      className="mx-3 min-h-[52px] max-w-[420px] flex-row items-center gap-3 rounded-card border border-rule bg-sheet px-4"
+      style={{boxShadow: FLOATING_SHADOW}}
+    >
+      {type === 'error' && <Icon name="alert-circle-outline" tone="accent" />}
+      <View className="shrink py-2.5">
+        <AppText variant="strong">{text1}</AppText>
+        {Boolean(text2) && (
+          <AppText variant="note" tone="soft">
+            {text2}
+          </AppText>
+        )}
+      </View>
+      {action && (
+        <Button
+          label={action.label}
+          variant="link"
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+// The library keeps a hidden toast mounted, where screen readers would find it.
+const renderToast = (props: ToastProps) =>
+  props.isVisible && <ToastCard {...props} />;
+
+const TOAST_CONFIG = {info: renderToast, error: renderToast};
+
+// Below the header row, so that Back and Close stay within reach.
+const HEADER_HEIGHT = 60;
+
+export default function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
+}

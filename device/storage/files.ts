@@ -1,0 +1,54 @@
+import {Directory, File, FileMode, Paths} from 'expo-file-system';
+// The legacy calls run off the JS thread; their replacements are synchronous.
+import {
+  deleteAsync,
+  getFreeDiskStorageAsync,
+  readDirectoryAsync,
+} from 'expo-file-system/legacy';
+import trimEnd from 'lodash/trimEnd';
+
+import FileStreams from '@/modules/file-streams';
+import type {FileStore} from '@/services/capabilities/storage';
+
+export const files: FileStore = {
+  documentUri: trimEnd(Paths.document.uri, '/'),
+  cacheUri: trimEnd(Paths.cache.uri, '/'),
+
+  async getInfo(uri) {
+    const file = new File(uri);
+    if (!file.exists) return null;
+    return {size: file.size, modifiedAtMs: file.lastModified ?? Date.now()};
+  },
+
+  async createDirectory(uri) {
+    new Directory(uri).create({intermediates: true, idempotent: true});
+  },
+
+  async readBytes(uri, range) {
+    if (!range) return new File(uri).bytes();
+    const handle = new File(uri).open(FileMode.ReadOnly);
+    try {
+      handle.offset = range.offset;
+      return handle.readBytes(range.length);
+    } finally {
+      handle.close();
+    }
+  },
+
+  async write(uri, content) {
+    const file = new File(uri);
+    file.create({overwrite: true});
+    file.write(content);
+  },
+
+  listNames: uri => readDirectoryAsync(uri),
+  readBase64: async uri => new File(uri).base64(),
+  copy: async (sourceUri, destinationUri) =>
+    new File(sourceUri).copy(new File(destinationUri), {overwrite: true}),
+  move: async (sourceUri, destinationUri) =>
+    new File(sourceUri).move(new File(destinationUri), {overwrite: true}),
+  remove: uri => deleteAsync(uri, {idempotent: true}),
+  computeHash: uri => FileStreams.computeSha256(uri),
+  // `Paths.availableDiskSpace` overstates on Android.
+  getFreeBytes: () => getFreeDiskStorageAsync(),
+};

@@ -1,0 +1,54 @@
+import {QueryClient} from '@tanstack/react-query';
+import throttle from 'lodash/throttle';
+import {useEffect, useState} from 'react';
+
+import {subscribeToChanges, type Archive} from '@/services/archive/archive';
+import {createSerialRunner} from '@/tasks/serialRunner';
+import {logError} from '@/utils/errors';
+
+const BACKGROUND_REFETCH_INTERVAL_MS = 400;
+
+const QUERY_DEFAULTS = {
+  // Data is local, and changes only through the write path.
+  networkMode: 'always',
+  staleTime: Infinity,
+  retry: false,
+  // Short, so that memory stays level while scrolling a large archive.
+  gcTime: 10_000,
+} as const;
+
+/** A query cache whose archive queries are refetched after each write. */
+export function useArchiveQueryClient(archive: Archive): QueryClient {
+  const [client] = useState(
+    () => new QueryClient({defaultOptions: {queries: QUERY_DEFAULTS}}),
+  );
+
+  useEffect(() => {
+    // Serial, so that a stream of writes cannot keep cancelling the reads.
+    const requestRefetch = createSerialRunner(
+      () =>
+        client.invalidateQueries({
+          predicate: query => query.meta?.readsArchive === true,
+        }),
+      error => logError('invalidateQueries failed', error),
+    );
+    const requestThrottledRefetch = throttle(
+      requestRefetch,
+      BACKGROUND_REFETCH_INTERVAL_MS,
+    );
+    const unsubscribe = subscribeToChanges(archive, (changes, origin) => {
+      // Inserts come in streams from an import; an edit must show at once.
+      const isEdit =
+        origin === 'user' && changes.some(change => change.previous);
+      if (isEdit) requestRefetch();
+      else requestThrottledRefetch();
+    });
+    return () => {
+      unsubscribe();
+      requestThrottledRefetch.cancel();
+      client.clear();
+    };
+  }, [archive, client]);
+
+  return client;
+}

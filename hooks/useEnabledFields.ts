@@ -1,0 +1,16 @@
+import type {OptionalField} from '@/constants/fields';
+import {getSettings} from '@/services/archive/settingsRecord';
+
+import {useArchiveQuery} from './useArchiveQuery';
+
+const NO_FIELDS: string[] = [];
+
+/** The field switches. Every field counts as off until they have loaded. */
+export function useEnabledFields() {
+  const {data} = useArchiveQuery(['settings'], ({db}) => getSettings(db));
+  const enabledFields = data?.enabledFields ?? NO_FIELDS;
+  return {
+    enabledFields,
+    isFieldEnabled: (field: OptionalField) => enabledFields.includes(field),
+  };
+}

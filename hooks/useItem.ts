@@ -1,0 +1,11 @@
+import {getItem} from '@/services/archive/items';
+import type {Item} from '@/services/archive/records';
+
+import {useArchiveQuery} from './useArchiveQuery';
+
+/** Undefined while loading, and null when there is no such item. */
+export function useItem(id: string | null): Item | null | undefined {
+  return useArchiveQuery(['item', id], async archive =>
+    id === null ? null : getItem(archive, id),
+  ).data;
+}

@@ -1,0 +1,9 @@
+import {listProjects} from '@/services/archive/projects';
+import type {Project} from '@/services/archive/records';
+
+import {useArchiveQuery} from './useArchiveQuery';
+
+/** In alphabetical order. Undefined while loading. */
+export function useProjects(): Project[] | undefined {
+  return useArchiveQuery(['projects'], ({db}) => listProjects(db)).data;
+}

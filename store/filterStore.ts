@@ -1,0 +1,16 @@
+import {create} from 'zustand';
+
+import type {ItemQuery} from '@/services/archive/itemQuery';
+
+type FilterState = {
+  filters: ItemQuery;
+  updateFilters: (filters: ItemQuery) => void;
+  clearFilters: () => void;
+};
+
+export const useFilterStore = create<FilterState>(set => ({
+  filters: {},
+  updateFilters: filters =>
+    set(state => ({filters: {...state.filters, ...filters}})),
+  clearFilters: () => set({filters: {}}),
+}));

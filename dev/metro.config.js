@@ -1,0 +1,24 @@
+const path = require('node:path');
+
+const {getDefaultConfig} = require('expo/metro-config');
+const {withNativeWind} = require('nativewind/metro');
+const tsx = require('tsx/cjs/api');
+
+const {withLoopbackHandlers} = tsx.require(
+  './server/middleware.ts',
+  __filename,
+);
+
+const appRoot = path.resolve(__dirname, '..');
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [appRoot];
+config.resolver.assetExts.push('wasm');
+config.server.enhanceMiddleware = withLoopbackHandlers;
+
+module.exports = withNativeWind(config, {
+  input: path.join(appRoot, 'global.css'),
+  configPath: path.join(appRoot, 'tailwind.config.js'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,97 @@
+import chunk from 'lodash/chunk';
+import range from 'lodash/range';
+
+import type {Archive} from '@/services/archive/archive';
+import {commitChanges} from '@/services/archive/commitChanges';
+import {
+  createRecordHeader,
+  type ArchiveRecord,
+  type Project,
+} from '@/services/archive/records';
+import {items} from '@/services/archive/schema/records';
+import type {Services} from '@/services/services';
+
+import {createRandom} from './random';
+import {generateSampleItem} from './sampleItems';
+import {
+  createSamplePicture,
+  type SamplePicture,
+  type SvgRasterizer,
+} from './samplePictures';
+
+// Larger archives share these files, so 50,000 references fill in seconds.
+const MAX_PICTURE_COUNT = 44;
+const BATCH_SIZE = 5000;
+
+const DAY_MS = 86_400_000;
+const NEWEST_CAPTURE_MS = Date.parse('2026-05-14T09:42:00Z');
+const MAX_INTERVAL_MS = 1.7 * DAY_MS;
+const MAX_TIME_SPAN_MS = 12 * 365 * DAY_MS;
+
+const PROJECT_NAMES = [
+  'Helsinki study trip',
+  'Harbour baths',
+  'Courtyard housing',
+  'Library competition',
+  'Thesis',
+];
+
+type SampleOptions = {
+  itemCount: number;
+  rasterizeSvg: SvgRasterizer;
+  seed?: number;
+  pictureCount?: number;
+};
+
+function restoreRecords(archive: Archive, records: ArchiveRecord[]) {
+  return commitChanges(archive, 'restore', () =>
+    records.map(next => ({previous: null, next})),
+  );
+}
+
+/** Does nothing to an archive that already has items. */
+export async function fillSampleArchive(
+  services: Services<'images'>,
+  {
+    itemCount,
+    rasterizeSvg,
+    seed = 1,
+    pictureCount = MAX_PICTURE_COUNT,
+  }: SampleOptions,
+): Promise<void> {
+  const {archive} = services;
+  const existingRows = await archive.db
+    .select({id: items.id})
+    .from(items)
+    .limit(1);
+  if (existingRows.length > 0) return;
+
+  const random = createRandom(seed);
+  const pictures = await Promise.all(
+    range(Math.min(itemCount, pictureCount)).map(index =>
+      createSamplePicture(services, rasterizeSvg, index),
+    ),
+  );
+  const projects = PROJECT_NAMES.map((name): Project => ({
+    ...createRecordHeader(random.nextUuid()),
+    record: 'project',
+    name,
+    createdAt: new Date(NEWEST_CAPTURE_MS).toISOString(),
+    coverItemId: null,
+  }));
+  await restoreRecords(archive, projects);
+
+  const projectIds = projects.map(project => project.id);
+  const intervalMs = Math.min(MAX_INTERVAL_MS, MAX_TIME_SPAN_MS / itemCount);
+  for (const indexes of chunk(range(itemCount).reverse(), BATCH_SIZE)) {
+    const batch = indexes.map(index =>
+      generateSampleItem(
+        random,
+        pictures[index % pictures.length] as SamplePicture,
+        Math.round(NEWEST_CAPTURE_MS - index * intervalMs),
+        projectIds,
+      ),
+    );
+    await restoreRecords(archive, batch);
+  }
+}

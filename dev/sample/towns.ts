@@ -1,0 +1,17 @@
+export const TOWNS = [
+  {name: 'Helsinki', country: 'Finland', lat: 60.1699, lng: 24.9384},
+  {name: 'Oslo', country: 'Norway', lat: 59.9139, lng: 10.7522},
+  {name: 'Porto', country: 'Portugal', lat: 41.1579, lng: -8.6291},
+  {name: 'London', country: 'United Kingdom', lat: 51.5072, lng: -0.1276},
+  {name: 'Venice', country: 'Italy', lat: 45.4408, lng: 12.3155},
+  {name: 'Basel', country: 'Switzerland', lat: 47.5596, lng: 7.5886},
+  {name: 'Stuttgart', country: 'Germany', lat: 48.7758, lng: 9.1829},
+  {name: 'Łódź', country: 'Poland', lat: 51.7592, lng: 19.456},
+  {name: 'Marrakesh', country: 'Morocco', lat: 31.6295, lng: -7.9811},
+  {name: 'Ahmedabad', country: 'India', lat: 23.0225, lng: 72.5714},
+  {name: 'Kyoto', country: 'Japan', lat: 35.0116, lng: 135.7681},
+  {name: 'Sydney', country: 'Australia', lat: -33.8688, lng: 151.2093},
+  {name: 'Chicago', country: 'United States', lat: 41.8781, lng: -87.6298},
+  {name: 'Mexico City', country: 'Mexico', lat: 19.4326, lng: -99.1332},
+  {name: 'São Paulo', country: 'Brazil', lat: -23.5505, lng: -46.6333},
+];

@@ -1,0 +1,3 @@
+import type {BoardCapabilities} from '@/services/capabilities/boards';
+
+export const boardCapabilities: BoardCapabilities = {};

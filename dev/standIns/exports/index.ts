@@ -1,0 +1,3 @@
+import type {ExportCapabilities} from '@/services/capabilities/exports';
+
+export const exportCapabilities: ExportCapabilities = {};

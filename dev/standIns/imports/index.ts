@@ -1,0 +1,3 @@
+import type {ImportCapabilities} from '@/services/capabilities/imports';
+
+export const importCapabilities: ImportCapabilities = {};

@@ -1,0 +1,25 @@
+import type {Device} from '@/services/capabilities/device';
+
+import {boardCapabilities} from './boards';
+import {captureCapabilities} from './capture';
+import {exportCapabilities} from './exports';
+import {importCapabilities} from './imports';
+import {mediaCapabilities} from './media';
+import {placeCapabilities} from './places';
+import {readingCapabilities} from './reading';
+import {storageCapabilities} from './storage';
+import {syncCapabilities} from './sync';
+import {systemCapabilities} from './system';
+
+export const browserDevice: Device = {
+  ...boardCapabilities,
+  ...captureCapabilities,
+  ...exportCapabilities,
+  ...importCapabilities,
+  ...mediaCapabilities,
+  ...placeCapabilities,
+  ...readingCapabilities,
+  ...storageCapabilities,
+  ...syncCapabilities,
+  ...systemCapabilities,
+};

@@ -1,0 +1,3 @@
+import type {PlaceCapabilities} from '@/services/capabilities/places';
+
+export const placeCapabilities: PlaceCapabilities = {};

@@ -1,0 +1,3 @@
+import type {ReadingCapabilities} from '@/services/capabilities/reading';
+
+export const readingCapabilities: ReadingCapabilities = {};

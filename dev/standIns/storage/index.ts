@@ -1,0 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {randomUUID} from 'expo-crypto';
+
+import {openDatabase} from '@/device/storage/database';
+import type {StorageCapabilities} from '@/services/capabilities/storage';
+
+import {files} from './files';
+
+export const storageCapabilities: StorageCapabilities = {
+  openDatabase,
+  createId: randomUUID,
+  files,
+  preferences: AsyncStorage,
+};

@@ -1,0 +1,3 @@
+import type {SyncCapabilities} from '@/services/capabilities/sync';
+
+export const syncCapabilities: SyncCapabilities = {};

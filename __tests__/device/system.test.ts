@@ -1,0 +1,44 @@
+import {BackHandler} from 'react-native';
+
+import {systemCapabilities} from '@/device/system';
+
+import {testContract} from '../contracts/contract';
+import {permissionsContract} from '../contracts/system';
+import {shareAsync} from '../fakes/packages/expo-sharing';
+import {permissionStatuses, sandboxFiles} from '../fakes/phoneState';
+
+const {permissions, shareFile, subscribeToBackButton} = systemCapabilities;
+
+describe('permissions', () => {
+  beforeEach(() => permissionStatuses.clear());
+
+  testContract(permissionsContract, () => ({
+    permissions,
+    denyPermission: name => permissionStatuses.set(name, 'denied'),
+  }));
+});
+
+describe('shareFile', () => {
+  test('passes the file and its type to the share sheet', async () => {
+    const uri = `${sandboxFiles.cacheUri}/board.pdf`;
+    await sandboxFiles.write(uri, '%PDF');
+    await shareFile(uri, 'application/pdf');
+    expect(shareAsync).toHaveBeenCalledWith(uri, {mimeType: 'application/pdf'});
+  });
+
+  test('rejects for a missing file', async () => {
+    const uri = `${sandboxFiles.cacheUri}/missing.pdf`;
+    await expect(shareFile(uri, 'application/pdf')).rejects.toThrow();
+  });
+});
+
+test('a back button subscriber consumes the press', () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const listener = jest.fn();
+  subscribeToBackButton(listener);
+
+  const isConsumed = addEventListener.mock.calls[0][1]();
+
+  expect(isConsumed).toBe(true);
+  expect(listener).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,3 @@
+import {sandboxFiles} from '../phoneState';
+
+export default {computeSha256: sandboxFiles.computeHash};

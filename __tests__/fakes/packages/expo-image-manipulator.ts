@@ -1,0 +1,52 @@
+/** Like the library: bakes orientation in, and turns transparency black in JPEG. */
+
+import {randomUUID} from 'node:crypto';
+
+import sharp from 'sharp';
+
+import {toPath} from '../../support/nodeFiles';
+import {sandboxFiles} from '../phoneState';
+
+export const SaveFormat = {JPEG: 'jpeg', PNG: 'png'};
+
+/** The native objects that have not been released. */
+export const retainedObjects = new Set<object>();
+
+function createSharedObject(members) {
+  const object = {...members, release: () => retainedObjects.delete(object)};
+  retainedObjects.add(object);
+  return object;
+}
+
+const toBitmap = image => image.png({compressionLevel: 0}).toBuffer();
+
+export async function createImageRef(bitmap) {
+  const {width, height} = await sharp(bitmap).metadata();
+  return createSharedObject({
+    bitmap,
+    width,
+    height,
+    async saveAsync({format}) {
+      const uri = `${sandboxFiles.cacheUri}/${randomUUID()}.${format}`;
+      await sharp(bitmap).toFile(toPath(uri));
+      return {uri, width, height};
+    },
+  });
+}
+
+function manipulate(source) {
+  let bitmap = toBitmap(sharp(source.bitmap ?? toPath(source)).autoOrient());
+  function addTransform(transform) {
+    bitmap = bitmap.then(input => toBitmap(transform(sharp(input))));
+    return context;
+  }
+  const context = createSharedObject({
+    crop: ({originX: left, originY: top, width, height}) =>
+      addTransform(image => image.extract({left, top, width, height})),
+    resize: size => addTransform(image => image.resize({...size, fit: 'fill'})),
+    renderAsync: async () => createImageRef(await bitmap),
+  });
+  return context;
+}
+
+export const ImageManipulator = {manipulate};

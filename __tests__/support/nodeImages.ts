@@ -1,0 +1,52 @@
+import {randomUUID} from 'node:crypto';
+
+import sharp from 'sharp';
+
+import {drawScene} from '@/dev/sample/scenes';
+import type {ImageFile, ImageProcessor} from '@/services/capabilities/media';
+
+import {toPath} from './nodeFiles';
+
+// The cache is keyed by path, and tests replace files.
+sharp.cache(false);
+
+async function saveJpeg(
+  image,
+  cacheUri: string,
+  quality = 0.9,
+): Promise<ImageFile> {
+  const uri = `${cacheUri}/${randomUUID()}.jpg`;
+  const {width, height} = await image
+    .flatten({background: 'white'})
+    .jpeg({quality: Math.round(quality * 100)})
+    .toFile(toPath(uri));
+  return {uri, width, height};
+}
+
+export function rasterizeSvg(cacheUri: string, svg: string) {
+  return saveJpeg(sharp(Buffer.from(svg)), cacheUri);
+}
+
+/** A generated JPEG in the cache directory, as a camera would leave it. */
+export function createTestPhoto(
+  cacheUri: string,
+  {seed = 1, width = 300, height = 400} = {},
+) {
+  return rasterizeSvg(cacheUri, drawScene('facade', seed, {width, height}));
+}
+
+export function createNodeImages(cacheUri: string): ImageProcessor {
+  return {
+    async renderJpeg(uri, {crop, maxEdge, quality}) {
+      const image = sharp(toPath(uri)).autoOrient();
+      if (crop) image.extract({...crop, left: crop.x, top: crop.y});
+      if (maxEdge) {
+        image.resize(maxEdge, maxEdge, {
+          fit: 'inside',
+          withoutEnlargement: true,
+        });
+      }
+      return saveJpeg(image, cacheUri, quality);
+    },
+  };
+}

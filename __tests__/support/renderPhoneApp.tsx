@@ -1,0 +1,37 @@
+/** Renders the app through the phone entry, over the fake native layer. */
+
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
+import {registerRootComponent} from 'expo';
+
+import '@/index';
+
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  registerRootComponent: jest.fn(),
+}));
+
+// Only Metro has `require.context`.
+jest.mock('@/routeContext', () => ({
+  routeContext: jest
+    .requireActual('expo-router/build/testing-library/require-context-ponyfill')
+    .default(`${__dirname}/../../app`),
+}));
+
+configure({asyncUtilTimeout: 30_000});
+
+const PhoneApp = jest.mocked(registerRootComponent).mock.calls[0][0];
+
+/** The tests of one file share one archive. */
+export async function renderPhoneApp() {
+  render(<PhoneApp />);
+  await screen.findByRole('heading', {name: 'Spolia'});
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
+}

@@ -16,7 +16,8 @@ export const RECORD_TABLES = {
 
 export const RECORD_TYPES = Object.keys(RECORD_TABLES) as RecordType[];
 
-type RecordRow = (typeof RECORD_TABLES)[RecordType]['$inferSelect'];
+type RecordTable = (typeof RECORD_TABLES)[RecordType];
+type RecordRow = RecordTable['$inferSelect'];
 
 export function toRecord<Type extends RecordType>(
   type: Type,
@@ -40,7 +41,7 @@ export async function findRecords<Type extends RecordType>(
   type: Type,
   condition?: SQL,
 ): Promise<RecordOf<Type>[]> {
-  const table = RECORD_TABLES[type as RecordType];
+  const table: RecordTable = RECORD_TABLES[type];
   const rows = await db.select().from(table).where(condition);
   return rows.map(row => toRecord(type, row));
 }

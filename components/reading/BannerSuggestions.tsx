@@ -1,0 +1,5 @@
+type Props = {sourceItemId: string; targetItemId: string};
+
+export default function BannerSuggestions(_props: Props) {
+  return null;
+}

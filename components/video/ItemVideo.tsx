@@ -1,0 +1,7 @@
+import type {Item} from '@/services/archive/records';
+
+type Props = {item: Item; isActive: boolean};
+
+export default function ItemVideo(_props: Props) {
+  return null;
+}

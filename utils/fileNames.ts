@@ -1,0 +1,40 @@
+import trim from 'lodash/trim';
+
+import {foldText} from './foldText';
+
+// At 4 bytes a character, a slug with a date and a suffix stays under 255 bytes.
+const MAX_SLUG_LENGTH = 56;
+
+/**
+ * Letters and digits of any script, joined by hyphens: "../Łódź, 1962" gives
+ * "lodz-1962". Empty when `text` has neither.
+ */
+export function slugifyFileName(text: string): string {
+  const words = foldText(text)
+    .replaceAll("'", '')
+    .match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu);
+  const characters = [...(words ?? []).join('-')];
+  return trim(characters.slice(0, MAX_SLUG_LENGTH).join(''), '-');
+}
+
+/**
+ * Returns a function that gives `stem.ext`, then `stem-2.ext` and so on. Names
+ * are compared as a case-insensitive, normalising file system does.
+ */
+export function createNameAllocator(existingNames: string[] = []) {
+  const usedNames = new Set(existingNames.map(foldText));
+  const lastSuffixes = new Map<string, number>();
+
+  return (stem: string, extension: string): string => {
+    const baseName = `${stem}.${extension}`;
+    let suffix = lastSuffixes.get(baseName) ?? 1;
+    let name = baseName;
+    while (usedNames.has(foldText(name))) {
+      suffix += 1;
+      name = `${stem}-${suffix}.${extension}`;
+    }
+    lastSuffixes.set(baseName, suffix);
+    usedNames.add(foldText(name));
+    return name;
+  };
+}

@@ -1,0 +1,46 @@
+/** Finds vocabulary terms by label or alias. */
+
+import once from 'lodash/once';
+import sortBy from 'lodash/sortBy';
+
+import {TERMS, type Term} from '@/constants/vocabulary';
+import {foldText} from '@/utils/foldText';
+
+type TermNames = {term: Term; label: string; aliases: string[]};
+
+/** Folded, with one space before each word: " brise soleil". */
+function normalizeName(name: string): string {
+  const words = foldText(name).match(/[^\s-]+/g) ?? [];
+  return words.map(word => ` ${word}`).join('');
+}
+
+const listTermNames = once((): TermNames[] =>
+  TERMS.map(term => ({
+    term,
+    label: normalizeName(term.label),
+    aliases: term.aliases.map(normalizeName),
+  })),
+);
+
+/** 0 for the best kind of match, and -1 for none. */
+function rankMatch({label, aliases}: TermNames, query: string): number {
+  return [
+    label === query,
+    aliases.includes(query),
+    label.startsWith(query),
+    label.includes(query),
+    aliases.some(alias => alias.startsWith(query)),
+    aliases.some(alias => alias.includes(query)),
+    [label, ...aliases].some(name => `${name}s` === query),
+  ].indexOf(true);
+}
+
+/** Terms with a name that matches from the start of a word, best first. */
+export function findTerms(text: string): Term[] {
+  const query = normalizeName(text);
+  if (query === '') return [];
+  const matches = listTermNames()
+    .map(names => ({term: names.term, rank: rankMatch(names, query)}))
+    .filter(({rank}) => rank >= 0);
+  return sortBy(matches, 'rank').map(({term}) => term);
+}

@@ -1,6 +1,6 @@
 import {getTimestamp, type Archive} from './archive';
 import {commitChanges} from './commitChanges';
-import {removeUnreferencedMedia} from './mediaCleanup';
+import {removeScheduledMedia, scheduleMediaRemoval} from './mediaCleanup';
 import {listMediaFiles} from './mediaFiles';
 import {updateRecords, type EditOrigin, type Patch} from './recordEdits';
 import {getRecords} from './recordRows';
@@ -95,17 +95,14 @@ export async function purgeItems(
   ids: readonly string[],
   origin: EditOrigin = 'user',
 ): Promise<void> {
-  const changes = await commitChanges(archive, origin, async tx => {
+  await commitChanges(archive, origin, async tx => {
     const records = await getRecords(tx, 'item', ids);
-    return records
-      .filter(item => item.deletedAt !== null)
-      .map(previous => ({
-        previous,
-        next: {...createBlankItem(previous.id), deleted: true},
-      }));
+    const trashedItems = records.filter(item => item.deletedAt !== null);
+    await scheduleMediaRemoval(tx, trashedItems.flatMap(listMediaFiles));
+    return trashedItems.map(previous => ({
+      previous,
+      next: {...createBlankItem(previous.id), deleted: true},
+    }));
   });
-  await removeUnreferencedMedia(
-    archive,
-    changes.flatMap(({previous}) => (previous ? listMediaFiles(previous) : [])),
-  );
+  await removeScheduledMedia(archive);
 }

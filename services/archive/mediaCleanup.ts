@@ -1,11 +1,15 @@
-import {or} from 'drizzle-orm';
+/** Removes media files once no item names them. */
+
+import {like, or} from 'drizzle-orm';
 import differenceBy from 'lodash/differenceBy';
 
 import type {Archive} from './archive';
-import {isOneOf} from './bulkSql';
+import {insertRows, isOneOf} from './bulkSql';
 import type {Database} from './database';
 import {getMediaUri, listMediaFiles, type MediaFile} from './mediaFiles';
-import {items} from './schema/records';
+import {items, localValues} from './schema/records';
+
+const REMOVAL_KEY_PREFIX = 'mediaRemoval:';
 
 /** Those of `candidates` that no item names. Scans the table, so batch calls. */
 export async function filterUnreferencedMedia(
@@ -40,4 +44,34 @@ export async function removeUnreferencedMedia(
   for (const file of await filterUnreferencedMedia(db, candidates)) {
     await files.remove(getMediaUri(files, file));
   }
+}
+
+/**
+ * Call in the transaction that drops `mediaFiles`, so that they are still
+ * known to `removeScheduledMedia` after a crash.
+ */
+export function scheduleMediaRemoval(
+  tx: Database,
+  mediaFiles: MediaFile[],
+): Promise<void> {
+  const entries = mediaFiles.map(file => ({
+    key: `${REMOVAL_KEY_PREFIX}${file.directory}/${file.name}`,
+    value: JSON.stringify(file),
+  }));
+  return insertRows(tx, localValues, entries);
+}
+
+/** Keeps a scheduled file that an item names again. Safe to repeat. */
+export async function removeScheduledMedia(archive: Archive): Promise<void> {
+  const entries = await archive.db
+    .select()
+    .from(localValues)
+    .where(like(localValues.key, `${REMOVAL_KEY_PREFIX}%`));
+  if (entries.length === 0) return;
+  await removeUnreferencedMedia(
+    archive,
+    entries.map(({value}) => JSON.parse(value) as MediaFile),
+  );
+  const keys = entries.map(({key}) => key);
+  await archive.db.delete(localValues).where(isOneOf(localValues.key, keys));
 }

@@ -1,11 +1,14 @@
 import Chip from '@/components/common/Chip';
 import ChipGroup from '@/components/common/ChipGroup';
 
-type Props = {
-  label: string;
-  terms: {id: string; label: string}[];
+export type TermSelection = {
   isSelected: (termId: string) => boolean | 'mixed';
   onToggle: (termId: string) => void;
+};
+
+type Props = TermSelection & {
+  label: string;
+  terms: {id: string; label: string}[];
 };
 
 export default function TermChips({label, terms, isSelected, onToggle}: Props) {

@@ -1,0 +1,67 @@
+import {View} from 'react-native';
+
+import RatingStars from '@/components/common/RatingStars';
+import {FIELD_LABELS} from '@/constants/fields';
+import {listTerms} from '@/constants/vocabulary';
+import {useItemEditor} from '@/hooks/item/useItemEditor';
+import {useEnabledFields} from '@/hooks/useEnabledFields';
+import {useProjects} from '@/hooks/useProjects';
+import type {Item} from '@/services/archive/records';
+
+import FavouriteButton from './FavouriteButton';
+import RoomOrValueChips from './RoomOrValueChips';
+import TermChips from './TermChips';
+
+type Props = {item: Item};
+
+/** Every optional field that needs no keyboard. Each tap saves. */
+export default function TagButtons({item}: Props) {
+  const {isFieldEnabled} = useEnabledFields();
+  const {saveItem, termSelection, projectSelection} = useItemEditor(item);
+  const projects = useProjects() ?? [];
+
+  return (
+    <View className="gap-3">
+      <View className="flex-row items-center justify-between">
+        {isFieldEnabled('rating') && (
+          <RatingStars
+            rating={item.rating}
+            onChange={rating => saveItem({rating})}
+          />
+        )}
+        {isFieldEnabled('favourite') && (
+          <FavouriteButton
+            isFavourite={item.favourite}
+            onChange={favourite => saveItem({favourite})}
+          />
+        )}
+      </View>
+      <RoomOrValueChips
+        type={item.type}
+        category={item.category}
+        {...termSelection}
+      />
+      {isFieldEnabled('materials') && (
+        <TermChips
+          label={FIELD_LABELS.materials}
+          terms={listTerms('material')}
+          {...termSelection}
+        />
+      )}
+      {isFieldEnabled('concepts') && (
+        <TermChips
+          label={FIELD_LABELS.concepts}
+          terms={listTerms('concept')}
+          {...termSelection}
+        />
+      )}
+      {isFieldEnabled('project') && projects.length > 0 && (
+        <TermChips
+          label={FIELD_LABELS.project}
+          terms={projects.map(({id, name}) => ({id, label: name}))}
+          {...projectSelection}
+        />
+      )}
+    </View>
+  );
+}

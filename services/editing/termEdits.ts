@@ -1,0 +1,53 @@
+/** Reads and sets any vocabulary term on an item, whichever field holds it. */
+
+import {getTerm, ITEM_TYPES} from '@/constants/vocabulary';
+import {getTagKey} from '@/services/archive/filing';
+import type {Item, Tag} from '@/services/archive/records';
+
+export type TermField =
+  'type' | 'category' | 'value' | 'room' | 'material' | 'concept';
+
+export function getTermField(termId: string): TermField {
+  const term = getTerm(termId);
+  if (!term) throw new Error(`termId "${termId}" is not in the vocabulary`);
+  const isValue = getTerm(term.parentId ?? '')?.facet === 'category';
+  return isValue ? 'value' : term.facet;
+}
+
+export function hasTerm(item: Item, termId: string): boolean {
+  return (
+    [item.type, item.category, item.value, item.room].includes(termId) ||
+    item.tags.some(tag => tag.facet !== 'keyword' && tag.value === termId)
+  );
+}
+
+/** Returns `tags` itself when it already has the requested state. */
+export function setTag(tags: Tag[], tag: Tag, isSelected: boolean): Tag[] {
+  const tagKey = getTagKey(tag);
+  const otherTags = tags.filter(other => getTagKey(other) !== tagKey);
+  const isPresent = otherTags.length < tags.length;
+  if (isPresent === isSelected) return tags;
+  return isSelected ? [...tags, tag] : otherTags;
+}
+
+/** The fields that file an item under `termId` and all of its ancestors. */
+function getFilingPath(termId: string): Partial<Item> {
+  const parentId = getTerm(termId)?.parentId;
+  return parentId
+    ? {...getFilingPath(parentId), [getTermField(termId)]: termId}
+    : {type: ITEM_TYPES.find(type => type === termId)};
+}
+
+/** The fields to change. The write path drops terms whose parent changed. */
+export function setTerm(
+  item: Item,
+  termId: string,
+  isSelected: boolean,
+): Partial<Item> {
+  const field = getTermField(termId);
+  if (field === 'material' || field === 'concept') {
+    return {tags: setTag(item.tags, {facet: field, value: termId}, isSelected)};
+  }
+  if (isSelected) return getFilingPath(termId);
+  return item[field] === termId ? {[field]: null} : {};
+}

@@ -1,0 +1,95 @@
+/**
+ * Filing and tags as `lr:hierarchicalSubject` paths of labels, and back:
+ * "Building|Civic|Atrium", "Room|Atrium", "Materials|Timber", "Keywords|oak".
+ */
+
+import {TAG_FACETS} from '@/constants/fields';
+import {
+  getTermLabel,
+  ITEM_TYPES,
+  listChildTerms,
+  listTerms,
+  type Term,
+} from '@/constants/vocabulary';
+import {
+  getTagLabel,
+  listFilingLabels,
+  type Filing,
+} from '@/services/archive/filing';
+import type {Tag} from '@/services/archive/records';
+
+/** The `xmp:CreatorTool` of our exports, whose paths are taken literally. */
+export const CREATOR_TOOL = 'Spolia';
+
+export const PATH_SEPARATOR = '|';
+
+const ROOM_ROOT = 'Room';
+const TAG_ROOTS: Record<Tag['facet'], string> = {
+  material: 'Materials',
+  concept: 'Concepts',
+  keyword: 'Keywords',
+};
+
+export type Classification = Filing & {tags: Tag[]};
+
+export function formatKeywordPaths(item: Classification): string[] {
+  // Without a category, the room would read as one.
+  const filingPaths =
+    item.room !== null && item.category === null
+      ? [
+          listFilingLabels({...item, room: null}),
+          [ROOM_ROOT, getTermLabel(item.room)],
+        ]
+      : [listFilingLabels(item)];
+  const tagPaths = item.tags.map(tag => [
+    TAG_ROOTS[tag.facet],
+    getTagLabel(tag),
+  ]);
+  return [...filingPaths, ...tagPaths]
+    .filter(labels => labels.length > 0)
+    .map(labels => labels.join(PATH_SEPARATOR));
+}
+
+function findTermId(terms: Term[], label: string | undefined): string | null {
+  return terms.find(term => term.label === label)?.id ?? null;
+}
+
+function parseFilingPath(labels: string[]): Partial<Filing> | null {
+  const [root, secondLabel, thirdLabel] = labels;
+  if (root === ROOM_ROOT) {
+    const room = findTermId(listTerms('room'), secondLabel);
+    return room === null ? null : {room};
+  }
+  const type = ITEM_TYPES.find(id => getTermLabel(id) === root);
+  if (!type) return null;
+  const category = findTermId(listChildTerms(type), secondLabel);
+  const value = category && findTermId(listChildTerms(category), thirdLabel);
+  const room =
+    type === 'building' ? findTermId(listTerms('room'), thirdLabel) : null;
+  const knownLabels = listFilingLabels({type, category, value, room});
+  if (knownLabels.length < labels.length) return null;
+  return {type, category, value, ...(room !== null && {room})};
+}
+
+/** A label that is not in the vocabulary is kept as a keyword. */
+function parseTagPath(labels: string[]): Tag {
+  const facet = TAG_FACETS.find(name => TAG_ROOTS[name] === labels[0]);
+  const label = labels.slice(facet ? 1 : -1).join(PATH_SEPARATOR);
+  if (facet && facet !== 'keyword') {
+    const value = findTermId(listTerms(facet), label);
+    if (value !== null) return {facet, value};
+  }
+  return {facet: 'keyword', value: label};
+}
+
+/** The inverse of `formatKeywordPaths`. It matches no aliases. */
+export function parseKeywordPaths(paths: string[]): Classification {
+  let filing: Filing = {type: null, category: null, value: null, room: null};
+  const tags: Tag[] = [];
+  for (const labels of paths.map(path => path.split(PATH_SEPARATOR))) {
+    const pathFiling = parseFilingPath(labels);
+    if (pathFiling) filing = {...filing, ...pathFiling};
+    else tags.push(parseTagPath(labels));
+  }
+  return {...filing, tags: tags.filter(tag => tag.value !== '')};
+}

@@ -1,0 +1,91 @@
+/** What one metadata block says, and the parsers that all blocks share. */
+
+import type {Size} from '@/services/capabilities/media';
+
+export type Position = {lat: number; lng: number};
+
+/** A field is undefined where the block has no usable value for it. */
+export type MetadataFields = {
+  /** Wall-clock ISO time, with its UTC offset where the file has one. */
+  capturedAt?: string;
+  position?: Position;
+  title?: string;
+  description?: string;
+  /** 0 to 5. */
+  rating?: number;
+  keywords?: string[];
+  /** Lightroom's hierarchy: "Building|Civic". */
+  keywordPaths?: string[];
+  photographer?: string;
+  copyright?: string;
+  creatorTool?: string;
+  /** The author and year of the work that is shown, from IPTC's Artwork. */
+  artworkCreator?: string;
+  artworkYear?: number;
+};
+
+/** What a container holds, before its metadata blocks are parsed. */
+export type ContainerContents = {
+  /** After the container's own rotation, and before any EXIF orientation. */
+  size: Size;
+  /** A TIFF block or a JPEG header, with EXIF and IPTC. */
+  exifBlock?: Uint8Array;
+  xmpPackets?: Uint8Array[];
+  /** The container's own fields. */
+  fields?: MetadataFields;
+  /** A video's creation time, which has no time zone. */
+  createdAtMs?: number;
+};
+
+const TIMESTAMP_PATTERN =
+  /^(\d{4})(?:[-:/](\d\d)(?:[-:/](\d\d)(?:[T ](\d\d:\d\d)(:\d\d)?(?:[.,]\d+)? ?(Z|[+-][\d:]+)?)?)?)?$/;
+const OFFSET_PATTERN = /^([+-](?:0\d|1[0-4])):?([0-5]\d)?$/;
+
+/** Trimmed, and undefined when nothing is left. */
+export function cleanText(text: string | null | undefined): string | undefined {
+  return text?.replaceAll('\0', '').trim() || undefined;
+}
+
+function parseUtcOffset(text = ''): string {
+  if (text === 'Z') return '+00:00';
+  const [, hours, minutes = '00'] = OFFSET_PATTERN.exec(text) ?? [];
+  return hours ? `${hours}:${minutes}` : '';
+}
+
+/** An EXIF or ISO 8601 date. Zeroed and impossible dates are undefined. */
+export function parseTimestamp(
+  text: string | undefined,
+  offsetText?: string,
+): string | undefined {
+  const match = TIMESTAMP_PATTERN.exec(text ?? '');
+  if (!match || match[1] === '0000') return undefined;
+  const [, year, month = '01', day = '01', time = '00:00', seconds = ':00'] =
+    match;
+  const wallClock = `${year}-${month}-${day}T${time}${seconds}`;
+  // `Date` rolls 30 February over to March, so the text must survive it.
+  const date = new Date(`${wallClock}Z`);
+  const isValid =
+    !Number.isNaN(date.getTime()) && date.toISOString().startsWith(wallClock);
+  return isValid
+    ? wallClock + parseUtcOffset(match[6] ?? offsetText)
+    : undefined;
+}
+
+/** Undefined for NaN, out of range, and the 0,0 that a camera with no fix writes. */
+export function toPosition(lat: number, lng: number): Position | undefined {
+  const isInRange = Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+  return isInRange && (lat !== 0 || lng !== 0) ? {lat, lng} : undefined;
+}
+
+/** Degrees, minutes and seconds as degrees, negative for S and W. */
+export function toDegrees(parts: number[], hemisphere = ''): number {
+  const [degrees = NaN, minutes = 0, seconds = 0] = parts;
+  const magnitude = degrees + minutes / 60 + seconds / 3600;
+  return /^[SW]/i.test(hemisphere) ? -magnitude : magnitude;
+}
+
+/** Lightroom's −1 for a rejected photo is 0. */
+export function parseRating(text: string | undefined): number | undefined {
+  const rating = Math.round(Number(text));
+  return Number.isNaN(rating) ? undefined : Math.min(5, Math.max(0, rating));
+}

@@ -1,0 +1,58 @@
+import {unzlibSync} from 'fflate';
+
+import {createByteCursor} from '../containers/byteCursor';
+import {
+  MalformedFileError,
+  readPrefix,
+  type ByteReader,
+} from '../containers/byteReader';
+import {hasSignature} from '../containers/bytes';
+import {listPngChunks, PNG_XMP_KEYWORD, type PngChunk} from '../containers/png';
+import type {ContainerContents} from './fields';
+import {MAX_XMP_BYTES} from './xmp';
+
+function inflateText(bytes: Uint8Array): Uint8Array {
+  try {
+    // A fixed output buffer bounds the memory that a crafted chunk can take.
+    return unzlibSync(bytes, {out: new Uint8Array(MAX_XMP_BYTES)});
+  } catch (cause) {
+    throw new MalformedFileError('PNG iTXt chunk is not zlib data', {cause});
+  }
+}
+
+function parseTextChunk(payload: Uint8Array): Uint8Array {
+  const cursor = createByteCursor(payload);
+  cursor.readString(); // Keyword
+  const isCompressed = cursor.readUint(1) === 1;
+  cursor.readUint(1); // Compression method
+  cursor.readString(); // Language
+  cursor.readString(); // Translated keyword
+  return isCompressed ? inflateText(cursor.readBytes()) : cursor.readBytes();
+}
+
+async function readXmpPackets(reader: ByteReader, chunks: PngChunk[]) {
+  for (const {type, payload} of chunks) {
+    if (type !== 'iTXt' || payload.length > MAX_XMP_BYTES) continue;
+    const keyword = await readPrefix(reader, payload, PNG_XMP_KEYWORD.length);
+    if (hasSignature(keyword, PNG_XMP_KEYWORD)) {
+      return [parseTextChunk(await reader.read(payload))];
+    }
+  }
+  return [];
+}
+
+export async function readPngContents(
+  reader: ByteReader,
+): Promise<ContainerContents> {
+  const chunks = await listPngChunks(reader);
+  if (chunks[0]?.type !== 'IHDR') {
+    throw new MalformedFileError('PNG does not start with an IHDR chunk');
+  }
+  const header = createByteCursor(await reader.read(chunks[0].payload));
+  const exifChunk = chunks.find(chunk => chunk.type === 'eXIf');
+  return {
+    size: {width: header.readUint(4), height: header.readUint(4)},
+    exifBlock: exifChunk && (await reader.read(exifChunk.payload)),
+    xmpPackets: await readXmpPackets(reader, chunks),
+  };
+}

@@ -1,0 +1,62 @@
+import {
+  parseRating,
+  parseTimestamp,
+  toDegrees,
+  toPosition,
+  type MetadataFields,
+} from './fields';
+import {parseXmpProperties, type XmpName} from './xmpProperties';
+
+/** Larger packets hold depth maps or edit history, and take seconds to parse. */
+export const MAX_XMP_BYTES = 2 * 1024 * 1024;
+
+const DATE_NAMES: XmpName[] = [
+  'exif:DateTimeOriginal',
+  'photoshop:DateCreated',
+  'xmp:CreateDate',
+];
+
+/** "48,53.32N", "48,53,19N", or signed decimal degrees. */
+function parseDegrees(text: string | undefined): number {
+  const [, parts, hemisphere] = /^([\d.,]+) ?([NSEW])$/i.exec(text ?? '') ?? [];
+  return parts
+    ? toDegrees(parts.split(',').map(Number), hemisphere)
+    : Number(text);
+}
+
+/** "1952", "1952-06-01", "c. 1952" or "447 BC". "12th century" is no year. */
+function parseYear(text = ''): number | undefined {
+  const [, digits, era] =
+    /^(?:c\w{0,4}\.? ?)?(\d{1,5})\b( BC)?/i.exec(text) ?? [];
+  if (!digits) return undefined;
+  return era ? -Number(digits) : Number(digits);
+}
+
+/** Throws if `text` is not XMP. */
+export function parseXmp(text: string): MetadataFields {
+  const properties = parseXmpProperties(text);
+  const listValues = (name: XmpName) => properties.get(name);
+  const getText = (name: XmpName) => listValues(name)?.[0];
+  return {
+    capturedAt: DATE_NAMES.map(name => parseTimestamp(getText(name))).find(
+      Boolean,
+    ),
+    position: toPosition(
+      parseDegrees(getText('exif:GPSLatitude')),
+      parseDegrees(getText('exif:GPSLongitude')),
+    ),
+    title: getText('dc:title'),
+    description: getText('dc:description'),
+    rating: parseRating(getText('xmp:Rating')),
+    keywords: listValues('dc:subject'),
+    keywordPaths: listValues('lr:hierarchicalSubject'),
+    photographer: listValues('dc:creator')?.join('; '),
+    copyright: getText('dc:rights'),
+    creatorTool: getText('xmp:CreatorTool'),
+    artworkCreator: listValues('Iptc4xmpExt:AOCreator')?.join(', '),
+    artworkYear: parseYear(
+      getText('Iptc4xmpExt:AODateCreated') ??
+        getText('Iptc4xmpExt:AOCircaDateCreated'),
+    ),
+  };
+}

@@ -1,0 +1,87 @@
+/** Flattens an XMP packet's RDF, in attribute or element form, into values. */
+
+import {DOMParser, type Attr, type Element} from '@xmldom/xmldom';
+
+import {MalformedFileError} from '../containers/byteReader';
+import {cleanText} from './fields';
+
+export const XMP_NAMESPACES = {
+  rdf: 'http://www.w3.org/1999/02/22-rdf-syntax-ns#',
+  dc: 'http://purl.org/dc/elements/1.1/',
+  xmp: 'http://ns.adobe.com/xap/1.0/',
+  exif: 'http://ns.adobe.com/exif/1.0/',
+  photoshop: 'http://ns.adobe.com/photoshop/1.0/',
+  lr: 'http://ns.adobe.com/lightroom/1.0/',
+  Iptc4xmpExt: 'http://iptc.org/std/Iptc4xmpExt/2008-02-29/',
+} as const;
+
+/** A name with the prefix used here. A file may bind any other prefix. */
+export type XmpName = `${keyof typeof XMP_NAMESPACES}:${string}`;
+
+export type XmpProperties = Map<string, string[]>;
+
+const PREFIXES = new Map<string | null, string>(
+  Object.entries(XMP_NAMESPACES).map(([prefix, uri]) => [uri, prefix]),
+);
+
+const ARTWORK: XmpName = 'Iptc4xmpExt:ArtworkOrObject';
+
+function getName(node: Element | Attr): string | undefined {
+  const prefix = PREFIXES.get(node.namespaceURI);
+  return prefix && `${prefix}:${node.localName}`;
+}
+
+function listChildElements(parent: Element): Element[] {
+  return Array.from(parent.childNodes).filter(
+    (node): node is Element => node.nodeType === node.ELEMENT_NODE,
+  );
+}
+
+/** The entries of an array, or the one value. Translations give their default. */
+function listValues(property: Element): string[] {
+  const entries = listChildElements(property).flatMap(listChildElements);
+  const defaultEntry = entries.find(
+    entry => entry.getAttribute('xml:lang') === 'x-default',
+  );
+  const isTranslated = defaultEntry?.parentNode?.localName === 'Alt';
+  const nodes = isTranslated ? [defaultEntry] : entries;
+  return (nodes.length > 0 ? nodes : [property]).flatMap(
+    node => cleanText(node.textContent) ?? [],
+  );
+}
+
+/** Enters no structure but Artwork: the others describe other documents. */
+function collectProperties(element: Element, properties: XmpProperties) {
+  function addProperty(name: string | undefined, values: string[]) {
+    if (name && values[0] && !properties.has(name)) {
+      properties.set(name, values);
+    }
+  }
+  for (const attribute of Array.from(element.attributes)) {
+    addProperty(getName(attribute), [attribute.value.trim()]);
+  }
+  for (const child of listChildElements(element)) {
+    const name = getName(child);
+    if (name === ARTWORK || name?.startsWith('rdf:')) {
+      collectProperties(child, properties);
+    } else if (name) {
+      addProperty(name, listValues(child));
+    }
+  }
+}
+
+/** Throws unless `text` is XML with an `rdf:RDF` element. */
+export function parseXmpProperties(text: string): XmpProperties {
+  // Writers pad a packet with spaces or null bytes.
+  const xml = text.slice(text.indexOf('<'), text.lastIndexOf('>') + 1);
+  // The parser recovers from a bare "&", and still throws on a fatal error.
+  const parser = new DOMParser({locator: false, onError: () => undefined});
+  const root = parser
+    .parseFromString(xml, 'text/xml')
+    .getElementsByTagNameNS(XMP_NAMESPACES.rdf, 'RDF')
+    .item(0);
+  if (!root) throw new MalformedFileError('XMP has no rdf:RDF element');
+  const properties: XmpProperties = new Map();
+  collectProperties(root, properties);
+  return properties;
+}

@@ -2,9 +2,9 @@ import {Pressable} from 'react-native';
 
 import Thumbnail from '@/components/common/Thumbnail';
 import {describeItem} from '@/services/archive/itemDescription';
-import type {Item} from '@/services/archive/records';
+import type {GridItem} from '@/services/browse/gridItems';
 
-type Props = {item: Item; onPress: (item: Item) => void};
+type Props = {item: GridItem; onPress: (item: GridItem) => void};
 
 export default function ItemCell({item, onPress}: Props) {
   return (

@@ -6,22 +6,27 @@ import {View} from 'react-native';
 import AppText from '@/components/common/AppText';
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import type {ItemQuery} from '@/services/archive/itemQuery';
-import {countItemsByMonth, listMonthItems} from '@/services/archive/timeline';
+import {countItemsByMonth} from '@/services/archive/timeline';
+import {listMonthPage, PAGE_SIZE} from '@/services/browse/gridItems';
 import {formatMonth} from '@/utils/dates';
 
 import ItemCell from './ItemCell';
 
 const COLUMN_COUNT = 3;
 
-type Props = {query: ItemQuery};
+type Props = {
+  query: ItemQuery;
+  selectedIds?: ReadonlySet<string>;
+  onToggleItem?: (itemId: string) => void;
+};
 type RowProps = Props & {month: string; offset: number};
 
-function GridRow({query, month, offset}: RowProps) {
-  const {data} = useArchiveQuery(
-    ['monthItems', query, month, offset],
-    archive =>
-      listMonthItems(archive, query, {month, offset, limit: COLUMN_COUNT}),
-  );
+function GridRow({query, month, offset, selectedIds, onToggleItem}: RowProps) {
+  const pageIndex = Math.floor(offset / PAGE_SIZE);
+  const data = useArchiveQuery(
+    ['monthPage', query, month, pageIndex],
+    archive => listMonthPage(archive, query, month, pageIndex),
+  ).data?.slice(offset % PAGE_SIZE);
   return (
     <View>
       {offset === 0 && (
@@ -31,11 +36,16 @@ function GridRow({query, month, offset}: RowProps) {
       )}
       <View className="flex-row gap-0.5 pb-0.5">
         {range(COLUMN_COUNT).map(index => (
-          <View key={index} className="aspect-square flex-1">
+          <View
+            key={index}
+            className={`aspect-square flex-1 ${selectedIds?.has(data?.[index]?.id ?? '') ? 'opacity-50' : ''}`}
+          >
             {data?.[index] && (
               <ItemCell
                 item={data[index]}
-                onPress={({id}) => router.push(`/item/${id}`)}
+                onPress={({id}) =>
+                  onToggleItem ? onToggleItem(id) : router.push(`/item/${id}`)
+                }
               />
             )}
           </View>
@@ -45,7 +55,7 @@ function GridRow({query, month, offset}: RowProps) {
   );
 }
 
-export default function ItemGrid({query}: Props) {
+export default function ItemGrid({query, ...pickerProps}: Props) {
   const {data: months = []} = useArchiveQuery(['months', query], archive =>
     countItemsByMonth(archive, query),
   );
@@ -55,7 +65,9 @@ export default function ItemGrid({query}: Props) {
   return (
     <FlashList
       data={rows}
-      renderItem={({item}) => <GridRow query={query} {...item} />}
+      renderItem={({item}) => (
+        <GridRow query={query} {...pickerProps} {...item} />
+      )}
     />
   );
 }

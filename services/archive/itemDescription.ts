@@ -1,9 +1,12 @@
-import {formatCaption} from './caption';
+import {formatCaption, type CaptionFields} from './caption';
 import {STATUS_LABELS} from './filing';
 import type {Item} from './records';
 
+export type DescriptionFields = CaptionFields &
+  Pick<Item, 'kind' | 'title' | 'status'>;
+
 /** The accessible name of an item: "Photo, Opera House, Public · 2008". */
-export function describeItem(item: Item): string {
+export function describeItem(item: DescriptionFields): string {
   return [
     item.kind === 'video' ? 'Video' : 'Photo',
     item.title,

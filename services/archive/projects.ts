@@ -8,7 +8,8 @@ import {foldText} from '@/utils/foldText';
 import {getTimestamp, type Archive} from './archive';
 import {commitChanges} from './commitChanges';
 import type {Database} from './database';
-import {findRecords} from './recordRows';
+import {updateRecords} from './recordEdits';
+import {findRecords, getRecords} from './recordRows';
 import {createRecordHeader, type Project} from './records';
 import {projects} from './schema/records';
 
@@ -71,4 +72,43 @@ export async function createProject(
     return [{previous: null, next: project}];
   });
   return project.id;
+}
+
+export async function renameProject(
+  archive: Archive,
+  projectId: string,
+  name: string,
+): Promise<void> {
+  await commitChanges(archive, 'user', async tx => {
+    const [previous] = await getRecords(tx, 'project', [projectId]);
+    if (!previous || previous.deleted) {
+      throw new UserFacingError('This project has been deleted.');
+    }
+    const next = {...previous, name: normalizeProjectName(name)};
+    await assertNameAvailable(tx, next);
+    return [{previous, next}];
+  });
+}
+
+export async function setProjectCover(
+  archive: Archive,
+  projectId: string,
+  coverItemId: string,
+): Promise<void> {
+  await updateRecords(archive, 'project', [projectId], {coverItemId});
+}
+
+/**
+ * Leaves the project's items unwritten, so it cannot overwrite their edits from
+ * another device. A `projectId` that names a tombstone means no project.
+ */
+export async function deleteProject(
+  archive: Archive,
+  projectId: string,
+): Promise<void> {
+  await updateRecords(archive, 'project', [projectId], {
+    deleted: true,
+    name: '',
+    coverItemId: null,
+  });
 }

@@ -1,14 +1,44 @@
 /**
- * Search text is folded and has a space before every token, so a substring
- * test for " art" matches only from the start of a word. Each punctuation mark
- * and each character of a script without spaces is a token of its own.
+ * Search text is folded to lower case, and every token is preceded by its
+ * field's upper-case marker and a space: "A alvarA aalto". A substring test for
+ * " art" therefore matches only from the start of a word, and the marker tells
+ * whether the match is in a disabled field. Each punctuation mark and each
+ * character of a script without spaces is a token of its own.
  */
 
+import uniq from 'lodash/uniq';
+
+import type {OptionalField, TagFacet} from '@/constants/fields';
+import {getTermLabel} from '@/constants/vocabulary';
 import {foldText} from '@/utils/foldText';
 
 import {formatYear} from './caption';
 import {getTagLabel, listFilingLabels} from './filing';
-import type {Item} from './records';
+import type {Item, Project} from './records';
+
+/** Stored in the database: a change needs a migration. */
+export const FIELD_MARKERS = {
+  room: 'R',
+  materials: 'M',
+  concepts: 'C',
+  keywords: 'K',
+  title: 'T',
+  author: 'A',
+  year: 'Y',
+  project: 'P',
+  place: 'L',
+  note: 'N',
+} satisfies Partial<Record<OptionalField, string>>;
+
+export type SearchableField = keyof typeof FIELD_MARKERS;
+
+const ALWAYS_ENABLED_MARKER = 'X';
+
+const TAG_MARKERS: Record<TagFacet, string> = {
+  material: FIELD_MARKERS.materials,
+  concept: FIELD_MARKERS.concepts,
+  keyword: FIELD_MARKERS.keywords,
+};
 
 // Thai, Lao, Tibetan, Myanmar, Khmer, kana, Han and Hangul.
 const UNSPACED_SCRIPTS =
@@ -22,31 +52,41 @@ const TOKEN_PATTERN = new RegExp(
 // "Aalto, Alvar" should find "Alvar Aalto".
 const TRAILING_PUNCTUATION = /([^,.;:])[,.;:]+$/;
 
-function tokenizeText(text: string): string {
-  const tokens = foldText(text).match(TOKEN_PATTERN);
-  return tokens ? ` ${tokens.join(' ')}` : '';
+function tokenizeText(text: string): string[] {
+  return foldText(text).match(TOKEN_PATTERN) ?? [];
 }
 
-/** `item` must already have its disabled fields hidden. */
-export function buildSearchText(item: Item, projectName?: string): string {
-  const fields = [
-    ...listFilingLabels(item),
-    ...item.tags.map(getTagLabel),
-    item.title,
-    item.author,
-    item.year === null ? null : formatYear(item.year),
-    projectName,
-    item.placeName,
-    item.note,
-    item.recognisedText,
-  ];
-  return fields.flatMap(text => (text ? tokenizeText(text) : [])).join('\n');
+function markTokens(marker: string, text: string | null): string {
+  return text ? ['', ...tokenizeText(text)].join(`${marker} `) : '';
 }
 
-/** The substrings that search text must all contain to match `query`. */
-export function parseSearchTerms(query: string): string[] {
-  const terms = query
-    .split(/\s+/)
-    .map(word => tokenizeText(word.replace(TRAILING_PUNCTUATION, '$1')));
-  return [...new Set(terms)].filter(Boolean);
+export function buildItemSearchText(item: Item): string {
+  const filingLabels = listFilingLabels({...item, room: null});
+  const year = item.year === null ? null : formatYear(item.year);
+  return [
+    ...filingLabels.map(label => markTokens(ALWAYS_ENABLED_MARKER, label)),
+    ...item.tags.map(tag =>
+      markTokens(TAG_MARKERS[tag.facet], getTagLabel(tag)),
+    ),
+    markTokens(FIELD_MARKERS.room, item.room && getTermLabel(item.room)),
+    markTokens(FIELD_MARKERS.title, item.title),
+    markTokens(FIELD_MARKERS.author, item.author),
+    markTokens(FIELD_MARKERS.year, year),
+    markTokens(FIELD_MARKERS.place, item.placeName),
+    markTokens(FIELD_MARKERS.note, item.note),
+    markTokens(ALWAYS_ENABLED_MARKER, item.recognisedText),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+export function buildProjectSearchText(project: Project): string {
+  return markTokens(FIELD_MARKERS.project, project.name);
+}
+
+/** The tokens of each word in `query`. A word's tokens must match in a row. */
+export function parseSearchWords(query: string): string[][] {
+  return uniq(query.split(/\s+/))
+    .map(word => tokenizeText(word.replace(TRAILING_PUNCTUATION, '$1')))
+    .filter(tokens => tokens.length > 0);
 }

@@ -1,0 +1,62 @@
+/** The rows of a grid, computed from month counts without reading any item. */
+
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
+
+import type {MonthCount} from '@/services/archive/timeline';
+
+export type GridRow = {
+  kind: 'header' | 'cells';
+  month: string;
+  /** The index of the row's first item in all results. */
+  itemIndex: number;
+  /** The index of the row's first item in its month. */
+  monthOffset: number;
+  /** The number of items in the row, or for a header in its month. */
+  itemCount: number;
+};
+
+export type YearStart = {year: string; rowIndex: number};
+
+export type GridLayout = {
+  columnCount: number;
+  rows: GridRow[];
+  headerIndexes: number[];
+  yearStarts: YearStart[];
+};
+
+export function buildGridLayout(
+  months: MonthCount[],
+  columnCount: number,
+): GridLayout {
+  const rows: GridRow[] = [];
+  const headerIndexes: number[] = [];
+  const yearStarts: YearStart[] = [];
+  let itemIndex = 0;
+
+  for (const {month, itemCount} of months) {
+    const year = month.slice(0, 4);
+    if (yearStarts.at(-1)?.year !== year) {
+      yearStarts.push({year, rowIndex: rows.length});
+    }
+    headerIndexes.push(rows.length);
+    rows.push({kind: 'header', month, itemIndex, monthOffset: 0, itemCount});
+    for (let offset = 0; offset < itemCount; offset += columnCount) {
+      rows.push({
+        kind: 'cells',
+        month,
+        itemIndex: itemIndex + offset,
+        monthOffset: offset,
+        itemCount: Math.min(columnCount, itemCount - offset),
+      });
+    }
+    itemIndex += itemCount;
+  }
+  return {columnCount, rows, headerIndexes, yearStarts};
+}
+
+/** The index of the row of cells that holds the item at `itemIndex`. */
+export function findRowIndex(rows: GridRow[], itemIndex: number): number {
+  return (
+    sortedLastIndexBy<{itemIndex: number}>(rows, {itemIndex}, 'itemIndex') - 1
+  );
+}

@@ -3,6 +3,8 @@ const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/$1',
 };
 
+const COMMON_SETUP = '<rootDir>/__tests__/support/setupCommon.ts';
+
 /** Dependencies that are published only as ES modules or as source. */
 const ESM_PACKAGES = 'd3-|internmap|kdbush|supercluster|@shopify';
 const NATIVE_PACKAGES =
@@ -21,7 +23,10 @@ function createNodeProject(name) {
     },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES}|expo/)`],
     moduleNameMapper,
-    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupNode.ts'],
+    setupFilesAfterEnv: [
+      COMMON_SETUP,
+      '<rootDir>/__tests__/support/setupNode.ts',
+    ],
   };
 }
 
@@ -35,7 +40,10 @@ function createPhoneProject(platform) {
       '/node_modules/@react-native/babel-preset/',
     ],
     moduleNameMapper,
-    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupPhone.ts'],
+    setupFilesAfterEnv: [
+      COMMON_SETUP,
+      '<rootDir>/__tests__/support/setupPhone.ts',
+    ],
   };
 }
 

@@ -8,8 +8,6 @@ import 'react-native-gesture-handler/jestSetup';
 import {readdirSync} from 'node:fs';
 import path from 'node:path';
 
-import {removeTemporaryDirectories} from './temporaryDirectory';
-
 function registerFakes(directoryName: string, modulePrefix: string) {
   const directory = path.join(__dirname, '../fakes', directoryName);
   for (const fileName of readdirSync(directory)) {
@@ -22,5 +20,3 @@ function registerFakes(directoryName: string, modulePrefix: string) {
 
 registerFakes('packages', '');
 registerFakes('modules', '@/modules/');
-
-afterAll(removeTemporaryDirectories);

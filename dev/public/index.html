@@ -19,6 +19,11 @@
       body > div > img {
         display: inline-block;
       }
+      /* A covered screen keeps its layout, as on a phone. Lists measure it. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -4,12 +4,16 @@ import {
   fileStoreContract,
   preferencesContract,
 } from '@/__tests__/contracts/storage';
-import {permissionsContract} from '@/__tests__/contracts/system';
+import {
+  appListingContract,
+  permissionsContract,
+} from '@/__tests__/contracts/system';
 
 import {getCells, openApp, setDevControl} from './support/app';
 import {testStandInContract} from './support/standIns';
 import {expect, test} from './support/test';
 
+testStandInContract('app listing', appListingContract);
 testStandInContract('files', fileStoreContract);
 testStandInContract('preferences', preferencesContract);
 testStandInContract('permissions', permissionsContract, (device, page) => ({

@@ -1,6 +1,10 @@
 import {expect} from 'expect';
 
-import type {PermissionName, Permissions} from '@/services/capabilities/system';
+import type {
+  PermissionName,
+  Permissions,
+  SystemCapabilities,
+} from '@/services/capabilities/system';
 
 import type {Contract} from './contract';
 
@@ -33,5 +37,15 @@ export const permissionsContract: Contract<Subject> = {
       await denyPermission(name);
       expect(await permissions.request(name)).toBe('denied');
     }
+  },
+};
+
+export const appListingContract: Contract<SystemCapabilities> = {
+  async 'the version comes from the app config'({appListing}) {
+    expect(await appListing.getVersion()).toMatch(/^\d+\.\d+\.\d+$/);
+  },
+
+  async 'there is no store URL without a store id'({appListing}) {
+    expect(await appListing.getStoreUrl()).toBeNull();
   },
 };

@@ -3,9 +3,11 @@ import {BackHandler} from 'react-native';
 
 import type {SystemCapabilities} from '@/services/capabilities/system';
 
+import {appListing} from './appListing';
 import {permissions} from './permissions';
 
 export const systemCapabilities: SystemCapabilities = {
+  appListing,
   permissions,
   shareFile: (uri, mimeType) => shareAsync(uri, {mimeType}),
   subscribeToBackButton(listener) {

@@ -11,7 +11,16 @@ export type Permissions = {
   openSettings(): Promise<void>;
 };
 
+export type AppListing = {
+  getVersion(): string;
+  /** Null while the app config has no store id for this platform. */
+  getStoreUrl(): string | null;
+  openReviewPage(storeUrl: string): Promise<void>;
+  shareMessage(message: string): Promise<void>;
+};
+
 export type SystemCapabilities = {
+  appListing: AppListing;
   permissions: Permissions;
   /** Opens the share sheet for one file, under the file's own name. */
   shareFile: (uri: string, mimeType: string) => Promise<void>;

@@ -2,6 +2,7 @@ import pull from 'lodash/pull';
 
 import {usePermissionControls} from '@/dev/controls/systemControls';
 import {useDevPanelStore} from '@/dev/panel/devPanelStore';
+import {appListing} from '@/device/system/appListing';
 import type {SystemCapabilities} from '@/services/capabilities/system';
 
 import {readBlob} from '../storage/blobs';
@@ -27,6 +28,7 @@ async function downloadFile(uri: string, mimeType: string): Promise<void> {
 }
 
 export const systemCapabilities: SystemCapabilities = {
+  appListing,
   permissions: {
     getStatus: async name => usePermissionControls.getState()[name],
     async request(name) {

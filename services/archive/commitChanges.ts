@@ -7,11 +7,14 @@ import {updateBrowseIndex} from './browseIndex';
 import {insertRows, isOneOf} from './bulkSql';
 import type {Database} from './database';
 import {normalizeItem} from './filing';
+import {forgetPurgedEdits, trackLocalEdits} from './localEdits';
+import {trackMediaChanges} from './mediaTracking';
 import {storeRecords} from './recordRows';
 import {
   filterChanges,
   parseRecord,
   type ArchiveRecord,
+  type Item,
   type RecordChange,
 } from './records';
 import {changeQueue, trashEntries} from './schema/records';
@@ -23,6 +26,7 @@ function normalizeChange({previous, next}: RecordChange): RecordChange {
 /**
  * A user edit takes the later of now and the previous stamp plus 1 ms.
  * Background work takes only the latter, so it never beats an edit elsewhere.
+ * Neither does a purge: the user's edit was the move to the trash.
  */
 function stampChange(
   archive: Archive,
@@ -31,7 +35,8 @@ function stampChange(
 ): RecordChange {
   const base = previous ?? next;
   const earliestMs = Date.parse(base.updatedAt) + 1;
-  const isUserEdit = origin === 'user';
+  const isPurge = next.record === 'item' && next.deleted;
+  const isUserEdit = origin === 'user' && !isPurge;
   const updatedAt = new Date(
     isUserEdit ? Math.max(archive.getTime(), earliestMs) : earliestMs,
   ).toISOString();
@@ -57,10 +62,10 @@ function finalizeChanges(
 
 async function updateTrashEntries(
   tx: Database,
-  changes: RecordChange[],
+  changes: RecordChange<Item>[],
   seenAt: string,
 ) {
-  const movedItems = filterChanges(changes, 'item')
+  const movedItems = changes
     .filter(
       ({previous, next}) => (previous?.deletedAt ?? null) !== next.deletedAt,
     )
@@ -97,9 +102,15 @@ export async function commitChanges<Value extends ArchiveRecord>(
   const committed = await archive.runTransaction(async tx => {
     const changes = finalizeChanges(archive, origin, await prepareChanges(tx));
     const records = changes.map(({next}) => next);
+    const itemChanges = filterChanges(changes, 'item');
     await storeRecords(tx, records);
     await updateBrowseIndex(tx, changes);
-    await updateTrashEntries(tx, changes, getTimestamp(archive));
+    await updateTrashEntries(tx, itemChanges, getTimestamp(archive));
+    await trackMediaChanges(tx, itemChanges);
+    await forgetPurgedEdits(tx, itemChanges);
+    if (origin === 'user') {
+      await trackLocalEdits(tx, archive.deviceId, itemChanges);
+    }
     if (origin !== 'sync') await enqueueForSync(tx, records);
     return changes;
   });

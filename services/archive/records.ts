@@ -87,6 +87,10 @@ const projectSchema = recordHeader.extend({
   name: z.string(),
   createdAt: instant,
   coverItemId: id.nullable(),
+  /** On a tombstone: the project of the same name that replaced this one. */
+  mergedIntoId: id.optional(),
+  /** The projects that this one is known to have replaced. */
+  mergedIds: z.array(id).optional(),
 });
 
 const boardSchema = recordHeader.extend({

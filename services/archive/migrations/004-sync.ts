@@ -1,1 +1,61 @@
-export default '';
+export default `
+CREATE TABLE localEdits (
+  itemId TEXT NOT NULL,
+  field TEXT NOT NULL,
+  deviceId TEXT NOT NULL,
+  editedAt TEXT NOT NULL,
+  PRIMARY KEY (itemId, field)
+) WITHOUT ROWID;
+
+CREATE TABLE editConflicts (
+  id INTEGER PRIMARY KEY AUTOINCREMENT,
+  itemId TEXT NOT NULL,
+  fields TEXT NOT NULL,
+  lostVersion TEXT NOT NULL
+);
+CREATE INDEX editConflictsByItem ON editConflicts (itemId);
+
+CREATE TABLE projectMoves (
+  itemId TEXT PRIMARY KEY NOT NULL,
+  sourceId TEXT NOT NULL,
+  targetId TEXT NOT NULL
+) WITHOUT ROWID;
+
+CREATE TABLE syncFiles (
+  bucketPath TEXT NOT NULL,
+  name TEXT NOT NULL,
+  size INTEGER,
+  recordId TEXT NOT NULL,
+  hash TEXT NOT NULL,
+  state TEXT NOT NULL,
+  PRIMARY KEY (bucketPath, name)
+);
+CREATE INDEX syncFilesByRecord ON syncFiles (recordId, hash, state);
+CREATE INDEX syncFilesUnsupported ON syncFiles (state)
+  WHERE state = 'unsupported';
+
+CREATE TABLE completeBuckets (
+  path TEXT PRIMARY KEY NOT NULL
+) WITHOUT ROWID;
+
+CREATE TABLE syncMedia (
+  id INTEGER PRIMARY KEY AUTOINCREMENT,
+  itemId TEXT NOT NULL,
+  directory TEXT NOT NULL,
+  name TEXT NOT NULL,
+  shard TEXT NOT NULL,
+  state TEXT NOT NULL,
+  recheckCount INTEGER NOT NULL
+);
+CREATE INDEX syncMediaByItem ON syncMedia (itemId);
+CREATE INDEX syncMediaByShard ON syncMedia (shard);
+CREATE INDEX syncMediaByState ON syncMedia (state, directory);
+CREATE INDEX syncMediaToRecheck ON syncMedia (recheckCount)
+  WHERE recheckCount > 0;
+
+CREATE TABLE pendingUploads (
+  path TEXT PRIMARY KEY NOT NULL,
+  recordId TEXT NOT NULL,
+  isMedia INTEGER NOT NULL
+) WITHOUT ROWID;
+`;

@@ -1,0 +1,88 @@
+/** Merges records from the sync store or from an exported archive. */
+
+import differenceBy from 'lodash/differenceBy';
+
+import type {Archive} from './archive';
+import {commitChanges} from './commitChanges';
+import type {Database} from './database';
+import {keepOverwrittenEdits, listConflictFiles} from './localEdits';
+import {removeScheduledMedia, scheduleMediaRemoval} from './mediaCleanup';
+import {listMediaFiles, type MediaFile} from './mediaFiles';
+import {mergeSameNamedProjects} from './projectMerge';
+import {getRecords, RECORD_TYPES} from './recordRows';
+import {
+  filterChanges,
+  type ArchiveRecord,
+  type Item,
+  type RecordChange,
+  type RecordType,
+} from './records';
+import {compareVersions} from './recordVersions';
+
+async function selectWinners(
+  tx: Database,
+  type: RecordType,
+  records: readonly ArchiveRecord[],
+): Promise<RecordChange[]> {
+  const candidates = records.filter(({record}) => record === type);
+  if (candidates.length === 0) return [];
+  const storedRecords = await getRecords(
+    tx,
+    type,
+    candidates.map(({id}) => id),
+  );
+  const storedById = new Map(storedRecords.map(record => [record.id, record]));
+
+  const changesById = new Map<string, RecordChange>();
+  for (const next of candidates) {
+    const previous = storedById.get(next.id) ?? null;
+    const latest = changesById.get(next.id)?.next ?? previous;
+    if (latest === null || compareVersions(next, latest) > 0) {
+      changesById.set(next.id, {previous, next});
+    }
+  }
+  return [...changesById.values()];
+}
+
+function listReplacedFiles(
+  changes: RecordChange<Item>[],
+  conflictFiles: MediaFile[],
+) {
+  return differenceBy(
+    changes.flatMap(({previous}) => (previous ? listMediaFiles(previous) : [])),
+    changes.flatMap(({next}) => listMediaFiles(next)),
+    conflictFiles,
+    file => `${file.directory}/${file.name}`,
+  );
+}
+
+/**
+ * Stores those of `records` that beat the stored version, and returns them.
+ * Removes the local files that only the replaced versions named. Idempotent.
+ */
+export async function mergeRecords(
+  archive: Archive,
+  records: readonly ArchiveRecord[],
+  origin: 'sync' | 'restore',
+): Promise<RecordChange[]> {
+  const committed = await commitChanges(archive, origin, async tx => {
+    let changes: RecordChange[] = [];
+    for (const type of RECORD_TYPES) {
+      changes = changes.concat(await selectWinners(tx, type, records));
+    }
+    const itemChanges = filterChanges(changes, 'item');
+    const conflicts = await keepOverwrittenEdits(
+      tx,
+      archive.deviceId,
+      itemChanges,
+    );
+    await scheduleMediaRemoval(
+      tx,
+      listReplacedFiles(itemChanges, conflicts.flatMap(listConflictFiles)),
+    );
+    return changes;
+  });
+  await removeScheduledMedia(archive);
+  await mergeSameNamedProjects(archive);
+  return committed;
+}

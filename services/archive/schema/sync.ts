@@ -1,0 +1,80 @@
+/** This device's bookkeeping for merging and for the sync store. */
+
+import {integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+
+import type {EditableField} from '../editableFields';
+import type {MediaDirectory} from '../mediaFiles';
+import type {Item} from '../records';
+
+/** The item fields whose current value was set by the user on this device. */
+export const localEdits = sqliteTable('localEdits', {
+  itemId: text().notNull(),
+  field: text().$type<EditableField>().notNull(),
+  deviceId: text().notNull(),
+  editedAt: text().notNull(),
+});
+
+/** Local edits that lost to a version which had not seen them. */
+export const editConflicts = sqliteTable('editConflicts', {
+  id: integer().primaryKey(),
+  itemId: text().notNull(),
+  fields: text({mode: 'json'}).$type<EditableField[]>().notNull(),
+  lostVersion: text({mode: 'json'}).$type<Item>().notNull(),
+});
+
+/** Items that this device moved in a project merge, so it can be reversed. */
+export const projectMoves = sqliteTable('projectMoves', {
+  itemId: text().primaryKey(),
+  sourceId: text().notNull(),
+  targetId: text().notNull(),
+});
+
+/**
+ * - `verified`: written here, or read and merged.
+ * - `superseded`: not merged, because this version or a later one is known.
+ * - `unsupported`: intact, in a format that this release cannot read.
+ */
+export type SyncFileState = 'verified' | 'superseded' | 'unsupported';
+
+/** The store's record files that need no further reading. */
+export const syncFiles = sqliteTable('syncFiles', {
+  bucketPath: text().notNull(),
+  name: text().notNull(),
+  size: integer(),
+  recordId: text().notNull(),
+  hash: text().notNull(),
+  state: text().$type<SyncFileState>().notNull(),
+});
+
+/** Buckets that have been read whole. */
+export const completeBuckets = sqliteTable('completeBuckets', {
+  path: text().primaryKey(),
+});
+
+/**
+ * - `unchecked`: not yet compared with the store.
+ * - `upload`, `download`: only on this device, or only in the store.
+ * - `synced`, `missing`: in both, or in neither.
+ * - `remove`: its item is a tombstone.
+ */
+export type MediaState =
+  'unchecked' | 'upload' | 'download' | 'synced' | 'missing' | 'remove';
+
+/** One row for each file of each developed item. */
+export const syncMedia = sqliteTable('syncMedia', {
+  id: integer().primaryKey(),
+  itemId: text().notNull(),
+  directory: text().$type<MediaDirectory>().notNull(),
+  name: text().notNull(),
+  shard: text().notNull(),
+  state: text().$type<MediaState>().notNull(),
+  /** How many more syncs check the file, whatever its state. */
+  recheckCount: integer().notNull(),
+});
+
+/** Files written to the store that its cloud has not confirmed. */
+export const pendingUploads = sqliteTable('pendingUploads', {
+  path: text().primaryKey(),
+  recordId: text().notNull(),
+  isMedia: integer({mode: 'boolean'}).notNull(),
+});

@@ -1,4 +1,4 @@
-import {BackHandler} from 'react-native';
+import {Appearance, BackHandler} from 'react-native';
 
 import {systemCapabilities} from '@/device/system';
 
@@ -41,4 +41,13 @@ test('a back button subscriber consumes the press', () => {
 
   expect(isConsumed).toBe(true);
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('the %s appearance reaches the system as %s', (appearance, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  systemCapabilities.setColorScheme(appearance);
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });

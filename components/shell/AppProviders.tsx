@@ -1,11 +1,12 @@
 import {PortalProvider} from '@gorhom/portal';
 import {QueryClientProvider} from '@tanstack/react-query';
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {useArchiveQueryClient} from '@/hooks/useArchiveQueryClient';
 import {ServicesContext} from '@/hooks/useServices';
 import type {Services} from '@/services/services';
+import {useAppearanceStore} from '@/store/appearanceStore';
 import {useOverlayStore} from '@/store/overlayStore';
 
 import ToastHost from './ToastHost';
@@ -15,6 +16,11 @@ type Props = {services: Services; children: ReactNode};
 export default function AppProviders({services, children}: Props) {
   const queryClient = useArchiveQueryClient(services.archive);
   const hasOverlay = useOverlayStore(state => state.overlayIds.length > 0);
+  const appearance = useAppearanceStore(state => state.appearance);
+
+  useEffect(() => {
+    services.device.setColorScheme(appearance);
+  }, [appearance, services]);
 
   return (
     <ServicesContext value={services}>

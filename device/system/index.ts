@@ -1,5 +1,5 @@
 import {shareAsync} from 'expo-sharing';
-import {BackHandler} from 'react-native';
+import {Appearance, BackHandler} from 'react-native';
 
 import type {SystemCapabilities} from '@/services/capabilities/system';
 
@@ -9,6 +9,8 @@ import {permissions} from './permissions';
 export const systemCapabilities: SystemCapabilities = {
   appListing,
   permissions,
+  setColorScheme: scheme =>
+    Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
   shareFile: (uri, mimeType) => shareAsync(uri, {mimeType}),
   subscribeToBackButton(listener) {
     const subscription = BackHandler.addEventListener(

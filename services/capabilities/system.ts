@@ -1,3 +1,5 @@
+import type {ColorScheme} from '@/constants/theme';
+
 export type Unsubscribe = () => void;
 
 export type PermissionName = 'camera' | 'microphone' | 'location' | 'photos';
@@ -22,6 +24,8 @@ export type AppListing = {
 export type SystemCapabilities = {
   appListing: AppListing;
   permissions: Permissions;
+  /** Themes what the system draws: keyboards, pickers and the map. */
+  setColorScheme: (scheme: ColorScheme | 'system') => void;
   /** Opens the share sheet for one file, under the file's own name. */
   shareFile: (uri: string, mimeType: string) => Promise<void>;
   /** Android's back button. Only the latest subscriber is called. */

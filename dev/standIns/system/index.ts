@@ -38,6 +38,10 @@ export const systemCapabilities: SystemCapabilities = {
     },
     openSettings: async () => useDevPanelStore.setState({isOpen: true}),
   },
+  setColorScheme(scheme) {
+    document.body.style.colorScheme =
+      scheme === 'system' ? 'light dark' : scheme;
+  },
   shareFile: downloadFile,
   subscribeToBackButton(listener) {
     backListeners.push(listener);

@@ -9,6 +9,8 @@ export const MAX_TEXT_LENGTHS = {
   note: 10_000,
 } as const;
 
+export const MAX_KEYWORDS_PER_ENTRY = 50;
+
 /** Negative years are before the common era. There is no year 0. */
 export const MIN_YEAR = -99_999;
 export const MAX_YEAR = 2200;

@@ -47,15 +47,24 @@ export function listFilingLabels(filing: Filing): string[] {
     .map(getTermLabel);
 }
 
-/** Drops terms whose parent changed and repeated tags, and derives status. */
+/** Drops terms whose parent changed. */
+export function normalizeFiling(filing: Filing): Filing {
+  const category = keepIfChild(filing.category, filing.type);
+  return {
+    type: filing.type,
+    category,
+    value: keepIfChild(filing.value, category),
+    room: filing.type === 'building' ? filing.room : null,
+  };
+}
+
+/** Normalizes the filing, drops repeated tags and derives status. */
 export function normalizeItem(item: Item): Item {
-  const category = keepIfChild(item.category, item.type);
+  const filing = normalizeFiling(item);
   return {
     ...item,
-    category,
-    value: keepIfChild(item.value, category),
-    room: item.type === 'building' ? item.room : null,
-    status: deriveStatus(item.type, category),
+    ...filing,
+    status: deriveStatus(filing.type, filing.category),
     tags: uniqBy(item.tags, getTagKey),
   };
 }

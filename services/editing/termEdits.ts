@@ -1,7 +1,7 @@
 /** Reads and sets any vocabulary term on an item, whichever field holds it. */
 
 import {getTerm, ITEM_TYPES} from '@/constants/vocabulary';
-import {getTagKey} from '@/services/archive/filing';
+import {getTagKey, type Filing} from '@/services/archive/filing';
 import type {Item, Tag} from '@/services/archive/records';
 
 export type TermField =
@@ -12,6 +12,10 @@ export function getTermField(termId: string): TermField {
   if (!term) throw new Error(`termId "${termId}" is not in the vocabulary`);
   const isValue = getTerm(term.parentId ?? '')?.facet === 'category';
   return isValue ? 'value' : term.facet;
+}
+
+export function isTagField(field: TermField): field is 'material' | 'concept' {
+  return field === 'material' || field === 'concept';
 }
 
 export function hasTerm(item: Item, termId: string): boolean {
@@ -31,7 +35,7 @@ export function setTag(tags: Tag[], tag: Tag, isSelected: boolean): Tag[] {
 }
 
 /** The fields that file an item under `termId` and all of its ancestors. */
-function getFilingPath(termId: string): Partial<Item> {
+export function getFilingPath(termId: string): Partial<Filing> {
   const parentId = getTerm(termId)?.parentId;
   return parentId
     ? {...getFilingPath(parentId), [getTermField(termId)]: termId}
@@ -45,7 +49,7 @@ export function setTerm(
   isSelected: boolean,
 ): Partial<Item> {
   const field = getTermField(termId);
-  if (field === 'material' || field === 'concept') {
+  if (isTagField(field)) {
     return {tags: setTag(item.tags, {facet: field, value: termId}, isSelected)};
   }
   if (isSelected) return getFilingPath(termId);

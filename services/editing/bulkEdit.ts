@@ -1,0 +1,36 @@
+import {runInBatches} from '@/services/archive/batches';
+import type {Item, RecordChange} from '@/services/archive/records';
+import type {JobOptions} from '@/utils/cancellation';
+
+import {createUndoEntry, type UndoEntry} from './undo';
+
+export type BatchEditor = (ids: string[]) => Promise<RecordChange<Item>[]>;
+
+export type BulkEditResult = {
+  /** One for each item that changed. */
+  undoEntries: UndoEntry[];
+  /** The failure or cancellation that stopped the edit early. */
+  error?: unknown;
+};
+
+/** Never rejects, so that batches committed before an error can be undone. */
+export async function applyBulkEdit(
+  itemIds: readonly string[],
+  editBatch: BatchEditor,
+  options?: JobOptions,
+): Promise<BulkEditResult> {
+  const undoEntries: UndoEntry[] = [];
+
+  async function editAndRecord(ids: string[]) {
+    for (const {previous, next} of await editBatch(ids)) {
+      if (previous) undoEntries.push(createUndoEntry(previous, next));
+    }
+  }
+
+  try {
+    await runInBatches(itemIds, editAndRecord, options);
+    return {undoEntries};
+  } catch (error) {
+    return {undoEntries, error};
+  }
+}

@@ -3,7 +3,7 @@ import chunk from 'lodash/chunk';
 import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';
 
 // Small enough that taps and other queries are served between transactions.
-const BATCH_SIZE = 250;
+export const BATCH_SIZE = 250;
 
 /** Reports progress after each batch, and can be cancelled between batches. */
 export async function runInBatches<Value>(

@@ -40,11 +40,14 @@ export function toggleTag(tags: Tag[], tag: Tag): Tag[] {
   return otherTags.length < tags.length ? otherTags : [...tags, tag];
 }
 
-/** The labels from type down to value or room: Building, Civic, Atrium. */
+/** The term ids from type down to value or room. */
+export function listFilingIds({type, category, value, room}: Filing): string[] {
+  return [type, category, value, room].filter(id => id !== null);
+}
+
+/** "Building", "Civic", "Atrium" */
 export function listFilingLabels(filing: Filing): string[] {
-  return [filing.type, filing.category, filing.value, filing.room]
-    .filter(id => id !== null)
-    .map(getTermLabel);
+  return listFilingIds(filing).map(getTermLabel);
 }
 
 /** Drops terms whose parent changed. */

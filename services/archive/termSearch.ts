@@ -9,7 +9,7 @@ import {foldText} from '@/utils/foldText';
 type TermNames = {term: Term; label: string; aliases: string[]};
 
 /** Folded, with one space before each word: " brise soleil". */
-function normalizeName(name: string): string {
+export function toWordSearchText(name: string): string {
   const words = foldText(name).match(/[^\s-]+/g) ?? [];
   return words.map(word => ` ${word}`).join('');
 }
@@ -17,8 +17,8 @@ function normalizeName(name: string): string {
 const listTermNames = once((): TermNames[] =>
   TERMS.map(term => ({
     term,
-    label: normalizeName(term.label),
-    aliases: term.aliases.map(normalizeName),
+    label: toWordSearchText(term.label),
+    aliases: term.aliases.map(toWordSearchText),
   })),
 );
 
@@ -37,7 +37,7 @@ function rankMatch({label, aliases}: TermNames, query: string): number {
 
 /** Terms with a name that matches from the start of a word, best first. */
 export function findTerms(text: string): Term[] {
-  const query = normalizeName(text);
+  const query = toWordSearchText(text);
   if (query === '') return [];
   const matches = listTermNames()
     .map(names => ({term: names.term, rank: rankMatch(names, query)}))

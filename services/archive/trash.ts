@@ -1,25 +1,78 @@
 /** Recently deleted. Retention counts from when this device saw a deletion. */
 
 import {desc, lte, type SQL} from 'drizzle-orm';
+import clamp from 'lodash/clamp';
 
 import {TRASH_RETENTION_DAYS} from '@/constants/limits';
+import type {JobOptions} from '@/utils/cancellation';
 
 import type {Archive} from './archive';
 import {runInBatches} from './batches';
-import {purgeItems} from './items';
+import {getItems, purgeItems, updateItems} from './items';
 import {removeScheduledMedia} from './mediaCleanup';
+import type {Item, RecordChange} from './records';
 import {trashEntries} from './schema/records';
 
 const MS_PER_DAY = 86_400_000;
 const RETENTION_MS = TRASH_RETENTION_DAYS * MS_PER_DAY;
 
-async function listTrashedIds(archive: Archive, condition?: SQL) {
-  const rows = await archive.db
+export type TrashedItem = {item: Item; remainingDays: number};
+
+export async function countTrashedItems({db}: Archive): Promise<number> {
+  return db.$count(trashEntries);
+}
+
+export async function listTrashedIds(
+  {db}: Archive,
+  condition?: SQL,
+): Promise<string[]> {
+  const rows = await db
     .select({id: trashEntries.itemId})
     .from(trashEntries)
-    .where(condition)
-    .orderBy(desc(trashEntries.seenAt));
+    .where(condition);
   return rows.map(row => row.id);
+}
+
+function getRemainingDays(archive: Archive, seenAt: string): number {
+  const remainingMs = Date.parse(seenAt) + RETENTION_MS - archive.getTime();
+  return clamp(Math.ceil(remainingMs / MS_PER_DAY), 0, TRASH_RETENTION_DAYS);
+}
+
+/** The most recently deleted first. */
+export async function listTrashedItems(
+  archive: Archive,
+  {offset, limit}: {offset: number; limit: number},
+): Promise<TrashedItem[]> {
+  const entries = await archive.db
+    .select()
+    .from(trashEntries)
+    .orderBy(desc(trashEntries.seenAt), trashEntries.itemId)
+    .limit(limit)
+    .offset(offset);
+  const trashedItems = await getItems(
+    archive,
+    entries.map(entry => entry.itemId),
+  );
+  return entries.flatMap(({itemId, seenAt}) => {
+    const item = trashedItems.find(({id}) => id === itemId);
+    return item ? {item, remainingDays: getRemainingDays(archive, seenAt)} : [];
+  });
+}
+
+export function restoreItems(
+  archive: Archive,
+  ids: readonly string[],
+): Promise<RecordChange<Item>[]> {
+  return updateItems(archive, ids, {deletedAt: null});
+}
+
+/** Purges `ids` before they expire. */
+export function deleteItemsNow(
+  archive: Archive,
+  ids: readonly string[],
+  options?: JobOptions,
+): Promise<void> {
+  return runInBatches(ids, batch => purgeItems(archive, batch), options);
 }
 
 /** Also removes the files that an interrupted purge left behind. */

@@ -13,7 +13,7 @@ export type BulkEditResult = {
   error?: unknown;
 };
 
-/** Never rejects, so that batches committed before an error can be undone. */
+/** Rejects only if nothing changed, so that a partial edit can be undone. */
 export async function applyBulkEdit(
   itemIds: readonly string[],
   editBatch: BatchEditor,
@@ -31,6 +31,7 @@ export async function applyBulkEdit(
     await runInBatches(itemIds, editAndRecord, options);
     return {undoEntries};
   } catch (error) {
+    if (undoEntries.length === 0) throw error;
     return {undoEntries, error};
   }
 }

@@ -9,17 +9,14 @@ import {getTagKey, type Filing} from '@/services/archive/filing';
 import type {Item, Tag} from '@/services/archive/records';
 import {items} from '@/services/archive/schema/records';
 
-import type {InputValue} from './textInput';
+import {
+  SINGLE_LINE_FIELDS,
+  type InputValue,
+  type SingleLineField,
+} from './textInput';
 
-export const BULK_INPUT_FIELDS = [
-  'title',
-  'author',
-  'year',
-  'placeName',
-] as const;
-export type BulkInputField = (typeof BULK_INPUT_FIELDS)[number];
-
-type SummaryField = BulkInputField | 'projectId' | 'rating' | 'favourite';
+export type SummaryField =
+  SingleLineField | 'projectId' | 'rating' | 'favourite';
 
 /** True for all items of the selection, "mixed" for some, false for none. */
 export type Coverage = boolean | 'mixed';
@@ -31,7 +28,7 @@ export type SelectionSummary = {
   /** By `getTagKey`. */
   tagCounts: Record<string, {tag: Tag; itemCount: number}>;
   /** Undefined for a field that differs between items. */
-  sharedValues: Partial<Record<BulkInputField, InputValue>>;
+  sharedValues: Partial<Record<SingleLineField, InputValue>>;
 };
 
 export function getCoverage<Value>(values: Value[], expected: Value): Coverage {
@@ -84,7 +81,7 @@ export async function summarizeSelection(
   const tagCounts = await countTags(archive, itemIds);
 
   const sharedValues: SelectionSummary['sharedValues'] = {};
-  for (const field of BULK_INPUT_FIELDS) {
+  for (const field of SINGLE_LINE_FIELDS) {
     const values = await listDistinctValues(archive, itemIds, field, 2);
     if (values.length === 1) sharedValues[field] = values[0];
   }

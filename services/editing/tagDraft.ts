@@ -1,6 +1,8 @@
 /** The pending changes of bulk tagging. What a draft omits stays untouched. */
 
 import omit from 'lodash/omit';
+import orderBy from 'lodash/orderBy';
+import uniqBy from 'lodash/uniqBy';
 
 import {
   getTagKey,
@@ -15,6 +17,8 @@ import {
   type SelectionSummary,
 } from './selectionSummary';
 import {getFilingPath, getTermField, isTagField, setTag} from './termEdits';
+
+const MAX_LISTED_KEYWORDS = 40;
 
 const DEPENDENT_FIELDS: Record<keyof Filing, (keyof Filing)[]> = {
   type: ['category', 'value', 'room'],
@@ -105,11 +109,16 @@ export function toggleDraftTerm(draft: TagDraft, termId: string): TagDraft {
   };
 }
 
-/** The keywords that any item has, then those that the draft adds. */
-export function listDraftKeywords({summary, tagChanges}: TagDraft): Tag[] {
-  return Object.values({...summary.tagCounts, ...tagChanges})
-    .map(({tag}) => tag)
-    .filter(tag => tag.facet === 'keyword');
+/** The selection's most used keywords, then those that the draft adds. */
+export function listDraftKeywords({summary, tagChanges}: TagDraft): string[] {
+  const isKeyword = ({tag}: {tag: Tag}) => tag.facet === 'keyword';
+  const storedEntries = Object.values(summary.tagCounts).filter(isKeyword);
+  const mostUsedFirst = orderBy(storedEntries, 'itemCount', 'desc');
+  const entries = [
+    ...mostUsedFirst.slice(0, MAX_LISTED_KEYWORDS),
+    ...Object.values(tagChanges).filter(isKeyword),
+  ];
+  return uniqBy(entries, ({tag}) => getTagKey(tag)).map(({tag}) => tag.value);
 }
 
 export function applyTagDraft(draft: TagDraft, item: Item): Partial<Item> {

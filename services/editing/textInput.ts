@@ -1,6 +1,6 @@
 /** The rules for each typed field, shared by item detail and bulk tagging. */
 
-import type {OptionalField} from '@/constants/fields';
+import {FIELD_LABELS, type OptionalField} from '@/constants/fields';
 import {MAX_KEYWORDS_PER_ENTRY, MAX_TEXT_LENGTHS} from '@/constants/limits';
 import {formatYear} from '@/services/archive/caption';
 import type {Item, Tag} from '@/services/archive/records';
@@ -10,7 +10,7 @@ import type {ParseResult} from './parseResult';
 import {parseYear} from './yearInput';
 
 /** The field switch that governs each typed field. */
-export const SWITCH_BY_INPUT_FIELD = {
+const SWITCH_BY_INPUT_FIELD = {
   title: 'title',
   author: 'author',
   year: 'year',
@@ -18,6 +18,14 @@ export const SWITCH_BY_INPUT_FIELD = {
   note: 'note',
 } as const satisfies Record<string, OptionalField>;
 
+export const SINGLE_LINE_FIELDS = [
+  'title',
+  'author',
+  'year',
+  'placeName',
+] as const;
+
+export type SingleLineField = (typeof SINGLE_LINE_FIELDS)[number];
 export type InputField = keyof typeof SWITCH_BY_INPUT_FIELD;
 export type InputValue = Item[InputField];
 
@@ -56,6 +64,17 @@ export function parseInput(
   return field === 'year' ? parseYear(input) : parseText(field, input);
 }
 
+export function getInputLabel(field: InputField): string {
+  return FIELD_LABELS[SWITCH_BY_INPUT_FIELD[field]];
+}
+
+export function isInputEnabled(
+  field: InputField,
+  enabledFields: readonly string[],
+): boolean {
+  return enabledFields.includes(SWITCH_BY_INPUT_FIELD[field]);
+}
+
 export function formatInput(value: InputValue): string {
   return typeof value === 'number' ? formatYear(value) : (value ?? '');
 }
@@ -71,4 +90,13 @@ export function parseKeywords(input: string): ParseResult<Tag[]> {
   return tags.length > MAX_KEYWORDS_PER_ENTRY
     ? {error: `Add up to ${MAX_KEYWORDS_PER_ENTRY} keywords at a time.`}
     : {value: tags};
+}
+
+/** A cleared place is stored as '', because the geocoder refills a null one. */
+export function setInputValues(
+  item: Item,
+  values: Partial<Pick<Item, InputField>>,
+): Partial<Item> {
+  const clearsPlace = values.placeName === null && item.placeName !== null;
+  return clearsPlace ? {...values, placeName: ''} : values;
 }

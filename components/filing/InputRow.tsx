@@ -1,0 +1,83 @@
+import {useState} from 'react';
+import {View, type TextInputProps} from 'react-native';
+
+import AppText from '@/components/common/AppText';
+import TextField from '@/components/common/TextField';
+import {
+  getInputLabel,
+  type SingleLineField,
+} from '@/services/editing/textInput';
+
+import CompletionChips from './CompletionChips';
+import FieldError from './FieldError';
+
+const INPUT_PROPS: Record<SingleLineField, TextInputProps> = {
+  title: {autoCorrect: false},
+  author: {autoCorrect: false, autoCapitalize: 'words'},
+  // A number pad has no minus sign and no letters for "BC".
+  year: {autoCorrect: false, keyboardType: 'numbers-and-punctuation'},
+  placeName: {autoCorrect: false, autoCapitalize: 'words'},
+};
+
+type Props = {
+  field: SingleLineField;
+  text: string;
+  error?: string;
+  placeholder?: string;
+  /** The item being edited, whose own value is not offered as a completion. */
+  itemId?: string;
+  onChangeText: (text: string) => void;
+  onSelectCompletion: (text: string) => void;
+  onBlur?: () => void;
+};
+
+/** A labelled single-line field, as a row of a `Card`. */
+export default function InputRow({
+  field,
+  text,
+  error,
+  placeholder,
+  itemId,
+  onChangeText,
+  onSelectCompletion,
+  onBlur,
+}: Props) {
+  const [isCompleting, setIsCompleting] = useState(false);
+  const label = getInputLabel(field);
+
+  return (
+    <View>
+      <View className="min-h-12 flex-row items-center gap-3">
+        <AppText aria-hidden tone="soft" className="min-w-[70px]">
+          {label}
+        </AppText>
+        <TextField
+          {...INPUT_PROPS[field]}
+          label={label}
+          value={text}
+          placeholder={placeholder}
+          enterKeyHint="done"
+          onChangeText={nextText => {
+            setIsCompleting(true);
+            onChangeText(nextText);
+          }}
+          onSubmitEditing={() => setIsCompleting(false)}
+          onBlur={onBlur}
+          className="flex-1"
+        />
+      </View>
+      <FieldError message={error} />
+      {field === 'author' && isCompleting && (
+        <CompletionChips
+          field={field}
+          text={text}
+          excludedItemId={itemId}
+          onSelect={author => {
+            setIsCompleting(false);
+            onSelectCompletion(author);
+          }}
+        />
+      )}
+    </View>
+  );
+}

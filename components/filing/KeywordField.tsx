@@ -1,0 +1,54 @@
+import {View} from 'react-native';
+
+import Card from '@/components/common/Card';
+import IconButton from '@/components/common/IconButton';
+import TextField from '@/components/common/TextField';
+import {FIELD_LABELS} from '@/constants/fields';
+
+import CompletionChips from './CompletionChips';
+import FieldError from './FieldError';
+
+type Props = {
+  text: string;
+  error?: string;
+  onChangeText: (text: string) => void;
+  onSubmit: (text: string) => void;
+};
+
+export default function KeywordField({
+  text,
+  error,
+  onChangeText,
+  onSubmit,
+}: Props) {
+  return (
+    <Card>
+      <View>
+        <View className="min-h-12 flex-row items-center">
+          <TextField
+            label={FIELD_LABELS.keywords}
+            placeholder="Add keywords"
+            value={text}
+            onChangeText={onChangeText}
+            onSubmitEditing={() => onSubmit(text)}
+            submitBehavior={text === '' ? 'blurAndSubmit' : 'submit'}
+            autoCapitalize="none"
+            enterKeyHint="done"
+            className="flex-1"
+          />
+          {text !== '' && (
+            <IconButton
+              label="Add keyword"
+              icon="add-circle"
+              tone="accent"
+              onPress={() => onSubmit(text)}
+              className="-mr-3"
+            />
+          )}
+        </View>
+        <FieldError message={error} />
+        <CompletionChips field="keyword" text={text} onSelect={onSubmit} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,32 @@
+import Card from '@/components/common/Card';
+import InputRow from '@/components/filing/InputRow';
+import {useFieldInput} from '@/hooks/item/useFieldInput';
+import {useEnabledFields} from '@/hooks/useEnabledFields';
+import type {Item} from '@/services/archive/records';
+import type {SingleLineField} from '@/services/editing/textInput';
+
+import ProjectRow from './ProjectRow';
+
+const CARD_FIELDS = ['title', 'author', 'year', 'project', 'place'] as const;
+
+type Props = {item: Item};
+
+export default function FieldsCard({item}: Props) {
+  const {isFieldEnabled} = useEnabledFields();
+  if (!CARD_FIELDS.some(isFieldEnabled)) return null;
+
+  return (
+    <Card>
+      {isFieldEnabled('title') && <FieldRow item={item} field="title" />}
+      {isFieldEnabled('author') && <FieldRow item={item} field="author" />}
+      {isFieldEnabled('year') && <FieldRow item={item} field="year" />}
+      {isFieldEnabled('project') && <ProjectRow item={item} />}
+      {isFieldEnabled('place') && <FieldRow item={item} field="placeName" />}
+    </Card>
+  );
+}
+
+function FieldRow({item, field}: Props & {field: SingleLineField}) {
+  const inputProps = useFieldInput(item, field);
+  return <InputRow field={field} itemId={item.id} {...inputProps} />;
+}

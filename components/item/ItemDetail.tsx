@@ -1,0 +1,50 @@
+import clamp from 'lodash/clamp';
+import {useWindowDimensions, View} from 'react-native';
+
+import SafeView from '@/components/common/SafeView';
+import FormScrollView from '@/components/filing/FormScrollView';
+import type {ItemPages} from '@/hooks/item/useItemDetail';
+import {useIsTablet} from '@/hooks/useIsTablet';
+
+import {getAspectRatio} from './aspectRatio';
+import ItemForm from './ItemForm';
+import ItemHeader from './ItemHeader';
+import ItemPager from './ItemPager';
+
+const MIN_PICTURE_HEIGHT = 160;
+const MAX_PICTURE_HEIGHT_FRACTION = 0.62;
+
+type Props = {pages: ItemPages; onDelete: () => void};
+
+/** One scrolling column on a phone, and two panes on a tablet. */
+export default function ItemDetail({pages, onDelete}: Props) {
+  const isTablet = useIsTablet();
+  const {width, height} = useWindowDimensions();
+  const header = <ItemHeader pages={pages} onDelete={onDelete} />;
+  const pager = <ItemPager pages={pages} />;
+  const pictureHeight = clamp(
+    width / getAspectRatio(pages.item),
+    MIN_PICTURE_HEIGHT,
+    height * MAX_PICTURE_HEIGHT_FRACTION,
+  );
+
+  return (
+    <SafeView
+      edges={['top', 'left', 'right']}
+      className={`flex-1 bg-paper ${isTablet ? 'flex-row' : ''}`}
+    >
+      <View className={isTablet ? 'flex-1' : ''}>
+        {header}
+        {isTablet && pager}
+      </View>
+      <FormScrollView
+        className={
+          isTablet ? 'w-[380px] max-w-[48%] border-l border-rule' : 'flex-1'
+        }
+      >
+        {!isTablet && <View style={{height: pictureHeight}}>{pager}</View>}
+        <ItemForm item={pages.item} />
+      </FormScrollView>
+    </SafeView>
+  );
+}

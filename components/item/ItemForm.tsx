@@ -1,0 +1,56 @@
+import {Fragment} from 'react';
+import {View} from 'react-native';
+
+import AdjustButton from '@/components/adjust/AdjustButton';
+import ConflictNotice from '@/components/sync/ConflictNotice';
+import {useTagSections} from '@/hooks/item/useTagSections';
+import {useEnabledFields} from '@/hooks/useEnabledFields';
+import type {Item} from '@/services/archive/records';
+
+import FieldsCard from './FieldsCard';
+import FilingSection from './FilingSection';
+import ItemSummary from './ItemSummary';
+import JumpToTag from './JumpToTag';
+import KeywordSection from './KeywordSection';
+import NoteSection from './NoteSection';
+import RelatedSection from './RelatedSection';
+import TermSection from './TermSection';
+
+type Props = {item: Item};
+
+export default function ItemForm({item}: Props) {
+  const {isFieldEnabled} = useEnabledFields();
+  const {getSectionState, jumpToTerm, clearHighlight} = useTagSections();
+
+  return (
+    <View className="gap-3 px-5 pb-6 pt-3">
+      <ItemSummary item={item} />
+      <ConflictNotice item={item} />
+      <JumpToTag onJump={jumpToTerm} onSearch={clearHighlight}>
+        {item.kind === 'photo' && <AdjustButton key={item.id} item={item} />}
+      </JumpToTag>
+      <FilingSection item={item} {...getSectionState('filing')} />
+      {isFieldEnabled('materials') && (
+        <TermSection
+          item={item}
+          facet="material"
+          {...getSectionState('material')}
+        />
+      )}
+      {isFieldEnabled('concepts') && (
+        <TermSection
+          item={item}
+          facet="concept"
+          {...getSectionState('concept')}
+        />
+      )}
+      {/* A new key unmounts the typed fields, which saves them to their item. */}
+      <Fragment key={item.id}>
+        <FieldsCard item={item} />
+        {isFieldEnabled('keywords') && <KeywordSection item={item} />}
+        {isFieldEnabled('note') && <NoteSection item={item} />}
+      </Fragment>
+      <RelatedSection itemId={item.id} />
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import {useIsFocused} from 'expo-router';
+import {View} from 'react-native';
+
+import ItemVideo from '@/components/video/ItemVideo';
+import {useEnabledFields} from '@/hooks/useEnabledFields';
+import {describeItem} from '@/services/archive/itemDescription';
+import type {Item} from '@/services/archive/records';
+import {hideDisabledFields} from '@/services/archive/visibleFields';
+
+import ItemPicture from './ItemPicture';
+
+type Props = {
+  item: Item;
+  /** False for a neighbouring page, which shows only its thumbnail. */
+  isCurrent?: boolean;
+};
+
+export default function ItemMedia({item, isCurrent = true}: Props) {
+  const isFocused = useIsFocused();
+  const {enabledFields} = useEnabledFields();
+
+  if (item.kind === 'video' && isCurrent) {
+    return <ItemVideo item={item} isActive={isFocused} />;
+  }
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeItem(hideDisabledFields(item, enabledFields))}
+      aria-hidden={!isCurrent}
+      className="flex-1"
+    >
+      <ItemPicture item={item} thumbnailOnly={!isCurrent} />
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import {useState} from 'react';
+import {Pressable, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+
+import Icon from '@/components/common/Icon';
+import type {ItemPages} from '@/hooks/item/useItemDetail';
+import {usePagerGesture} from '@/hooks/item/usePagerGesture';
+
+import ItemMedia from './ItemMedia';
+import PagerPage from './PagerPage';
+import ZoomOverlay from './ZoomOverlay';
+
+type Props = {pages: ItemPages};
+
+/** Fills its parent. A swipe changes item, and a tap or pinch opens the zoom. */
+export default function ItemPager({pages}: Props) {
+  const {item, previousItem, nextItem} = pages;
+  const [width, setWidth] = useState(0);
+  const [isZoomOpen, setIsZoomOpen] = useState(false);
+  const {pageIndex, panGesture, offsetInPages} = usePagerGesture(pages, width);
+
+  const isPhoto = item.kind === 'photo';
+  const openZoom = () => setIsZoomOpen(true);
+  const gesture = Gesture.Race(
+    panGesture,
+    Gesture.Pinch().enabled(isPhoto).runOnJS(true).onStart(openZoom),
+    Gesture.Tap()
+      .enabled(isPhoto)
+      .maxDistance(10)
+      .runOnJS(true)
+      .onStart(openZoom),
+  );
+
+  return (
+    <View
+      className="flex-1 overflow-hidden bg-stone"
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false} className="flex-1">
+          {[previousItem, item, nextItem].map(
+            (pageItem, index) =>
+              pageItem && (
+                <PagerPage
+                  key={pageItem.id}
+                  pageIndex={pageIndex + index - 1}
+                  offsetInPages={offsetInPages}
+                >
+                  <ItemMedia item={pageItem} isCurrent={pageItem === item} />
+                </PagerPage>
+              ),
+          )}
+        </View>
+      </GestureDetector>
+      {isPhoto && <ZoomButton onPress={openZoom} />}
+      {isZoomOpen && (
+        <ZoomOverlay pages={pages} onClose={() => setIsZoomOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+function ZoomButton({onPress}: {onPress: () => void}) {
+  return (
+    <Pressable
+      role="button"
+      aria-label="Zoom"
+      onPress={onPress}
+      className="absolute bottom-0 right-0 h-12 w-12 items-center justify-center active:opacity-60"
+    >
+      <View className="h-7 w-7 items-center justify-center rounded-full bg-black/50">
+        <Icon name="expand-outline" size={15} tone="white" />
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,60 @@
+import {View} from 'react-native';
+
+import AppText from '@/components/common/AppText';
+import RatingStars from '@/components/common/RatingStars';
+import FavouriteButton from '@/components/filing/FavouriteButton';
+import ReadTextButton from '@/components/reading/ReadTextButton';
+import {useItemEditor} from '@/hooks/item/useItemEditor';
+import {useEnabledFields} from '@/hooks/useEnabledFields';
+import {formatCaption} from '@/services/archive/caption';
+import {listFilingLabels, STATUS_LABELS} from '@/services/archive/filing';
+import type {Item} from '@/services/archive/records';
+import {hideDisabledFields} from '@/services/archive/visibleFields';
+
+type Props = {item: Item};
+
+/** Title, caption, status, rating and Read text. */
+export default function ItemSummary({item}: Props) {
+  const {enabledFields, isFieldEnabled} = useEnabledFields();
+  const {saveItem} = useItemEditor(item);
+  const visibleItem = hideDisabledFields(item, enabledFields);
+  const caption = formatCaption(visibleItem);
+  const kindLabel = item.kind === 'video' ? 'Video' : 'Photo';
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <AppText role="heading" variant="heading" numberOfLines={3}>
+            {visibleItem.title ?? listFilingLabels(item)[0] ?? kindLabel}
+          </AppText>
+          {caption !== '' && (
+            <AppText variant="note" tone="soft" numberOfLines={3}>
+              {caption}
+            </AppText>
+          )}
+          {item.status !== 'filed' && (
+            <AppText variant="note" tone="accent">
+              {STATUS_LABELS[item.status]}
+            </AppText>
+          )}
+        </View>
+        {isFieldEnabled('favourite') && (
+          <FavouriteButton
+            isFavourite={item.favourite}
+            onChange={favourite => saveItem({favourite})}
+          />
+        )}
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-y-1">
+        {isFieldEnabled('rating') && (
+          <RatingStars
+            rating={item.rating}
+            onChange={rating => saveItem({rating})}
+          />
+        )}
+        {item.kind === 'photo' && <ReadTextButton key={item.id} item={item} />}
+      </View>
+    </View>
+  );
+}

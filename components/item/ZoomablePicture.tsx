@@ -1,0 +1,57 @@
+import type {RefObject} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {
+  fitContainer,
+  ResumableZoom,
+  type ResumableZoomRefType,
+} from 'react-native-zoom-toolkit';
+
+import {getSwipeStep} from '@/hooks/item/swipe';
+import type {ItemPages} from '@/hooks/item/useItemDetail';
+import {limitSize} from '@/utils/imageSize';
+
+import {getAspectRatio} from './aspectRatio';
+import ItemPicture from './ItemPicture';
+
+// Android refuses to draw a bitmap over 100 MB, which a 48 MP photo would be.
+const MAX_DECODED_EDGE = 4096;
+const MAX_SCALE = 8;
+const MAX_SWIPE_SCALE = 1.01;
+
+type Props = {
+  pages: ItemPages;
+  zoomRef: RefObject<ResumableZoomRefType | null>;
+};
+
+/** Pinch, double tap and drag. While the picture is whole, a drag is a swipe. */
+export default function ZoomablePicture({pages, zoomRef}: Props) {
+  const {item, showPrevious, showNext} = pages;
+  const windowSize = useWindowDimensions();
+  const size = fitContainer(getAspectRatio(item), windowSize);
+  const decodedWidth = limitSize(item, MAX_DECODED_EDGE).width;
+
+  return (
+    <ResumableZoom
+      ref={zoomRef}
+      extendGestures
+      maxScale={MAX_SCALE}
+      panMode="friction"
+      onPanEnd={event => {
+        const scale = zoomRef.current?.getState().scale ?? 1;
+        const step = scale > MAX_SWIPE_SCALE ? 0 : getSwipeStep(event);
+        if (step > 0) showNext();
+        if (step < 0) showPrevious();
+      }}
+    >
+      <View style={size}>
+        <ItemPicture
+          item={item}
+          resolutionScale={Math.max(
+            1,
+            decodedWidth / (size.width * windowSize.scale),
+          )}
+        />
+      </View>
+    </ResumableZoom>
+  );
+}

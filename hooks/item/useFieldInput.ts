@@ -1,0 +1,74 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+
+import type {Item} from '@/services/archive/records';
+import {
+  formatInput,
+  getInputLabel,
+  parseInput,
+  setInputValues,
+  type InputField,
+  type InputValue,
+} from '@/services/editing/textInput';
+
+import {useInputSaver} from './useInputSaver';
+import {useOnLeave} from './useOnLeave';
+
+const SAVE_DELAY_MS = 300;
+
+type Draft = {text: string; initialValue: InputValue; isEditing: boolean};
+
+/** Saves while typing, and on blur, swipe, back and backgrounding. */
+export function useFieldInput(item: Item, field: InputField) {
+  const {unsavedInput, saveInput, showValidationToast} = useInputSaver(
+    item.id,
+    getInputLabel(field),
+  );
+  const [draft, setDraft] = useState<Draft | null>(null);
+  const storedText = formatInput(item[field]);
+
+  // A finished draft stays until `item` has caught up, or the old value would flash.
+  if (draft && !draft.isEditing) {
+    const {value = null} = parseInput(field, draft.text);
+    if (unsavedInput || formatInput(value) === storedText) setDraft(null);
+  }
+
+  function saveDraft({text, initialValue}: Draft) {
+    // Invalid text reverts the valid prefixes that were saved while typing it.
+    const {value = initialValue, error} = parseInput(field, text);
+    saveInput(text, error, stored => setInputValues(stored, {[field]: value}));
+    return error;
+  }
+
+  const handleSaveDelay = useEffectEvent(saveDraft);
+  useEffect(() => {
+    if (!draft?.isEditing) return;
+    const timer = setTimeout(() => handleSaveDelay(draft), SAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [draft]);
+
+  const initialValue = draft?.isEditing ? draft.initialValue : item[field];
+
+  /** Returns the validation error, if there is one. */
+  function submitText(text: string) {
+    const finalDraft = {text, initialValue, isEditing: false};
+    setDraft(finalDraft);
+    return saveDraft(finalDraft);
+  }
+
+  const finishEditing = () =>
+    draft?.isEditing ? submitText(draft.text) : undefined;
+
+  useOnLeave(() => {
+    const error = finishEditing();
+    if (error) showValidationToast(error);
+  });
+
+  return {
+    text: draft?.text ?? unsavedInput?.text ?? storedText,
+    error: unsavedInput?.message,
+    onChangeText: (text: string) =>
+      setDraft({text, initialValue, isEditing: true}),
+    onSelectCompletion: submitText,
+    onBlur: finishEditing,
+  };
+}

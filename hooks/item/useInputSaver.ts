@@ -1,0 +1,42 @@
+import {showError, showToast} from '@/hooks/feedback';
+import {useServices} from '@/hooks/useServices';
+import {updateItems} from '@/services/archive/items';
+import type {Patch} from '@/services/archive/recordEdits';
+import type {Item} from '@/services/archive/records';
+import {useUnsavedInputStore} from '@/store/unsavedInputStore';
+import {describeError} from '@/utils/errors';
+
+/** Saves one typed field, and retains its text if it is invalid or the write fails. */
+export function useInputSaver(itemId: string, label: string) {
+  const {archive} = useServices();
+  const key = `${itemId}:${label}`;
+  const unsavedInput = useUnsavedInputStore(state => state.inputs[key]);
+  const setUnsavedInput = useUnsavedInputStore(state => state.setUnsavedInput);
+
+  function saveInput(
+    text: string,
+    validationError: string | undefined,
+    patch: Patch<Item>,
+  ) {
+    setUnsavedInput(
+      key,
+      validationError ? {text, message: validationError} : undefined,
+    );
+    updateItems(archive, [itemId], patch).catch((error: unknown) => {
+      setUnsavedInput(key, {
+        text,
+        message: `Not saved. ${describeError(error)}`,
+      });
+      showError(`${label} not saved`, error);
+    });
+  }
+
+  return {
+    unsavedInput,
+    saveInput,
+    discardUnsavedInput: () => setUnsavedInput(key, undefined),
+    /** For a field that is going off screen with its message. */
+    showValidationToast: (message: string) =>
+      showToast(`${label} not saved. ${message}`),
+  };
+}

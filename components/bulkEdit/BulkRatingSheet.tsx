@@ -1,0 +1,57 @@
+import Chip from '@/components/common/Chip';
+import ChipGroup from '@/components/common/ChipGroup';
+import RatingStars from '@/components/common/RatingStars';
+import Sheet from '@/components/common/Sheet';
+import {FIELD_LABELS} from '@/constants/fields';
+import {useDistinctValues} from '@/hooks/bulkEdit/useDistinctValues';
+import {useEnabledFields} from '@/hooks/useEnabledFields';
+import {getCoverage} from '@/services/editing/selectionSummary';
+import {formatCount} from '@/utils/format';
+
+import type {BulkSheetProps} from './bulkSheetProps';
+
+export default function BulkRatingSheet({
+  itemIds,
+  onApply,
+  onClose,
+}: BulkSheetProps) {
+  const {isFieldEnabled} = useEnabledFields();
+  const ratings = useDistinctValues(itemIds, 'rating');
+  const sharedRating = ratings.length === 1 ? ratings[0] : undefined;
+  const favouriteCoverage = getCoverage(
+    useDistinctValues(itemIds, 'favourite'),
+    true,
+  );
+
+  return (
+    <Sheet
+      title={`Rate ${formatCount(itemIds.length, 'reference')}`}
+      closeLabel="Cancel"
+      onClose={onClose}
+    >
+      {isFieldEnabled('rating') && (
+        <RatingStars
+          rating={sharedRating ?? 0}
+          onChange={rating => onApply({rating})}
+        />
+      )}
+      <ChipGroup>
+        {isFieldEnabled('rating') && (
+          <Chip
+            label="No rating"
+            selected={getCoverage(ratings, 0)}
+            onPress={() => onApply({rating: 0})}
+          />
+        )}
+        {isFieldEnabled('favourite') && (
+          <Chip
+            label={FIELD_LABELS.favourite}
+            icon="heart-outline"
+            selected={favouriteCoverage}
+            onPress={() => onApply({favourite: favouriteCoverage !== true})}
+          />
+        )}
+      </ChipGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,9 @@
+import type {Patch} from '@/services/archive/recordEdits';
+import type {Item} from '@/services/archive/records';
+
+export type BulkSheetProps = {
+  itemIds: string[];
+  /** Also closes the sheet. */
+  onApply: (patch: Patch<Item>) => void;
+  onClose: () => void;
+};

@@ -1,0 +1,88 @@
+import isEmpty from 'lodash/isEmpty';
+import {useState} from 'react';
+
+import type {Patch} from '@/services/archive/recordEdits';
+import type {Item, Tag} from '@/services/archive/records';
+import {parseBulkInputs, type BulkInputs} from '@/services/editing/bulkInputs';
+import type {SelectionSummary} from '@/services/editing/selectionSummary';
+import {
+  applyTagDraft,
+  createTagDraft,
+  setDraftTag,
+  toggleDraftTag,
+  toggleDraftTerm,
+  type TagDraft,
+} from '@/services/editing/tagDraft';
+import {
+  formatInput,
+  parseKeywords,
+  setInputValues,
+  type SingleLineField,
+} from '@/services/editing/textInput';
+
+export type TagDraftState = ReturnType<typeof useTagDraft>;
+
+function addDraftTags(draft: TagDraft, tags: Tag[]): TagDraft {
+  return tags.reduce((current, tag) => setDraftTag(current, tag, true), draft);
+}
+
+/** The state of the bulk tagging form. Nothing is saved until it is applied. */
+export function useTagDraft(summary: SelectionSummary) {
+  const [draft, setDraft] = useState(() => createTagDraft(summary));
+  const [inputs, setInputs] = useState<BulkInputs>({});
+  const [keywordText, setKeywordText] = useState('');
+  const [showsErrors, setShowsErrors] = useState(false);
+
+  const {values, errors} = parseBulkInputs(inputs, summary);
+  const keywords = parseKeywords(keywordText);
+
+  function getInputProps(field: SingleLineField) {
+    const sharedValue = summary.sharedValues[field];
+    const setText = (text: string) => setInputs({...inputs, [field]: text});
+    return {
+      text: inputs[field] ?? formatInput(sharedValue ?? null),
+      placeholder: sharedValue === undefined ? 'Various' : undefined,
+      error: showsErrors ? errors[field] : undefined,
+      onChangeText: setText,
+      onSelectCompletion: setText,
+    };
+  }
+
+  function submitKeywords(text: string) {
+    const {value: tags} = parseKeywords(text);
+    if (tags) {
+      setDraft(addDraftTags(draft, tags));
+      setKeywordText('');
+    } else {
+      setShowsErrors(true);
+    }
+  }
+
+  /** Null if a field is invalid, whose message then shows beside it. */
+  function buildPatch(): Patch<Item> | null {
+    setShowsErrors(true);
+    if (!keywords.value || !isEmpty(errors)) return null;
+    const finalDraft = addDraftTags(draft, keywords.value);
+    return item => ({
+      ...applyTagDraft(finalDraft, item),
+      ...setInputValues(item, values),
+    });
+  }
+
+  return {
+    draft,
+    hasChanges: ![draft.filing, draft.tagChanges, inputs, keywordText].every(
+      isEmpty,
+    ),
+    toggleTerm: (termId: string) => setDraft(toggleDraftTerm(draft, termId)),
+    toggleKeyword: (keyword: Tag) => setDraft(toggleDraftTag(draft, keyword)),
+    getInputProps,
+    keywordFieldProps: {
+      text: keywordText,
+      error: showsErrors ? keywords.error : undefined,
+      onChangeText: setKeywordText,
+      onSubmit: submitKeywords,
+    },
+    buildPatch,
+  };
+}

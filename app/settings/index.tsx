@@ -1,0 +1,20 @@
+import AboutSection from '@/components/about/AboutSection';
+import ScrollScreen from '@/components/common/ScrollScreen';
+import AppearanceSection from '@/components/settings/AppearanceSection';
+import ArchiveSection from '@/components/settings/ArchiveSection';
+import FieldsSection from '@/components/settings/FieldsSection';
+import SharingSection from '@/components/settings/SharingSection';
+import SyncSection from '@/components/sync/SyncSection';
+
+export default function SettingsRoute() {
+  return (
+    <ScrollScreen title="Settings">
+      <SyncSection />
+      <SharingSection />
+      <FieldsSection />
+      <ArchiveSection />
+      <AppearanceSection />
+      <AboutSection />
+    </ScrollScreen>
+  );
+}

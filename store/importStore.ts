@@ -1,11 +1,34 @@
 import {create} from 'zustand';
 
+import type {ImportSummary} from '@/services/intake/import/outcomes';
+import type {Progress} from '@/utils/cancellation';
+
 type ImportState = {
   isSourceSheetOpen: boolean;
+  /** Null while no import runs. */
+  progress: Progress | null;
+  isCancelling: boolean;
+  /** The finished imports that the user has not dismissed, oldest first. */
+  summaries: ImportSummary[];
+  isSummaryOpen: boolean;
   openSourceSheet: () => void;
+  closeSourceSheet: () => void;
+  addSummary: (summary: ImportSummary) => void;
+  openSummary: () => void;
+  dismissSummary: () => void;
 };
 
 export const useImportStore = create<ImportState>(set => ({
   isSourceSheetOpen: false,
+  progress: null,
+  isCancelling: false,
+  summaries: [],
+  isSummaryOpen: false,
   openSourceSheet: () => set({isSourceSheetOpen: true}),
+  closeSourceSheet: () => set({isSourceSheetOpen: false}),
+  addSummary: summary =>
+    set(state => ({summaries: [...state.summaries, summary]})),
+  openSummary: () => set({isSummaryOpen: true}),
+  dismissSummary: () =>
+    set(state => ({summaries: state.summaries.slice(1), isSummaryOpen: false})),
 }));

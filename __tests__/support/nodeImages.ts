@@ -35,18 +35,18 @@ export function createTestPhoto(
   return rasterizeSvg(cacheUri, drawScene('facade', seed, {width, height}));
 }
 
+export function limitEdge(image, maxEdge?: number | null) {
+  const options = {fit: 'inside', withoutEnlargement: true};
+  return maxEdge ? image.resize(maxEdge, maxEdge, options) : image;
+}
+
 export function createNodeImages(cacheUri: string): ImageProcessor {
   return {
-    async renderJpeg(uri, {crop, maxEdge, quality}) {
+    async renderJpeg(uri, {rotation, crop, maxEdge, quality}) {
       const image = sharp(toPath(uri)).autoOrient();
+      if (rotation) image.rotate(rotation);
       if (crop) image.extract({...crop, left: crop.x, top: crop.y});
-      if (maxEdge) {
-        image.resize(maxEdge, maxEdge, {
-          fit: 'inside',
-          withoutEnlargement: true,
-        });
-      }
-      return saveJpeg(image, cacheUri, quality);
+      return saveJpeg(limitEdge(image, maxEdge), cacheUri, quality);
     },
   };
 }

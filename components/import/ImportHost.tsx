@@ -1,3 +1,23 @@
+import {useImportSummary} from '@/hooks/import/useImportSummary';
+import {useImportStore} from '@/store/importStore';
+import {useIncomingShareStore} from '@/store/incomingShareStore';
+
+import ImportSourceSheet from './ImportSourceSheet';
+import ImportStatusBar from './ImportStatusBar';
+import ImportSummaryDialog from './ImportSummaryDialog';
+import IncomingShareSheet from './IncomingShareSheet';
+
+/** The parts of import and share-in that show whichever screen is open. */
 export default function ImportHost() {
-  return null;
+  const isSourceSheetOpen = useImportStore(state => state.isSourceSheetOpen);
+  const share = useIncomingShareStore(state => state.share);
+  const {summary, isCameraOpen} = useImportSummary();
+  return (
+    <>
+      <ImportStatusBar isCameraOpen={isCameraOpen} />
+      {isSourceSheetOpen && <ImportSourceSheet />}
+      {summary && <ImportSummaryDialog summary={summary} />}
+      {share && <IncomingShareSheet share={share} />}
+    </>
+  );
 }

@@ -5,7 +5,9 @@ export type Rect = Size & {x: number; y: number};
 export type ImageFile = Size & {uri: string};
 
 export type RenderOptions = {
-  /** In pixels of the upright source. */
+  /** Clockwise degrees, applied to the upright source before `crop`. */
+  rotation?: 0 | 90 | 180 | 270;
+  /** In pixels of the upright, rotated source. */
   crop?: Rect;
   /** Limits the longer edge after cropping. An image is never enlarged. */
   maxEdge?: number;
@@ -14,7 +16,7 @@ export type RenderOptions = {
 };
 
 export type ImageProcessor = {
-  /** Re-encodes any still the system decodes: upright, opaque, no metadata. */
+  /** Re-encodes any still the system decodes: upright, on white, no metadata. */
   renderJpeg(uri: string, options: RenderOptions): Promise<ImageFile>;
 };
 

@@ -30,6 +30,16 @@ const TAG_ROOTS: Record<Tag['facet'], string> = {
   keyword: 'Keywords',
 };
 
+/** The roots that only group their children, and are not keywords themselves. */
+export const GROUP_ROOTS = [ROOM_ROOT, ...Object.values(TAG_ROOTS)];
+
+export const UNFILED: Filing = {
+  type: null,
+  category: null,
+  value: null,
+  room: null,
+};
+
 export type Classification = Filing & {tags: Tag[]};
 
 export function formatKeywordPaths(item: Classification): string[] {
@@ -84,7 +94,7 @@ function parseTagPath(labels: string[]): Tag {
 
 /** The inverse of `formatKeywordPaths`. It matches no aliases. */
 export function parseKeywordPaths(paths: string[]): Classification {
-  let filing: Filing = {type: null, category: null, value: null, room: null};
+  let filing = UNFILED;
   const tags: Tag[] = [];
   for (const labels of paths.map(path => path.split(PATH_SEPARATOR))) {
     const pathFiling = parseFilingPath(labels);

@@ -18,7 +18,7 @@ function createSharedObject(members) {
   return object;
 }
 
-const toBitmap = image => image.png({compressionLevel: 0}).toBuffer();
+export const toBitmap = image => image.png({compressionLevel: 0}).toBuffer();
 
 export async function createImageRef(bitmap) {
   const {width, height} = await sharp(bitmap).metadata();
@@ -43,6 +43,7 @@ function manipulate(source) {
   const context = createSharedObject({
     crop: ({originX: left, originY: top, width, height}) =>
       addTransform(image => image.extract({left, top, width, height})),
+    rotate: degrees => addTransform(image => image.rotate(degrees)),
     resize: size => addTransform(image => image.resize({...size, fit: 'fill'})),
     renderAsync: async () => createImageRef(await bitmap),
   });

@@ -1,18 +1,44 @@
+import once from 'lodash/once';
+import pLimit from 'p-limit';
+
 import type {ImageFile, RenderOptions} from '@/services/capabilities/media';
+import {openByteReader} from '@/services/metadata/containers/byteReader';
+import {detectFormat} from '@/services/metadata/formats';
 
 import {readBlob} from '../storage/blobs';
-import {encodeJpeg} from './encodeJpeg';
+import {files} from '../storage/files';
+import {saveJpeg} from './encodeJpeg';
+import type {RenderRequest, RenderResponse} from './imageWorker';
+
+const getWorker = once(
+  () => new Worker(new URL('./imageWorker', window.location.href)),
+);
+
+// One request at a time, so that a response needs no id.
+const enqueueRequest = pLimit(1);
+
+function sendRequest(request: RenderRequest): Promise<RenderResponse> {
+  const worker = getWorker();
+  return new Promise((resolve, reject) => {
+    worker.onmessage = ({data}: MessageEvent<RenderResponse>) => resolve(data);
+    worker.onerror = ({message}) => reject(new Error(message));
+    worker.postMessage(request);
+  });
+}
 
 export async function renderJpeg(
   uri: string,
   options: RenderOptions,
 ): Promise<ImageFile> {
-  const bitmap = await createImageBitmap(await readBlob(uri));
-  const {width, height} = bitmap;
-  try {
-    const crop = options.crop ?? {x: 0, y: 0, width, height};
-    return await encodeJpeg(bitmap, {...options, crop});
-  } finally {
-    bitmap.close();
+  const format = await detectFormat(await openByteReader(files, uri));
+  const request = {
+    blob: await readBlob(uri),
+    isHeic: format === 'heic',
+    options,
+  };
+  const response = await enqueueRequest(() => sendRequest(request));
+  if ('error' in response) {
+    throw new Error(`Image ${uri} did not decode: ${response.error}`);
   }
+  return saveJpeg(response);
 }

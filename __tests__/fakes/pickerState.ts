@@ -1,0 +1,22 @@
+import {randomUUID} from 'node:crypto';
+import {copyFileSync, statSync} from 'node:fs';
+import path from 'node:path';
+
+import {toPath, toUri} from '../support/nodeFiles';
+import {sandboxFiles} from './phoneState';
+
+/** The paths that the user chooses in the next picker. Empty means Cancel. */
+export const pickerSelection: string[] = [];
+
+/** A picker's result, with each chosen file described by `toAsset`. */
+export function takePickerResult(shouldCopy: boolean, toAsset) {
+  const assets = pickerSelection.splice(0).map(filePath => {
+    const copyUri = `${sandboxFiles.cacheUri}/${randomUUID()}`;
+    if (shouldCopy) copyFileSync(filePath, toPath(copyUri));
+    const uri = shouldCopy ? copyUri : toUri(filePath);
+    return toAsset(uri, path.basename(filePath), statSync(filePath));
+  });
+  return assets.length > 0
+    ? {canceled: false, assets}
+    : {canceled: true, assets: null};
+}

@@ -1,0 +1,68 @@
+/** Runs the real import on files in a temporary directory. */
+
+import {mkdirSync, statSync, writeFileSync} from 'node:fs';
+import path from 'node:path';
+
+import {getItems} from '@/services/archive/items';
+import type {IncomingFile} from '@/services/capabilities/imports';
+import {importFiles} from '@/services/intake/import/importFiles';
+import {listImportedItemIds} from '@/services/intake/import/outcomes';
+
+import {toUri} from './nodeFiles';
+import {createTestPhoto} from './nodeImages';
+import {createTemporaryDirectory} from './temporaryDirectory';
+import type {TestServices} from './testServices';
+
+/** Writes each content under its relative name, and returns the paths. */
+export function writeTestFiles(
+  contents: Record<string, Uint8Array | string>,
+  directory = createTemporaryDirectory(),
+): string[] {
+  return Object.entries(contents).map(([name, content]) => {
+    const filePath = path.join(directory, name);
+    mkdirSync(path.dirname(filePath), {recursive: true});
+    writeFileSync(filePath, content);
+    return filePath;
+  });
+}
+
+export function toIncomingFile(filePath: string): IncomingFile {
+  return {
+    name: path.basename(filePath),
+    uri: toUri(filePath),
+    size: statSync(filePath).size,
+    isTemporary: false,
+  };
+}
+
+/** Node has no video decoder, so every video gets a generated frame. */
+export function toImportServices({archive, device}: TestServices) {
+  const extractFrame = async () => ({
+    ...(await createTestPhoto(device.files.cacheUri, {width: 48, height: 64})),
+    durationSec: 2,
+  });
+  return {archive, device: {videos: {extractFrame}, ...device}};
+}
+
+/** Returns the summary. */
+export function runTestImport(
+  services: TestServices,
+  filePaths: string[],
+  options = {},
+) {
+  const sources = filePaths.map(toIncomingFile);
+  return importFiles(toImportServices(services), sources, {
+    origin: 'import',
+    ...options,
+  });
+}
+
+/** Returns the items that were added or restored. */
+export async function importTestFiles(
+  services: TestServices,
+  filePaths: string[],
+  options = {},
+) {
+  const summary = await runTestImport(services, filePaths, options);
+  return getItems(services.archive, listImportedItemIds(summary));
+}

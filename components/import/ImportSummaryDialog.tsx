@@ -1,0 +1,34 @@
+import Dialog from '@/components/common/Dialog';
+import {useUndoImport} from '@/hooks/import/useUndoImport';
+import type {ImportSummary} from '@/services/intake/import/outcomes';
+import {useImportStore} from '@/store/importStore';
+
+import OutcomeRow from './OutcomeRow';
+import {getSummaryMessage, getSummaryTitle, groupOutcomes} from './summaryText';
+
+type Props = {summary: ImportSummary};
+
+export default function ImportSummaryDialog({summary}: Props) {
+  const dismissSummary = useImportStore(state => state.dismissSummary);
+  const {canUndo, isUndoing, undoImport} = useUndoImport(summary);
+  const undoAction = {
+    label: isUndoing ? 'Undoing…' : 'Undo',
+    variant: 'link',
+    disabled: isUndoing,
+    onPress: undoImport,
+  } as const;
+
+  return (
+    <Dialog
+      title={getSummaryTitle(summary)}
+      message={getSummaryMessage(summary)}
+      actions={canUndo ? [undoAction] : []}
+      closeLabel="Done"
+      onClose={dismissSummary}
+    >
+      {groupOutcomes(summary).map(group => (
+        <OutcomeRow key={`${group.status}:${group.reason}`} group={group} />
+      ))}
+    </Dialog>
+  );
+}

@@ -1,0 +1,44 @@
+import groupBy from 'lodash/groupBy';
+
+import type {
+  ImportOutcome,
+  ImportSummary,
+} from '@/services/intake/import/outcomes';
+import {NOT_ENOUGH_SPACE_ADVICE} from '@/utils/errors';
+import {formatCount} from '@/utils/format';
+
+const STATUS_ORDER = ['added', 'restored', 'skipped', 'failed'] as const;
+
+const STOP_TEXTS = {
+  cancelled: {
+    title: 'Import cancelled',
+    advice: 'Choose the same files again to finish.',
+  },
+  noSpace: {title: 'Not enough space', advice: NOT_ENOUGH_SPACE_ADVICE},
+};
+
+export type OutcomeGroup = Pick<ImportOutcome, 'status' | 'reason'> & {
+  names: string[];
+};
+
+export function getSummaryTitle({stopReason}: ImportSummary): string {
+  return stopReason ? STOP_TEXTS[stopReason].title : 'Import finished';
+}
+
+export function getSummaryMessage(summary: ImportSummary): string | undefined {
+  if (!summary.stopReason) return undefined;
+  const count = formatCount(summary.remainingCount, 'file');
+  return `${count} left to import. ${STOP_TEXTS[summary.stopReason].advice}`;
+}
+
+/** One group for each status and reason. */
+export function groupOutcomes({outcomes}: ImportSummary): OutcomeGroup[] {
+  const outcomesByStatus = groupBy(outcomes, 'status');
+  return STATUS_ORDER.flatMap(status =>
+    Object.values(groupBy(outcomesByStatus[status], 'reason')).map(group => ({
+      status,
+      reason: group[0]?.reason,
+      names: group.map(outcome => outcome.name),
+    })),
+  );
+}

@@ -1,0 +1,46 @@
+/** Decodes and resizes off the page's thread, as the phone's modules do. */
+
+import type {RenderOptions} from '@/services/capabilities/media';
+
+import {decodeHeic} from './decodeHeic';
+import {createCanvasContext, drawJpeg, type JpegBlob} from './drawJpeg';
+
+export type RenderRequest = {
+  blob: Blob;
+  isHeic: boolean;
+  options: RenderOptions;
+};
+export type RenderResponse = JpegBlob | {error: string};
+
+/** Closes `bitmap` unless it is returned. */
+function rotateBitmap(bitmap: ImageBitmap, degrees = 0): ImageBitmap {
+  if (degrees === 0) return bitmap;
+  const {width, height} = bitmap;
+  const size =
+    degrees === 180 ? {width, height} : {width: height, height: width};
+  const context = createCanvasContext(size);
+  context.translate(size.width / 2, size.height / 2);
+  context.rotate((degrees * Math.PI) / 180);
+  context.drawImage(bitmap, -width / 2, -height / 2);
+  bitmap.close();
+  return context.canvas.transferToImageBitmap();
+}
+
+async function renderBlob({blob, isHeic, options}: RenderRequest) {
+  const upright = await (isHeic ? decodeHeic(blob) : createImageBitmap(blob));
+  const bitmap = rotateBitmap(upright, options.rotation);
+  const {width, height} = bitmap;
+  try {
+    const crop = options.crop ?? {x: 0, y: 0, width, height};
+    return await drawJpeg(bitmap, {...options, crop});
+  } finally {
+    bitmap.close();
+  }
+}
+
+addEventListener('message', ({data}: MessageEvent<RenderRequest>) => {
+  renderBlob(data).then(
+    jpeg => postMessage(jpeg),
+    (error: unknown) => postMessage({error: String(error)}),
+  );
+});

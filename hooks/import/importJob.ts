@@ -1,0 +1,52 @@
+/** Imports outlive the screen that starts them, so their state is in a store. */
+
+import pLimit from 'p-limit';
+
+import {runAction} from '@/hooks/feedback';
+import type {ImportSource} from '@/services/capabilities/imports';
+import {importFiles} from '@/services/intake/import/importFiles';
+import type {Services} from '@/services/services';
+import {useImportStore} from '@/store/importStore';
+import {logError} from '@/utils/errors';
+
+const enqueueImport = pLimit(1);
+let controller = new AbortController();
+
+async function runImport(
+  services: Services,
+  sources: ImportSource[],
+  signal: AbortSignal,
+) {
+  const setKeepAwake = (isEnabled: boolean) =>
+    services.device
+      .setKeepAwake(isEnabled)
+      .catch((error: unknown) => logError('setKeepAwake failed', error));
+  try {
+    await setKeepAwake(true);
+    const summary = await importFiles(services, sources, {
+      origin: 'import',
+      signal,
+      onProgress: progress => useImportStore.setState({progress}),
+    });
+    useImportStore.getState().addSummary(summary);
+  } finally {
+    useImportStore.setState({progress: null, isCancelling: false});
+    await setKeepAwake(false);
+  }
+}
+
+/** Runs after any import that is already running. */
+export function startImport(services: Services, sources: ImportSource[]): void {
+  if (sources.length === 0) return;
+  const {signal} = controller;
+  runAction('The import did not start', () =>
+    enqueueImport(() => runImport(services, sources, signal)),
+  );
+}
+
+/** Stops the running import after its current file, and those queued too. */
+export function cancelImports(): void {
+  useImportStore.setState(state => ({isCancelling: state.progress !== null}));
+  controller.abort();
+  controller = new AbortController();
+}

@@ -1,0 +1,22 @@
+import {usePathname} from 'expo-router';
+import {useEffect} from 'react';
+import {Keyboard} from 'react-native';
+
+import {useImportStore} from '@/store/importStore';
+import {useOverlayStore} from '@/store/overlayStore';
+
+/** Opens a finished import's summary as soon as that interrupts nothing. */
+export function useImportSummary() {
+  const summary = useImportStore(state => state.summaries[0]);
+  const isSummaryOpen = useImportStore(state => state.isSummaryOpen);
+  const openSummary = useImportStore(state => state.openSummary);
+  const hasOverlay = useOverlayStore(state => state.overlayIds.length > 0);
+  const isCameraOpen = usePathname().startsWith('/capture');
+
+  useEffect(() => {
+    const isUserBusy = isCameraOpen || hasOverlay || Keyboard.isVisible();
+    if (summary && !isUserBusy) openSummary();
+  }, [summary, isCameraOpen, hasOverlay, openSummary]);
+
+  return {summary: isSummaryOpen ? summary : undefined, isCameraOpen};
+}

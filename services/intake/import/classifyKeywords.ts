@@ -1,0 +1,103 @@
+/** Turns a file's keywords into filing and tags. */
+
+import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
+
+import type {Term} from '@/constants/vocabulary';
+import {
+  getTagLabel,
+  listFilingLabels,
+  type Filing,
+} from '@/services/archive/filing';
+import type {Tag} from '@/services/archive/records';
+import {
+  CREATOR_TOOL,
+  GROUP_ROOTS,
+  parseKeywordPaths,
+  PATH_SEPARATOR,
+  UNFILED,
+  type Classification,
+} from '@/services/metadata/keywordPaths';
+import type {MetadataFields} from '@/services/metadata/read/fields';
+import {foldText} from '@/utils/foldText';
+
+import {getTypeId, matchPathTerms} from './termMatching';
+
+/** Null when `values` is empty or holds different values. */
+function getUniqueValue<Value>(values: Value[]): Value | null {
+  return uniq(values).length === 1 ? (values[0] ?? null) : null;
+}
+
+/** Files as deep as the terms agree: "door" and "stair" give only Element. */
+function resolveFiling(terms: Term[]): Filing {
+  const filterTerms = (facet: Term['facet']) =>
+    terms.filter(term => term.facet === facet);
+  const getCategoryId = (term: Term) => term.id.split('.', 2).join('.');
+  const categories = filterTerms('category');
+  const values = categories.filter(term => term.id !== getCategoryId(term));
+  const rooms = filterTerms('room');
+
+  const typedTerms = categories.length > 0 ? categories : filterTerms('type');
+  const hasOnlyRooms = typedTerms.length === 0 && rooms.length > 0;
+  const type = hasOnlyRooms
+    ? 'building'
+    : getUniqueValue(typedTerms.map(getTypeId));
+  const category = getUniqueValue(categories.map(getCategoryId));
+  return {
+    type,
+    category,
+    value: category && getUniqueValue(values.map(term => term.id)),
+    room: type === 'building' ? getUniqueValue(rooms.map(({id}) => id)) : null,
+  };
+}
+
+/** Adds those of `keywords` that the filing and tags do not already spell. */
+function addKeywords(
+  classification: Classification,
+  keywords: string[],
+  ignoredLabels: string[] = [],
+): Classification {
+  const knownLabels = new Set(
+    [
+      ...listFilingLabels(classification),
+      ...classification.tags.map(getTagLabel),
+      ...ignoredLabels,
+    ].map(foldText),
+  );
+  const keywordTags = uniqBy(keywords, foldText)
+    .filter(keyword => keyword !== '' && !knownLabels.has(foldText(keyword)))
+    .map((value): Tag => ({facet: 'keyword', value}));
+  return {...classification, tags: [...classification.tags, ...keywordTags]};
+}
+
+export function classifyKeywords(metadata: MetadataFields): Classification {
+  const {keywords = [], keywordPaths = []} = metadata;
+  if (metadata.creatorTool === CREATOR_TOOL) {
+    // Beyond the paths, our own keywords hold only the caption's place name.
+    const captionParts = metadata.description?.split(' · ');
+    return addKeywords(parseKeywordPaths(keywordPaths), keywords, captionParts);
+  }
+
+  const paths = [
+    ...keywords.map(keyword => [keyword]),
+    ...keywordPaths.map(path =>
+      path.split(PATH_SEPARATOR).map(label => label.trim()),
+    ),
+  ];
+  const terms = uniq(paths.flatMap(matchPathTerms));
+  const tags = terms.flatMap(({facet, id}) =>
+    facet === 'material' || facet === 'concept' ? [{facet, value: id}] : [],
+  );
+  const groupRoots = GROUP_ROOTS.filter(root =>
+    paths.some(path => path.length > 1 && path[0] === root),
+  );
+  return addKeywords({...resolveFiling(terms), tags}, paths.flat(), groupRoots);
+}
+
+/** Leaves the item untagged, and keeps the filing searchable as keywords. */
+export function removeFiling(classification: Classification): Classification {
+  return addKeywords(
+    {...classification, ...UNFILED},
+    listFilingLabels(classification),
+  );
+}

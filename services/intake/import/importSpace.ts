@@ -1,0 +1,31 @@
+import sumBy from 'lodash/sumBy';
+
+import {FREE_SPACE_MARGIN_BYTES} from '@/constants/limits';
+import type {Archive} from '@/services/archive/archive';
+import {isOneOf} from '@/services/archive/bulkSql';
+import {items} from '@/services/archive/schema/records';
+import type {ImportSource} from '@/services/capabilities/imports';
+
+/** A temporary copy is moved, and a library asset's size is not known yet. */
+function getCopySize(source: ImportSource): number {
+  return 'uri' in source && !source.isTemporary ? (source.size ?? 0) : 0;
+}
+
+/** An estimate. Each file is checked again before it is copied. */
+export async function hasSpaceForImport(
+  {db, files}: Archive,
+  sources: ImportSource[],
+): Promise<boolean> {
+  const availableBytes = (await files.getFreeBytes()) - FREE_SPACE_MARGIN_BYTES;
+  if (sumBy(sources, getCopySize) <= availableBytes) return true;
+
+  // A repeated import needs no space for the files that it added before.
+  const names = sources.map(source => source.name);
+  const rows = await db
+    .selectDistinct({name: items.importedName})
+    .from(items)
+    .where(isOneOf(items.importedName, names));
+  const importedNames = new Set(rows.map(row => row.name));
+  const newSources = sources.filter(source => !importedNames.has(source.name));
+  return sumBy(newSources, getCopySize) <= availableBytes;
+}

@@ -1,0 +1,93 @@
+/** Everything that is known about a file before it is copied or decoded. */
+
+import type {Archive} from '@/services/archive/archive';
+import {assertFreeSpace} from '@/services/archive/freeSpace';
+import {createTemporaryUri} from '@/services/archive/mediaFiles';
+import type {
+  ImportSource,
+  IncomingFile,
+  PhotoLibrary,
+} from '@/services/capabilities/imports';
+import {openByteReader} from '@/services/metadata/containers/byteReader';
+import {readMetadata, type Metadata} from '@/services/metadata/readMetadata';
+import type {Services} from '@/services/services';
+import {toLocalTimestamp} from '@/utils/dates';
+import {UserFacingError} from '@/utils/errors';
+
+import {REASONS} from './outcomes';
+import {readSidecar, type ImportEntry} from './sidecars';
+
+const MAX_FILE_BYTES = 4 * 1024 ** 3;
+const MAX_PIXEL_COUNT = 200_000_000;
+
+export type InspectedFile = Pick<
+  IncomingFile,
+  'name' | 'uri' | 'isTemporary'
+> & {
+  size: number;
+  metadata: Metadata;
+  contentHash: string;
+  /** The library's or the file's date, for a file with no capture date. */
+  fallbackDate: string;
+};
+
+async function resolveSource(
+  photoLibrary: PhotoLibrary,
+  source: ImportSource,
+): Promise<IncomingFile> {
+  if ('uri' in source) return source;
+  const {assetId, name, createdAtMs} = source;
+  const uri = await photoLibrary.getFileUri(assetId).catch((cause: unknown) => {
+    throw new UserFacingError(REASONS.unavailable, {cause});
+  });
+  return {name, uri, modifiedAtMs: createdAtMs, isTemporary: false};
+}
+
+function assertSizeLimit(size = 0): void {
+  if (size > MAX_FILE_BYTES) throw new UserFacingError(REASONS.tooManyBytes);
+}
+
+/** Android's content providers may serve a pipe, so their files are copied. */
+async function ensureSeekable(
+  archive: Archive,
+  file: IncomingFile,
+  temporaryUris: Set<string>,
+): Promise<IncomingFile> {
+  if (!file.uri.startsWith('content:')) return file;
+  assertSizeLimit(file.size);
+  await assertFreeSpace(archive.files, file.size);
+  const uri = createTemporaryUri(archive);
+  temporaryUris.add(uri);
+  await archive.files.copy(file.uri, uri);
+  return {...file, uri, isTemporary: true};
+}
+
+export async function inspectFile(
+  {archive, device}: Services<'photoLibrary'>,
+  {source, sidecar}: ImportEntry,
+  temporaryUris: Set<string>,
+): Promise<InspectedFile> {
+  const {files} = archive;
+  const incomingFile = await resolveSource(device.photoLibrary, source);
+  const file = await ensureSeekable(archive, incomingFile, temporaryUris);
+  const reader = await openByteReader(files, file.uri);
+  if (reader.size === 0) throw new UserFacingError(REASONS.empty);
+  assertSizeLimit(reader.size);
+
+  const sidecarFields = sidecar && (await readSidecar(files, sidecar));
+  const metadata = await readMetadata(reader, sidecarFields);
+  if (metadata.width * metadata.height > MAX_PIXEL_COUNT) {
+    throw new UserFacingError(REASONS.tooManyPixels);
+  }
+
+  // Providers report an unknown date as 0.
+  const modifiedAtMs =
+    file.modifiedAtMs || (await files.getInfo(file.uri))?.modifiedAtMs;
+  return {
+    ...file,
+    size: reader.size,
+    metadata,
+    contentHash: await files.computeHash(file.uri),
+    fallbackDate: toLocalTimestamp(modifiedAtMs || archive.getTime()),
+  };
+}

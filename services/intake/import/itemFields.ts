@@ -1,0 +1,28 @@
+import type {Item} from '@/services/archive/records';
+import {CREATOR_TOOL} from '@/services/metadata/keywordPaths';
+import type {MetadataFields} from '@/services/metadata/read/fields';
+
+import {classifyKeywords, removeFiling} from './classifyKeywords';
+
+/**
+ * The item fields that a file's metadata sets. `author` is the architect or
+ * artist, so it comes from the Artwork fields and never from the photographer.
+ */
+export function toItemFields(
+  metadata: MetadataFields,
+  origin: Item['source'],
+): Partial<Item> {
+  const classification = classifyKeywords(metadata);
+  // The description of our own export is a caption made from the other fields.
+  const isOwnExport = metadata.creatorTool === CREATOR_TOOL;
+  return {
+    ...(origin === 'share' ? removeFiling(classification) : classification),
+    ...metadata.position,
+    ...(metadata.capturedAt && {capturedAt: metadata.capturedAt}),
+    title: metadata.title ?? null,
+    note: isOwnExport ? null : (metadata.description ?? null),
+    rating: metadata.rating ?? 0,
+    author: metadata.artworkCreator ?? null,
+    year: metadata.artworkYear ?? null,
+  };
+}

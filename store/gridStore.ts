@@ -1,12 +1,12 @@
 import {create} from 'zustand';
 
 type GridState = {
-  /** An index into the column counts of the current layout. */
-  densityIndex: number;
+  /** An index into the column counts of the layout. Null until chosen. */
+  densityIndex: number | null;
   setDensityIndex: (densityIndex: number) => void;
 };
 
 export const useGridStore = create<GridState>(set => ({
-  densityIndex: 0,
+  densityIndex: null,
   setDensityIndex: densityIndex => set({densityIndex}),
 }));

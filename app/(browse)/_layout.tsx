@@ -1,16 +1,14 @@
 import {Slot} from 'expo-router';
-import {View} from 'react-native';
 
-import BrowseHeader from '@/components/browse/BrowseHeader';
-import SafeView from '@/components/common/SafeView';
+import BrowseFrame from '@/components/browse/BrowseFrame';
+import ScreenFocusProvider from '@/components/browse/ScreenFocusProvider';
 
 export default function BrowseLayout() {
   return (
-    <SafeView className="flex-1 bg-paper">
-      <BrowseHeader />
-      <View className="flex-1 bg-sheet">
+    <ScreenFocusProvider>
+      <BrowseFrame>
         <Slot />
-      </View>
-    </SafeView>
+      </BrowseFrame>
+    </ScreenFocusProvider>
   );
 }

@@ -1,7 +1,16 @@
-import ItemGrid from '@/components/grid/ItemGrid';
+import FirstLaunch from '@/components/browse/FirstLaunch';
+import NoMatches from '@/components/browse/NoMatches';
+import SelectableGrid from '@/components/selection/SelectableGrid';
 import {useActiveQuery} from '@/hooks/browse/useActiveQuery';
+import {useArchiveItemCount} from '@/hooks/browse/useGridResults';
 
 export default function TimeRoute() {
   const query = useActiveQuery();
-  return <ItemGrid query={query} />;
+  const isArchiveEmpty = useArchiveItemCount() === 0;
+  return (
+    <SelectableGrid
+      query={query}
+      emptyState={isArchiveEmpty ? <FirstLaunch /> : <NoMatches />}
+    />
+  );
 }

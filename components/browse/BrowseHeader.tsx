@@ -1,32 +1,32 @@
 import {router} from 'expo-router';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 
-import Button from '@/components/common/Button';
-import SearchField from '@/components/common/SearchField';
+import AppText from '@/components/common/AppText';
+import Icon from '@/components/common/Icon';
+import IconButton from '@/components/common/IconButton';
 import Wordmark from '@/components/common/Wordmark';
-import {useFilterStore} from '@/store/filterStore';
-import {useImportStore} from '@/store/importStore';
 
+/** The phone's top row. A tablet has these in its sidebar. */
 export default function BrowseHeader() {
-  const text = useFilterStore(state => state.filters.text ?? '');
-  const updateFilters = useFilterStore(state => state.updateFilters);
-  const openSourceSheet = useImportStore(state => state.openSourceSheet);
   return (
-    <View className="gap-3 px-5 py-3">
-      <View className="flex-row items-center justify-between">
+    <View className="grow flex-row items-center gap-1 pl-5 pr-2.5">
+      <View className="grow">
         <Wordmark />
-        <Button label="Import" variant="compact" onPress={openSourceSheet} />
-        <Button
-          label="Capture"
-          icon="camera-outline"
-          onPress={() => router.push('/capture')}
-        />
       </View>
-      <SearchField
-        label="Search"
-        value={text}
-        onChangeText={nextText => updateFilters({text: nextText})}
-        className="bg-sheet"
+      <Pressable
+        role="button"
+        onPress={() => router.navigate('/boards')}
+        className="min-h-11 flex-row items-center gap-2 px-2 active:opacity-60"
+      >
+        <Icon name="albums-outline" size={20} />
+        <AppText variant="strong" maxFontSizeMultiplier={1.4}>
+          Boards
+        </AppText>
+      </Pressable>
+      <IconButton
+        label="Settings"
+        icon="settings-outline"
+        onPress={() => router.navigate('/settings')}
       />
     </View>
   );

@@ -1,73 +1,59 @@
-import {FlashList} from '@shopify/flash-list';
 import {router} from 'expo-router';
-import range from 'lodash/range';
-import {View} from 'react-native';
+import {useCallback, type ReactNode} from 'react';
+import {Keyboard} from 'react-native';
 
-import AppText from '@/components/common/AppText';
-import {useArchiveQuery} from '@/hooks/useArchiveQuery';
+import {useGridResults} from '@/hooks/browse/useGridResults';
 import type {ItemQuery} from '@/services/archive/itemQuery';
-import {countItemsByMonth} from '@/services/archive/timeline';
-import {listMonthPage, PAGE_SIZE} from '@/services/browse/gridItems';
-import {formatMonth} from '@/utils/dates';
+import type {Selection} from '@/services/browse/selection';
+import {useResultsStore} from '@/store/resultsStore';
 
-import ItemCell from './ItemCell';
-
-const COLUMN_COUNT = 3;
+import BlankTiles from './BlankTiles';
+import GridList from './GridList';
 
 type Props = {
   query: ItemQuery;
-  selectedIds?: ReadonlySet<string>;
+  emptyState?: ReactNode;
+  /** Shows a check mark on each cell. */
+  selectedIds?: Selection;
+  /** Called for a tap, in place of opening the item. */
   onToggleItem?: (itemId: string) => void;
+  /** Enables selecting by long press, by drag and by month. */
+  onChangeSelection?: (selection: Selection) => void;
 };
-type RowProps = Props & {month: string; offset: number};
 
-function GridRow({query, month, offset, selectedIds, onToggleItem}: RowProps) {
-  const pageIndex = Math.floor(offset / PAGE_SIZE);
-  const data = useArchiveQuery(
-    ['monthPage', query, month, pageIndex],
-    archive => listMonthPage(archive, query, month, pageIndex),
-  ).data?.slice(offset % PAGE_SIZE);
-  return (
-    <View>
-      {offset === 0 && (
-        <AppText role="heading" variant="heading" className="px-5 py-3.5">
-          {formatMonth(month)}
-        </AppText>
-      )}
-      <View className="flex-row gap-0.5 pb-0.5">
-        {range(COLUMN_COUNT).map(index => (
-          <View
-            key={index}
-            className={`aspect-square flex-1 ${selectedIds?.has(data?.[index]?.id ?? '') ? 'opacity-50' : ''}`}
-          >
-            {data?.[index] && (
-              <ItemCell
-                item={data[index]}
-                onPress={({id}) =>
-                  onToggleItem ? onToggleItem(id) : router.push(`/item/${id}`)
-                }
-              />
-            )}
-          </View>
-        ))}
-      </View>
-    </View>
-  );
-}
+/** The items that match `query`, by month. Fills its parent. */
+export default function ItemGrid({
+  query,
+  emptyState,
+  selectedIds,
+  onToggleItem,
+  onChangeSelection,
+}: Props) {
+  const results = useGridResults(query);
+  const shownQuery = results?.query ?? query;
 
-export default function ItemGrid({query, ...pickerProps}: Props) {
-  const {data: months = []} = useArchiveQuery(['months', query], archive =>
-    countItemsByMonth(archive, query),
+  const openItem = useCallback(
+    (itemId: string) => {
+      Keyboard.dismiss();
+      useResultsStore.getState().setQuery(shownQuery);
+      router.navigate(`/item/${itemId}`);
+    },
+    [shownQuery],
   );
-  const rows = months.flatMap(({month, itemCount}) =>
-    range(0, itemCount, COLUMN_COUNT).map(offset => ({month, offset})),
+  const startSelecting = useCallback(
+    (itemId: string) => onChangeSelection?.(new Set([itemId])),
+    [onChangeSelection],
   );
+
+  if (!results) return <BlankTiles className="flex-1 pt-[52px]" />;
+  if (results.itemCount === 0) return emptyState;
   return (
-    <FlashList
-      data={rows}
-      renderItem={({item}) => (
-        <GridRow query={query} {...pickerProps} {...item} />
-      )}
+    <GridList
+      results={results}
+      selectedIds={selectedIds}
+      onChangeSelection={onChangeSelection}
+      onPressItem={onToggleItem ?? openItem}
+      onLongPressItem={onToggleItem ?? (onChangeSelection && startSelecting)}
     />
   );
 }

@@ -60,3 +60,18 @@ export function findRowIndex(rows: GridRow[], itemIndex: number): number {
     sortedLastIndexBy<{itemIndex: number}>(rows, {itemIndex}, 'itemIndex') - 1
   );
 }
+
+/** Positions along a scrubber's track, without the years that would overlap. */
+export function placeYearLabels(
+  {rows, yearStarts}: GridLayout,
+  trackLength: number,
+  minSpacing: number,
+) {
+  const labels: {year: string; y: number}[] = [];
+  for (const {year, rowIndex} of yearStarts) {
+    const y = (rowIndex / (rows.length - 1)) * trackLength;
+    const previousY = labels.at(-1)?.y ?? -Infinity;
+    if (y - previousY >= minSpacing) labels.push({year, y});
+  }
+  return labels;
+}

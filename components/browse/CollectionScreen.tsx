@@ -1,0 +1,72 @@
+import isEmpty from 'lodash/isEmpty';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import EmptyState from '@/components/common/EmptyState';
+import SafeView from '@/components/common/SafeView';
+import ScreenHeader from '@/components/common/ScreenHeader';
+import SelectableGrid from '@/components/selection/SelectableGrid';
+import SelectButton from '@/components/selection/SelectButton';
+import SelectionBar from '@/components/selection/SelectionBar';
+import {useActiveQuery} from '@/hooks/browse/useActiveQuery';
+import type {ItemQuery} from '@/services/archive/itemQuery';
+import {useFilterStore} from '@/store/filterStore';
+import {useSelectionStore} from '@/store/selectionStore';
+
+import NoMatches from './NoMatches';
+import RemovableChip from './RemovableChip';
+import ResultSummary from './ResultSummary';
+import ScreenFocusProvider from './ScreenFocusProvider';
+
+type Props = {
+  title: string;
+  scope: ItemQuery;
+  /** Says how references get here. */
+  emptyMessage: string;
+  headerButton?: ReactNode;
+};
+
+/** A grid of the items in `scope`, under the active search and filters. */
+export default function CollectionScreen({
+  title,
+  scope,
+  emptyMessage,
+  headerButton,
+}: Props) {
+  const activeQuery = useActiveQuery();
+  const updateFilters = useFilterStore(state => state.updateFilters);
+  const isSelecting = useSelectionStore(state => state.isSelecting);
+  const query = {...activeQuery, ...scope};
+  const emptyState = isEmpty(activeQuery) ? (
+    <EmptyState
+      icon="images-outline"
+      title="Nothing here yet"
+      message={emptyMessage}
+    />
+  ) : (
+    <NoMatches />
+  );
+
+  return (
+    <ScreenFocusProvider>
+      <SafeView edges={['top', 'left', 'right']} className="flex-1 bg-paper">
+        <ScreenHeader title={title}>
+          {headerButton}
+          <SelectButton fillClassName="bg-sheet" />
+        </ScreenHeader>
+        <ResultSummary query={query}>
+          {activeQuery.text !== undefined && (
+            <RemovableChip
+              label={`“${activeQuery.text}”`}
+              onRemove={() => updateFilters({text: ''})}
+            />
+          )}
+        </ResultSummary>
+        <View className="mt-1 flex-1 bg-sheet">
+          <SelectableGrid query={query} emptyState={emptyState} />
+        </View>
+        {isSelecting && <SelectionBar scope={scope} />}
+      </SafeView>
+    </ScreenFocusProvider>
+  );
+}

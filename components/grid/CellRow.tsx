@@ -1,0 +1,56 @@
+import times from 'lodash/times';
+import {View} from 'react-native';
+
+import {useRowItems} from '@/hooks/browse/useRowItems';
+import type {GridResults} from '@/services/browse/gridItems';
+import type {GridRow} from '@/services/browse/gridRows';
+import type {Selection} from '@/services/browse/selection';
+
+import ItemCell from './ItemCell';
+
+type Props = {
+  results: GridResults;
+  row: GridRow;
+  columnCount: number;
+  selectedIds?: Selection;
+  onPressItem: (itemId: string) => void;
+  onLongPressItem?: (itemId: string) => void;
+};
+
+export default function CellRow({
+  results,
+  row,
+  columnCount,
+  selectedIds,
+  onPressItem,
+  onLongPressItem,
+}: Props) {
+  const items = useRowItems(results, row);
+
+  // Keyed by column, so that a recycled row reuses its image views.
+  function renderCell(columnIndex: number) {
+    const item = items[columnIndex];
+    if (!item) {
+      const fill = columnIndex < row.itemCount ? 'bg-stone' : 'bg-sheet';
+      return <View key={columnIndex} className={`flex-1 ${fill}`} />;
+    }
+    return (
+      <ItemCell
+        key={columnIndex}
+        item={item}
+        isSelected={selectedIds?.has(item.id)}
+        onPress={onPressItem}
+        onLongPress={onLongPressItem}
+      />
+    );
+  }
+
+  return (
+    <View
+      className="w-full flex-row gap-0.5 pb-0.5"
+      style={{aspectRatio: columnCount}}
+    >
+      {times(columnCount, renderCell)}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import AppText from '@/components/common/AppText';
+import type {GridRow} from '@/services/browse/gridRows';
+import {formatMonth} from '@/utils/dates';
+import {formatNumber} from '@/utils/format';
+
+type Props = {
+  row: GridRow;
+  /** True for a header that its sticky copy always covers. */
+  isCovered: boolean;
+  /** Buttons before the count. */
+  children: ReactNode;
+};
+
+export default function MonthHeader({row, isCovered, children}: Props) {
+  return (
+    <View
+      aria-hidden={isCovered}
+      className="min-h-[52px] flex-row items-center gap-1 bg-sheet px-5"
+    >
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="flex-1"
+      >
+        {formatMonth(row.month)}
+      </AppText>
+      {!isCovered && children}
+      <AppText variant="mono" tone="soft">
+        {formatNumber(row.itemCount)}
+      </AppText>
+    </View>
+  );
+}

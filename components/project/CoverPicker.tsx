@@ -1,0 +1,42 @@
+import {View} from 'react-native';
+
+import AppText from '@/components/common/AppText';
+import Button from '@/components/common/Button';
+import EmptyState from '@/components/common/EmptyState';
+import Overlay from '@/components/common/Overlay';
+import SafeView from '@/components/common/SafeView';
+import ItemGrid from '@/components/grid/ItemGrid';
+
+const TITLE = 'Choose a cover';
+
+type Props = {
+  projectId: string;
+  onPick: (itemId: string) => void;
+  onClose: () => void;
+};
+
+export default function CoverPicker({projectId, onPick, onClose}: Props) {
+  return (
+    <Overlay label={TITLE} onClose={onClose}>
+      <SafeView edges={['top', 'left', 'right']} className="flex-1 bg-paper">
+        <View className="min-h-[60px] flex-row items-center pl-5 pr-3">
+          <AppText role="heading" variant="heading" className="flex-1">
+            {TITLE}
+          </AppText>
+          <Button label="Cancel" variant="link" onPress={onClose} />
+        </View>
+        <ItemGrid
+          query={{projectId}}
+          onToggleItem={onPick}
+          emptyState={
+            <EmptyState
+              icon="images-outline"
+              title="No references yet"
+              message="Add references to this project, then choose one as its cover."
+            />
+          }
+        />
+      </SafeView>
+    </Overlay>
+  );
+}

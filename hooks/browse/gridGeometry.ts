@@ -1,0 +1,39 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import clamp from 'lodash/clamp';
+
+import type {GridLayout, GridRow} from '@/services/browse/gridRows';
+
+export type GridListHandle = FlashListRef<GridRow>;
+
+/** Relative to the grid's viewport. */
+export type Point = {x: number; y: number};
+
+/** `y` is the top of the cell, relative to the viewport. */
+export type CellPosition = {itemIndex: number; y: number};
+
+/** The visible cell at or nearest to `point`. */
+export function findCellAt(
+  list: GridListHandle,
+  {rows, columnCount}: GridLayout,
+  point: Point,
+): CellPosition | null {
+  const {startIndex, endIndex} = list.computeVisibleIndices();
+  const scrollOffset = list.getAbsoluteLastScrollOffset();
+  const columnIndex = Math.floor(
+    (point.x / list.getWindowSize().width) * columnCount,
+  );
+
+  let cell: CellPosition | null = null;
+  for (let rowIndex = startIndex; rowIndex <= endIndex; rowIndex += 1) {
+    const row = rows[rowIndex];
+    const rowLayout = list.getLayout(rowIndex);
+    if (row?.kind !== 'cells' || !rowLayout) continue;
+    const y = rowLayout.y - scrollOffset;
+    if (cell && y > point.y) break;
+    cell = {
+      itemIndex: row.itemIndex + clamp(columnIndex, 0, row.itemCount - 1),
+      y,
+    };
+  }
+  return cell;
+}

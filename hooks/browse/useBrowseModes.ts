@@ -1,0 +1,69 @@
+import {router, useIsFocused, usePathname} from 'expo-router';
+import {useState} from 'react';
+
+import {useArchiveQuery} from '@/hooks/useArchiveQuery';
+import {useBackButton} from '@/hooks/useBackButton';
+import {getSettings} from '@/services/archive/settingsRecord';
+import {useSelectionStore} from '@/store/selectionStore';
+
+const BROWSE_MODES = [
+  {label: 'Time', href: '/', icon: 'time-outline', field: null},
+  {
+    label: 'Reference',
+    href: '/reference',
+    icon: 'pricetags-outline',
+    field: null,
+  },
+  {
+    label: 'Project',
+    href: '/project',
+    icon: 'folder-outline',
+    field: 'project',
+  },
+  {label: 'Place', href: '/place', icon: 'map-outline', field: 'place'},
+] as const;
+
+const [TIME_MODE] = BROWSE_MODES;
+
+type BrowseMode = (typeof BROWSE_MODES)[number];
+
+export type ModeTabsProps = {
+  modes: BrowseMode[];
+  activeMode: BrowseMode;
+  onSelectMode: (mode: BrowseMode) => void;
+};
+
+export function useBrowseModes() {
+  const isFocused = useIsFocused();
+  const isSelecting = useSelectionStore(state => state.isSelecting);
+  const {data: settings} = useArchiveQuery(['settings'], ({db}) =>
+    getSettings(db),
+  );
+  // Until the switches load every mode shows, so the tabs do not shift at launch.
+  const modes = BROWSE_MODES.filter(
+    ({field}) => !field || !settings || settings.enabledFields.includes(field),
+  );
+
+  // The pathname is the top screen's, so a covered Browse keeps its last mode.
+  const pathname = usePathname();
+  const [activeMode, setActiveMode] = useState<BrowseMode>(TIME_MODE);
+  const routeMode = BROWSE_MODES.find(({href}) => href === pathname);
+  if (routeMode && routeMode !== activeMode) setActiveMode(routeMode);
+
+  function onSelectMode(mode: BrowseMode) {
+    if (mode !== activeMode) router.replace(mode.href);
+  }
+
+  const isTimeActive = activeMode === TIME_MODE;
+  useBackButton(
+    () => onSelectMode(TIME_MODE),
+    isFocused && !isTimeActive && !isSelecting,
+  );
+
+  return {
+    tabs: {modes, activeMode, onSelectMode} satisfies ModeTabsProps,
+    isTimeActive,
+    isActiveModeDisabled: !modes.includes(activeMode),
+    showTime: () => onSelectMode(TIME_MODE),
+  };
+}

@@ -1,0 +1,70 @@
+import {hashKey} from '@tanstack/react-query';
+import {useCallback, useMemo, useRef, useState} from 'react';
+import {Gesture} from 'react-native-gesture-handler';
+
+import type {GridResults} from '@/services/browse/gridItems';
+import {buildGridLayout, type GridRow} from '@/services/browse/gridRows';
+import type {Selection} from '@/services/browse/selection';
+
+import type {GridListHandle} from './gridGeometry';
+import {useDragSelect} from './useDragSelect';
+import {useGridColumns} from './useGridColumns';
+import {usePinchColumns} from './usePinchColumns';
+import {useScrollAnchor} from './useScrollAnchor';
+import type {ScrubberHandle} from './useScrubber';
+
+// The first cell that is clear of the sticky month header.
+const DEFAULT_ANCHOR_POINT = {x: 0, y: 100};
+
+/** The rows, gestures and scroll position of a grid. */
+export function useGridList(
+  {query, months}: GridResults,
+  selectedIds?: Selection,
+  onChangeSelection?: (selection: Selection) => void,
+) {
+  const [list, setList] = useState<GridListHandle | null>(null);
+  const scrubberRef = useRef<ScrubberHandle>(null);
+  const {columnCount} = useGridColumns();
+  const layout = useMemo(
+    () => buildGridLayout(months, columnCount),
+    [months, columnCount],
+  );
+  const queryHash = hashKey([query]);
+  const anchorAt = useScrollAnchor(list, layout, queryHash);
+  const pinch = usePinchColumns(anchorAt);
+  const dragGesture = useDragSelect({
+    list,
+    layout,
+    query,
+    selectedIds,
+    onChangeSelection,
+  });
+
+  // FlashList holds the first visible key still. That must not apply across
+  // queries or column counts, nor hide a month that is added at the top.
+  const getRowKey = useCallback(
+    ({kind, month, monthOffset}: GridRow, rowIndex: number) =>
+      rowIndex === 0
+        ? 'first'
+        : `${month} ${monthOffset} ${kind} ${columnCount} ${queryHash}`,
+    [columnCount, queryHash],
+  );
+
+  function handleScroll() {
+    anchorAt(DEFAULT_ANCHOR_POINT);
+    scrubberRef.current?.reportScroll();
+  }
+
+  return {
+    list,
+    setList,
+    scrubberRef,
+    layout,
+    getRowKey,
+    handleScroll,
+    gesture: Gesture.Race(pinch.gesture, dragGesture),
+    pinchStyle: pinch.style,
+    // Android's scroll view would otherwise take over and cancel the pinch.
+    isScrollEnabled: !pinch.isPinching,
+  };
+}

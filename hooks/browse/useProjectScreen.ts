@@ -1,0 +1,54 @@
+import {useLocalSearchParams} from 'expo-router';
+import {useState} from 'react';
+
+import {showToast} from '@/hooks/feedback';
+import {navigateBack} from '@/hooks/navigation';
+import {useJob} from '@/hooks/useJob';
+import {useProjects} from '@/hooks/useProjects';
+import {useServices} from '@/hooks/useServices';
+import {
+  deleteProject,
+  renameProject,
+  setProjectCover,
+} from '@/services/archive/projects';
+
+type EditStep = 'menu' | 'rename' | 'cover' | 'delete';
+
+export type ProjectEditor = ReturnType<typeof useProjectScreen>['editor'];
+
+export function useProjectScreen() {
+  const {id} = useLocalSearchParams<{id: string}>();
+  const {archive} = useServices();
+  const projects = useProjects();
+  const {startJob} = useJob();
+  const [step, setStep] = useState<EditStep | null>(null);
+  const closeStep = () => setStep(null);
+
+  async function saveName(name: string) {
+    await renameProject(archive, id, name);
+    closeStep();
+  }
+
+  function saveCover(itemId: string) {
+    startJob('The cover was not saved', async () => {
+      await setProjectCover(archive, id, itemId);
+      closeStep();
+      showToast('Cover set');
+    });
+  }
+
+  function confirmDelete() {
+    startJob('The project was not deleted', async () => {
+      await deleteProject(archive, id);
+      closeStep();
+      navigateBack();
+      showToast('Project deleted');
+    });
+  }
+
+  return {
+    isLoading: projects === undefined,
+    project: projects?.find(project => project.id === id),
+    editor: {step, setStep, closeStep, saveName, saveCover, confirmDelete},
+  };
+}

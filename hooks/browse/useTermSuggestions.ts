@@ -1,0 +1,24 @@
+import {router} from 'expo-router';
+import {Keyboard} from 'react-native';
+
+import {useEnabledFields} from '@/hooks/useEnabledFields';
+import {suggestTerms, type TermLocation} from '@/services/browse/termLocation';
+import {useFilterStore} from '@/store/filterStore';
+import {useTreeStore} from '@/store/treeStore';
+
+import {openCollection} from './openCollection';
+
+/** Opens the term's grid, above the Reference tree unfolded to the term. */
+function jumpToTerm({id, title, scope, ancestorIds}: TermLocation) {
+  Keyboard.dismiss();
+  // Either would hide the term: an alias is in no item, and types exclude.
+  useFilterStore.getState().updateFilters({text: '', type: undefined});
+  useTreeStore.getState().revealNode(id, ancestorIds);
+  router.replace('/reference');
+  openCollection(title, scope);
+}
+
+export function useTermSuggestions(text = '') {
+  const {enabledFields} = useEnabledFields();
+  return {terms: suggestTerms(text, enabledFields), jumpToTerm};
+}

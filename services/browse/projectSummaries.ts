@@ -1,0 +1,51 @@
+import {sql} from 'drizzle-orm';
+
+import type {Archive} from '@/services/archive/archive';
+import type {Database} from '@/services/archive/database';
+import {countGroups} from '@/services/archive/groupCounts';
+import {buildItemCondition, type ItemQuery} from '@/services/archive/itemQuery';
+import {listProjects} from '@/services/archive/projects';
+import {itemIndex} from '@/services/archive/schema/browse';
+import {items, projects} from '@/services/archive/schema/records';
+import {NEWEST_FIRST} from '@/services/archive/timeline';
+
+export type ProjectSummary = {
+  id: string;
+  name: string;
+  itemCount: number;
+  coverThumbName: string | null;
+};
+
+/** The chosen cover while it is in the project, and otherwise the newest item. */
+async function getCoverThumbNames(db: Database) {
+  const selectMembers = sql`
+    SELECT itemId FROM ${itemIndex} WHERE ${itemIndex.projectId} = ${projects.id}`;
+  const rows = await db.values<[string, string | null]>(sql`
+    SELECT ${projects.id}, ${items.thumbName}
+    FROM ${projects} CROSS JOIN ${items} ON ${items.id} = coalesce(
+      (${selectMembers} AND itemId = ${projects.coverItemId}),
+      (${selectMembers} ORDER BY ${sql.join(NEWEST_FIRST, sql`, `)} LIMIT 1))`);
+  return new Map(rows);
+}
+
+/** In alphabetical order. A search or filter hides projects with no match. */
+export async function listProjectSummaries(
+  {db}: Archive,
+  query: ItemQuery,
+): Promise<ProjectSummary[]> {
+  const [records, groups, coverThumbNames] = await Promise.all([
+    listProjects(db),
+    countGroups(db, query, ['project']),
+    getCoverThumbNames(db),
+  ]);
+  const itemCounts = new Map(groups.map(group => [group.key, group.itemCount]));
+  const isFiltered = buildItemCondition(query) !== undefined;
+  return records
+    .filter(({id}) => !isFiltered || itemCounts.has(id))
+    .map(({id, name}) => ({
+      id,
+      name,
+      itemCount: itemCounts.get(id) ?? 0,
+      coverThumbName: coverThumbNames.get(id) ?? null,
+    }));
+}

@@ -1,0 +1,75 @@
+/** The visible rows of the Reference tree, with their counts. */
+
+import groupBy from 'lodash/groupBy';
+
+import {ITEM_TYPES} from '@/constants/vocabulary';
+import type {Archive} from '@/services/archive/archive';
+import {countGroups, type Grouping} from '@/services/archive/groupCounts';
+import type {ItemQuery} from '@/services/archive/itemQuery';
+import {getSettings} from '@/services/archive/settingsRecord';
+
+import {
+  createRootNodes,
+  FIELD_ROOTS,
+  getCount,
+  type CountsByGrouping,
+  type ReferenceNode,
+} from './referenceNodes';
+
+export type TreeRow = Omit<ReferenceNode, 'children'> & {
+  depth: number;
+  isExpandable: boolean;
+  isExpanded: boolean;
+};
+
+export type ReferenceTree = {
+  query: ItemQuery;
+  itemCount: number;
+  unfiledCount: number;
+  rows: TreeRow[];
+};
+
+/** Under a filter each grouping is a scan, so collapsed roots are left out. */
+function listRequiredGroupings(expandedIds: readonly string[]): Grouping[] {
+  const isExpanded = (id: string) => expandedIds.includes(id);
+  const filingGroupings: Grouping[] = ITEM_TYPES.some(isExpanded)
+    ? ['category', 'subcategory']
+    : [];
+  return ['root', ...filingGroupings, ...FIELD_ROOTS.filter(isExpanded)];
+}
+
+function flattenNodes(
+  nodes: ReferenceNode[],
+  expandedIds: readonly string[],
+  depth = 0,
+): TreeRow[] {
+  return nodes.flatMap(({children, ...node}) => {
+    // A root's children are counted only once it is expanded.
+    const isExpandable = depth === 0 ? node.itemCount > 0 : children.length > 0;
+    const isExpanded = isExpandable && expandedIds.includes(node.id);
+    return [
+      {...node, depth, isExpandable, isExpanded},
+      ...(isExpanded ? flattenNodes(children, expandedIds, depth + 1) : []),
+    ];
+  });
+}
+
+export async function loadReferenceTree(
+  {db}: Archive,
+  query: ItemQuery,
+  expandedIds: readonly string[],
+): Promise<ReferenceTree> {
+  const {enabledFields} = await getSettings(db);
+  const groups = await countGroups(
+    db,
+    query,
+    listRequiredGroupings(expandedIds),
+  );
+  const counts: CountsByGrouping = groupBy(groups, 'grouping');
+  return {
+    query,
+    itemCount: getCount(counts.root, 'all'),
+    unfiledCount: getCount(counts.root, 'unfiled'),
+    rows: flattenNodes(createRootNodes(counts, enabledFields), expandedIds),
+  };
+}

@@ -7,7 +7,8 @@ import type {ImportSource} from '@/services/capabilities/imports';
 import {importFiles} from '@/services/intake/import/importFiles';
 import type {Services} from '@/services/services';
 import {useImportStore} from '@/store/importStore';
-import {logError} from '@/utils/errors';
+
+import {runWithScreenAwake} from './screenAwake';
 
 const enqueueImport = pLimit(1);
 let controller = new AbortController();
@@ -17,12 +18,7 @@ async function runImport(
   sources: ImportSource[],
   signal: AbortSignal,
 ) {
-  const setKeepAwake = (isEnabled: boolean) =>
-    services.device
-      .setKeepAwake(isEnabled)
-      .catch((error: unknown) => logError('setKeepAwake failed', error));
   try {
-    await setKeepAwake(true);
     const summary = await importFiles(services, sources, {
       origin: 'import',
       signal,
@@ -31,7 +27,6 @@ async function runImport(
     useImportStore.getState().addSummary(summary);
   } finally {
     useImportStore.setState({progress: null, isCancelling: false});
-    await setKeepAwake(false);
   }
 }
 
@@ -40,7 +35,9 @@ export function startImport(services: Services, sources: ImportSource[]): void {
   if (sources.length === 0) return;
   const {signal} = controller;
   runAction('The import did not start', () =>
-    enqueueImport(() => runImport(services, sources, signal)),
+    runWithScreenAwake(services.device, () =>
+      enqueueImport(() => runImport(services, sources, signal)),
+    ),
   );
 }
 

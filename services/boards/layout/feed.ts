@@ -1,0 +1,70 @@
+import {formatCaption} from '@/services/archive/caption';
+import type {Board} from '@/services/archive/records';
+
+import {getBoardFormat} from '../boardDescription';
+import {arrangePlates, type FramedPlate} from './arrangePlates';
+import {fitInlineCaption} from './captions';
+import {placeFeedFooter} from './footers';
+import {
+  getPictureArea,
+  mergePageParts,
+  type BoardPage,
+  type Plate,
+} from './page';
+import {placePicture} from './plates';
+import {placeSpans} from './textLines';
+
+const MIN_CAPTION_WIDTH_EM = 6;
+const CAPTION_BASELINE_EM = 1.3;
+
+type FeedPlates = {framed: FramedPlate[]; captioned: FramedPlate[]};
+
+function needsCaption(board: Board, {item}: Plate): boolean {
+  return board.showCaptions && Boolean(item.title || formatCaption(item));
+}
+
+function arrangeFeedPlates(board: Board, plates: Plate[]): FeedPlates {
+  const format = getBoardFormat(board);
+  const {gutter, captionBand, captionSize} = format;
+  const space = {area: getPictureArea(format), gutter, captionBand};
+  const neededCount = plates.filter(plate => needsCaption(board, plate)).length;
+
+  if (neededCount > 0) {
+    const framed = arrangePlates(plates, space);
+    const captioned = framed.filter(
+      ({plate, frame}) =>
+        needsCaption(board, plate) &&
+        frame.width >= MIN_CAPTION_WIDTH_EM * captionSize,
+    );
+    if (captioned.length > neededCount / 2) return {framed, captioned};
+  }
+  // Caption bands that would be mostly empty go to the pictures instead.
+  const framed = arrangePlates(plates, {...space, captionBand: 0});
+  return {framed, captioned: []};
+}
+
+/** The plates of a feed image that are too narrow for their captions. */
+export function listUncaptionedPlates(board: Board, plates: Plate[]): Plate[] {
+  const {captioned} = arrangeFeedPlates(board, plates);
+  return plates.filter(
+    plate =>
+      needsCaption(board, plate) &&
+      !captioned.some(other => other.plate === plate),
+  );
+}
+
+export function layOutFeed(board: Board, plates: Plate[]): BoardPage[] {
+  const {captionSize, hairline} = getBoardFormat(board);
+  const {framed, captioned} = arrangeFeedPlates(board, plates);
+  const pictureParts = framed.map(({plate, frame}) =>
+    placePicture(plate, frame, hairline),
+  );
+  const texts = captioned.map(({plate, frame: {x, y, width, height}}) =>
+    placeSpans(fitInlineCaption(plate.item, captionSize, width), captionSize, {
+      x,
+      baseline: y + height + CAPTION_BASELINE_EM * captionSize,
+      width,
+    }),
+  );
+  return [mergePageParts([...pictureParts, {texts}, placeFeedFooter(board)])];
+}

@@ -1,0 +1,25 @@
+import type {Board, Item} from '@/services/archive/records';
+
+import {getBoardFormat} from '../boardDescription';
+import {layOutFeed} from './feed';
+import {layOutJournal} from './journal';
+import type {BoardLayout} from './page';
+import {createPlates} from './plates';
+import {layOutPoster} from './poster';
+
+const LAYOUT_FUNCTIONS = {
+  poster: layOutPoster,
+  journal: layOutJournal,
+  feed: layOutFeed,
+};
+
+/**
+ * Decides every position on every page, so that no painter has to. The same
+ * input gives the same layout. A Board without items has no pages.
+ */
+export function layOutBoard(board: Board, items: Item[]): BoardLayout {
+  const format = getBoardFormat(board);
+  const plates = createPlates(board, items);
+  const layOutPages = LAYOUT_FUNCTIONS[format.kind];
+  return {format, pages: plates.length > 0 ? layOutPages(board, plates) : []};
+}

@@ -1,3 +1,6 @@
 import type {BoardCapabilities} from '@/services/capabilities/boards';
 
-export const boardCapabilities: BoardCapabilities = {};
+import {captureView} from './captureView';
+import {printer} from './printer';
+
+export const boardCapabilities: BoardCapabilities = {printer, captureView};

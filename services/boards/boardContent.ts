@@ -1,0 +1,38 @@
+import type {Archive} from '@/services/archive/archive';
+import type {Database} from '@/services/archive/database';
+import {isActiveItem} from '@/services/archive/items';
+import {getRecords} from '@/services/archive/recordRows';
+import type {Board, Item} from '@/services/archive/records';
+import {getSettings} from '@/services/archive/settingsRecord';
+import {hideDisabledFields} from '@/services/archive/visibleFields';
+
+/** `items` are in the Board's order, without fields that are switched off. */
+export type BoardContent = {board: Board; items: Item[]};
+
+/**
+ * A Board keeps the ids of its deleted items and they are filtered out here,
+ * so that a restored item returns to its position.
+ */
+export async function getActiveItems(
+  db: Database,
+  itemIds: string[],
+): Promise<Item[]> {
+  return (await getRecords(db, 'item', itemIds)).filter(isActiveItem);
+}
+
+/** Null for a deleted or unknown Board. */
+export async function getBoardContent(
+  {db}: Archive,
+  id: string,
+): Promise<BoardContent | null> {
+  const [board] = await getRecords(db, 'board', [id]);
+  if (!board || board.deleted) return null;
+  const [items, {enabledFields}] = await Promise.all([
+    getActiveItems(db, board.itemIds),
+    getSettings(db),
+  ]);
+  return {
+    board,
+    items: items.map(item => hideDisabledFields(item, enabledFields)),
+  };
+}

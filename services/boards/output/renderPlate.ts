@@ -1,0 +1,93 @@
+/** Resamples a plate from its full file. A thumbnail is never a source. */
+
+import clamp from 'lodash/clamp';
+
+import type {Archive} from '@/services/archive/archive';
+import {formatCaption} from '@/services/archive/caption';
+import {getDisplayFile, getMediaUri} from '@/services/archive/mediaFiles';
+import type {ImageFile, Rect, Size} from '@/services/capabilities/media';
+import {enqueueDecode} from '@/services/pictures/decodeQueue';
+import type {Services} from '@/services/services';
+import {isDiskFullError, UserFacingError} from '@/utils/errors';
+
+import {formatPlateNumbers} from '../boardNotices';
+import type {PlacedPicture, Plate} from '../layout/page';
+
+export type RenderServices = Services<'images' | 'videos'>;
+
+/** `scale` is in pixels for each unit of the page. */
+export type Sampling = {scale: number; quality: number};
+
+/** "Plate 3 (Opera House)", or only the numbers for several plates. */
+function namePlates(plates: Plate[]): string {
+  const item = plates.length === 1 ? plates[0]?.item : undefined;
+  const name = item && (item.title || formatCaption(item) || item.importedName);
+  return formatPlateNumbers(plates) + (name ? ` (${name})` : '');
+}
+
+/** Refuses, before any decoding, plates that are not developed or not synced. */
+export async function assertFullFiles(
+  {files}: Archive,
+  pictures: PlacedPicture[],
+): Promise<void> {
+  const missingPlates: Plate[] = [];
+  for (const {plate} of pictures) {
+    const uri = getMediaUri(files, getDisplayFile(plate.item));
+    const isReady = plate.item.thumbName !== null && (await files.getInfo(uri));
+    if (!isReady) missingPlates.push(plate);
+  }
+  if (missingPlates.length === 0) return;
+  const [verb, pronoun] =
+    missingPlates.length === 1 ? ['has', 'it'] : ['have', 'them'];
+  throw new UserFacingError(
+    `${namePlates(missingPlates)} ${verb} no full-size file on this device yet. ` +
+      `Try again later, or remove ${pronoun} from the Board.`,
+  );
+}
+
+function toPixelRect(crop: Rect, size: Size): Rect {
+  const x = Math.floor(crop.x * size.width);
+  const y = Math.floor(crop.y * size.height);
+  return {
+    x,
+    y,
+    width: clamp(Math.round(crop.width * size.width), 1, size.width - x),
+    height: clamp(Math.round(crop.height * size.height), 1, size.height - y),
+  };
+}
+
+async function renderCrop(
+  {archive: {files}, device}: RenderServices,
+  {plate: {item}, frame, crop}: PlacedPicture,
+  {scale, quality}: Sampling,
+): Promise<ImageFile> {
+  const uri = getMediaUri(files, getDisplayFile(item));
+  const still =
+    item.kind === 'video' ? await device.videos.extractFrame(uri) : null;
+  try {
+    return await device.images.renderJpeg(still?.uri ?? uri, {
+      crop: toPixelRect(crop, still ?? item),
+      maxEdge: Math.ceil(Math.max(frame.width, frame.height) * scale),
+      quality,
+    });
+  } finally {
+    if (still) await files.remove(still.uri);
+  }
+}
+
+/** An upright, cropped JPEG without metadata. The caller removes it. */
+export async function renderPlate(
+  services: RenderServices,
+  picture: PlacedPicture,
+  sampling: Sampling,
+): Promise<ImageFile> {
+  try {
+    return await enqueueDecode(() => renderCrop(services, picture, sampling));
+  } catch (error) {
+    if (isDiskFullError(error)) throw error;
+    throw new UserFacingError(
+      `${namePlates([picture.plate])} could not be read. Remove it from the Board, then try again.`,
+      {cause: error},
+    );
+  }
+}

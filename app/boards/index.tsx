@@ -1,0 +1,23 @@
+import {router} from 'expo-router';
+
+import BoardList from '@/components/board/BoardList';
+import Button from '@/components/common/Button';
+import SafeView from '@/components/common/SafeView';
+import ScreenHeader from '@/components/common/ScreenHeader';
+import {useBoards} from '@/hooks/board/useBoards';
+
+export default function BoardsRoute() {
+  const boards = useBoards();
+  return (
+    <SafeView edges={['top', 'left', 'right']} className="flex-1 bg-paper">
+      <ScreenHeader title="Boards">
+        <Button
+          label="New Board"
+          icon="add"
+          onPress={() => router.navigate('/boards/new')}
+        />
+      </ScreenHeader>
+      {boards && <BoardList boards={boards} />}
+    </SafeView>
+  );
+}

@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import AppText from '@/components/common/AppText';
+import Card from '@/components/common/Card';
+import Chip from '@/components/common/Chip';
+import ChipGroup from '@/components/common/ChipGroup';
+import SwitchRow from '@/components/common/SwitchRow';
+import TextField from '@/components/common/TextField';
+import {
+  BOARD_FORMAT_IDS,
+  BOARD_FORMATS,
+  MAX_BOARD_TITLE_LENGTH,
+} from '@/constants/boardFormats';
+import type {Board} from '@/services/archive/records';
+import {DEFAULT_BOARD_TITLE} from '@/services/boards/boardDescription';
+
+const COMMON_SWITCHES = [
+  {field: 'showCaptions', label: 'Captions'},
+  {field: 'showPlaces', label: 'Place names'},
+  {field: 'showMark', label: 'App mark'},
+  {field: 'cropToFill', label: 'Crop to fill'},
+] as const;
+
+const SWITCHES_BY_KIND = {
+  poster: [...COMMON_SWITCHES, {field: 'landscape', label: 'Landscape'}],
+  journal: [...COMMON_SWITCHES, {field: 'showNotes', label: 'Notes'}],
+  feed: COMMON_SWITCHES,
+} as const;
+
+type Props = {board: Board; onChange: (fields: Partial<Board>) => void};
+
+function TitleRow({board, onChange}: Props) {
+  // While typing, the saved title is a moment behind and would move the cursor.
+  const [draft, setDraft] = useState<string | null>(null);
+  return (
+    <View className="min-h-12 flex-row items-center gap-4">
+      <AppText tone="soft" className="min-w-16">
+        Title
+      </AppText>
+      <TextField
+        label="Title"
+        placeholder={DEFAULT_BOARD_TITLE}
+        value={draft ?? board.title}
+        maxLength={MAX_BOARD_TITLE_LENGTH}
+        enterKeyHint="done"
+        onChangeText={title => {
+          setDraft(title);
+          onChange({title});
+        }}
+        onBlur={() => setDraft(null)}
+        className="flex-1"
+      />
+    </View>
+  );
+}
+
+export default function BoardOptions({board, onChange}: Props) {
+  return (
+    <View className="gap-3">
+      <ChipGroup label="Format">
+        {BOARD_FORMAT_IDS.map(format => (
+          <Chip
+            key={format}
+            label={BOARD_FORMATS[format].label}
+            selected={format === board.format}
+            onPress={() => onChange({format})}
+          />
+        ))}
+      </ChipGroup>
+      <Card>
+        <TitleRow board={board} onChange={onChange} />
+        {SWITCHES_BY_KIND[BOARD_FORMATS[board.format].kind].map(
+          ({field, label}) => (
+            <SwitchRow
+              key={field}
+              label={label}
+              value={board[field]}
+              onChange={value => onChange({[field]: value})}
+            />
+          ),
+        )}
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import {router} from 'expo-router';
+import {useState} from 'react';
+import {View} from 'react-native';
+import Animated, {useAnimatedRef} from 'react-native-reanimated';
+
+import Button from '@/components/common/Button';
+import SafeView from '@/components/common/SafeView';
+import SectionLabel from '@/components/common/SectionLabel';
+import {useBoardEditor} from '@/hooks/board/useBoardEditor';
+import type {BoardContent} from '@/services/boards/boardContent';
+import {formatCount} from '@/utils/format';
+
+import BoardNotices from './BoardNotices';
+import BoardOptions from './BoardOptions';
+import PlateActions from './PlateActions';
+import PlateGrid from './PlateGrid';
+
+type Props = {content: BoardContent; notices: string[]};
+
+export default function EditorPane({content: {board, items}, notices}: Props) {
+  const editor = useBoardEditor(board.id);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedItem = items.find(item => item.id === selectedId);
+  const reorderHint = items.length > 1 ? ' · drag to reorder' : '';
+
+  return (
+    <View className="flex-1">
+      <Animated.ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+      >
+        <View className="px-5 pb-5 pt-3">
+          <BoardOptions board={board} onChange={editor.setFields} />
+          <View className="flex-row flex-wrap items-center justify-between pt-1">
+            <SectionLabel>
+              {formatCount(items.length, 'photo') + reorderHint}
+            </SectionLabel>
+            <Button
+              label="Add photos"
+              variant="link"
+              onPress={() => router.navigate(`/boards/${board.id}/add`)}
+              className="-mr-2"
+            />
+          </View>
+          <PlateGrid
+            items={items}
+            selectedId={selectedId}
+            scrollRef={scrollRef}
+            onSelect={setSelectedId}
+            onMove={editor.moveItem}
+          />
+          <BoardNotices notices={notices} />
+          <SafeView edges={['bottom']} />
+        </View>
+      </Animated.ScrollView>
+      {selectedItem && (
+        <PlateActions
+          items={items}
+          itemId={selectedItem.id}
+          editor={editor}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,107 @@
+/** The view painter, for previews and feed images. It decides no position. */
+
+import type {ReactNode} from 'react';
+import {Text, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+
+import {BOARD_COLORS, BOARD_TEXT_COLORS} from '@/constants/boardFormats';
+import {FONT_FAMILIES} from '@/constants/theme';
+import type {
+  BoardPage,
+  PlacedPicture,
+  PlacedText,
+} from '@/services/boards/layout/page';
+import {listShapes} from '@/services/boards/output/shapes';
+import type {Rect, Size} from '@/services/capabilities/media';
+
+/** In points. Smaller text would be invisible, so it is not mounted. */
+const MIN_FONT_SIZE = 1.5;
+
+type Props = {
+  page: BoardPage;
+  size: Size;
+  /** Screen points for each unit of the page. */
+  scale: number;
+  renderPicture: (picture: PlacedPicture) => ReactNode;
+};
+
+function getFrameStyle({x, y, width, height}: Rect, scale: number) {
+  return {
+    position: 'absolute',
+    left: x * scale,
+    top: y * scale,
+    width: width * scale,
+    height: height * scale,
+  } as const;
+}
+
+function TextLine({
+  frame,
+  fontSize,
+  spans,
+  scale,
+}: PlacedText & {scale: number}) {
+  if (fontSize * scale < MIN_FONT_SIZE) return null;
+  return (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={{
+        // One em of slack, because Android rounds font sizes up to whole pixels.
+        ...getFrameStyle({...frame, width: frame.width + fontSize}, scale),
+        fontFamily: FONT_FAMILIES.regular,
+        fontSize: fontSize * scale,
+        fontVariant: ['no-contextual'],
+        lineHeight: frame.height * scale,
+        includeFontPadding: false,
+        textAlign: 'left',
+      }}
+    >
+      {spans.map(({text, weight}, index) => (
+        <Text
+          key={index}
+          style={{
+            fontFamily: FONT_FAMILIES[weight],
+            color: BOARD_TEXT_COLORS[weight],
+          }}
+        >
+          {text}
+        </Text>
+      ))}
+    </Text>
+  );
+}
+
+export default function PageView({page, size, scale, renderPicture}: Props) {
+  return (
+    <View
+      aria-hidden
+      style={{
+        width: size.width * scale,
+        height: size.height * scale,
+        backgroundColor: BOARD_COLORS.paper,
+      }}
+    >
+      {page.pictures.map(picture => (
+        <View
+          key={picture.plate.item.id}
+          className="overflow-hidden"
+          style={getFrameStyle(picture.frame, scale)}
+        >
+          {renderPicture(picture)}
+        </View>
+      ))}
+      <Svg
+        viewBox={`0 0 ${size.width} ${size.height}`}
+        style={getFrameStyle({x: 0, y: 0, ...size}, scale)}
+      >
+        {listShapes(page).map((shape, index) => (
+          <Path key={index} {...shape} />
+        ))}
+      </Svg>
+      {page.texts.map((text, index) => (
+        <TextLine key={index} {...text} scale={scale} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type {Href} from 'expo-router';
+
+import {useJob} from '@/hooks/useJob';
+import {useServices} from '@/hooks/useServices';
+import {createBoard} from '@/services/boards/boardRecords';
+import {splitIntoBoards} from '@/services/boards/itemOrder';
+import {useSharingStore} from '@/store/sharingStore';
+
+/**
+ * Returns a function that makes as many Boards as its items need. `onCreated`
+ * receives the route that shows them: the composer, or the list for several.
+ */
+export function useCreateBoards(onCreated: (href: Href) => void) {
+  const {archive} = useServices();
+  const showPlaces = useSharingStore(state => state.shareLocation);
+  const {startJob} = useJob();
+
+  return (selectedIds: string[]) =>
+    startJob('The Board was not made', async () => {
+      const boardIds: string[] = [];
+      // In reverse, because the list shows the newest Board first.
+      for (const itemIds of splitIntoBoards(selectedIds).reverse()) {
+        const board = await createBoard(archive, {itemIds, showPlaces});
+        boardIds.push(board.id);
+      }
+      onCreated(boardIds.length === 1 ? `/boards/${boardIds[0]}` : '/boards');
+    });
+}

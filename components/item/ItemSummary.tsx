@@ -4,10 +4,11 @@ import AppText from '@/components/common/AppText';
 import RatingStars from '@/components/common/RatingStars';
 import FavouriteButton from '@/components/filing/FavouriteButton';
 import ReadTextButton from '@/components/reading/ReadTextButton';
+import {getTermLabel} from '@/constants/vocabulary';
 import {useItemEditor} from '@/hooks/item/useItemEditor';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {formatCaption} from '@/services/archive/caption';
-import {listFilingLabels, STATUS_LABELS} from '@/services/archive/filing';
+import {STATUS_LABELS} from '@/services/archive/filing';
 import type {Item} from '@/services/archive/records';
 import {hideDisabledFields} from '@/services/archive/visibleFields';
 
@@ -19,6 +20,8 @@ export default function ItemSummary({item}: Props) {
   const {saveItem} = useItemEditor(item);
   const visibleItem = hideDisabledFields(item, enabledFields);
   const caption = formatCaption(visibleItem);
+  // Not the category, which the caption starts with.
+  const subjectId = item.value ?? visibleItem.room ?? item.type;
   const kindLabel = item.kind === 'video' ? 'Video' : 'Photo';
 
   return (
@@ -26,7 +29,8 @@ export default function ItemSummary({item}: Props) {
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <AppText role="heading" variant="heading" numberOfLines={3}>
-            {visibleItem.title ?? listFilingLabels(item)[0] ?? kindLabel}
+            {visibleItem.title ??
+              (subjectId ? getTermLabel(subjectId) : kindLabel)}
           </AppText>
           {caption !== '' && (
             <AppText variant="note" tone="soft" numberOfLines={3}>

@@ -31,7 +31,7 @@ export function useTagSections() {
       highlightedTerm: hasHighlight ? highlightedTerm : undefined,
       setExpanded: isExpanded => {
         setExpansion({...expansion, [section]: isExpanded});
-        setHighlightedTerm(undefined);
+        if (!isExpanded) setHighlightedTerm(undefined);
       },
     };
   }

@@ -4,14 +4,15 @@ import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 
 import {TERMS, type Term} from '@/constants/vocabulary';
-import {foldText} from '@/utils/foldText';
+
+import {parseSearchWords} from './searchText';
 
 type TermNames = {term: Term; label: string; aliases: string[]};
 
-/** Folded, with one space before each word: " brise soleil". */
+/** Folded, with one space before each token: " brise soleil". */
 export function toWordSearchText(name: string): string {
-  const words = foldText(name).match(/[^\s-]+/g) ?? [];
-  return words.map(word => ` ${word}`).join('');
+  const tokens = parseSearchWords(name.replaceAll('-', ' ')).flat();
+  return tokens.map(token => ` ${token}`).join('');
 }
 
 const listTermNames = once((): TermNames[] =>

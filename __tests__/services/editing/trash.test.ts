@@ -1,0 +1,116 @@
+import {FAULT_MODES, runWithEachFault} from '@/__tests__/support/faults';
+import {addTestItem, openTestServices} from '@/__tests__/support/testServices';
+import {commitChanges} from '@/services/archive/commitChanges';
+import {getItem, getItems, trashItems} from '@/services/archive/items';
+import {getMediaDirectoryUri} from '@/services/archive/mediaFiles';
+import {insertRecord} from '@/services/archive/recordEdits';
+import {listItemIds} from '@/services/archive/timeline';
+import {
+  countTrashedItems,
+  deleteItemsNow,
+  listTrashedItems,
+  purgeExpiredItems,
+  restoreItems,
+} from '@/services/archive/trash';
+
+const DAY_MS = 86_400_000;
+const FIRST_PAGE = {offset: 0, limit: 10};
+
+async function listOriginalNames({files}) {
+  const names = await files.listNames(getMediaDirectoryUri(files, 'originals'));
+  return names.sort();
+}
+
+describe('a deleted item', () => {
+  let nowMs;
+  let archive;
+  let item;
+
+  beforeEach(async () => {
+    nowMs = Date.parse('2026-05-14T10:00:00.000Z');
+    ({archive} = await openTestServices({getTime: () => nowMs}));
+    item = await addTestItem(archive);
+    await trashItems(archive, [item.id]);
+  });
+
+  test('counts down its remaining days', async () => {
+    nowMs += 10.5 * DAY_MS;
+    expect(await listTrashedItems(archive, FIRST_PAGE)).toMatchObject([
+      {item: {id: item.id}, remainingDays: 20},
+    ]);
+  });
+
+  test('returns to the results when restored', async () => {
+    await restoreItems(archive, [item.id]);
+    expect(await listItemIds(archive, {})).toEqual([item.id]);
+    expect(await countTrashedItems(archive)).toBe(0);
+  });
+
+  test('is kept until 30 days have passed', async () => {
+    nowMs += 30 * DAY_MS - 1;
+    await purgeExpiredItems(archive);
+    expect(await countTrashedItems(archive)).toBe(1);
+  });
+
+  test('loses its record and files after 30 days', async () => {
+    nowMs += 30 * DAY_MS;
+    await purgeExpiredItems(archive);
+    expect(await getItem(archive, item.id)).toBeNull();
+    expect(await listOriginalNames(archive)).toEqual([]);
+  });
+
+  test('has 30 days from when this device saw the deletion', async () => {
+    nowMs += 90 * DAY_MS;
+    const syncedItem = {...(await getItem(archive, item.id)), id: 'synced'};
+    await commitChanges(archive, 'sync', () => [
+      {previous: null, next: syncedItem},
+    ]);
+
+    await purgeExpiredItems(archive);
+
+    expect(await listTrashedItems(archive, FIRST_PAGE)).toMatchObject([
+      {item: {id: 'synced'}, remainingDays: 30},
+    ]);
+  });
+
+  test('survives Delete now if it was restored first', async () => {
+    await restoreItems(archive, [item.id]);
+    await deleteItemsNow(archive, [item.id]);
+    expect(await listItemIds(archive, {})).toEqual([item.id]);
+  });
+
+  test('leaves a file that another item names', async () => {
+    await insertRecord(archive, {...item, id: 'copy'});
+    await deleteItemsNow(archive, [item.id]);
+    expect(await listOriginalNames(archive)).toEqual([item.fileName]);
+  });
+});
+
+test.each(FAULT_MODES)(
+  'emptying the trash leaves no stray file or revived item when a call fails %s',
+  mode =>
+    runWithEachFault(mode, {
+      arrange: async ({archive}) => {
+        const keptId = (await addTestItem(archive)).id;
+        const trashedIds = [
+          (await addTestItem(archive)).id,
+          (await addTestItem(archive)).id,
+        ];
+        await trashItems(archive, trashedIds);
+        return {keptId, trashedIds};
+      },
+      act: ({archive}, {trashedIds}) => deleteItemsNow(archive, trashedIds),
+      assert: async (services, {keptId, trashedIds}, outcome) => {
+        const {archive} = services;
+        await purgeExpiredItems(archive);
+
+        const remainingItems = await getItems(archive, [keptId, ...trashedIds]);
+        expect(await listOriginalNames(archive)).toEqual(
+          remainingItems.map(item => item.fileName).sort(),
+        );
+        expect(await listItemIds(archive, {})).toEqual([keptId]);
+        if (outcome.status === 'fulfilled')
+          expect(remainingItems).toHaveLength(1);
+      },
+    }),
+);

@@ -1,17 +1,12 @@
 import {Image} from 'expo-image';
-import {useState} from 'react';
 import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
+import {useFullPicture} from '@/hooks/item/useFullPicture';
 import {useServices} from '@/hooks/useServices';
-import {
-  getDisplayFile,
-  getMediaUri,
-  getThumbnailFile,
-} from '@/services/archive/mediaFiles';
+import {getMediaUri, getThumbnailFile} from '@/services/archive/mediaFiles';
 import type {Item} from '@/services/archive/records';
-import {useMediaStore} from '@/store/mediaStore';
 
 const FILL_PARENT = {
   position: 'absolute',
@@ -33,12 +28,8 @@ export default function ItemPicture({
   resolutionScale = 1,
 }: Props) {
   const {files} = useServices().archive;
-  const uri = getMediaUri(files, getDisplayFile(item));
+  const {uri, isMissing, isUnreadable, reportLoadError} = useFullPicture(item);
   const thumbnailFile = getThumbnailFile(item);
-  // A new media revision means that files have arrived, so loading is retried.
-  const attemptKey = useMediaStore(state => `${state.revision}:${uri}`);
-  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
-  const isMissing = failedAttemptKey === attemptKey;
 
   return (
     <View pointerEvents="none" className="flex-1 items-center justify-center">
@@ -51,13 +42,13 @@ export default function ItemPicture({
           style={FILL_PARENT}
         />
       )}
-      {!thumbnailOnly && !isMissing && (
+      {!thumbnailOnly && uri !== null && (
         <Image
           accessibilityLabel=""
           source={uri}
           contentFit="contain"
           cachePolicy="none"
-          onError={() => setFailedAttemptKey(attemptKey)}
+          onError={reportLoadError}
           // expo-image decodes to the layout size, whatever the transform.
           style={{
             position: 'absolute',
@@ -67,14 +58,20 @@ export default function ItemPicture({
           }}
         />
       )}
-      {isMissing && (
+      {(isMissing || isUnreadable) && (
         <View
           role="status"
           className="mx-5 flex-row items-center gap-2 rounded-sheet bg-black/70 px-3.5 py-2"
         >
-          <Icon name="cloud-download-outline" size={16} tone="white" />
+          <Icon
+            name={isMissing ? 'hourglass-outline' : 'alert-circle-outline'}
+            size={16}
+            tone="white"
+          />
           <AppText variant="note" tone="white" className="shrink">
-            Waiting for the full picture to sync
+            {isMissing
+              ? 'Waiting for the full picture to sync'
+              : 'This device cannot open the full picture'}
           </AppText>
         </View>
       )}

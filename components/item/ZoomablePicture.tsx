@@ -6,6 +6,7 @@ import {
   type ResumableZoomRefType,
 } from 'react-native-zoom-toolkit';
 
+import {MAX_DISPLAY_EDGE} from '@/constants/limits';
 import {getSwipeStep} from '@/hooks/item/swipe';
 import type {ItemPages} from '@/hooks/item/useItemDetail';
 import {limitSize} from '@/utils/imageSize';
@@ -13,8 +14,6 @@ import {limitSize} from '@/utils/imageSize';
 import {getAspectRatio} from './aspectRatio';
 import ItemPicture from './ItemPicture';
 
-// Android refuses to draw a bitmap over 100 MB, which a 48 MP photo would be.
-const MAX_DECODED_EDGE = 4096;
 const MAX_SCALE = 8;
 const MAX_SWIPE_SCALE = 1.01;
 
@@ -28,7 +27,7 @@ export default function ZoomablePicture({pages, zoomRef}: Props) {
   const {item, showPrevious, showNext} = pages;
   const windowSize = useWindowDimensions();
   const size = fitContainer(getAspectRatio(item), windowSize);
-  const decodedWidth = limitSize(item, MAX_DECODED_EDGE).width;
+  const decodedWidth = limitSize(item, MAX_DISPLAY_EDGE).width;
 
   return (
     <ResumableZoom

@@ -61,7 +61,8 @@ function TrashRow({firstIndex, columnCount, selectedIds, onToggle}: RowProps) {
       {range(columnCount).map(column => {
         const entry = page?.[indexInPage + column];
         return (
-          <View key={column} className="aspect-square flex-1">
+          <View key={column} className="flex-1">
+            {!entry && <View className="aspect-square" />}
             {entry && (
               <TrashCell
                 {...entry}

@@ -1,0 +1,36 @@
+import type {Locator, Page} from '@playwright/test';
+
+import {getCells, openApp} from './app';
+
+export function getField(scope: Page | Locator, name: string) {
+  return scope.getByRole('textbox', {name, exact: true});
+}
+
+export function getGroup(page: Page, name: string) {
+  return page.getByRole('group', {name, exact: true});
+}
+
+export function getPicture(page: Page) {
+  return page.getByRole('img', {name: /^Photo,/});
+}
+
+export async function openFirstSampleItem(page: Page, itemCount = 1) {
+  await openApp(page, `/?sample=${itemCount}`);
+  await getCells(page).first().click();
+}
+
+export async function swipeToNextItem(page: Page) {
+  await getPicture(page).hover();
+  const box = await getPicture(page).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(box.x + 20, box.y + box.height / 2, {steps: 6});
+  await page.mouse.up();
+}
+
+/** Reads columns of the stored items, newest first. */
+export function readItemColumns(page: Page, columns: string) {
+  return page.evaluate(
+    statement => window.spolia.archive.db.values(statement),
+    `SELECT ${columns} FROM items WHERE NOT deleted ORDER BY capturedAt DESC`,
+  );
+}

@@ -4,7 +4,8 @@ import {useWindowDimensions, View} from 'react-native';
 import {Easing} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {usePalette} from '@/hooks/usePalette';
+import {PALETTES} from '@/constants/theme';
+import {useAppColorScheme} from '@/hooks/usePalette';
 
 import AppText from './AppText';
 import Backdrop from './Backdrop';
@@ -39,7 +40,8 @@ export default function Sheet({
   header,
   children,
 }: Props) {
-  const palette = usePalette();
+  // Not `usePalette`: the portal is outside any ThemeScope of the screen.
+  const palette = PALETTES[useAppColorScheme()];
   const insets = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
 

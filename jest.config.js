@@ -16,7 +16,7 @@ function createNodeProject(name) {
     testMatch: [`<rootDir>/__tests__/${name}/**/*.test.ts`],
     testEnvironment: 'node',
     transform: {
-      '\\.[jt]sx?$': [
+      '\\.m?[jt]sx?$': [
         'babel-jest',
         {configFile: false, presets: ['babel-preset-expo']},
       ],
@@ -35,6 +35,7 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/__tests__/{device,routes}/**/*.test.{ts,tsx}'],
+    transform: {'\\.mjs$': 'babel-jest'},
     transformIgnorePatterns: [
       `/node_modules/(?!${ESM_PACKAGES}|${NATIVE_PACKAGES})`,
       '/node_modules/@react-native/babel-preset/',

@@ -1,0 +1,55 @@
+import {expect} from 'expect';
+
+import type {ReadingCapabilities} from '@/services/capabilities/reading';
+import type {FileStore} from '@/services/capabilities/storage';
+
+import {layOutPage, renderPageJpeg, type PageRow} from '../support/pages';
+import type {Contract} from './contract';
+
+type Subject = ReadingCapabilities & {
+  files: FileStore;
+  /** Tells a fake recogniser what the next picture shows. */
+  announcePage?: (rows: PageRow[]) => void;
+};
+
+const ROWS: PageRow[] = [
+  ['TOWN HALL', 90],
+  ['', 200],
+  ['Completed 1952', 40],
+];
+const TOLERANCE_PIXELS = 25;
+
+async function recognizeRows(
+  {files, recognizeText, announcePage}: Subject,
+  rows: PageRow[],
+) {
+  const uri = `${files.cacheUri}/page.jpg`;
+  await files.write(uri, new Uint8Array(await renderPageJpeg(rows)));
+  announcePage?.(rows);
+  return recognizeText(uri);
+}
+
+export const recognizerContract: Contract<Subject> = {
+  async 'each line has its text and a box in pixels from the top left'(
+    subject,
+  ) {
+    const lines = await recognizeRows(subject, ROWS);
+    expect(lines).toHaveLength(2);
+    for (const expected of layOutPage(ROWS)) {
+      const {box} = lines.find(line => line.text === expected.text);
+      expect(
+        Math.hypot(box.x - expected.box.x, box.y - expected.box.y),
+      ).toBeLessThan(TOLERANCE_PIXELS);
+    }
+  },
+
+  async 'a blank page gives no lines'(subject) {
+    expect(await recognizeRows(subject, [])).toEqual([]);
+  },
+
+  async 'a file that is not an image is rejected'({files, recognizeText}) {
+    const uri = `${files.cacheUri}/text.jpg`;
+    await files.write(uri, 'plain text');
+    await expect(recognizeText(uri)).rejects.toThrow();
+  },
+};

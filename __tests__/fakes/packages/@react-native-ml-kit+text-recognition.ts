@@ -1,0 +1,15 @@
+import {Platform} from 'react-native';
+
+import {readPrintedLines} from '../printedText';
+
+async function recognize(uri: string) {
+  if (Platform.OS === 'ios') throw new Error('ML Kit is not linked on iOS');
+  const blocks = (await readPrintedLines(uri)).map(({text, box}) => {
+    const {x: left, y: top, width, height} = box;
+    const frame = {left, top, width, height};
+    return {text, frame, lines: [{text, frame, elements: []}]};
+  });
+  return {text: blocks.map(block => block.text).join('\n'), blocks};
+}
+
+export default {recognize};

@@ -1,5 +1,32 @@
+/** What the camera remembers between launches. */
+
 import {create} from 'zustand';
 
-type CameraState = {projectId: string | null};
+import {SENSOR_ASPECT, type Aspect} from '@/constants/aspects';
 
-export const useCameraStore = create<CameraState>(() => ({projectId: null}));
+type CameraOptions = {
+  isGridOn: boolean;
+  isLevelOn: boolean;
+  aspect: Aspect;
+  look: string | null;
+  /** The project that new shots go into. */
+  projectId: string | null;
+  lastShotId: string | null;
+  /** The shot that "Same as last" and "Keep" copy. */
+  lastFiledId: string | null;
+};
+
+type CameraState = CameraOptions & {
+  updateOptions: (options: Partial<CameraOptions>) => void;
+};
+
+export const useCameraStore = create<CameraState>(set => ({
+  isGridOn: true,
+  isLevelOn: true,
+  aspect: SENSOR_ASPECT,
+  look: null,
+  projectId: null,
+  lastShotId: null,
+  lastFiledId: null,
+  updateOptions: options => set(options),
+}));

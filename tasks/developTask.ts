@@ -1,39 +1,106 @@
 /** Items without a thumbnail are the queue, so it survives a restart. */
 
-import {and, eq, isNull} from 'drizzle-orm';
+import {and, desc, eq, isNull, not} from 'drizzle-orm';
 
-import {subscribeToChanges} from '@/services/archive/archive';
-import {updateItems} from '@/services/archive/items';
+import {subscribeToChanges, type Archive} from '@/services/archive/archive';
+import {isOneOf} from '@/services/archive/bulkSql';
+import {getLocalValue, setLocalValue} from '@/services/archive/localValues';
 import {getMediaUri, getOriginalFile} from '@/services/archive/mediaFiles';
-import {findRecords} from '@/services/archive/recordRows';
+import {toRecord} from '@/services/archive/recordRows';
+import type {Item} from '@/services/archive/records';
 import {items} from '@/services/archive/schema/records';
 import type {Unsubscribe} from '@/services/capabilities/system';
-import {createThumbnail} from '@/services/pictures/thumbnail';
-import type {Services} from '@/services/services';
+import {developItem, type DevelopServices} from '@/services/pictures/develop';
+import {logError} from '@/utils/errors';
 
 import {createSerialRunner} from './serialRunner';
 
-async function developPendingItems(services: Services<'images'>) {
+const RETRY_INTERVAL_MS = 5 * 60_000;
+
+type DevelopOptions = {
+  /** Called for an item's first failure only, also across launches. */
+  onFailure: (error: unknown) => void;
+  /** Gains the items that failed or whose original has not arrived. */
+  skippedIds?: Set<string>;
+  signal?: AbortSignal;
+};
+
+/** Newest first, so that a fresh shot does not wait behind a backlog. */
+async function findNextItem({db}: Archive, skippedIds: Set<string>) {
+  const [row] = await db
+    .select()
+    .from(items)
+    .where(
+      and(
+        isNull(items.thumbName),
+        eq(items.deleted, false),
+        not(isOneOf(items.id, [...skippedIds])),
+      ),
+    )
+    .orderBy(desc(items.importedAt))
+    .limit(1);
+  return row ? toRecord('item', row) : null;
+}
+
+async function hasOriginal({files}: Archive, item: Item) {
+  const uri = getMediaUri(files, getOriginalFile(item));
+  return (await files.getInfo(uri)) !== null;
+}
+
+async function reportFailure(
+  {db}: Archive,
+  item: Item,
+  error: unknown,
+  onFailure: DevelopOptions['onFailure'],
+) {
+  const key = `developFailure.${item.id}`;
+  if ((await getLocalValue(db, key)) === null) {
+    onFailure(error);
+    await setLocalValue(db, key, String(error));
+  } else {
+    logError(`Item ${item.id} failed to develop again`, error);
+  }
+}
+
+export async function developQueuedItems(
+  services: DevelopServices,
+  {onFailure, skippedIds = new Set(), signal}: DevelopOptions,
+): Promise<void> {
   const {archive} = services;
-  const isPending = and(isNull(items.thumbName), eq(items.deleted, false));
-  for (const item of await findRecords(archive.db, 'item', isPending)) {
-    const uri = getMediaUri(archive.files, getOriginalFile(item));
-    const fields = {
-      thumbName: await createThumbnail(services, item.id, uri),
-      contentHash: await archive.files.computeHash(uri),
-    };
-    await updateItems(archive, [item.id], fields, 'background');
+  while (!signal?.aborted) {
+    const item = await findNextItem(archive, skippedIds);
+    if (!item) return;
+    try {
+      if (await hasOriginal(archive, item)) await developItem(services, item);
+      else skippedIds.add(item.id);
+    } catch (error) {
+      skippedIds.add(item.id);
+      await reportFailure(archive, item, error, onFailure);
+    }
   }
 }
 
 export function startDevelopTask(
-  services: Services<'images'>,
-  onError: (error: unknown) => void,
+  services: DevelopServices,
+  onFailure: DevelopOptions['onFailure'],
 ): Unsubscribe {
+  const skippedIds = new Set<string>();
+  const controller = new AbortController();
+  const options = {onFailure, skippedIds, signal: controller.signal};
   const requestRun = createSerialRunner(
-    () => developPendingItems(services),
-    onError,
+    () => developQueuedItems(services, options),
+    error => logError('The develop queue stopped until its next run', error),
   );
+  const retryTimer = setInterval(() => {
+    skippedIds.clear();
+    requestRun();
+  }, RETRY_INTERVAL_MS);
+  const unsubscribe = subscribeToChanges(services.archive, requestRun);
   requestRun();
-  return subscribeToChanges(services.archive, requestRun);
+
+  return () => {
+    controller.abort();
+    clearInterval(retryTimer);
+    unsubscribe();
+  };
 }

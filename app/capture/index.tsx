@@ -1,43 +1,36 @@
-import {View} from 'react-native';
+import {Stack} from 'expo-router';
 
-import QuickFileSheet from '@/components/camera/QuickFileSheet';
-import IconButton from '@/components/common/IconButton';
-import SafeView from '@/components/common/SafeView';
+import CameraControls from '@/components/camera/CameraControls';
+import CameraRefused from '@/components/camera/CameraRefused';
+import CameraToolbar from '@/components/camera/CameraToolbar';
+import DarkScreen from '@/components/camera/DarkScreen';
+import ProjectLinkDialog from '@/components/camera/ProjectLinkDialog';
+import ShotSheets from '@/components/camera/ShotSheets';
+import Viewfinder from '@/components/camera/Viewfinder';
 import {useCapture} from '@/hooks/camera/useCapture';
-import {showError} from '@/hooks/feedback';
-import {navigateBack} from '@/hooks/navigation';
+import {useIsLandscape} from '@/hooks/camera/useIsLandscape';
+
+// A swipe back would unmount the preview under a recording.
+const SCREEN_OPTIONS = {gestureEnabled: false};
 
 export default function CaptureRoute() {
-  const {CameraPreview, cameraRef, ...capture} = useCapture();
+  const {isRefused, isRunning, shutter, closeCamera} = useCapture();
+  const isLandscape = useIsLandscape();
+
+  if (isRefused) return <CameraRefused onClose={closeCamera} />;
   return (
-    <SafeView className="flex-1 bg-black">
-      <IconButton
-        label="Close"
-        icon="close"
-        tone="white"
-        onPress={navigateBack}
-      />
-      <View className="aspect-[3/4] shrink">
-        <CameraPreview
-          ref={cameraRef}
-          onReady={capture.markReady}
-          onError={error => showError('The camera did not start', error)}
+    <>
+      <DarkScreen className={isLandscape ? 'flex-row' : 'flex-col'}>
+        <Stack.Screen options={SCREEN_OPTIONS} />
+        <CameraToolbar onClose={closeCamera} />
+        <Viewfinder
+          isRunning={isRunning}
+          isTakingPhoto={shutter.isBusy && !shutter.isRecording}
         />
-      </View>
-      <IconButton
-        label="Shutter"
-        icon="ellipse"
-        tone="white"
-        disabled={!capture.isReady}
-        onPress={capture.takePhoto}
-        className="self-center"
-      />
-      {capture.itemId !== null && (
-        <QuickFileSheet
-          onFile={capture.fileItem}
-          onClose={capture.closeSheet}
-        />
-      )}
-    </SafeView>
+        <CameraControls shutter={shutter} />
+      </DarkScreen>{' '}
+      <ShotSheets />
+      <ProjectLinkDialog />
+    </>
   );
 }

@@ -1,7 +1,31 @@
+import {View} from 'react-native';
+
+import AppText from '@/components/common/AppText';
+import Icon from '@/components/common/Icon';
+import {useIsScreenActive} from '@/hooks/camera/useIsScreenActive';
+import {useOriginalUri} from '@/hooks/camera/useOriginalUri';
+import {useServices} from '@/hooks/useServices';
 import type {Item} from '@/services/archive/records';
 
 type Props = {item: Item; isActive: boolean};
 
-export default function ItemVideo(_props: Props) {
-  return null;
+/** Fills its parent. */
+export default function ItemVideo({item, isActive}: Props) {
+  const {VideoPlayer} = useServices().device;
+  const uri = useOriginalUri(item);
+  const isScreenActive = useIsScreenActive();
+
+  return (
+    <View className="h-full w-full items-center justify-center gap-2 bg-black">
+      {uri && <VideoPlayer uri={uri} isActive={isActive && isScreenActive} />}
+      {uri === null && (
+        <>
+          <Icon name="hourglass-outline" tone="white" />
+          <AppText variant="note" tone="white">
+            Waiting for this video to sync
+          </AppText>
+        </>
+      )}
+    </View>
+  );
 }

@@ -1,33 +1,40 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef} from 'react';
 
-import {runAction} from '@/hooks/feedback';
-import {useServices} from '@/hooks/useServices';
-import type {Filing} from '@/services/archive/filing';
-import {updateItems} from '@/services/archive/items';
-import type {CameraHandle} from '@/services/capabilities/capture';
-import {capturePhoto} from '@/services/intake/capturePhoto';
+import {navigateBack} from '@/hooks/navigation';
+import {useBackButton} from '@/hooks/useBackButton';
+import {useQuickFileStore} from '@/store/quickFileStore';
+import {useViewfinderStore} from '@/store/viewfinderStore';
+
+import {useIsScreenActive} from './useIsScreenActive';
+import {usePermission} from './usePermission';
+import {useShutter} from './useShutter';
+
+function resetScreenState() {
+  useViewfinderStore.getState().resetViewfinder();
+  useQuickFileStore.getState().setStage(null);
+}
 
 export function useCapture() {
-  const {archive, device} = useServices();
-  const cameraRef = useRef<CameraHandle>(null);
-  const [isReady, setIsReady] = useState(false);
-  const [itemId, setItemId] = useState<string | null>(null);
+  const isScreenActive = useIsScreenActive();
+  const permission = usePermission('camera', isScreenActive);
+  const isActive = isScreenActive && permission === 'granted';
+  const shutter = useShutter(isActive);
+  const isClosingRef = useRef(false);
+
+  // iOS discards a photo or a recording whose preview is unmounted.
+  function closeCamera() {
+    if (isClosingRef.current) return;
+    isClosingRef.current = true;
+    void shutter.finishShots().then(navigateBack);
+  }
+
+  useBackButton(closeCamera, shutter.isBusy);
+  useEffect(() => resetScreenState, []);
 
   return {
-    CameraPreview: device.CameraPreview,
-    cameraRef,
-    isReady,
-    itemId,
-    markReady: () => setIsReady(true),
-    closeSheet: () => setItemId(null),
-    takePhoto: () =>
-      runAction('The photo was not saved', async () => {
-        if (!cameraRef.current) return;
-        setItemId((await capturePhoto(archive, cameraRef.current)).id);
-      }),
-    fileItem: (filing: Partial<Filing>) =>
-      runAction('The photo was not filed', () =>
-        updateItems(archive, itemId ? [itemId] : [], filing),
-      ),
+    isRefused: permission !== null && permission !== 'granted',
+    isRunning: isActive || shutter.isBusy,
+    shutter,
+    closeCamera,
   };
 }

@@ -1,0 +1,19 @@
+import {useIsFocused} from 'expo-router';
+import {StatusBar} from 'expo-status-bar';
+import type {ReactNode} from 'react';
+
+import SafeView from '@/components/common/SafeView';
+import ThemeScope from '@/components/common/ThemeScope';
+
+type Props = {className?: string; children: ReactNode};
+
+/** A screen that is black in both themes. */
+export default function DarkScreen({className = '', children}: Props) {
+  const isFocused = useIsFocused();
+  return (
+    <ThemeScope scheme="dark">
+      {isFocused && <StatusBar style="light" />}
+      <SafeView className={`flex-1 bg-black ${className}`}>{children}</SafeView>
+    </ThemeScope>
+  );
+}

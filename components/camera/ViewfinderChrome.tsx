@@ -1,0 +1,56 @@
+import {View} from 'react-native';
+
+import {useActiveItem} from '@/hooks/camera/useActiveItem';
+import {useOpenSettings} from '@/hooks/camera/useOpenSettings';
+import {useRun} from '@/hooks/camera/useRun';
+import {formatRepeatedFiling} from '@/services/intake/capture/runs';
+import {useCameraStore} from '@/store/cameraStore';
+import {useQuickFileStore} from '@/store/quickFileStore';
+
+import ExposureControl from './ExposureControl';
+import ProjectChip from './ProjectChip';
+import ShotBanner from './ShotBanner';
+import ViewfinderChip from './ViewfinderChip';
+
+type Props = {isSilent: boolean};
+
+/** The chips and the banner that float over the viewfinder. */
+export default function ViewfinderChrome({isSilent}: Props) {
+  const {keptItem, endRun} = useRun();
+  const openSettings = useOpenSettings();
+  const lastShot = useActiveItem(useCameraStore(state => state.lastShotId));
+  const hasBanner = useQuickFileStore(
+    ({stage}) => stage === 'banner' || stage === 'addMore',
+  );
+
+  return (
+    <View
+      pointerEvents="box-none"
+      className="flex-1 justify-between px-3 pb-3 pt-1.5"
+    >
+      <View pointerEvents="box-none" className="flex-row items-start gap-2">
+        <View pointerEvents="box-none" className="flex-1 items-start">
+          <ProjectChip component={ViewfinderChip} />
+          {keptItem && (
+            <ViewfinderChip
+              label={`Keeping ${formatRepeatedFiling(keptItem)}`}
+              icon="repeat-outline"
+              trailingIcon="close"
+              onPress={endRun}
+            />
+          )}
+          {isSilent && (
+            <ViewfinderChip
+              label="No sound: microphone is off"
+              icon="mic-off-outline"
+              trailingIcon="chevron-forward"
+              onPress={openSettings}
+            />
+          )}
+        </View>
+        <ExposureControl />
+      </View>
+      {hasBanner && lastShot && <ShotBanner item={lastShot} />}
+    </View>
+  );
+}

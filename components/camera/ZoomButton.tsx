@@ -1,0 +1,23 @@
+import round from 'lodash/round';
+import {Pressable} from 'react-native';
+
+import AppText from '@/components/common/AppText';
+import {useZoom} from '@/hooks/camera/useZoom';
+import {useViewfinderStore} from '@/store/viewfinderStore';
+
+export default function ZoomButton() {
+  const zoom = useViewfinderStore(state => round(state.zoom, 1));
+  const {cycleZoom} = useZoom();
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint="Changes the zoom"
+      onPress={cycleZoom}
+      className="h-12 w-12 items-center justify-center rounded-full bg-stone active:opacity-60"
+    >
+      <AppText variant="mono" tone="white" maxFontSizeMultiplier={1.4}>
+        {`${zoom}×`}
+      </AppText>
+    </Pressable>
+  );
+}

@@ -1,0 +1,146 @@
+/** Developing derives the shown file, the thumbnail and the hash of an item. */
+
+import differenceBy from 'lodash/differenceBy';
+import isEqual from 'lodash/isEqual';
+
+import {assertFreeSpace} from '@/services/archive/freeSpace';
+import {updateItems} from '@/services/archive/items';
+import {removeUnreferencedMedia} from '@/services/archive/mediaCleanup';
+import {
+  getMediaUri,
+  getOriginalFile,
+  listMediaFiles,
+  storeDerivedFile,
+  type MediaNames,
+} from '@/services/archive/mediaFiles';
+import type {Item, RecordChange} from '@/services/archive/records';
+import type {Services} from '@/services/services';
+
+import {hasAdjustments, type Adjustments} from './edits';
+import {measureImage} from './measureImage';
+import {renderAdjustments} from './renderAdjustments';
+import {createThumbnail} from './thumbnail';
+
+export type DevelopServices = Services<'images' | 'videos' | 'renderPicture'>;
+
+type DevelopedFields = MediaNames & Partial<Item>;
+
+async function developVideo(
+  services: DevelopServices,
+  item: Item,
+  originalUri: string,
+): Promise<DevelopedFields> {
+  const {uri, width, height, durationSec} =
+    await services.device.videos.extractFrame(originalUri);
+  try {
+    const thumbName = await createThumbnail(services, item.id, uri);
+    const {fileName, originalName} = item;
+    return {fileName, originalName, thumbName, width, height, durationSec};
+  } finally {
+    await services.archive.files.remove(uri);
+  }
+}
+
+async function developAdjustedPhoto(
+  services: DevelopServices,
+  item: Item,
+  originalUri: string,
+): Promise<DevelopedFields> {
+  const {files} = services.archive;
+  const image = await renderAdjustments(services, originalUri, item);
+  try {
+    return {
+      thumbName: await createThumbnail(services, item.id, image.uri),
+      fileName: await storeDerivedFile(files, 'developed', item.id, image.uri),
+      originalName: getOriginalFile(item).name,
+      width: image.width,
+      height: image.height,
+    };
+  } finally {
+    await files.remove(image.uri);
+  }
+}
+
+async function developPlainPhoto(
+  services: DevelopServices,
+  item: Item,
+  originalUri: string,
+): Promise<DevelopedFields> {
+  // A reverted item has its developed size, and an adopted one may have none.
+  const isSizeKnown = item.originalName === null && item.width > 0;
+  const {width, height} = isSizeKnown
+    ? item
+    : await measureImage(services, originalUri);
+  return {
+    thumbName: await createThumbnail(services, item.id, originalUri),
+    fileName: getOriginalFile(item).name,
+    originalName: null,
+    width,
+    height,
+  };
+}
+
+function selectDeveloper(item: Item) {
+  if (item.kind === 'video') return developVideo;
+  return hasAdjustments(item) ? developAdjustedPhoto : developPlainPhoto;
+}
+
+async function developFiles(services: DevelopServices, item: Item) {
+  const {files} = services.archive;
+  const uri = getMediaUri(files, getOriginalFile(item));
+  return {
+    contentHash: item.contentHash ?? (await files.computeHash(uri)),
+    ...(await selectDeveloper(item)(services, item, uri)),
+  };
+}
+
+/** Removes the files that `change` replaced, or without one the new files. */
+function removeUnusedFiles(
+  {archive}: DevelopServices,
+  developed: DevelopedFields,
+  change: RecordChange<Item> | undefined,
+): Promise<void> {
+  const newFiles = listMediaFiles(developed);
+  const candidates = change?.previous
+    ? differenceBy(listMediaFiles(change.previous), newFiles, 'name')
+    : newFiles;
+  return removeUnreferencedMedia(
+    archive,
+    candidates.filter(file => file.directory !== 'originals'),
+  );
+}
+
+/** Develops a queued item. An adjustment or sync made meanwhile wins. */
+export async function developItem(
+  services: DevelopServices,
+  item: Item,
+): Promise<void> {
+  const developed = await developFiles(services, item);
+  const isStillQueued = (current: Item) =>
+    current.thumbName === null &&
+    current.look === item.look &&
+    isEqual(current.edits, item.edits);
+  const [change] = await updateItems(
+    services.archive,
+    [item.id],
+    current => (isStillQueued(current) ? developed : {}),
+    'background',
+  );
+  await removeUnusedFiles(services, developed, change);
+}
+
+/**
+ * Develops a photo again from its untouched file. The files come first and the
+ * user edit last, so a failure leaves the item as it was.
+ */
+export async function adjustItem(
+  services: DevelopServices,
+  item: Item,
+  {look, edits}: Adjustments,
+): Promise<void> {
+  await assertFreeSpace(services.archive.files);
+  const developed = await developFiles(services, {...item, look, edits});
+  const fields = {...developed, look, edits};
+  const [change] = await updateItems(services.archive, [item.id], fields);
+  await removeUnusedFiles(services, developed, change);
+}

@@ -1,7 +1,18 @@
+import {router} from 'expo-router';
+
+import Button from '@/components/common/Button';
 import type {Item} from '@/services/archive/records';
 
 type Props = {item: Item};
 
-export default function AdjustButton(_props: Props) {
-  return null;
+export default function AdjustButton({item}: Props) {
+  if (item.kind !== 'photo') return null;
+  return (
+    <Button
+      label="Adjust"
+      icon="crop-outline"
+      variant="compact"
+      onPress={() => router.navigate(`/adjust/${item.id}`)}
+    />
+  );
 }

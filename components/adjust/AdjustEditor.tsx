@@ -1,0 +1,81 @@
+import {ScrollView, View} from 'react-native';
+
+import LookPicker from '@/components/camera/LookPicker';
+import Button from '@/components/common/Button';
+import EmptyState from '@/components/common/EmptyState';
+import {useAdjustments} from '@/hooks/adjust/useAdjustments';
+import {usePreviewSource} from '@/hooks/adjust/usePreviewSource';
+import {useIsLandscape} from '@/hooks/camera/useIsLandscape';
+import type {Item} from '@/services/archive/records';
+import {setPerspective} from '@/services/pictures/edits';
+import {describeError} from '@/utils/errors';
+
+import AdjustHeader from './AdjustHeader';
+import AdjustPreview from './AdjustPreview';
+import BusyCover from './BusyCover';
+import CropControls from './CropControls';
+import StraightenSlider from './StraightenSlider';
+
+type Props = {item: Item};
+
+export default function AdjustEditor({item}: Props) {
+  const isLandscape = useIsLandscape();
+  const {source, error, isWaitingForSync, retry} = usePreviewSource(item);
+  const {look, edits, setEdits, ...editor} = useAdjustments(item);
+
+  return (
+    <View className="flex-1">
+      <AdjustHeader
+        disabled={!source || editor.isSaving}
+        onSave={editor.saveAdjustments}
+        onRevert={editor.canRevert ? editor.revertToOriginal : undefined}
+      />
+      <View className={`flex-1 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
+        {isWaitingForSync && (
+          <EmptyState
+            icon="hourglass-outline"
+            title="Waiting for the original"
+            message="You can adjust this photo once it has synced to this device."
+          />
+        )}
+        {error && (
+          <EmptyState
+            icon="alert-circle-outline"
+            title="This photo could not be opened"
+            message={describeError(error)}
+          >
+            <Button label="Retry" onPress={retry} />
+          </EmptyState>
+        )}
+        {source && (
+          <>
+            <AdjustPreview
+              source={source}
+              look={look}
+              edits={edits}
+              onCropChange={crop => setEdits({...edits, crop})}
+            />
+            <ScrollView
+              alwaysBounceVertical={false}
+              className={`grow-0 ${isLandscape ? 'w-[390px] max-w-[55%]' : 'max-h-[55%]'}`}
+              contentContainerClassName="w-full max-w-[480px] grow justify-center gap-1 self-center pb-3"
+            >
+              <StraightenSlider
+                value={edits.perspective}
+                onChange={value =>
+                  setEdits(current => setPerspective(source, current, value))
+                }
+              />
+              <CropControls source={source} edits={edits} onChange={setEdits} />
+              <LookPicker look={look} onChange={editor.setLook} />
+            </ScrollView>
+          </>
+        )}
+        {!source && !error && !isWaitingForSync && (
+          <BusyCover label="Opening" />
+        )}
+        {editor.isSaving && <BusyCover label="Saving" />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import {Image} from 'expo-image';
+import {View} from 'react-native';
+
+import CropMask from '@/components/camera/CropMask';
+import ThirdsGrid from '@/components/camera/ThirdsGrid';
+import {useRenderedPreview} from '@/hooks/adjust/useRenderedPreview';
+import {useFittedSize} from '@/hooks/camera/useFittedSize';
+import type {Edits} from '@/services/archive/records';
+import type {ImageFile, Rect} from '@/services/capabilities/media';
+import {FULL_CROP} from '@/services/pictures/crop';
+
+import BusyCover from './BusyCover';
+import CropHandles from './CropHandles';
+
+type Props = {
+  source: ImageFile;
+  look: string | null;
+  edits: Edits;
+  onCropChange: (crop: Rect) => void;
+};
+
+export default function AdjustPreview({
+  source,
+  look,
+  edits,
+  onCropChange,
+}: Props) {
+  const preview = useRenderedPreview(source, look, edits);
+  const {width, height} = preview ?? source;
+  const {size, onLayout} = useFittedSize(width / height);
+  const crop = edits.crop ?? FULL_CROP;
+
+  return (
+    <View onLayout={onLayout} className="m-5 flex-1">
+      <View className="absolute inset-0 items-center justify-center">
+        {preview ? (
+          <View style={size}>
+            <Image
+              accessibilityLabel="Preview"
+              source={preview.uri}
+              cachePolicy="none"
+              contentFit="fill"
+              style={size}
+            />
+            <CropMask size={size} crop={crop}>
+              <ThirdsGrid />
+            </CropMask>
+            <CropHandles size={size} crop={crop} onChange={onCropChange} />
+          </View>
+        ) : (
+          <BusyCover label="Opening" />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import {View} from 'react-native';
+
+import TextOption from '@/components/camera/TextOption';
+import Chip from '@/components/common/Chip';
+import {ASPECTS} from '@/constants/aspects';
+import type {Edits} from '@/services/archive/records';
+import type {Size} from '@/services/capabilities/media';
+import {
+  getCropAspect,
+  rotateClockwise,
+  setCropAspect,
+} from '@/services/pictures/edits';
+
+type Props = {source: Size; edits: Edits; onChange: (edits: Edits) => void};
+
+export default function CropControls({source, edits, onChange}: Props) {
+  const selectedAspect = getCropAspect(source, edits);
+  return (
+    <View
+      role="group"
+      aria-label="Crop"
+      className="flex-row flex-wrap items-center justify-between pl-2.5 pr-5"
+    >
+      <TextOption
+        label="Full"
+        selected={edits.crop === null}
+        onPress={() => onChange(setCropAspect(source, edits, null))}
+      />
+      {ASPECTS.map(aspect => (
+        <TextOption
+          key={aspect}
+          label={aspect}
+          selected={aspect === selectedAspect}
+          onPress={() => onChange(setCropAspect(source, edits, aspect))}
+        />
+      ))}
+      <Chip
+        label="Rotate"
+        icon="refresh-outline"
+        onPress={() => onChange(rotateClockwise(source, edits))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import isEqual from 'lodash/isEqual';
+import {useNavigation} from 'expo-router';
+import {useState} from 'react';
+
+import {runAction, showToast} from '@/hooks/feedback';
+import {navigateBack} from '@/hooks/navigation';
+import {useJob} from '@/hooks/useJob';
+import {useServices} from '@/hooks/useServices';
+import type {Item} from '@/services/archive/records';
+import {adjustItem} from '@/services/pictures/develop';
+import {
+  hasAdjustments,
+  NO_ADJUSTMENTS,
+  NO_EDITS,
+  normalizeEdits,
+} from '@/services/pictures/edits';
+
+/** The unsaved look and edits of `item`. */
+export function useAdjustments(item: Item) {
+  const services = useServices();
+  const navigation = useNavigation();
+  const {progress, startJob} = useJob();
+  const [look, setLook] = useState(item.look);
+  const [edits, setEdits] = useState(item.edits ?? NO_EDITS);
+
+  // A save carries on if the user leaves, and must not close another screen.
+  function closeScreen() {
+    if (navigation.isFocused()) navigateBack();
+  }
+
+  function saveAdjustments() {
+    const draft = {look, edits: normalizeEdits(edits)};
+    const isChanged = !isEqual(draft, {look: item.look, edits: item.edits});
+    startJob('Your adjustments were not saved', async () => {
+      if (isChanged) await adjustItem(services, item, draft);
+      closeScreen();
+    });
+  }
+
+  function undoRevert() {
+    runAction('Your adjustments were not restored', () =>
+      adjustItem(services, item, item),
+    );
+  }
+
+  function revertToOriginal() {
+    startJob('The original was not restored', async () => {
+      await adjustItem(services, item, NO_ADJUSTMENTS);
+      showToast('Original restored', {label: 'Undo', onPress: undoRevert});
+      closeScreen();
+    });
+  }
+
+  return {
+    look,
+    edits,
+    setLook,
+    setEdits,
+    isSaving: progress !== null,
+    canRevert: hasAdjustments(item),
+    saveAdjustments,
+    revertToOriginal,
+  };
+}

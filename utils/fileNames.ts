@@ -5,15 +5,18 @@ import {foldText} from './foldText';
 // At 4 bytes a character, a slug with a date and a suffix stays under 255 bytes.
 const MAX_SLUG_LENGTH = 56;
 
+/** The runs of letters and digits in `text`, without case or accents. */
+export function splitWords(text: string): string[] {
+  const folded = foldText(text).replaceAll("'", '');
+  return folded.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? [];
+}
+
 /**
  * Letters and digits of any script, joined by hyphens: "../Łódź, 1962" gives
  * "lodz-1962". Empty when `text` has neither.
  */
 export function slugifyFileName(text: string): string {
-  const words = foldText(text)
-    .replaceAll("'", '')
-    .match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu);
-  const characters = [...(words ?? []).join('-')];
+  const characters = [...splitWords(text).join('-')];
   return trim(characters.slice(0, MAX_SLUG_LENGTH).join(''), '-');
 }
 

@@ -1,3 +1,31 @@
+import {useState} from 'react';
+
+import LinkRow from '@/components/common/LinkRow';
+import {useArchiveExport} from '@/hooks/export/useArchiveExport';
+
+import DestinationSheet from './DestinationSheet';
+import ExportDialogs from './ExportDialogs';
+
 export default function ExportEverythingRow() {
-  return null;
+  const {job, shareZip, exportToDirectory} = useArchiveExport();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <LinkRow label="Export everything" onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && (
+        <DestinationSheet
+          title="Export everything"
+          description="Every original, with its tags beside it, and all your projects and Boards. “Restore my archive” reads it back."
+          notice="This includes location, notes, hidden fields and Recently deleted, whatever your sharing setting. Keep it somewhere private."
+          includesLocation
+          directoryDescription="Any size. If it stops, choose the same folder to carry on."
+          onZip={shareZip}
+          onDirectory={exportToDirectory}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+      <ExportDialogs job={job} />
+    </>
+  );
 }

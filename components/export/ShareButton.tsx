@@ -1,7 +1,22 @@
+import IconButton from '@/components/common/IconButton';
+import {useSelectionExport} from '@/hooks/export/useSelectionExport';
 import type {Item} from '@/services/archive/records';
+
+import ExportDialogs from './ExportDialogs';
 
 type Props = {item: Item};
 
-export default function ShareButton(_props: Props) {
-  return null;
+export default function ShareButton({item}: Props) {
+  const {job, shareSingleItem} = useSelectionExport([item.id]);
+  return (
+    <>
+      <IconButton
+        label="Share"
+        icon="share-outline"
+        disabled={job.isRunning}
+        onPress={shareSingleItem}
+      />
+      <ExportDialogs job={job} isSingleItem />
+    </>
+  );
 }

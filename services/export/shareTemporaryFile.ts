@@ -2,12 +2,18 @@ import remove from 'lodash/remove';
 
 import {createTemporaryUri} from '@/services/archive/mediaFiles';
 import type {Services} from '@/services/services';
+import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';
 import {joinUri} from '@/utils/uri';
 
 const RETENTION_MS = 15 * 60 * 1000;
 
 /** A finished temporary file, and the name that the receiver sees. */
 export type OutgoingFile = {uri: string; name: string; mimeType: string};
+
+export type ShareOptions = JobOptions & {
+  /** Called when the file is ready and the share sheet opens. */
+  onShare?: () => void;
+};
 
 const sharedDirectories: {uri: string; expiresAtMs: number}[] = [];
 
@@ -19,7 +25,9 @@ const sharedDirectories: {uri: string; expiresAtMs: number}[] = [];
 export async function shareTemporaryFile(
   {archive, device}: Services<'shareFile'>,
   file: OutgoingFile,
+  {signal, onShare}: ShareOptions = {},
 ): Promise<void> {
+  throwIfCancelled(signal);
   const {files} = archive;
   const expiredDirectories = remove(
     sharedDirectories,
@@ -31,6 +39,7 @@ export async function shareTemporaryFile(
   const namedUri = joinUri(directoryUri, file.name);
   await files.createDirectory(directoryUri);
   await files.move(file.uri, namedUri);
+  onShare?.();
   try {
     await device.shareFile(namedUri, file.mimeType);
   } finally {

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import path from 'node:path';
 
 import {toPath} from '../../support/nodeFiles';
 import {sandboxFiles} from '../phoneState';
@@ -6,10 +7,21 @@ import {sandboxFiles} from '../phoneState';
 export const FileMode = {ReadOnly: 'r'};
 
 export class Directory {
+  /** By default the user cancels. The code is the one that iOS gives. */
+  static pickDirectoryAsync = jest.fn(async (): Promise<Directory> => {
+    throw Object.assign(new Error('File picking was cancelled by the user'), {
+      code: 'ERR_FILE_PICKING_CANCELLED',
+    });
+  });
+
   uri: string;
 
   constructor(uri: string) {
     this.uri = uri.endsWith('/') ? uri : `${uri}/`;
+  }
+
+  get name() {
+    return path.basename(toPath(this.uri));
   }
 
   create({intermediates = false, idempotent = false} = {}) {

@@ -1,0 +1,66 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+
+import type {ExternalDirectory} from '@/services/capabilities/exports';
+import type {ShareOptions} from '@/services/export/shareTemporaryFile';
+import type {ExportSummary} from '@/services/export/writeItems';
+import {CancelledError} from '@/utils/cancellation';
+
+import {runWithScreenAwake} from '../import/screenAwake';
+import {useJob} from '../useJob';
+import {useServices} from '../useServices';
+
+/** `directoryName` is set when the files went to a directory. */
+export type ExportResult = ExportSummary & {directoryName?: string};
+
+export type ExportJob = ReturnType<typeof useExportJob>;
+
+/** Runs one export at a time. `onDone` runs once its result has been seen. */
+export function useExportJob(onDone?: () => void) {
+  const {device} = useServices();
+  const {progress, startJob, cancelJob} = useJob();
+  const [isSharing, setIsSharing] = useState(false);
+  const [result, setResult] = useState<ExportResult | null>(null);
+
+  // A share sheet must not open over a screen that the user has moved on to.
+  const cancelOnUnmount = useEffectEvent(cancelJob);
+  useEffect(() => () => cancelOnUnmount(), []);
+
+  function startExport(
+    runExport: (options: ShareOptions) => Promise<ExportResult>,
+  ) {
+    startJob('The export did not finish', async options => {
+      setIsSharing(false);
+      const onShare = () => setIsSharing(true);
+      const outcome = await runWithScreenAwake(device, () =>
+        runExport({...options, onShare}),
+      );
+      // The share sheet is its own confirmation.
+      if (outcome.skipped.length > 0 || 'directoryName' in outcome) {
+        setResult(outcome);
+      } else {
+        onDone?.();
+      }
+    });
+  }
+
+  async function pickDirectory(): Promise<ExternalDirectory> {
+    const directory = await device.externalFiles.pickDirectory('write');
+    if (!directory) throw new CancelledError();
+    return directory;
+  }
+
+  function closeResult() {
+    setResult(null);
+    if (result?.exportedCount) onDone?.();
+  }
+
+  return {
+    isRunning: progress !== null,
+    progress: isSharing ? null : progress,
+    result,
+    startExport,
+    pickDirectory,
+    cancelJob,
+    closeResult,
+  };
+}

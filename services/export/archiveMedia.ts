@@ -1,0 +1,65 @@
+/** The media files and XMP sidecars of an exported archive. */
+
+import {OPTIONAL_FIELDS} from '@/constants/fields';
+import {
+  getMediaUri,
+  listMediaFiles,
+  type MediaFile,
+} from '@/services/archive/mediaFiles';
+import type {Item} from '@/services/archive/records';
+import type {FileStore} from '@/services/capabilities/storage';
+import {encodeXmp} from '@/services/metadata/write/xmp';
+
+import {getLocalDate, getMediaPath, getSidecarPath} from './archiveLayout';
+import type {Destination} from './destinations';
+import {describeForExport} from './itemMetadata';
+import {planBytes} from './writePlan';
+
+const COMPLETE_POLICY = {shareLocation: true, enabledFields: OPTIONAL_FIELDS};
+
+export type ArchiveOutput = {
+  destination: Destination;
+  /** The size of each file that an interrupted export left, by path. */
+  existingSizes: Map<string, number | null>;
+  /** The local date on which that export, or else this one, started. */
+  startDate: string;
+};
+
+/**
+ * Returns a function that writes an item's files. It resolves to false if this
+ * device lacks the original, from which the other files can be made again.
+ */
+export function createMediaWriter(
+  files: FileStore,
+  {destination, existingSizes, startDate}: ArchiveOutput,
+) {
+  const writtenPaths = new Set<string>();
+
+  async function writeSidecar(item: Item, file: MediaFile) {
+    const {metadata} = describeForExport(item, COMPLETE_POLICY);
+    // The untouched original keeps its own credits.
+    const bytes = encodeXmp({...metadata, photographer: null, copyright: null});
+    const path = getSidecarPath(file);
+    const isCurrent =
+      existingSizes.get(path) === bytes.length &&
+      getLocalDate(Date.parse(item.updatedAt)) < startDate;
+    if (!isCurrent) await destination.writeFile(path, planBytes(bytes));
+  }
+
+  return async (item: Item): Promise<boolean> => {
+    for (const file of listMediaFiles(item)) {
+      const path = getMediaPath(file);
+      const uri = getMediaUri(files, file);
+      const info = await files.getInfo(uri);
+      if (!info && file.directory === 'originals') return false;
+      if (!info || writtenPaths.has(path)) continue;
+      writtenPaths.add(path);
+      // A file never changes under its name, so one of equal size is complete.
+      if (existingSizes.get(path) !== info.size) {
+        await destination.copyFile(path, uri, info.size);
+      }
+      if (file.directory !== 'thumbnails') await writeSidecar(item, file);
+    }
+    return true;
+  };
+}

@@ -1,0 +1,137 @@
+/** Lists a ZIP file from its central directory, without reading its entries. */
+
+import type {ByteRange, FileStore} from '@/services/capabilities/storage';
+import {decodeUtf8, toDataView} from '@/services/metadata/containers/bytes';
+
+import {
+  CENTRAL_HEADER,
+  END_RECORD,
+  FLAG_ENCRYPTED,
+  ZIP64_END_RECORD,
+  ZIP64_LOCATOR,
+} from './zipFormat';
+
+const MAX_COMMENT_LENGTH = 0xffff;
+const MAX_DIRECTORY_BYTES = 128 * 1024 * 1024;
+const ZIP64_EXTRA_ID = 1;
+const ZIP64_MARKER = 0xffffffff;
+
+export type ZipEntry = {
+  path: string;
+  method: number;
+  isEncrypted: boolean;
+  crc32: number;
+  size: number;
+  compressedSize: number;
+  headerOffset: number;
+};
+
+export class ZipFormatError extends Error {}
+
+/** Rejects unless the file has all of `range`. */
+export async function readZipRange(
+  files: FileStore,
+  uri: string,
+  range: ByteRange,
+): Promise<DataView> {
+  const bytes = await files.readBytes(uri, range);
+  if (bytes.length < range.length) {
+    throw new ZipFormatError(`The file ends in the record at ${range.offset}`);
+  }
+  return toDataView(bytes);
+}
+
+function getUint64(view: DataView, offset: number) {
+  const highWord = view.getUint32(offset + 4, true);
+  return highWord * 2 ** 32 + view.getUint32(offset, true);
+}
+
+async function locateDirectory(files: FileStore, uri: string) {
+  const size = (await files.getInfo(uri))?.size ?? 0;
+  const length = Math.min(
+    size,
+    ZIP64_LOCATOR.length + END_RECORD.length + MAX_COMMENT_LENGTH,
+  );
+  const tail = await readZipRange(files, uri, {offset: size - length, length});
+  let end = length - END_RECORD.length;
+  while (end >= 0 && tail.getUint32(end, true) !== END_RECORD.signature) {
+    end -= 1;
+  }
+  if (end < 0) throw new ZipFormatError('The file has no end record');
+
+  const locator = end - ZIP64_LOCATOR.length;
+  if (
+    locator < 0 ||
+    tail.getUint32(locator, true) !== ZIP64_LOCATOR.signature
+  ) {
+    return {
+      length: tail.getUint32(end + 12, true),
+      offset: tail.getUint32(end + 16, true),
+    };
+  }
+  const record = await readZipRange(files, uri, {
+    offset: getUint64(tail, locator + 8),
+    length: ZIP64_END_RECORD.length,
+  });
+  return {length: getUint64(record, 40), offset: getUint64(record, 48)};
+}
+
+/** Yields the 64-bit values that replace a header's overflowed fields. */
+function* readZip64Values(view: DataView, start: number, end: number) {
+  for (let field = start; field + 4 <= end;) {
+    const fieldEnd = field + 4 + view.getUint16(field + 2, true);
+    if (view.getUint16(field, true) === ZIP64_EXTRA_ID) {
+      for (let offset = field + 4; offset + 8 <= fieldEnd; offset += 8) {
+        yield getUint64(view, offset);
+      }
+    }
+    field = fieldEnd;
+  }
+  throw new ZipFormatError(`The extra field at ${start} lacks a ZIP64 value`);
+}
+
+function parseDirectory(view: DataView): ZipEntry[] {
+  const bytes = new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
+  const entries: ZipEntry[] = [];
+  for (let start = 0; start < bytes.length;) {
+    if (view.getUint32(start, true) !== CENTRAL_HEADER.signature) {
+      throw new ZipFormatError(`No central header at offset ${start}`);
+    }
+    const nameStart = start + CENTRAL_HEADER.length;
+    const nameEnd = nameStart + view.getUint16(start + 28, true);
+    const extraEnd = nameEnd + view.getUint16(start + 30, true);
+    const zip64Values = readZip64Values(view, nameEnd, extraEnd);
+    const readSize = (offset: number) => {
+      const value = view.getUint32(offset, true);
+      return value === ZIP64_MARKER ? Number(zip64Values.next().value) : value;
+    };
+    entries.push({
+      path: decodeUtf8(bytes.subarray(nameStart, nameEnd)),
+      isEncrypted: (view.getUint16(start + 8, true) & FLAG_ENCRYPTED) !== 0,
+      method: view.getUint16(start + 10, true),
+      crc32: view.getUint32(start + 16, true),
+      // ZIP64 stores these three in this order.
+      size: readSize(start + 24),
+      compressedSize: readSize(start + 20),
+      headerOffset: readSize(start + 42),
+    });
+    start = extraEnd + view.getUint16(start + 32, true);
+  }
+  return entries;
+}
+
+export async function listZipEntries(
+  files: FileStore,
+  uri: string,
+): Promise<ZipEntry[]> {
+  const range = await locateDirectory(files, uri);
+  if (range.length > MAX_DIRECTORY_BYTES) {
+    throw new ZipFormatError(`The central directory has ${range.length} bytes`);
+  }
+  const view = await readZipRange(files, uri, range);
+  try {
+    return parseDirectory(view);
+  } catch (cause) {
+    throw new ZipFormatError('The central directory is malformed', {cause});
+  }
+}

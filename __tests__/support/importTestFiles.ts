@@ -1,6 +1,6 @@
 /** Runs the real import on files in a temporary directory. */
 
-import {mkdirSync, statSync, writeFileSync} from 'node:fs';
+import {mkdirSync, readdirSync, statSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
 import {getItems} from '@/services/archive/items';
@@ -8,7 +8,7 @@ import type {IncomingFile} from '@/services/capabilities/imports';
 import {importFiles} from '@/services/intake/import/importFiles';
 import {listImportedItemIds} from '@/services/intake/import/outcomes';
 
-import {toUri} from './nodeFiles';
+import {toPath, toUri} from './nodeFiles';
 import {createTestPhoto} from './nodeImages';
 import {createTemporaryDirectory} from './temporaryDirectory';
 import type {TestServices} from './testServices';
@@ -38,7 +38,7 @@ export function toIncomingFile(filePath: string): IncomingFile {
 /** Node has no video decoder, so every video gets a generated frame. */
 export function toImportServices({archive, device}: TestServices) {
   const extractFrame = async () => ({
-    ...(await createTestPhoto(device.files.cacheUri, {width: 48, height: 64})),
+    ...(await createTestPhoto(device.files.cacheUri, {width: 36, height: 64})),
     durationSec: 2,
   });
   return {archive, device: {videos: {extractFrame}, ...device}};
@@ -65,4 +65,14 @@ export async function importTestFiles(
 ) {
   const summary = await runTestImport(services, filePaths, options);
   return getItems(services.archive, listImportedItemIds(summary));
+}
+
+/** Every file in the app's document and cache directories. */
+export function listAppFiles({device: {files}}: TestServices): string[] {
+  return [files.documentUri, files.cacheUri]
+    .flatMap(uri =>
+      readdirSync(toPath(uri), {recursive: true, withFileTypes: true}),
+    )
+    .filter(entry => entry.isFile())
+    .map(entry => entry.name);
 }

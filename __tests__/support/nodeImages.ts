@@ -1,8 +1,11 @@
 import {randomUUID} from 'node:crypto';
+import {readFile} from 'node:fs/promises';
 
+import once from 'lodash/once';
 import sharp from 'sharp';
 
 import {drawScene} from '@/dev/sample/scenes';
+import {decodeHeic} from '@/dev/standIns/media/decodeHeic';
 import type {ImageFile, ImageProcessor} from '@/services/capabilities/media';
 
 import {toPath} from './nodeFiles';
@@ -40,10 +43,24 @@ export function limitEdge(image, maxEdge?: number | null) {
   return maxEdge ? image.resize(maxEdge, maxEdge, options) : image;
 }
 
+// Loaded outside Jest's sandbox, whose TextDecoder lacks the UTF-16 it needs.
+const getHeifDecoder = once(() => {
+  const {createRequire} = process.getBuiltinModule('node:module');
+  const {HeifDecoder} = createRequire(__filename)('libheif-js/wasm-bundle');
+  return new HeifDecoder();
+});
+
+async function openUprightImage(filePath: string) {
+  if (!filePath.endsWith('.heic')) return sharp(filePath).autoOrient();
+  const bytes = await readFile(filePath);
+  const {data, ...size} = await decodeHeic(getHeifDecoder(), bytes);
+  return sharp(data, {raw: {...size, channels: 4}});
+}
+
 export function createNodeImages(cacheUri: string): ImageProcessor {
   return {
     async renderJpeg(uri, {rotation, crop, maxEdge, quality}) {
-      const image = sharp(toPath(uri)).autoOrient();
+      const image = await openUprightImage(toPath(uri));
       if (rotation) image.rotate(rotation);
       if (crop) image.extract({...crop, left: crop.x, top: crop.y});
       return saveJpeg(limitEdge(image, maxEdge), cacheUri, quality);

@@ -26,3 +26,19 @@ export async function importFiles(page: Page, files: ChosenFiles) {
   await getImportSummary(page).waitFor({timeout: 0});
   await pressButtons(getImportSummary(page), 'Done');
 }
+
+export function shareFilesIn(page: Page, files: ChosenFiles) {
+  return chooseFiles(page, ['Dev panel', 'Share files in'], files);
+}
+
+/** The named columns of every row of the items table. */
+export function readItemColumns(page: Page, ...columns: string[]) {
+  return page.evaluate(
+    statement => window.spolia.archive.db.values(statement),
+    `SELECT ${columns.join()} FROM items`,
+  );
+}
+
+export function toChosenFile(name: string, buffer: Buffer) {
+  return {name, buffer, mimeType: 'application/octet-stream'};
+}

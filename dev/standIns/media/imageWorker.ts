@@ -2,7 +2,7 @@
 
 import type {RenderOptions} from '@/services/capabilities/media';
 
-import {decodeHeic} from './decodeHeic';
+import {decodeHeic, type HeifDecoder} from './decodeHeic';
 import {createCanvasContext, drawJpeg, type JpegBlob} from './drawJpeg';
 
 export type RenderRequest = {
@@ -11,6 +11,21 @@ export type RenderRequest = {
   options: RenderOptions;
 };
 export type RenderResponse = JpegBlob | {error: string};
+
+declare function importScripts(url: string): void;
+declare function libheif(): {HeifDecoder: new () => HeifDecoder};
+
+let heifDecoder: HeifDecoder | undefined;
+
+async function createHeicBitmap(blob: Blob): Promise<ImageBitmap> {
+  if (!heifDecoder) {
+    importScripts(`${location.origin}/__dev/vendor/libheif-bundle.js`);
+    heifDecoder = new (libheif().HeifDecoder)();
+  }
+  const bytes = new Uint8Array(await blob.arrayBuffer());
+  const {data, width, height} = await decodeHeic(heifDecoder, bytes);
+  return createImageBitmap(new ImageData(data, width, height));
+}
 
 /** Closes `bitmap` unless it is returned. */
 function rotateBitmap(bitmap: ImageBitmap, degrees = 0): ImageBitmap {
@@ -27,7 +42,9 @@ function rotateBitmap(bitmap: ImageBitmap, degrees = 0): ImageBitmap {
 }
 
 async function renderBlob({blob, isHeic, options}: RenderRequest) {
-  const upright = await (isHeic ? decodeHeic(blob) : createImageBitmap(blob));
+  const upright = await (isHeic
+    ? createHeicBitmap(blob)
+    : createImageBitmap(blob));
   const bitmap = rotateBitmap(upright, options.rotation);
   const {width, height} = bitmap;
   try {

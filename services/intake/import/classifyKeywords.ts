@@ -73,9 +73,8 @@ function addKeywords(
 export function classifyKeywords(metadata: MetadataFields): Classification {
   const {keywords = [], keywordPaths = []} = metadata;
   if (metadata.creatorTool === CREATOR_TOOL) {
-    // Beyond the paths, our own keywords hold only the caption's place name.
-    const captionParts = metadata.description?.split(' · ');
-    return addKeywords(parseKeywordPaths(keywordPaths), keywords, captionParts);
+    // A flat keyword that is in no path was added later by another tool.
+    return addKeywords(parseKeywordPaths(keywordPaths), keywords);
   }
 
   const paths = [

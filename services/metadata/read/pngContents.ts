@@ -11,18 +11,23 @@ import {listPngChunks, PNG_XMP_KEYWORD, type PngChunk} from '../containers/png';
 import type {ContainerContents} from './fields';
 import {MAX_XMP_BYTES} from './xmp';
 
+/** The standard puts XMP in iTXt, and libvips puts it in the other two. */
+const TEXT_CHUNK_TYPES = ['iTXt', 'tEXt', 'zTXt'];
+
 function inflateText(bytes: Uint8Array): Uint8Array {
   try {
     // A fixed output buffer bounds the memory that a crafted chunk can take.
     return unzlibSync(bytes, {out: new Uint8Array(MAX_XMP_BYTES)});
   } catch (cause) {
-    throw new MalformedFileError('PNG iTXt chunk is not zlib data', {cause});
+    throw new MalformedFileError('PNG text chunk is not zlib data', {cause});
   }
 }
 
-function parseTextChunk(payload: Uint8Array): Uint8Array {
+function parseTextChunk(type: string, payload: Uint8Array): Uint8Array {
   const cursor = createByteCursor(payload);
   cursor.readString(); // Keyword
+  if (type === 'tEXt') return cursor.readBytes();
+  if (type === 'zTXt') return inflateText(cursor.readBytes().subarray(1));
   const isCompressed = cursor.readUint(1) === 1;
   cursor.readUint(1); // Compression method
   cursor.readString(); // Language
@@ -32,10 +37,11 @@ function parseTextChunk(payload: Uint8Array): Uint8Array {
 
 async function readXmpPackets(reader: ByteReader, chunks: PngChunk[]) {
   for (const {type, payload} of chunks) {
-    if (type !== 'iTXt' || payload.length > MAX_XMP_BYTES) continue;
+    if (!TEXT_CHUNK_TYPES.includes(type)) continue;
+    if (payload.length > MAX_XMP_BYTES) continue;
     const keyword = await readPrefix(reader, payload, PNG_XMP_KEYWORD.length);
     if (hasSignature(keyword, PNG_XMP_KEYWORD)) {
-      return [parseTextChunk(await reader.read(payload))];
+      return [parseTextChunk(type, await reader.read(payload))];
     }
   }
   return [];

@@ -1,0 +1,63 @@
+import fc from 'fast-check';
+
+import {listTerms} from '@/constants/vocabulary';
+import {
+  formatKeywordPaths,
+  parseKeywordPaths,
+  UNFILED,
+} from '@/services/metadata/keywordPaths';
+
+const arbitraryTermId = (...facets) =>
+  fc.constantFrom(...facets.flatMap(listTerms).map(term => term.id));
+
+function toFiling(termId: string | null, room: string | null) {
+  const segments = termId?.split('.') ?? [];
+  const getLevel = depth =>
+    segments.length >= depth ? segments.slice(0, depth).join('.') : null;
+  return {
+    type: getLevel(1),
+    category: getLevel(2),
+    value: getLevel(3),
+    room: segments[0] === 'building' ? room : null,
+  };
+}
+
+const arbitraryKeyword = fc.oneof(
+  fc.string({minLength: 1, unit: 'grapheme'}),
+  fc.constantFrom('oak', 'Stair', 'Building|Civic', '|'),
+);
+
+const arbitraryTag = fc.oneof(
+  arbitraryTermId('material').map(value => ({facet: 'material', value})),
+  arbitraryTermId('concept').map(value => ({facet: 'concept', value})),
+  arbitraryKeyword.map(value => ({facet: 'keyword', value})),
+);
+
+test('parsing inverts formatting for any filing and tags', () => {
+  const property = fc.property(
+    fc.option(fc.oneof(arbitraryTermId('type'), arbitraryTermId('category'))),
+    fc.option(arbitraryTermId('room')),
+    fc.array(arbitraryTag),
+    (termId, room, tags) => {
+      const item = {...toFiling(termId, room), tags};
+      expect(parseKeywordPaths(formatKeywordPaths(item))).toEqual(item);
+    },
+  );
+  fc.assert(property, {seed: 5, numRuns: 500});
+});
+
+test.each([
+  ['building.civic', 'room.atrium', ['Building|Civic|Atrium']],
+  ['building', 'room.atrium', ['Building', 'Room|Atrium']],
+  ['element.circulation.stair', null, ['Element|Circulation|Stair']],
+])('formats %s with room %s as %j', (termId, room, expected) => {
+  const item = {...toFiling(termId, room), tags: []};
+  expect(formatKeywordPaths(item)).toEqual(expected);
+});
+
+test('keeps a label from a newer vocabulary as a keyword', () => {
+  expect(parseKeywordPaths(['Materials|Mycelium'])).toEqual({
+    ...UNFILED,
+    tags: [{facet: 'keyword', value: 'Mycelium'}],
+  });
+});

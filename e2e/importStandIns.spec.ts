@@ -1,0 +1,35 @@
+import {imagesContract} from '@/__tests__/contracts/images';
+import {importsContract} from '@/__tests__/contracts/imports';
+import {removeTemporaryDirectories} from '@/__tests__/support/temporaryDirectory';
+
+import {shareFilesIn} from './support/importFiles';
+import {testStandInContract} from './support/standIns';
+import {test} from './support/test';
+
+test.afterAll(removeTemporaryDirectories);
+
+testStandInContract('images', imagesContract);
+
+testStandInContract('imports', importsContract, (device, page) => {
+  let chosenPaths: string[] = [];
+  page.on('filechooser', chooser =>
+    chosenPaths.length > 0
+      ? chooser.setFiles(chosenPaths)
+      : chooser.element().dispatchEvent('cancel'),
+  );
+  return {
+    ...device,
+    answerPicker: paths => (chosenPaths = paths),
+    setLibrary: directory => (chosenPaths = [directory]),
+    async receiveShare(paths) {
+      // The app's own subscriber would remove the copies before they are read.
+      await page.evaluate(() => {
+        const {files, subscribeToShares} = window.spolia.device;
+        files.remove = async () => {};
+        window.share = new Promise(onShare => subscribeToShares({onShare}));
+      });
+      await shareFilesIn(page, paths);
+      return page.evaluate(() => window.share);
+    },
+  };
+});

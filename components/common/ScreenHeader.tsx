@@ -8,17 +8,22 @@ import IconButton from './IconButton';
 
 type Props = {
   title?: string;
+  titleVariant?: 'heading' | 'title';
   /** Buttons at the trailing edge. */
   children?: ReactNode;
 };
 
-export default function ScreenHeader({title, children}: Props) {
+export default function ScreenHeader({
+  title,
+  titleVariant = 'heading',
+  children,
+}: Props) {
   return (
     <View className="min-h-[60px] flex-row items-center gap-1 pl-2 pr-5 pt-2">
       <IconButton label="Back" icon="chevron-back" onPress={navigateBack} />
       <View className="flex-1">
         {title !== undefined && (
-          <AppText role="heading" variant="heading" numberOfLines={1}>
+          <AppText role="heading" variant={titleVariant} numberOfLines={1}>
             {title}
           </AppText>
         )}

@@ -1,0 +1,65 @@
+/** The matching items by place name. */
+
+import {count, desc, sql} from 'drizzle-orm';
+import sumBy from 'lodash/sumBy';
+
+import type {Archive} from '@/services/archive/archive';
+import {
+  buildItemCondition,
+  type GeoBounds,
+  type ItemQuery,
+} from '@/services/archive/itemQuery';
+import {itemIndex} from '@/services/archive/schema/browse';
+import {formatCount} from '@/utils/format';
+
+import {BOUNDS_COLUMNS} from './mapCells';
+
+export type Place = {
+  name: string;
+  itemCount: number;
+  /** Null for a typed name whose items have no coordinates. */
+  bounds: GeoBounds | null;
+};
+
+export type PlaceCounts = {
+  /** Fullest first. */
+  places: Place[];
+  /** Items that have coordinates and no name. */
+  unnamedCount: number;
+  withoutLocationCount: number;
+};
+
+export async function countItemsByPlace(
+  archive: Archive,
+  query: ItemQuery,
+): Promise<PlaceCounts> {
+  const {lat, placeName} = itemIndex;
+  const rows = await archive.db
+    .select({
+      name: placeName,
+      itemCount: count(),
+      locatedCount: count(lat),
+      bounds: BOUNDS_COLUMNS,
+    })
+    .from(itemIndex)
+    .where(buildItemCondition(query))
+    .groupBy(placeName)
+    .orderBy(desc(count()), placeName);
+  return {
+    places: rows.flatMap(({name, itemCount, locatedCount, bounds}) =>
+      name ? {name, itemCount, bounds: locatedCount > 0 ? bounds : null} : [],
+    ),
+    unnamedCount: sumBy(rows, row => (row.name ? 0 : row.locatedCount)),
+    withoutLocationCount: sumBy(rows, row => row.itemCount - row.locatedCount),
+  };
+}
+
+/** "Oslo, Norway and 2 other places" */
+export function formatPinTitle({places, unnamedCount}: PlaceCounts): string {
+  const [mainPlace, ...otherPlaces] = places;
+  if (!mainPlace) return 'Unnamed place';
+  if (otherPlaces.length > 0) {
+    return `${mainPlace.name} and ${formatCount(otherPlaces.length, 'other place')}`;
+  }
+  return unnamedCount > 0 ? `${mainPlace.name} and nearby` : mainPlace.name;
+}

@@ -1,0 +1,76 @@
+import {useRef, useState} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+
+import EmptyState from '@/components/common/EmptyState';
+import type {Size} from '@/services/capabilities/media';
+import type {MapOverview} from '@/services/places/mapCells';
+import type {PlaceCounts} from '@/services/places/placeCounts';
+
+import LocationHint from './LocationHint';
+import PlaceList from './PlaceList';
+import PlaceMap, {type PlaceMapHandle} from './PlaceMap';
+
+// A phone on its side has no room for the list below the map.
+const MIN_STACKED_HEIGHT = 500;
+
+type Props = {
+  /** Both are undefined while they load. */
+  overview: MapOverview | undefined;
+  counts: PlaceCounts | undefined;
+  isLocationDenied: boolean;
+};
+
+export default function PlaceBrowser({
+  overview,
+  counts,
+  isLocationDenied,
+}: Props) {
+  const mapRef = useRef<PlaceMapHandle>(null);
+  const [mapSize, setMapSize] = useState<Size>();
+  const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT;
+  const hasMap = overview?.cells.length !== 0;
+
+  return (
+    <View className={`flex-1 ${isStacked ? '' : 'flex-row'}`}>
+      {hasMap && (
+        <View
+          role="group"
+          aria-label="Map"
+          onLayout={({nativeEvent: {layout}}) =>
+            setMapSize({width: layout.width, height: layout.height})
+          }
+          className={`flex-[1.3] overflow-hidden rounded-card bg-paper ${isStacked ? 'mx-5 mb-1 mt-5' : 'my-2 ml-5'}`}
+        >
+          {overview && mapSize && (
+            <PlaceMap
+              ref={mapRef}
+              size={mapSize}
+              overview={overview}
+              places={counts?.places ?? []}
+            />
+          )}
+        </View>
+      )}
+      <View className="flex-1">
+        {counts && (
+          <PlaceList
+            counts={counts}
+            header={
+              <>
+                {isLocationDenied && <LocationHint />}
+                {!hasMap && (
+                  <EmptyState
+                    icon="map-outline"
+                    title="Nothing on the map yet"
+                    message="References appear here when you capture them with location on, or import photos that carry one."
+                  />
+                )}
+              </>
+            }
+            onShowOnMap={bounds => mapRef.current?.showBounds(bounds)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

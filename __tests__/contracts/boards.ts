@@ -1,5 +1,5 @@
 import {expect} from 'expect';
-import {create as parseFont} from 'fontkit';
+import {parse as parseFont} from 'opentype.js';
 import sharp from 'sharp';
 
 import type {Printer} from '@/services/capabilities/boards';
@@ -14,8 +14,8 @@ const PIXEL_SIZE = {width: 1080, height: 1350};
 export const printerContract: Contract<{printer: Printer; files: FileStore}> = {
   async 'readFonts returns Inter Regular and Medium'({printer}) {
     const {regular, medium} = await printer.readFonts();
-    const names = [regular, medium].map(
-      base64 => parseFont(Buffer.from(base64, 'base64')).postscriptName,
+    const names = [regular, medium].map(base64 =>
+      parseFont(Buffer.from(base64, 'base64')).getEnglishName('postScriptName'),
     );
     expect(names).toEqual(['Inter-Regular', 'Inter-Medium']);
   },

@@ -33,6 +33,7 @@ export default function EditorPane({content: {board, items}, notices}: Props) {
       >
         <View className="px-5 pb-5 pt-3">
           <BoardOptions board={board} onChange={editor.setFields} />
+          <BoardNotices notices={notices} />
           <View className="flex-row flex-wrap items-center justify-between pt-1">
             <SectionLabel>
               {formatCount(items.length, 'photo') + reorderHint}
@@ -51,7 +52,7 @@ export default function EditorPane({content: {board, items}, notices}: Props) {
             onSelect={setSelectedId}
             onMove={editor.moveItem}
           />
-          <BoardNotices notices={notices} />
+
           <SafeView edges={['bottom']} />
         </View>
       </Animated.ScrollView>

@@ -3,26 +3,26 @@
 import {readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
-import {create as parseFont, type Font} from 'fontkit';
+import {parse as parseFont, type Font} from 'opentype.js';
 
 const OUTPUT_PATH = path.resolve(__dirname, '../../assets/interWidths.json');
 const UNPRINTABLE = /[\p{Cc}\p{Co}\p{Cn}]/u;
 
-function openFont(style: string): Font {
+function loadFont(style: string): Font {
   const fontPath = require.resolve(
     `@expo-google-fonts/inter/${style}/Inter_${style}.ttf`,
   );
-  return parseFont(readFileSync(fontPath)) as Font;
+  return parseFont(readFileSync(fontPath));
 }
 
-const regularFont = openFont('400Regular');
-const codePoints = regularFont.characterSet.filter(
-  codePoint => !UNPRINTABLE.test(String.fromCodePoint(codePoint)),
-);
+const regularFont = loadFont('400Regular');
+const codePoints = Object.keys(regularFont.tables.cmap?.glyphIndexMap as object)
+  .map(Number)
+  .filter(codePoint => !UNPRINTABLE.test(String.fromCodePoint(codePoint)));
 
-function listWidths(font: Font): number[] {
+function listWidths(font: Font) {
   return codePoints.map(
-    codePoint => font.glyphForCodePoint(codePoint).advanceWidth,
+    codePoint => font.charToGlyph(String.fromCodePoint(codePoint)).advanceWidth,
   );
 }
 
@@ -32,6 +32,6 @@ writeFileSync(
     unitsPerEm: regularFont.unitsPerEm,
     codePoints,
     regular: listWidths(regularFont),
-    medium: listWidths(openFont('500Medium')),
+    medium: listWidths(loadFont('500Medium')),
   }),
 );

@@ -14,7 +14,7 @@ import {
   type LinePosition,
 } from './textLines';
 
-const FIRST_BASELINE_EM = 1.65;
+const FIRST_BASELINE_EM = 1.62;
 const NUMBER_WIDTH_EM = 1.35;
 export const NUMBER_INDENT_EM = 1.9;
 
@@ -57,9 +57,10 @@ export function fitInlineCaption(
   const lead = {...title, text: title.text + EN_SPACE};
   const remainingWidth =
     maxWidth - measureText(lead.text, {weight: lead.weight, size: fontSize});
-  return remainingWidth < MIN_DETAILS_WIDTH_EM * fontSize
-    ? [title]
-    : [lead, fitDetails(item, fontSize, remainingWidth)];
+  if (remainingWidth < MIN_DETAILS_WIDTH_EM * fontSize) return [title];
+
+  const details = fitDetails(item, fontSize, remainingWidth);
+  return details.text === '' ? [title] : [lead, details];
 }
 
 export function placePlateNumber(

@@ -16,6 +16,8 @@ import {placeSpans} from './textLines';
 
 const MIN_CAPTION_WIDTH_EM = 6;
 const CAPTION_BASELINE_EM = 1.3;
+/** With only the gutter between them, two captions would read as one. */
+const CAPTION_END_GAP_EM = 0.5;
 
 type FeedPlates = {framed: FramedPlate[]; captioned: FramedPlate[]};
 
@@ -53,18 +55,19 @@ export function listUncaptionedPlates(board: Board, plates: Plate[]): Plate[] {
   );
 }
 
+function placeCaption({plate, frame}: FramedPlate, fontSize: number) {
+  const width = frame.width - CAPTION_END_GAP_EM * fontSize;
+  const baseline = frame.y + frame.height + CAPTION_BASELINE_EM * fontSize;
+  const spans = fitInlineCaption(plate.item, fontSize, width);
+  return placeSpans(spans, fontSize, {x: frame.x, baseline, width});
+}
+
 export function layOutFeed(board: Board, plates: Plate[]): BoardPage[] {
   const {captionSize, hairline} = getBoardFormat(board);
   const {framed, captioned} = arrangeFeedPlates(board, plates);
   const pictureParts = framed.map(({plate, frame}) =>
     placePicture(plate, frame, hairline),
   );
-  const texts = captioned.map(({plate, frame: {x, y, width, height}}) =>
-    placeSpans(fitInlineCaption(plate.item, captionSize, width), captionSize, {
-      x,
-      baseline: y + height + CAPTION_BASELINE_EM * captionSize,
-      width,
-    }),
-  );
+  const texts = captioned.map(plate => placeCaption(plate, captionSize));
   return [mergePageParts([...pictureParts, {texts}, placeFeedFooter(board)])];
 }

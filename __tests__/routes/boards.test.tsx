@@ -1,0 +1,36 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import sharp from 'sharp';
+
+import {shareAsync} from '../fakes/packages/expo-sharing';
+import {toPath} from '../support/nodeFiles';
+import {pressButton, renderPhoneApp} from '../support/renderPhoneApp';
+
+test('a shot becomes a feed image in the share sheet', async () => {
+  await renderPhoneApp();
+  for (const name of [/^Capture/, 'Shutter', 'Building', 'Civic', 'Close']) {
+    await pressButton(name);
+  }
+  for (const name of [
+    'Select',
+    /^Photo, Civic/,
+    'Make Board',
+    'Feed Portrait',
+  ]) {
+    await pressButton(name);
+  }
+
+  await pressButton('Export');
+  // No native view loads here, so the test reports the picture as displayed.
+  const picture = await waitFor(
+    () => screen.UNSAFE_getAllByProps({loading: 'eager'})[0],
+  );
+  fireEvent(picture, 'display');
+
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri] = shareAsync.mock.calls[0];
+  expect(uri).toMatch(/references-portrait\.jpg$/);
+  expect(await sharp(toPath(uri)).metadata()).toMatchObject({
+    width: 1080,
+    height: 1350,
+  });
+});

@@ -133,7 +133,7 @@ test.each([
   [
     'an invalid value',
     text => text.replace('"rating":4', '"rating":9'),
-    /Line 3 .* is damaged/,
+    /Line 3 .* “rating” is missing or invalid/,
   ],
   [
     'a path out of the archive',

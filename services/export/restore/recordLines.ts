@@ -1,5 +1,6 @@
 /** Reads archive.jsonl a chunk at a time. */
 
+import get from 'lodash/get';
 import {z} from 'zod';
 
 import {
@@ -19,22 +20,31 @@ const MAX_LINE_LENGTH = 4 * 1024 * 1024;
 const LINE_BREAK = /\r\n|\n|\r(?!$)/;
 
 const PATH_SEPARATOR = z.string().regex(/[/\\]/);
-const NEWER_RECORD = z.object({version: z.number().gt(RECORD_VERSION)});
 const ESCAPING_RECORD = z.union(
   ['id', 'fileName', 'originalName', 'thumbName'].map(field =>
     z.object({[field]: PATH_SEPARATOR}),
   ),
 );
 
-function createLineError(lineNumber: number, fault: string, cause?: unknown) {
+function createLineError(lineNumber: number, fault: string) {
   return new UserFacingError(
     `Line ${lineNumber} of ${RECORDS_FILE_NAME} ${fault}. Choose another copy, or remove that line to restore the rest.`,
-    {cause},
   );
 }
 
+function describeFault(value: unknown, cause: unknown) {
+  if (ESCAPING_RECORD.safeParse(value).success) {
+    return 'names a file outside the archive';
+  }
+  const field = cause instanceof z.ZodError && cause.issues[0]?.path[0];
+  return field
+    ? `is damaged: “${String(field)}” is missing or invalid`
+    : 'is damaged: it is not one whole JSON record';
+}
+
 function assertKnownVersion(value: unknown) {
-  if (NEWER_RECORD.safeParse(value).success) {
+  const version: unknown = get(value, 'version');
+  if (typeof version === 'number' && version > RECORD_VERSION) {
     throw new UserFacingError(
       'This archive comes from a newer version of Spolia. Update the app, then try again.',
     );
@@ -43,21 +53,19 @@ function assertKnownVersion(value: unknown) {
 
 function parseLine(line: string, lineNumber: number): ArchiveRecord {
   let value: unknown;
+  let record: ArchiveRecord;
   try {
     value = JSON.parse(line);
-    const record = parseRecord(value);
-    const lacksFile = record.record === 'item' && record.fileName === '';
-    if (record.version <= RECORD_VERSION && (record.deleted || !lacksFile)) {
-      return record;
-    }
-    throw new Error(`Record ${record.id} has an invalid version or fileName`);
+    record = parseRecord(value);
   } catch (cause) {
     assertKnownVersion(value);
-    const fault = ESCAPING_RECORD.safeParse(value).success
-      ? 'names a file outside the archive'
-      : 'is damaged';
-    throw createLineError(lineNumber, fault, cause);
+    throw createLineError(lineNumber, describeFault(value, cause));
   }
+  assertKnownVersion(record);
+  if (record.record === 'item' && !record.deleted && record.fileName === '') {
+    throw createLineError(lineNumber, 'is damaged: it names no file');
+  }
+  return record;
 }
 
 function createChunkDecoder() {

@@ -26,7 +26,6 @@ const TAGS = {
   resolutionUnit: 0x0128,
   artist: 0x013b,
   yCbCrPositioning: 0x0213,
-  rating: 0x4746,
   copyright: 0x8298,
   exifDirectory: 0x8769,
   gpsDirectory: 0x8825,
@@ -124,7 +123,7 @@ export function encodeExif(
   metadata: OutputMetadata,
   rendering: Rendering,
 ): Uint8Array {
-  const {rating, position, capturedAt} = metadata;
+  const {position, capturedAt} = metadata;
   const {pixelsPerInch} = rendering;
   return encodeTiff([
     createTextField(TAGS.imageDescription, metadata.caption),
@@ -132,7 +131,6 @@ export function encodeExif(
     ...(pixelsPerInch ? listResolutionFields(pixelsPerInch) : []),
     createTextField(TAGS.artist, metadata.photographer),
     createShortField(TAGS.yCbCrPositioning, CHROMA_CENTERED),
-    rating > 0 ? createShortField(TAGS.rating, rating) : null,
     createTextField(TAGS.copyright, metadata.copyright),
     {tag: TAGS.exifDirectory, fields: listExifFields(capturedAt, rendering)},
     position && {tag: TAGS.gpsDirectory, fields: listGpsFields(position)},

@@ -20,21 +20,24 @@ export function slugifyFileName(text: string): string {
   return trim(characters.slice(0, MAX_SLUG_LENGTH).join(''), '-');
 }
 
+export function removeExtension(name: string): string {
+  return name.replace(/\.\w+$/, '');
+}
+
 /**
- * Returns a function that gives `stem.ext`, then `stem-2.ext` and so on. Names
- * are compared as a case-insensitive, normalising file system does.
+ * Returns a function that gives `name`, then `name-2` and so on. Names are
+ * compared as a case-insensitive, normalising file system does.
  */
-export function createNameAllocator(existingNames: string[] = []) {
+export function createNameAllocator(existingNames: string[]) {
   const usedNames = new Set(existingNames.map(foldText));
   const lastSuffixes = new Map<string, number>();
 
-  return (stem: string, extension: string): string => {
-    const baseName = `${stem}.${extension}`;
+  return (baseName: string): string => {
     let suffix = lastSuffixes.get(baseName) ?? 1;
     let name = baseName;
     while (usedNames.has(foldText(name))) {
       suffix += 1;
-      name = `${stem}-${suffix}.${extension}`;
+      name = `${baseName}-${suffix}`;
     }
     lastSuffixes.set(baseName, suffix);
     usedNames.add(foldText(name));

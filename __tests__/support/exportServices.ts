@@ -1,12 +1,7 @@
 /** Runs the real export and restore services against real directories. */
 
-import {
-  copyFileSync,
-  cpSync,
-  existsSync,
-  readdirSync,
-  readFileSync,
-} from 'node:fs';
+import {existsSync, mkdirSync, readdirSync, readFileSync} from 'node:fs';
+import {copyFile} from 'node:fs/promises';
 import path from 'node:path';
 
 import {openPlainDirectory} from '@/dev/server/plainDirectory';
@@ -48,11 +43,14 @@ const nodeExternalFiles: ExternalFiles = {
   async readFile(rootUri, entryPath, destinationUri) {
     const filePath = path.join(toPath(rootUri), entryPath);
     if (!existsSync(filePath)) return false;
-    copyFileSync(filePath, toPath(destinationUri));
+    await copyFile(filePath, toPath(destinationUri));
     return true;
   },
-  writeFile: async (rootUri, entryPath, sourceUri) =>
-    cpSync(toPath(sourceUri), path.join(toPath(rootUri), entryPath)),
+  async writeFile(rootUri, entryPath, sourceUri) {
+    const filePath = path.join(toPath(rootUri), entryPath);
+    mkdirSync(path.dirname(filePath), {recursive: true});
+    await copyFile(toPath(sourceUri), filePath);
+  },
 };
 
 export type ExportServices = ReturnType<typeof toExportServices>;

@@ -10,7 +10,8 @@ import ExportDialogs from './ExportDialogs';
 
 const LOCATION_KEPT_NOTICE =
   'Coordinates and place names are included, because “Keep location when sharing” is on in Settings.';
-const LOCATION_REMOVED_NOTICE = 'Coordinates and place names are left out. Titles go as you wrote them.';
+const LOCATION_REMOVED_NOTICE =
+  'Coordinates and place names are left out. Titles go as you wrote them.';
 
 export default function ExportAction({itemIds, onDone}: SelectionActionProps) {
   const {job, includesLocation, shareSingleItem, shareZip, exportToDirectory} =

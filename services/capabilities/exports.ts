@@ -10,7 +10,8 @@ export type BytePlan = {sourceUri: string | null; parts: PlanPart[]};
 export type FileStreams = {
   /**
    * Writes `plan` from `position` on, creating the file and keeping its other
-   * bytes. Rejects if a range passes the end of the source.
+   * bytes. Rejects if a range passes the end of the source. Calls on separate
+   * ranges of one file may overlap.
    */
   writePlan(uri: string, position: number, plan: BytePlan): Promise<void>;
   /** The unsigned CRC-32 that ZIP uses. */

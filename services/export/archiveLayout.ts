@@ -2,6 +2,7 @@
 
 import type {MediaFile} from '@/services/archive/mediaFiles';
 import {toLocalTimestamp} from '@/utils/dates';
+import {removeExtension} from '@/utils/fileNames';
 
 export const RECORDS_FILE_NAME = 'archive.jsonl';
 export const ARCHIVE_NAME_PREFIX = 'spolia-archive-';
@@ -17,5 +18,5 @@ export function getMediaPath({directory, name}: MediaFile): string {
 
 /** Adobe's tools look for a sidecar under the file's name less its extension. */
 export function getSidecarPath(file: MediaFile): string {
-  return getMediaPath(file).replace(/(\.\w+)?$/, '.xmp');
+  return `${removeExtension(getMediaPath(file))}.xmp`;
 }

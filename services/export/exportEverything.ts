@@ -5,6 +5,7 @@ import type {
 } from '@/services/capabilities/exports';
 import type {Services} from '@/services/services';
 import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';
+import {createNameAllocator} from '@/utils/fileNames';
 
 import {
   ARCHIVE_NAME_PREFIX,
@@ -64,10 +65,7 @@ async function chooseTarget(
       return {path, name, startDate};
     }
   }
-  let name = ARCHIVE_NAME_PREFIX + today;
-  for (let suffix = 2; names.includes(name); suffix += 1) {
-    name = `${ARCHIVE_NAME_PREFIX}${today}-${suffix}`;
-  }
+  const name = createNameAllocator(names)(ARCHIVE_NAME_PREFIX + today);
   return {path: name, name, startDate: today};
 }
 

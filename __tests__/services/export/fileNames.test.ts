@@ -27,9 +27,9 @@ test('a slug of any text is short and has no reserved character', () => {
 });
 
 test('a repeated name gets the next free number', () => {
-  const allocateName = createNameAllocator(['Stair.JPG', 'stair-3.jpg']);
-  expect([allocateName('stair', 'jpg'), allocateName('stair', 'jpg')]).toEqual([
-    'stair-2.jpg',
-    'stair-4.jpg',
+  const allocateName = createNameAllocator(['Stair', 'stair-3']);
+  expect([allocateName('stair'), allocateName('stair')]).toEqual([
+    'stair-2',
+    'stair-4',
   ]);
 });

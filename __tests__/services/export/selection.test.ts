@@ -76,7 +76,7 @@ test('a damaged file is refused by name, and the rest are exported', async () =>
     {name: 'Serralves · IMG_1.jpg · 14 May 2026 · 11:42'},
   ]);
   expect(Object.keys(unzipSync(readFileSync(services.sharedPaths[0])))).toEqual(
-    [`${STEM}.jpg`],
+    [`${STEM}-2.jpg`],
   );
 });
 

@@ -1,5 +1,6 @@
 import {createCRC32} from 'hash-wasm';
 import once from 'lodash/once';
+import pLimit from 'p-limit';
 
 import type {BytePlan, FileStreams} from '@/services/capabilities/exports';
 import type {ByteRange} from '@/services/capabilities/storage';
@@ -25,7 +26,7 @@ async function toBlob({sourceUri, parts}: BytePlan): Promise<Blob> {
   );
 }
 
-export const streams: FileStreams = {
+const unqueuedStreams: FileStreams = {
   async writePlan(uri, position, plan) {
     const blob = await toBlob(plan);
     if (blob.size > getFreeBytes()) {
@@ -50,4 +51,13 @@ export const streams: FileStreams = {
       .pipeTo(sink);
     return parseInt(hasher.digest(), 16);
   },
+};
+
+// The browser cannot read or write a file while another call is writing it.
+const enqueue = pLimit(1);
+
+export const streams: FileStreams = {
+  writePlan: (...args) => enqueue(() => unqueuedStreams.writePlan(...args)),
+  computeCrc32: (...args) =>
+    enqueue(() => unqueuedStreams.computeCrc32(...args)),
 };

@@ -1,6 +1,6 @@
 /**
  * Writes a ZIP file of stored entries. A ZIP library would pass every byte
- * through JavaScript; here it only writes the headers around each plan.
+ * through JavaScript; here JavaScript writes only the headers around each plan.
  */
 
 import type {BytePlan, FileStreams} from '@/services/capabilities/exports';
@@ -84,32 +84,36 @@ export function createZipWriter(
   {modifiedAt, signal}: {modifiedAt: Date; signal?: AbortSignal},
 ) {
   const centralHeaders: Uint8Array[] = [];
-  let offset = 0;
+  let entryCount = 0;
+  let end = 0;
 
   return {
+    /** Calls may overlap, since each reserves its range before it writes. */
     async addEntry(path: string, plan: BytePlan): Promise<void> {
+      const offset = end;
       const position = offset + LOCAL_HEADER.length + encodeUtf8(path).length;
       const length = getTotalLength(plan.parts);
-      assertFitsInZip(position + length, centralHeaders.length + 1);
+      const entryIndex = entryCount;
+      entryCount += 1;
+      end = position + length;
+      assertFitsInZip(end, entryCount);
       // The header holds the checksum of the data, so it is written second.
       await writePlan(streams, uri, plan, {position, signal});
       const crc32 = await streams.computeCrc32(uri, {offset: position, length});
       const headers = encodeHeaders({path, offset, length, crc32}, modifiedAt);
       await streams.writePlan(uri, offset, planBytes(headers.local));
-      centralHeaders.push(headers.central);
-      offset = position + length;
+      centralHeaders[entryIndex] = headers.central;
     },
 
     async finish(): Promise<void> {
-      const entryCount = centralHeaders.length;
       const directory = concatBytes([
         ...centralHeaders,
         encodeLittleEndian(4, END_RECORD.signature),
         encodeLittleEndian(2, 0, 0, entryCount, entryCount),
-        encodeLittleEndian(4, getTotalLength(centralHeaders), offset),
+        encodeLittleEndian(4, getTotalLength(centralHeaders), end),
         encodeLittleEndian(2, 0),
       ]);
-      await streams.writePlan(uri, offset, planBytes(directory));
+      await streams.writePlan(uri, end, planBytes(directory));
     },
   };
 }

@@ -1,6 +1,7 @@
 import type {PlanPart} from '@/services/capabilities/exports';
 
 import {getRangeEnd, type ByteReader} from '../containers/byteReader';
+import {concatBytes} from '../containers/bytes';
 import type {Format} from '../formats';
 import type {Metadata} from '../readMetadata';
 import {UncleanableFileError, type OutputMetadata} from './outputMetadata';
@@ -22,18 +23,25 @@ export function isWritableFormat(format: Format): format is WritableFormat {
   return format in MIME_TYPES;
 }
 
-/** A video has thousands of chunks, and most of them are adjacent. */
-function mergeAdjacentRanges(parts: PlanPart[]) {
+function joinParts(first: PlanPart, second: PlanPart): PlanPart[] {
+  if ('buffer' in first && 'buffer' in second) {
+    return [concatBytes([first, second])];
+  }
+  const isAdjacent =
+    'offset' in first &&
+    'offset' in second &&
+    getRangeEnd(first) === second.offset;
+  return isAdjacent
+    ? [{offset: first.offset, length: first.length + second.length}]
+    : [first, second];
+}
+
+/** Each part costs a write, and a video has thousands of adjacent chunks. */
+function mergeAdjacentParts(parts: PlanPart[]) {
   const merged: PlanPart[] = [];
   for (const part of parts) {
-    const last = merged.at(-1);
-    if (!('offset' in part)) {
-      merged.push(part);
-    } else if (last && 'offset' in last && getRangeEnd(last) === part.offset) {
-      last.length += part.length;
-    } else {
-      merged.push({...part});
-    }
+    const last = merged.pop();
+    merged.push(...(last ? joinParts(last, part) : [part]));
   }
   return merged;
 }
@@ -60,5 +68,5 @@ export async function planFile(
     format === 'mov' || format === 'mp4'
       ? await planVideo(reader, metadata, format)
       : await planStill(reader, metadata, getGeometry(source));
-  return {parts: mergeAdjacentRanges(parts), mimeType: MIME_TYPES[format]};
+  return {parts: mergeAdjacentParts(parts), mimeType: MIME_TYPES[format]};
 }

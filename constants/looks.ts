@@ -37,8 +37,8 @@ export const LOOKS: Look[] = [
     label: 'Warm Print',
     saturation: 0.96,
     contrast: 0.18,
-    tint: [146, 130, 108],
-    blackLevel: [10, 6, 4],
+    tint: [143, 129, 113],
+    blackLevel: [6, 4, 3],
   },
   {
     ...NO_LOOK,
@@ -54,7 +54,7 @@ export const LOOKS: Look[] = [
     label: 'Mono Grain',
     saturation: 0,
     contrast: 0.35,
-    grain: 0.1,
+    grain: 0.08,
   },
   {
     ...NO_LOOK,

@@ -3,7 +3,7 @@
 import type {Archive} from '@/services/archive/archive';
 import type {Unsubscribe} from '@/services/capabilities/system';
 import {
-  adoptOriginal,
+  adoptOriginals,
   listUnknownOriginals,
 } from '@/services/intake/capture/adoption';
 import {logError} from '@/utils/errors';
@@ -27,13 +27,12 @@ export function startAdoptionTask(archive: Archive): Unsubscribe {
     }, delayMs);
   }
 
-  async function adoptOriginals(names: string[]) {
-    for (const name of names) await adoptOriginal(archive, name, launchedAtMs);
-  }
-
   scheduleStep(async () => {
     const names = await listUnknownOriginals(archive);
-    scheduleStep(() => adoptOriginals(names), GRACE_PERIOD_MS);
+    scheduleStep(
+      () => adoptOriginals(archive, names, launchedAtMs),
+      GRACE_PERIOD_MS,
+    );
   }, START_DELAY_MS);
 
   return () => {

@@ -44,11 +44,11 @@ export default function StraightenSlider({value, onChange}: Props) {
           aria-valuemin={-MAX_PERCENT}
           aria-valuemax={MAX_PERCENT}
           aria-valuenow={percent}
-          minimumValue={-MAX_PERCENT}
-          maximumValue={MAX_PERCENT}
+          // The range starts at 0, because the slider treats that as no value.
+          maximumValue={2 * MAX_PERCENT}
           step={1}
-          value={percent}
-          onValueChange={setPercent}
+          value={percent + MAX_PERCENT}
+          onValueChange={position => setPercent(position - MAX_PERCENT)}
           minimumTrackTintColor={palette.rule}
           maximumTrackTintColor={palette.rule}
           thumbTintColor={palette.ink}

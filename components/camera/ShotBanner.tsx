@@ -1,4 +1,5 @@
-import {Pressable, View} from 'react-native';
+import {useEffect} from 'react';
+import {AccessibilityInfo, Pressable, View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
@@ -17,10 +18,16 @@ export default function ShotBanner({item}: Props) {
   const setStage = useQuickFileStore(state => state.setStage);
   const banner = useShotBanner(item);
 
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(
+      `Saved as ${banner.filingLabel}`,
+    );
+  }, [item.id, banner.filingLabel]);
+
   return (
     <View className="w-full max-w-[480px] flex-row self-center">
       <ThemeScope scheme={scheme}>
-        <View aria-live="polite" className="rounded-card bg-sheet px-4 py-1">
+        <View className="rounded-card bg-sheet px-4 py-1">
           <View className="-mr-2 flex-row flex-wrap items-center justify-end">
             <Pressable
               role="button"

@@ -7,6 +7,14 @@ import type {
   PermissionStatus,
 } from '@/services/capabilities/system';
 
+// On Android every request pauses the camera, even one that shows no prompt,
+// so a refused permission is requested only once per launch.
+const requestedNames = new Set<PermissionName>();
+
+function shouldRequest(name: PermissionName, status: PermissionStatus) {
+  return status === 'denied' ? !requestedNames.has(name) : status !== 'granted';
+}
+
 /**
  * Prompts the first time `isNeeded` is true. Later it only reads the status,
  * which may have changed in Settings. Null until the user has answered.
@@ -22,11 +30,11 @@ export function usePermission(
   useEffect(() => {
     if (!isNeeded) return;
     runAction(`Access to the ${name} could not be checked`, async () => {
-      // Android's prompt pauses the app even when it has nothing to ask.
-      if ((await permissions.getStatus(name)) !== 'granted') {
+      if (shouldRequest(name, await permissions.getStatus(name))) {
+        requestedNames.add(name);
         requestRef.current ??= permissions.request(name);
-        await requestRef.current;
       }
+      await requestRef.current;
       setStatus(await permissions.getStatus(name));
     });
   }, [permissions, name, isNeeded]);

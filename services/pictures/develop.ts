@@ -17,7 +17,7 @@ import type {Item, RecordChange} from '@/services/archive/records';
 import type {Services} from '@/services/services';
 
 import {hasAdjustments, type Adjustments} from './edits';
-import {measureImage} from './measureImage';
+import {readImageSize} from './readImageSize';
 import {renderAdjustments} from './renderAdjustments';
 import {createThumbnail} from './thumbnail';
 
@@ -66,11 +66,11 @@ async function developPlainPhoto(
   item: Item,
   originalUri: string,
 ): Promise<DevelopedFields> {
-  // A reverted item has its developed size, and an adopted one may have none.
-  const isSizeKnown = item.originalName === null && item.width > 0;
-  const {width, height} = isSizeKnown
-    ? item
-    : await measureImage(services, originalUri);
+  // An item that is being reverted still has the size of its developed file.
+  const {width, height} =
+    item.originalName === null
+      ? item
+      : await readImageSize(services.archive.files, originalUri);
   return {
     thumbName: await createThumbnail(services, item.id, originalUri),
     fileName: getOriginalFile(item).name,

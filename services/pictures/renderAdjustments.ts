@@ -5,12 +5,13 @@ import type {Services} from '@/services/services';
 import {enqueueDecode} from './decodeQueue';
 import {NO_EDITS, type Adjustments} from './edits';
 import {getOutputRect} from './geometry';
+import {readImageSize} from './readImageSize';
 import {createRenderPlan, DEVELOPED_QUALITY} from './renderPlan';
 
-const MAX_SKIA_EDGE = 4096;
-const INTERMEDIATE_QUALITY = 0.98;
+// Skia has no HEIC codec, and holds the source and the result in memory.
+const SKIA_SOURCE_OPTIONS = {maxEdge: 4096, quality: 0.98};
 
-/** `source` must be an upright JPEG of at most `MAX_SKIA_EDGE` pixels a side. */
+/** `source` must be an upright JPEG of at most 4096 pixels a side. */
 export async function renderWithSkia(
   {archive, device}: Services<'renderPicture'>,
   source: ImageFile,
@@ -24,33 +25,32 @@ export async function renderWithSkia(
 }
 
 /** Renders any still that the system decodes, at full size, to a cache file. */
-export function renderAdjustments(
+export async function renderAdjustments(
   services: Services<'images' | 'renderPicture'>,
   originalUri: string,
   adjustments: Adjustments,
 ): Promise<ImageFile> {
-  const {archive, device} = services;
+  const {files} = services.archive;
+  const {images} = services.device;
   const edits = adjustments.edits ?? NO_EDITS;
-  // A plain crop bypasses Skia, which would drop the colour profile.
-  const needsSkia =
-    adjustments.look !== null ||
-    edits.perspective !== 0 ||
-    edits.rotation !== 0;
+
+  // Cropping and rotating bypass Skia, which would drop the colour profile.
+  if (adjustments.look === null && edits.perspective === 0) {
+    const crop = getOutputRect(await readImageSize(files, originalUri), edits);
+    const options = {
+      rotation: edits.rotation,
+      crop,
+      quality: DEVELOPED_QUALITY,
+    };
+    return enqueueDecode(() => images.renderJpeg(originalUri, options));
+  }
 
   return enqueueDecode(async () => {
-    const upright = await device.images.renderJpeg(originalUri, {
-      maxEdge: needsSkia ? MAX_SKIA_EDGE : undefined,
-      quality: INTERMEDIATE_QUALITY,
-    });
+    const source = await images.renderJpeg(originalUri, SKIA_SOURCE_OPTIONS);
     try {
-      if (needsSkia)
-        return await renderWithSkia(services, upright, adjustments);
-      return await device.images.renderJpeg(upright.uri, {
-        crop: getOutputRect(upright, edits),
-        quality: DEVELOPED_QUALITY,
-      });
+      return await renderWithSkia(services, source, adjustments);
     } finally {
-      await archive.files.remove(upright.uri);
+      await files.remove(source.uri);
     }
   });
 }

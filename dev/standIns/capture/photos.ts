@@ -20,7 +20,7 @@ function encodeFrame(scene: Scene, optics: Optics): Promise<Blob> {
 
 // Encoding 12 MP is slow, and a still scene gives the same frame every time.
 const encodeStillFrame = memoize(encodeFrame, (scene, optics) =>
-  JSON.stringify([scene.element.src, optics]),
+  JSON.stringify([scene.element.currentSrc, scene.photoSize, optics]),
 );
 
 /** No two real shots have the same bytes, so neither do these. */

@@ -10,13 +10,15 @@ import {createBlankItem} from '@/services/archive/items';
 import {getMediaDirectoryUri, getMediaUri} from '@/services/archive/mediaFiles';
 import type {Item} from '@/services/archive/records';
 import {items} from '@/services/archive/schema/records';
+import {openByteReader} from '@/services/metadata/containers/byteReader';
+import {FORMATS} from '@/services/metadata/formats';
+import {readMetadata} from '@/services/metadata/readMetadata';
 import {toLocalTimestamp} from '@/utils/dates';
-import {getExtension} from '@/utils/uri';
+import {logError} from '@/utils/errors';
 
 // Small enough that a shot's insert never waits long behind one statement.
 const NAMES_PER_STATEMENT = 2000;
 const ORIGINAL_NAME = /^(\w[\w-]{0,63})\.\w{1,8}$/;
-const VIDEO_EXTENSIONS = ['mov', 'mp4', 'm4v'];
 
 /** The names `<id>.<extension>` whose id has no row, by primary key look-ups. */
 export async function listUnknownOriginals({
@@ -52,11 +54,7 @@ async function isClaimed(db: Database, id: string, name: string) {
   return rows.length > 0;
 }
 
-/**
- * Adds the original called `name` as Untagged. A file written since
- * `launchedAtMs` is left to the import, restore or sync that is adding it.
- */
-export async function adoptOriginal(
+async function adoptOriginal(
   archive: Archive,
   name: string,
   launchedAtMs: number,
@@ -65,18 +63,38 @@ export async function adoptOriginal(
   if (id === undefined || (await isClaimed(archive.db, id, name))) return;
   const uri = getMediaUri(archive.files, {directory: 'originals', name});
   const info = await archive.files.getInfo(uri);
-  if (!info || info.size === 0 || info.modifiedAtMs >= launchedAtMs) return;
+  if (!info || info.modifiedAtMs >= launchedAtMs) return;
 
+  const metadata = await readMetadata(await openByteReader(archive.files, uri));
   const item: Item = {
     ...createBlankItem(id),
-    kind: VIDEO_EXTENSIONS.includes(getExtension(name)) ? 'video' : 'photo',
+    ...metadata.position,
+    kind: FORMATS[metadata.format].kind,
     source: 'camera',
     fileName: name,
-    capturedAt: toLocalTimestamp(info.modifiedAtMs),
+    width: metadata.width,
+    height: metadata.height,
+    capturedAt: metadata.capturedAt ?? toLocalTimestamp(info.modifiedAtMs),
     importedAt: getTimestamp(archive),
   };
   // A background stamp loses to the real record, should a restore bring one.
   await commitChanges(archive, 'background', async tx =>
     (await isClaimed(tx, id, name)) ? [] : [{previous: null, next: item}],
   );
+}
+
+/**
+ * Adds the originals called `names` as Untagged. A file written since
+ * `launchedAtMs` is left to the import, restore or sync that is adding it.
+ */
+export async function adoptOriginals(
+  archive: Archive,
+  names: string[],
+  launchedAtMs: number,
+): Promise<void> {
+  for (const name of names) {
+    await adoptOriginal(archive, name, launchedAtMs).catch((error: unknown) =>
+      logError(`Original ${name} is kept, but was not adopted`, error),
+    );
+  }
 }

@@ -1,0 +1,79 @@
+import {
+  getButton,
+  getCells,
+  openApp,
+  pressButtons,
+  setDevControl,
+} from './support/app';
+import {openCamera, selectItemColumns} from './support/camera';
+import {expect, test} from './support/test';
+
+test('choices are remembered after a restart', async ({page}) => {
+  await openApp(page, '/capture');
+  await pressButtons(page, 'Grid', '4:3', 'Faded');
+  await page.reload();
+  await expect(getButton(page, '3:2')).toBeVisible();
+  await expect(getButton(page, 'Grid')).toHaveAttribute(
+    'aria-pressed',
+    'false',
+  );
+  await expect(getButton(page, 'Faded')).toHaveAttribute(
+    'aria-pressed',
+    'true',
+  );
+});
+
+test('a tap focuses, and a drag exposes up to +2 EV', async ({page}) => {
+  await openApp(page, '/capture');
+  await expect(getButton(page, 'Shutter')).toBeEnabled();
+  await page.getByRole('img', {name: 'Viewfinder'}).click();
+  await expect(page.getByRole('img', {name: 'Focus point'})).toBeVisible();
+
+  await page.mouse.move(200, 520);
+  await page.mouse.down();
+  await page.mouse.move(200, 120, {steps: 8});
+  await page.mouse.up();
+  await expect(getButton(page, 'Exposure +2.0 EV')).toBeVisible();
+});
+
+test('a shot is developed, adjusted and reverted', async ({page}) => {
+  const pollPicture = () =>
+    expect.poll(() => selectItemColumns(page, 'look, width, height'));
+  await openCamera(page);
+  await pressButtons(page, 'Faded', '4:3', '3:2', 'Shutter', 'Later');
+  await pollPicture().toEqual([['faded', 300, 300]]);
+
+  await pressButtons(
+    page,
+    'Last shot',
+    'Adjust',
+    'Mono Grain',
+    'Full',
+    'Rotate',
+    'Straighten more',
+    'Save',
+  );
+  await pollPicture().toEqual([['mono-grain', 395, 300]]);
+
+  await pressButtons(page, 'Adjust', 'Revert');
+  await pollPicture().toEqual([[null, 300, 400]]);
+});
+
+test('without the microphone a video is silent, says so, and plays', async ({
+  page,
+}) => {
+  await openCamera(page);
+  await setDevControl(page, 'Microphone permission', 'denied');
+  await pressButtons(page, 'Video');
+  await expect(getButton(page, /^No sound/)).toBeVisible();
+  await expect(getButton(page, /^(Faded|4:3)$/)).toHaveCount(0);
+
+  await pressButtons(page, 'Shutter');
+  await expect(page.getByRole('timer')).toHaveText(/0:0[1-9]/);
+  await pressButtons(page, 'Shutter', 'Later', 'Close');
+  await expect(getCells(page)).toContainText(/0:\d\d/);
+
+  await getCells(page).click();
+  await page.locator('video').evaluate(video => video.play());
+  await expect(page.locator('video')).toHaveJSProperty('ended', true);
+});

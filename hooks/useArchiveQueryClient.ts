@@ -1,4 +1,4 @@
-import {QueryClient} from '@tanstack/react-query';
+import {QueryClient, type QueryFilters} from '@tanstack/react-query';
 import throttle from 'lodash/throttle';
 import {useEffect, useState} from 'react';
 
@@ -17,6 +17,16 @@ const QUERY_DEFAULTS = {
   gcTime: 10_000,
 } as const;
 
+const ARCHIVE_QUERIES: QueryFilters = {
+  predicate: query => query.meta?.readsArchive === true,
+};
+
+async function refetchArchiveQueries(client: QueryClient) {
+  // Invalidating would reuse a first fetch that began before the write.
+  await client.cancelQueries(ARCHIVE_QUERIES);
+  await client.invalidateQueries(ARCHIVE_QUERIES);
+}
+
 /** A query cache whose archive queries are refetched after each write. */
 export function useArchiveQueryClient(archive: Archive): QueryClient {
   const [client] = useState(
@@ -26,11 +36,8 @@ export function useArchiveQueryClient(archive: Archive): QueryClient {
   useEffect(() => {
     // Serial, so that a stream of writes cannot keep cancelling the reads.
     const requestRefetch = createSerialRunner(
-      () =>
-        client.invalidateQueries({
-          predicate: query => query.meta?.readsArchive === true,
-        }),
-      error => logError('invalidateQueries failed', error),
+      () => refetchArchiveQueries(client),
+      error => logError('refetchArchiveQueries failed', error),
     );
     const requestThrottledRefetch = throttle(
       requestRefetch,

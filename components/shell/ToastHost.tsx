@@ -51,10 +51,17 @@ const renderToast = (props: ToastProps) =>
 
 const TOAST_CONFIG = {info: renderToast, error: renderToast};
 
-// Below the header row, so that Back and Close stay within reach.
+// A toast stays clear of the buttons in the header and the footer.
 const HEADER_HEIGHT = 60;
+const FOOTER_HEIGHT = 92;
 
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + HEADER_HEIGHT}
+      bottomOffset={insets.bottom + FOOTER_HEIGHT}
+    />
+  );
 }

@@ -16,7 +16,9 @@ import {
 const MODULES_DIRECTORY = path.join(PROJECT_ROOT, 'modules');
 
 const PLATFORMS_BY_MODULE = {
+  'bitmap-decoder': ['ios', 'android'],
   'camera-controls': ['ios', 'android'],
+  'coordinated-files': ['ios'],
   'document-tree': ['android'],
   'file-streams': ['ios', 'android'],
   'icloud-drive': ['ios'],

@@ -1,5 +1,13 @@
 import {createHash} from 'node:crypto';
-import {createReadStream, mkdirSync, statSync} from 'node:fs';
+import {
+  closeSync,
+  createReadStream,
+  fstatSync,
+  mkdirSync,
+  openSync,
+  readSync,
+  statSync,
+} from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {fileURLToPath, pathToFileURL} from 'node:url';
@@ -29,17 +37,18 @@ export function createNodeFiles(rootDirectory: string): FileStore {
     async createDirectory(uri) {
       await fs.mkdir(toPath(uri), {recursive: true});
     },
+    // Synchronous inside, as a ranged read is on a phone.
     async readBytes(uri, {offset, length} = {offset: 0, length: Infinity}) {
-      const handle = await fs.open(toPath(uri));
+      const descriptor = openSync(toPath(uri), 'r');
       try {
-        const {size} = await handle.stat();
+        const {size} = fstatSync(descriptor);
         const bytes = new Uint8Array(
           Math.max(0, Math.min(length, size - offset)),
         );
-        await handle.read(bytes, 0, bytes.length, offset);
+        readSync(descriptor, bytes, 0, bytes.length, offset);
         return bytes;
       } finally {
-        await handle.close();
+        closeSync(descriptor);
       }
     },
     readBase64: uri => fs.readFile(toPath(uri), 'base64'),

@@ -15,7 +15,7 @@ addEventListener('keyup', event => {
 });
 
 async function downloadFile(uri: string, mimeType: string): Promise<void> {
-  // A copy, because the caller removes the file once this resolves.
+  // A copy, because the caller removes the file later.
   const content = (await readBlob(uri)).stream();
   const headers = {'Content-Type': mimeType};
   const link = document.createElement('a');

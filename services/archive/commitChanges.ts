@@ -1,5 +1,6 @@
 /** The one write path: every record change passes through `commitChanges`. */
 
+import {and} from 'drizzle-orm';
 import isEqual from 'lodash/isEqual';
 
 import {getTimestamp, type Archive, type ChangeOrigin} from './archive';
@@ -9,7 +10,7 @@ import type {Database} from './database';
 import {normalizeItem} from './filing';
 import {forgetPurgedEdits, trackLocalEdits} from './localEdits';
 import {trackMediaChanges} from './mediaTracking';
-import {storeRecords} from './recordRows';
+import {RECORD_TYPES, storeRecords} from './recordRows';
 import {
   filterChanges,
   parseRecord,
@@ -88,6 +89,20 @@ function enqueueForSync(tx: Database, records: ArchiveRecord[]) {
   return insertRows(tx, changeQueue, entries);
 }
 
+/** An unpublished version that a synced one has beaten needs no publishing. */
+async function dequeueReplaced(tx: Database, changes: RecordChange[]) {
+  const ids = changes.flatMap(({previous}) => previous?.id ?? []);
+  if (ids.length === 0) return;
+  await tx
+    .delete(changeQueue)
+    .where(
+      and(
+        isOneOf(changeQueue.recordType, RECORD_TYPES),
+        isOneOf(changeQueue.recordId, ids),
+      ),
+    );
+}
+
 /**
  * In one transaction, runs `prepareChanges`, then stamps, stores, indexes and
  * queues its result. Returns what was stored, without changes that were no-ops.
@@ -111,7 +126,8 @@ export async function commitChanges<Value extends ArchiveRecord>(
     if (origin === 'user') {
       await trackLocalEdits(tx, archive.deviceId, itemChanges);
     }
-    if (origin !== 'sync') await enqueueForSync(tx, records);
+    if (origin === 'sync') await dequeueReplaced(tx, changes);
+    else await enqueueForSync(tx, records);
     return changes;
   });
   if (committed.length > 0) {

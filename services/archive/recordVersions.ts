@@ -56,13 +56,7 @@ export function compareVersions(a: ArchiveRecord, b: ArchiveRecord): number {
   );
 }
 
-/** Whether `record` beats every possible version stamped `updatedAtMs`. */
-export function supersedesStamp(
-  record: ArchiveRecord,
-  updatedAtMs: number,
-): boolean {
-  return (
-    updatedAtMs <= getEditMs(record) &&
-    updatedAtMs < Date.parse(record.updatedAt)
-  );
+/** `record` beats every version whose `updatedAt` is at most this. */
+export function getSupersededMs(record: ArchiveRecord): number {
+  return Math.min(getEditMs(record), Date.parse(record.updatedAt) - 1);
 }

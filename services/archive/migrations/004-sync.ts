@@ -28,14 +28,18 @@ CREATE TABLE syncFiles (
   recordId TEXT NOT NULL,
   hash TEXT NOT NULL,
   state TEXT NOT NULL,
+  isTombstone INTEGER NOT NULL,
   PRIMARY KEY (bucketPath, name)
 );
 CREATE INDEX syncFilesByRecord ON syncFiles (recordId, hash, state);
 CREATE INDEX syncFilesUnsupported ON syncFiles (state)
   WHERE state = 'unsupported';
+CREATE INDEX syncFilesTombstones ON syncFiles (isTombstone, recordId)
+  WHERE isTombstone = 1;
 
-CREATE TABLE completeBuckets (
-  path TEXT PRIMARY KEY NOT NULL
+CREATE TABLE syncBuckets (
+  path TEXT PRIMARY KEY NOT NULL,
+  isComplete INTEGER NOT NULL
 ) WITHOUT ROWID;
 
 CREATE TABLE syncMedia (
@@ -48,9 +52,9 @@ CREATE TABLE syncMedia (
   recheckCount INTEGER NOT NULL
 );
 CREATE INDEX syncMediaByItem ON syncMedia (itemId);
-CREATE INDEX syncMediaByShard ON syncMedia (shard);
+CREATE INDEX syncMediaByShard ON syncMedia (shard, name);
 CREATE INDEX syncMediaByState ON syncMedia (state, directory);
-CREATE INDEX syncMediaToRecheck ON syncMedia (recheckCount)
+CREATE INDEX syncMediaToRecheck ON syncMedia (shard)
   WHERE recheckCount > 0;
 
 CREATE TABLE pendingUploads (

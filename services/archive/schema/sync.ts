@@ -44,11 +44,14 @@ export const syncFiles = sqliteTable('syncFiles', {
   recordId: text().notNull(),
   hash: text().notNull(),
   state: text().$type<SyncFileState>().notNull(),
+  /** Cleared once another version has beaten the tombstone. */
+  isTombstone: integer({mode: 'boolean'}).notNull(),
 });
 
-/** Buckets that have been read whole. */
-export const completeBuckets = sqliteTable('completeBuckets', {
+export const syncBuckets = sqliteTable('syncBuckets', {
   path: text().primaryKey(),
+  /** Every number in the bucket has been read, so it needs no listing. */
+  isComplete: integer({mode: 'boolean'}).notNull(),
 });
 
 /**

@@ -1,0 +1,129 @@
+/** Three devices run the real engine through an unreliable cloud. */
+
+import assert from 'node:assert';
+
+import {createRandom} from '@/dev/sample/random';
+import {subscribeToChanges} from '@/services/archive/archive';
+import {setLocalValue} from '@/services/archive/localValues';
+import {filterChanges} from '@/services/archive/records';
+
+import {createSimulatedCloud} from './simulatedCloud';
+import {assertConverged, assertNoTitleLost} from './simulationChecks';
+import {captureItem, runRandomStep} from './simulationSteps';
+import {DAY_MS, openSyncDevice, START_MS} from './syncDevice';
+
+const DEVICE_COUNT = 3;
+const STEP_COUNT = 50;
+const IDLE_SYNC_COUNT = 10;
+const CLOCK_OFFSETS_MS = [0, 0, 0, 90_000, -3650 * DAY_MS, 3650 * DAY_MS];
+const CLONED_DEVICE_ID = 'cloned';
+
+// Enough for every bucket and shard to have its turn at being rechecked.
+const MAX_ROUND_COUNT = 60;
+
+function logChanges(simulation, device, changes, origin) {
+  for (const change of filterChanges(changes, 'item')) {
+    if (change.next.deleted) {
+      simulation.purgedIds.add(change.next.id);
+    } else if (origin === 'user') {
+      const isIdShared = device.archive.deviceId === CLONED_DEVICE_ID;
+      simulation.edits.push({
+        ...change,
+        device,
+        isIdShared,
+        localUris: new Set(device.localFiles.keys()),
+      });
+      simulation.mediaByUri = new Map([
+        ...device.localFiles,
+        ...simulation.mediaByUri,
+      ]);
+    }
+  }
+}
+
+async function addDevice(simulation, {isClone = false} = {}) {
+  const {random, cloud, clock} = simulation;
+  const device = await openSyncDevice(cloud.createView(), {
+    getTime: () => clock.nowMs,
+    createId: random.nextUuid,
+    onLaunch: archive =>
+      subscribeToChanges(archive, (...args) =>
+        logChanges(simulation, device, ...args),
+      ),
+  });
+  device.clockOffsetMs = random.pickOne(CLOCK_OFFSETS_MS);
+  if (isClone) {
+    await setLocalValue(device.archive.db, 'deviceId', CLONED_DEVICE_ID);
+    await device.restartApp();
+  }
+  simulation.devices.push(device);
+  return device;
+}
+
+/** Returns the paths that the sync wrote or removed. */
+async function runReliableSync({cloud}, device) {
+  cloud.exchangeFiles(device.directory);
+  await device.runSync();
+  cloud.exchangeFiles(device.directory);
+  return device.listWrittenPaths();
+}
+
+async function syncUntilConverged(simulation) {
+  const {cloud, devices} = simulation;
+  devices.forEach(device => cloud.exchangeFiles(device.directory));
+  for (let roundCount = 1; roundCount < MAX_ROUND_COUNT; roundCount += 1) {
+    let writeCount = 0;
+    for (const device of devices)
+      writeCount += (await runReliableSync(simulation, device)).length;
+    if (writeCount > 0) continue;
+    const [outcome] = await Promise.allSettled([assertConverged(simulation)]);
+    if (outcome.status === 'fulfilled') return;
+  }
+  await assertConverged(simulation);
+}
+
+async function runScenario(simulation) {
+  const {random, devices} = simulation;
+  const hasClones = random.nextBoolean(0.2);
+  for (let index = 0; index < DEVICE_COUNT; index += 1) {
+    await addDevice(simulation, {isClone: hasClones && index > 0});
+  }
+  await captureItem(simulation, devices[0]);
+  await captureItem(simulation, devices[0]);
+  for (const device of devices) await runReliableSync(simulation, device);
+  for (let index = 0; index < STEP_COUNT; index += 1)
+    await runRandomStep(simulation);
+
+  await syncUntilConverged(simulation);
+  await assertNoTitleLost(simulation);
+  for (let index = 0; index < IDLE_SYNC_COUNT; index += 1) {
+    assert.deepEqual(
+      await runReliableSync(simulation, devices[index % DEVICE_COUNT]),
+      [],
+    );
+  }
+
+  // A new phone gets everything back in one sync.
+  await runReliableSync(simulation, await addDevice(simulation));
+  await assertConverged(simulation);
+}
+
+/** Rejects with an AssertionError if `seed` breaks a guarantee. */
+export async function runSimulation(seed: number) {
+  const random = createRandom(seed);
+  const simulation = {
+    random,
+    cloud: createSimulatedCloud(random),
+    clock: {nowMs: START_MS},
+    devices: [],
+    itemIds: [],
+    edits: [],
+    purgedIds: new Set(),
+    mediaByUri: new Map(),
+  };
+  try {
+    await runScenario(simulation);
+  } finally {
+    for (const {archive} of simulation.devices) await archive.close();
+  }
+}

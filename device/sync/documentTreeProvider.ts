@@ -1,0 +1,75 @@
+import once from 'lodash/once';
+
+import type {DocumentTreeModule} from '@/modules/document-tree';
+import {
+  SyncPausedError,
+  type SyncProvider,
+  type SyncStore,
+} from '@/services/capabilities/sync';
+import {MEDIA_PATH} from '@/services/sync/storePaths';
+import {isDiskFullError} from '@/utils/errors';
+
+import {rethrowNativeError} from './nativeErrors';
+
+const NO_MEDIA_NAME = '.nomedia';
+
+function openStore(tree: DocumentTreeModule, treeUri: string): SyncStore {
+  // Providers report a removed tree with any of several exceptions.
+  async function rethrowTreeError(error: unknown): Promise<never> {
+    const isAvailable = await tree
+      .refreshTree(treeUri)
+      .catch(rethrowNativeError);
+    if (!isAvailable) throw new SyncPausedError('directoryGone', error);
+    return rethrowNativeError(error);
+  }
+
+  function rethrowWriteError(error: unknown): Promise<never> {
+    if (isDiskFullError(error)) throw new SyncPausedError('full', error);
+    return rethrowTreeError(error);
+  }
+
+  // Gallery apps would otherwise show the archive, and upload it elsewhere.
+  const hideFromGallery = once(async () => {
+    const entries = await tree.listDirectory(treeUri, MEDIA_PATH);
+    if (entries.some(entry => entry.name === NO_MEDIA_NAME)) return;
+    await tree.writeText(treeUri, `${MEDIA_PATH}/${NO_MEDIA_NAME}`, '');
+  });
+
+  return {
+    async getStatus() {
+      const isAvailable = await tree
+        .refreshTree(treeUri)
+        .catch(rethrowNativeError);
+      // The framework does not say whether a provider has uploaded a file.
+      return {
+        pauseReason: isAvailable ? null : 'directoryGone',
+        pendingPaths: [],
+      };
+    },
+    listDirectory: path =>
+      tree.listDirectory(treeUri, path).catch(rethrowTreeError),
+    getRecord: path => tree.readText(treeUri, path).catch(rethrowTreeError),
+    getFile: (path, destinationUri) =>
+      tree.copyFromTree(treeUri, path, destinationUri).catch(rethrowTreeError),
+    putRecord: (path, text) =>
+      tree.writeText(treeUri, path, text).catch(rethrowWriteError),
+    putFile: (path, sourceUri) =>
+      hideFromGallery()
+        .then(() => tree.copyToTree(treeUri, path, sourceUri))
+        .catch(rethrowWriteError),
+    removeFile: path => tree.removeEntry(treeUri, path).catch(rethrowTreeError),
+  };
+}
+
+export function createDocumentTreeProvider(
+  tree: DocumentTreeModule,
+): SyncProvider {
+  return {
+    kind: 'directory',
+    async chooseLocation() {
+      const chosenTree = await tree.pickTree();
+      return chosenTree && {id: chosenTree.uri, name: chosenTree.name};
+    },
+    openStore: location => openStore(tree, location.id),
+  };
+}

@@ -1,0 +1,56 @@
+/** What is left to sync, for the status. */
+
+import {sql, type SQL} from 'drizzle-orm';
+
+import type {Database} from '@/services/archive/database';
+import {changeQueue, items} from '@/services/archive/schema/records';
+import {
+  pendingUploads,
+  syncFiles,
+  syncMedia,
+} from '@/services/archive/schema/sync';
+
+export type SyncBacklog = {
+  /** References that would be lost with this device. */
+  localOnlyCount: number;
+  /** Records of any type with a change that has not been published. */
+  unsentCount: number;
+  /** References that have a file to upload. */
+  uploadCount: number;
+  /** References that have a file to download. */
+  downloadCount: number;
+  /** References that have a file which is neither here nor in the store. */
+  missingCount: number;
+  /** Records that a newer release wrote. */
+  unsupportedCount: number;
+};
+
+async function countRows(db: Database, query: SQL): Promise<number> {
+  const [row] = await db.values<[number]>(sql`SELECT count(*) FROM (${query})`);
+  return row?.[0] ?? 0;
+}
+
+function selectItemIds(state: 'upload' | 'download' | 'missing'): SQL {
+  return sql`SELECT DISTINCT itemId FROM ${syncMedia} WHERE state = ${state}`;
+}
+
+const LOCAL_ONLY_IDS = sql`
+  SELECT id FROM ${changeQueue} CROSS JOIN ${items} ON id = recordId
+  WHERE recordType = 'item' AND NOT deleted
+    AND NOT EXISTS (SELECT 1 FROM ${syncFiles} WHERE syncFiles.recordId = id)
+  UNION ${selectItemIds('upload')}
+  UNION SELECT recordId FROM ${pendingUploads} WHERE isMedia`;
+
+const UNSUPPORTED_IDS = sql`
+  SELECT DISTINCT recordId FROM ${syncFiles} WHERE state = 'unsupported'`;
+
+export async function getSyncBacklog(db: Database): Promise<SyncBacklog> {
+  return {
+    localOnlyCount: await countRows(db, LOCAL_ONLY_IDS),
+    unsentCount: await db.$count(changeQueue),
+    uploadCount: await countRows(db, selectItemIds('upload')),
+    downloadCount: await countRows(db, selectItemIds('download')),
+    missingCount: await countRows(db, selectItemIds('missing')),
+    unsupportedCount: await countRows(db, UNSUPPORTED_IDS),
+  };
+}

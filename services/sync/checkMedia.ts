@@ -1,0 +1,133 @@
+/** Compares media files on this device with those in the store. */
+
+import {and, eq, gt, min, ne, sql, type SQL} from 'drizzle-orm';
+import groupBy from 'lodash/groupBy';
+
+import type {Database} from '@/services/archive/database';
+import {getLocalValue, setLocalValue} from '@/services/archive/localValues';
+import {getMediaUri} from '@/services/archive/mediaFiles';
+import {changeQueue} from '@/services/archive/schema/records';
+import {
+  syncFiles,
+  syncMedia,
+  type MediaState,
+} from '@/services/archive/schema/sync';
+import type {StoreEntry} from '@/services/capabilities/sync';
+
+import {hasExpectedHash, setMediaState, type MediaRow} from './mediaRows';
+import {getShardPath} from './storePaths';
+import {mapConcurrently, type SyncRun} from './syncRun';
+
+const AUDITED_SHARD_KEY = 'lastAuditedShard';
+const BEATEN_TOMBSTONE_RECHECK_COUNT = 30;
+
+const IS_RECHECKED = sql`recheckCount > 0`;
+const IS_UNRESOLVED = sql`state IN ('unchecked', 'missing')`;
+const NEEDS_CHECK = sql`(${IS_UNRESOLVED} OR ${IS_RECHECKED})`;
+
+export async function requestFullMediaCheck(db: Database): Promise<void> {
+  await db
+    .update(syncMedia)
+    .set({state: 'unchecked'})
+    .where(ne(syncMedia.state, 'remove'));
+}
+
+async function requestRechecks(db: Database) {
+  // A record is published only after its files have been seen in the store.
+  await db.run(sql`
+    UPDATE ${syncMedia} SET recheckCount = max(recheckCount, 1)
+    WHERE itemId IN (SELECT recordId FROM ${changeQueue}) AND state <> 'upload'`);
+  // The removals that a beaten tombstone caused may arrive long after it.
+  await db.run(sql`
+    UPDATE ${syncMedia} SET recheckCount = ${BEATEN_TOMBSTONE_RECHECK_COUNT}
+    WHERE itemId IN (SELECT recordId FROM ${syncFiles} WHERE isTombstone = 1)
+      AND state <> 'remove'`);
+}
+
+async function determineState(
+  {archive}: SyncRun,
+  row: MediaRow,
+  entry: StoreEntry | undefined,
+): Promise<MediaState> {
+  const uri = getMediaUri(archive.files, row);
+  const info = await archive.files.getInfo(uri);
+  if (!info) return entry ? 'download' : 'missing';
+  if (!entry) return 'upload';
+  if (entry.size === null || entry.size === info.size) return 'synced';
+  // One copy is damaged, and only an intact one may replace the other.
+  return (await hasExpectedHash(archive, row, uri)) ? 'upload' : 'download';
+}
+
+/** Returns whether the store has lost a file that it had. */
+async function checkShard(
+  run: SyncRun,
+  shard: string,
+  condition?: SQL,
+): Promise<boolean> {
+  const {db} = run.archive;
+  const rows = await db
+    .select()
+    .from(syncMedia)
+    .where(
+      and(eq(syncMedia.shard, shard), ne(syncMedia.state, 'remove'), condition),
+    )
+    .groupBy(syncMedia.name, syncMedia.state);
+  const entries = await run.store.listDirectory(getShardPath(shard));
+  const entriesByName = new Map(entries.map(entry => [entry.name, entry]));
+
+  const changedRows: MediaRow[] = [];
+  for (const row of rows) {
+    const state = await determineState(run, row, entriesByName.get(row.name));
+    if (state !== row.state) changedRows.push({...row, state});
+  }
+  for (const [state, stateRows] of Object.entries(
+    groupBy(changedRows, 'state'),
+  )) {
+    await setMediaState(db, stateRows, state as MediaState);
+  }
+  return rows.some(
+    ({state, name}) => state === 'synced' && !entriesByName.has(name),
+  );
+}
+
+async function checkRequestedFiles(run: SyncRun): Promise<boolean> {
+  // With DISTINCT and OR, SQLite would scan the whole index of shards.
+  const shards = await run.archive.db.values<[string]>(sql`
+    SELECT shard FROM ${syncMedia} WHERE ${IS_UNRESOLVED}
+    UNION SELECT shard FROM ${syncMedia} WHERE ${IS_RECHECKED}`);
+  const losses = await mapConcurrently(run, shards, ([shard]) =>
+    checkShard(run, shard, NEEDS_CHECK),
+  );
+  return losses.includes(true);
+}
+
+/** Checks one whole shard, taking them in turn. */
+async function auditNextShard(run: SyncRun): Promise<boolean> {
+  const {db} = run.archive;
+  async function findShardAfter(previousShard: string) {
+    const [row] = await db
+      .select({shard: min(syncMedia.shard)})
+      .from(syncMedia)
+      .where(gt(syncMedia.shard, previousShard));
+    return row?.shard;
+  }
+  const lastShard = (await getLocalValue(db, AUDITED_SHARD_KEY)) ?? '';
+  const shard = (await findShardAfter(lastShard)) ?? (await findShardAfter(''));
+  if (!shard) return false;
+  await setLocalValue(db, AUDITED_SHARD_KEY, shard);
+  return checkShard(run, shard);
+}
+
+export async function checkMedia(run: SyncRun): Promise<void> {
+  const {db} = run.archive;
+  await requestRechecks(db);
+  const losses = [await auditNextShard(run), await checkRequestedFiles(run)];
+  await db
+    .update(syncMedia)
+    .set({recheckCount: sql`recheckCount - 1`})
+    .where(IS_RECHECKED);
+  if (losses.includes(true)) {
+    await requestFullMediaCheck(db);
+    await checkRequestedFiles(run);
+  }
+}

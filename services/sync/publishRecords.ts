@@ -1,0 +1,132 @@
+/** Publishes the change queue: each item's media first, then its record. */
+
+import {and, eq, gt, sql, type SQL} from 'drizzle-orm';
+import uniqBy from 'lodash/uniqBy';
+
+import {isOneOf} from '@/services/archive/bulkSql';
+import type {Database} from '@/services/archive/database';
+import {getRecords} from '@/services/archive/recordRows';
+import type {ArchiveRecord, RecordType} from '@/services/archive/records';
+import {hashText, serializeRecord} from '@/services/archive/recordVersions';
+import {changeQueue} from '@/services/archive/schema/records';
+import {syncMedia} from '@/services/archive/schema/sync';
+
+import {getPublishedHashes} from './recordQueries';
+import {createRecordWriter, type SerializedRecord} from './recordWriter';
+import {getMediaPath} from './storePaths';
+import {runTimeSlice, type SyncRun} from './syncRun';
+import {uploadFiles} from './uploadMedia';
+
+// Items go last, because their media can take hours.
+const PUBLISH_ORDER: RecordType[] = ['settings', 'project', 'board', 'item'];
+const PUBLISH_BATCH_SIZE = 32;
+
+const HAS_NO_WAITING_MEDIA = sql`NOT EXISTS (
+  SELECT 1 FROM ${syncMedia} INDEXED BY syncMediaByItem
+  WHERE itemId = recordId AND state IN ('unchecked', 'upload'))`;
+
+async function listQueuedIds(
+  db: Database,
+  type: RecordType,
+  condition: SQL | undefined,
+) {
+  const rows = await db
+    .select({id: changeQueue.recordId})
+    .from(changeQueue)
+    .where(and(eq(changeQueue.recordType, type), condition))
+    .orderBy(changeQueue.recordId)
+    .limit(PUBLISH_BATCH_SIZE);
+  return rows.map(row => row.id);
+}
+
+async function uploadItemMedia(run: SyncRun, ids: string[]) {
+  const rows = await run.archive.db
+    .select()
+    .from(syncMedia)
+    .where(isOneOf(syncMedia.itemId, ids));
+  await uploadFiles(
+    run,
+    uniqBy(
+      rows.filter(row => row.state === 'upload'),
+      getMediaPath,
+    ),
+  );
+}
+
+function isDeveloping(record: ArchiveRecord): boolean {
+  return (
+    record.record === 'item' && !record.deleted && record.thumbName === null
+  );
+}
+
+/** In one transaction, so that no record names a file added since the upload. */
+async function serializeReadyRecords(
+  {archive}: SyncRun,
+  type: RecordType,
+  ids: string[],
+): Promise<SerializedRecord[]> {
+  const records: ArchiveRecord[] = await archive.runTransaction(async tx => {
+    const isReady = and(
+      isOneOf(changeQueue.recordId, ids),
+      HAS_NO_WAITING_MEDIA,
+    );
+    return getRecords(tx, type, await listQueuedIds(tx, type, isReady));
+  });
+  return records
+    .filter(record => !isDeveloping(record))
+    .map(record => {
+      const text = serializeRecord(record);
+      return {record, text, hash: hashText(text)};
+    });
+}
+
+/** A record that has changed since it was serialized stays in the queue. */
+async function dequeueRecords(db: Database, records: SerializedRecord[]) {
+  const keys = records.map(({record}) => [
+    record.record,
+    record.id,
+    record.updatedAt,
+  ]);
+  await db.delete(changeQueue).where(sql`(recordType, recordId, updatedAt) IN (
+    SELECT value->>0, value->>1, value->>2 FROM json_each(${JSON.stringify(keys)}))`);
+}
+
+export async function publishRecords(run: SyncRun): Promise<void> {
+  const {db} = run.archive;
+  const writeRecords = createRecordWriter(run);
+  const types = [...PUBLISH_ORDER];
+  let remainingCount = await db.$count(changeQueue);
+  let lastId = '';
+
+  await runTimeSlice(run, async () => {
+    const [type] = types;
+    if (type === undefined || remainingCount <= 0) return false;
+    const canUpload = run.canTransferFullSize && !run.result.isStoreFull;
+    const ids = await listQueuedIds(
+      db,
+      type,
+      and(
+        gt(changeQueue.recordId, lastId),
+        canUpload ? undefined : HAS_NO_WAITING_MEDIA,
+      ),
+    );
+    lastId = ids.at(-1) ?? '';
+    if (ids.length === 0) {
+      types.shift();
+      return true;
+    }
+    run.onProgress?.({phase: 'sending', remainingCount});
+    remainingCount -= ids.length;
+
+    if (canUpload) await uploadItemMedia(run, ids);
+    const readyRecords = await serializeReadyRecords(run, type, ids);
+    // The store probably has these already; reading them will settle it.
+    const records = readyRecords.filter(
+      ({hash}) => !run.downloadingHashes.has(hash),
+    );
+    const publishedHashes = await getPublishedHashes(db, ids);
+    await writeRecords(records.filter(({hash}) => !publishedHashes.has(hash)));
+    await dequeueRecords(db, records);
+    return true;
+  });
+}

@@ -1,0 +1,74 @@
+/** Brings the archive up to date with the store's record files. */
+
+import type {Archive} from '@/services/archive/archive';
+import {insertRows} from '@/services/archive/bulkSql';
+import {setLocalValue} from '@/services/archive/localValues';
+import {mergeSameNamedProjects} from '@/services/archive/projectMerge';
+import {syncBuckets} from '@/services/archive/schema/sync';
+
+import {
+  listLostRecordIds,
+  requestFullListing,
+  requeueGoneFiles,
+} from './goneFiles';
+import {readRecordFiles, type UnreadFile} from './readRecords';
+import {scanBuckets, type BucketScan} from './scanBuckets';
+import {isDeviceBucket} from './storePaths';
+import type {SyncRun} from './syncRun';
+import {filterRetriedFiles, reportUnreadFiles} from './unreadFiles';
+
+/**
+ * A version that this device lacked, in its own directory, means that it was
+ * restored from a backup. A new id tells its edits from the other copy's.
+ */
+async function replaceSharedDeviceId(
+  archive: Archive,
+  winningBucketPaths: Set<string>,
+) {
+  const isIdShared = [...winningBucketPaths].some(path =>
+    isDeviceBucket(path, archive.deviceId),
+  );
+  if (!isIdShared) return;
+  const deviceId = archive.createId();
+  await setLocalValue(archive.db, 'deviceId', deviceId);
+  archive.deviceId = deviceId;
+}
+
+function markCompleteBuckets(
+  run: SyncRun,
+  scans: BucketScan[],
+  retriedFiles: UnreadFile[],
+) {
+  const unreadPaths = new Set(retriedFiles.map(file => file.bucketPath));
+  const rows = scans
+    .filter(
+      scan =>
+        scan.usedNumberCount >= run.bucketSize && !unreadPaths.has(scan.path),
+    )
+    .map(({path}) => ({path, isComplete: true}));
+  return insertRows(run.archive.db, syncBuckets, rows);
+}
+
+export async function pullRecords(run: SyncRun): Promise<void> {
+  const {archive} = run;
+  const scans = await scanBuckets(run);
+  const goneFiles = scans.flatMap(scan => scan.goneFiles);
+  await requeueGoneFiles(archive, goneFiles);
+
+  const {unreadFiles, winningBucketPaths} = await readRecordFiles(
+    run,
+    scans.flatMap(scan => scan.newFiles),
+  );
+  await replaceSharedDeviceId(archive, winningBucketPaths);
+  const retriedFiles = await filterRetriedFiles(run, unreadFiles);
+
+  const lostIds = await listLostRecordIds(archive.db, goneFiles);
+  if (lostIds.length > 0) {
+    await requestFullListing(archive, lostIds);
+    return pullRecords(run);
+  }
+  await markCompleteBuckets(run, scans, retriedFiles);
+  await reportUnreadFiles(run, retriedFiles);
+  // Also moves items that were filed here into a project merged meanwhile.
+  await mergeSameNamedProjects(archive);
+}

@@ -1,0 +1,56 @@
+/** Queries by record id alone, since a file name does not give the type. */
+
+import {and, eq, sql} from 'drizzle-orm';
+
+import {isOneOf} from '@/services/archive/bulkSql';
+import type {Database} from '@/services/archive/database';
+import {
+  getRecords,
+  RECORD_TABLES,
+  RECORD_TYPES,
+} from '@/services/archive/recordRows';
+import type {ArchiveRecord} from '@/services/archive/records';
+import {changeQueue} from '@/services/archive/schema/records';
+import {syncFiles} from '@/services/archive/schema/sync';
+
+export async function getRecordsById(
+  db: Database,
+  ids: string[],
+): Promise<Map<string, ArchiveRecord>> {
+  const recordsById = new Map<string, ArchiveRecord>();
+  if (ids.length === 0) return recordsById;
+  for (const type of RECORD_TYPES) {
+    for (const record of await getRecords(db, type, ids)) {
+      recordsById.set(record.id, record);
+    }
+  }
+  return recordsById;
+}
+
+/** The hashes of the versions of `ids` that the store holds intact. */
+export async function getPublishedHashes(
+  db: Database,
+  ids: string[],
+): Promise<Set<string>> {
+  const rows = await db
+    .select({hash: syncFiles.hash})
+    .from(syncFiles)
+    .where(
+      and(isOneOf(syncFiles.recordId, ids), eq(syncFiles.state, 'verified')),
+    );
+  return new Set(rows.map(row => row.hash));
+}
+
+/** Without `ids`, queues every record. A version that the store holds is not written again. */
+export async function requeueRecords(
+  tx: Database,
+  ids?: string[],
+): Promise<void> {
+  for (const type of RECORD_TYPES) {
+    const table = RECORD_TABLES[type];
+    await tx.run(sql`
+      INSERT OR REPLACE INTO ${changeQueue} (recordType, recordId, updatedAt)
+      SELECT ${type}, id, updatedAt FROM ${table}
+      WHERE ${ids ? isOneOf(table.id, ids) : sql`TRUE`}`);
+  }
+}

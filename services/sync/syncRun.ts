@@ -1,0 +1,114 @@
+/** What the steps of one sync share. */
+
+import pLimit from 'p-limit';
+
+import type {Archive} from '@/services/archive/archive';
+import {SyncPausedError, type SyncStore} from '@/services/capabilities/sync';
+import {throwIfCancelled} from '@/utils/cancellation';
+import {isDiskFullError} from '@/utils/errors';
+
+const MAX_CONCURRENT_CALLS = 6;
+const TIME_SLICE_MS = 30_000;
+
+export type SyncProgress = {
+  phase:
+    | 'receiving'
+    | 'preparing'
+    | 'sending'
+    | 'uploading'
+    | 'downloading'
+    | 'transferring';
+  remainingCount: number;
+};
+
+export type SyncResult = {
+  isStoreFull: boolean;
+  /** A step stopped at the end of its time slice. */
+  hasMoreWork: boolean;
+  /** Files that the cloud is still uploading or downloading. */
+  transferringCount: number;
+  /** Record files that are torn and may hold a change that this device lacks. */
+  tornRecordCount: number;
+};
+
+export type SyncRun = {
+  archive: Archive;
+  store: SyncStore;
+  /** False while originals and developed files wait for Wi-Fi. */
+  canTransferFullSize: boolean;
+  bucketSize: number;
+  signal?: AbortSignal;
+  onProgress?: (progress: SyncProgress) => void;
+  onMediaArrived?: () => void;
+  /** Ids of the records that have a file which could not be read yet. */
+  unreadRecordIds: Set<string>;
+  /** Hashes of the record files that the cloud is still downloading. */
+  downloadingHashes: Set<string>;
+  /** Failures of single files, reported once everything else has synced. */
+  fileErrors: unknown[];
+  result: SyncResult;
+};
+
+/** After a failure it starts no more calls, and waits for those in flight. */
+export async function mapConcurrently<Value, Result>(
+  {signal}: SyncRun,
+  values: Value[],
+  mapValue: (value: Value) => Promise<Result>,
+): Promise<Result[]> {
+  const enqueue = pLimit(MAX_CONCURRENT_CALLS);
+  const results: Result[] = [];
+  const errors: unknown[] = [];
+  await Promise.all(
+    values.map((value, index) =>
+      enqueue(async () => {
+        if (errors.length > 0) return;
+        try {
+          throwIfCancelled(signal);
+          results[index] = await mapValue(value);
+        } catch (error) {
+          errors.push(error);
+        }
+      }),
+    ),
+  );
+  if (errors.length > 0) throw errors[0];
+  return results;
+}
+
+/** Keeps one bad file from blocking the rest. Rethrows an error that affects all. */
+export function deferFileError(run: SyncRun, error: unknown): void {
+  if (error instanceof SyncPausedError || isDiskFullError(error)) throw error;
+  run.fileErrors.push(error);
+}
+
+/** A full store ends `step` only: reading and removing files still work. */
+export async function runUntilFull(
+  run: SyncRun,
+  step: () => Promise<unknown>,
+): Promise<void> {
+  try {
+    await step();
+  } catch (error) {
+    const isFull = error instanceof SyncPausedError && error.reason === 'full';
+    if (!isFull) throw error;
+    run.result.isStoreFull = true;
+  }
+}
+
+/**
+ * Calls `processBatch` until it returns false or the time slice ends, so that
+ * hours of transfer in one direction never hold up the other.
+ */
+export async function runTimeSlice(
+  run: SyncRun,
+  processBatch: () => Promise<boolean>,
+): Promise<void> {
+  const deadlineMs = run.archive.getTime() + TIME_SLICE_MS;
+  while (await processBatch()) {
+    throwIfCancelled(run.signal);
+    if (run.archive.getTime() > deadlineMs) {
+      run.result.hasMoreWork = true;
+      return;
+    }
+  }
+}

@@ -1,0 +1,90 @@
+/** Decides which unreadable record files are worth another attempt. */
+
+import chunk from 'lodash/chunk';
+
+import {insertRows} from '@/services/archive/bulkSql';
+import type {ArchiveRecord} from '@/services/archive/records';
+import {getSupersededMs} from '@/services/archive/recordVersions';
+import {syncFiles} from '@/services/archive/schema/sync';
+
+import type {UnreadFile} from './readRecords';
+import {getPublishedHashes, getRecordsById} from './recordQueries';
+import type {KnownFile} from './scanBuckets';
+import {getRecordPath, isDeviceBucket} from './storePaths';
+import type {SyncRun} from './syncRun';
+
+const BATCH_SIZE = 500;
+
+/** Left by this device, which holds that version or a later one in `record`. */
+function isInterruptedWrite(
+  {archive}: SyncRun,
+  file: UnreadFile,
+  record: ArchiveRecord,
+) {
+  return (
+    file.state === 'torn' &&
+    isDeviceBucket(file.bucketPath, archive.deviceId) &&
+    file.updatedAtMs <= Date.parse(record.updatedAt)
+  );
+}
+
+async function filterBatch(
+  run: SyncRun,
+  files: UnreadFile[],
+): Promise<UnreadFile[]> {
+  const {db} = run.archive;
+  const ids = files.map(file => file.recordId);
+  const recordsById = await getRecordsById(db, ids);
+  const publishedHashes = await getPublishedHashes(db, ids);
+
+  const retriedFiles: UnreadFile[] = [];
+  const supersededFiles: KnownFile[] = [];
+  for (const file of files) {
+    const record = recordsById.get(file.recordId);
+    const isSuperseded =
+      publishedHashes.has(file.hash) ||
+      (record !== undefined && file.updatedAtMs <= getSupersededMs(record));
+    if (isSuperseded) {
+      supersededFiles.push({...file, state: 'superseded', isTombstone: false});
+    } else if (record && isInterruptedWrite(run, file, record)) {
+      await run.store.removeFile(getRecordPath(file));
+    } else {
+      retriedFiles.push(file);
+    }
+  }
+  await insertRows(db, syncFiles, supersededFiles);
+  return retriedFiles;
+}
+
+/** Returns those of `files` that the next sync must try again. */
+export async function filterRetriedFiles(
+  run: SyncRun,
+  files: UnreadFile[],
+): Promise<UnreadFile[]> {
+  const retriedFiles: UnreadFile[] = [];
+  for (const batch of chunk(files, BATCH_SIZE)) {
+    retriedFiles.push(...(await filterBatch(run, batch)));
+  }
+  return retriedFiles;
+}
+
+/** Tells the later steps and the user what could not be read. */
+export async function reportUnreadFiles(
+  run: SyncRun,
+  files: UnreadFile[],
+): Promise<void> {
+  const tornIds = files
+    .filter(file => file.state === 'torn')
+    .map(file => file.recordId);
+  const recordsById = await getRecordsById(run.archive.db, tornIds);
+  for (const {recordId, hash, state, updatedAtMs} of files) {
+    run.unreadRecordIds.add(recordId);
+    const record = recordsById.get(recordId);
+    if (state === 'downloading') {
+      run.downloadingHashes.add(hash);
+      run.result.transferringCount += 1;
+    } else if (!record || updatedAtMs > Date.parse(record.updatedAt)) {
+      run.result.tornRecordCount += 1;
+    }
+  }
+}

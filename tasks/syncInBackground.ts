@@ -1,0 +1,23 @@
+import {attemptSync, type SyncServices} from '@/services/sync/syncStatus';
+import {CancelledError} from '@/utils/cancellation';
+
+import {getSyncLock} from './syncLock';
+
+/** Syncs until no work is left or the system takes its time back. */
+export async function syncInBackground(
+  services: SyncServices,
+  expirySignal: AbortSignal,
+): Promise<void> {
+  const {runExclusively, cancelJobs} = getSyncLock(services.archive);
+  expirySignal.addEventListener('abort', cancelJobs);
+  try {
+    while (!expirySignal.aborted) {
+      const status = await runExclusively(signal =>
+        attemptSync(services, {signal}),
+      );
+      if (status.state !== 'syncing' || !status.hasMoreWork) return;
+    }
+  } catch (error) {
+    if (!(error instanceof CancelledError)) throw error;
+  }
+}

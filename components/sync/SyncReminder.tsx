@@ -1,3 +1,32 @@
+import {router} from 'expo-router';
+import {View} from 'react-native';
+
+import AppText from '@/components/common/AppText';
+import Button from '@/components/common/Button';
+import IconButton from '@/components/common/IconButton';
+import {useSyncReminder} from '@/hooks/sync/useSyncReminder';
+
 export default function SyncReminder() {
-  return null;
+  const reminder = useSyncReminder();
+  if (!reminder) return null;
+
+  return (
+    <View className="flex-row items-center border-b border-rule bg-sheet py-1 pl-5 pr-2">
+      <AppText variant="note" tone="soft" className="flex-1 py-1">
+        {reminder.message}
+      </AppText>
+      <Button
+        label="Set up sync"
+        variant="link"
+        className="max-w-[40%]"
+        onPress={() => router.navigate('/settings/sync')}
+      />
+      <IconButton
+        label="Dismiss"
+        icon="close-outline"
+        tone="soft"
+        onPress={reminder.dismissReminder}
+      />
+    </View>
+  );
 }

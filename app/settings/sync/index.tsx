@@ -1,0 +1,20 @@
+import ScrollScreen from '@/components/common/ScrollScreen';
+import SyncOptions from '@/components/sync/SyncOptions';
+import SyncSetup from '@/components/sync/SyncSetup';
+import {useSyncStore} from '@/store/syncStore';
+
+export default function SyncScreen() {
+  const settings = useSyncStore(state => state.settings);
+
+  return (
+    <ScrollScreen title="Sync">
+      {settings?.location === null && <SyncSetup />}
+      {settings?.location && (
+        <SyncOptions
+          locationName={settings.location.name}
+          allowsMobileData={settings.allowsMobileData}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -3,10 +3,8 @@ import {useEffect} from 'react';
 import {runAction, showError, showToast} from '@/hooks/feedback';
 import {useServices} from '@/hooks/useServices';
 import type {IncomingFile} from '@/services/capabilities/imports';
-import {
-  importFiles,
-  type ImportServices,
-} from '@/services/intake/import/importFiles';
+import type {ImportServices} from '@/services/intake/import/importBatch';
+import {importFiles} from '@/services/intake/import/importFiles';
 import {listImportedItemIds} from '@/services/intake/import/outcomes';
 import {useImportStore} from '@/store/importStore';
 import {useIncomingShareStore} from '@/store/incomingShareStore';

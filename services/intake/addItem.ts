@@ -1,9 +1,9 @@
 /** The one way into the archive for camera, picker and shared files. */
 
 import {getTimestamp, type Archive} from '@/services/archive/archive';
+import {commitChanges} from '@/services/archive/commitChanges';
 import {createBlankItem} from '@/services/archive/items';
 import {getMediaUri, getOriginalFile} from '@/services/archive/mediaFiles';
-import {insertRecord} from '@/services/archive/recordEdits';
 import type {Item} from '@/services/archive/records';
 
 export type NewItemFields = Pick<Item, 'kind' | 'source' | 'capturedAt'> &
@@ -12,15 +12,14 @@ export type NewItemFields = Pick<Item, 'kind' | 'source' | 'capturedAt'> &
 /** A complete file in the app's cache directory, which may be moved. */
 export type StagedFile = {uri: string; extension: string};
 
-/**
- * Moves the file into the archive, then inserts its row. An interruption
- * between the two leaves an original that the next launch adopts.
- */
-export async function addItem(
+/** An unsaved item, whose original is still at `stagedUri`. */
+export type PendingItem = {item: Item; stagedUri: string};
+
+export function createPendingItem(
   archive: Archive,
   file: StagedFile,
   fields: NewItemFields,
-): Promise<Item> {
+): PendingItem {
   const id = fields.id ?? archive.createId();
   const item: Item = {
     ...createBlankItem(id),
@@ -28,7 +27,34 @@ export async function addItem(
     ...fields,
     fileName: `${id}.${file.extension}`,
   };
+  return {item, stagedUri: file.uri};
+}
+
+/**
+ * Moves the files into the archive, then inserts their rows in one transaction.
+ * An interruption between the two leaves originals that the next launch adopts.
+ */
+export async function addItems(
+  archive: Archive,
+  pendingItems: PendingItem[],
+): Promise<Item[]> {
   const {files} = archive;
-  await files.move(file.uri, getMediaUri(files, getOriginalFile(item)));
-  return insertRecord(archive, item);
+  for (const {item, stagedUri} of pendingItems) {
+    await files.move(stagedUri, getMediaUri(files, getOriginalFile(item)));
+  }
+  const changes = await commitChanges(archive, 'user', () =>
+    pendingItems.map(({item}) => ({previous: null, next: item})),
+  );
+  return changes.map(change => change.next);
+}
+
+export async function addItem(
+  archive: Archive,
+  file: StagedFile,
+  fields: NewItemFields,
+): Promise<Item> {
+  const pendingItem = createPendingItem(archive, file, fields);
+  const [item] = await addItems(archive, [pendingItem]);
+  if (!item) throw new Error(`Item ${pendingItem.item.id} was not inserted`);
+  return item;
 }

@@ -49,6 +49,11 @@ test('concurrent imports of one file add it once', async () => {
   expect((await Promise.all(runs)).flat().sort()).toEqual(['added', 'skipped']);
 });
 
+test('a duplicate within one import leaves no file', async () => {
+  await runTestImport(services, [paths[0], paths[0]]);
+  expect(listAppFiles(services)).toHaveLength(2);
+});
+
 test('a duplicate in the trash is restored', async () => {
   const [{id}] = await importTestFiles(services, [paths[0]]);
   await trashItems(services.archive, [id]);

@@ -5,10 +5,10 @@ import pick from 'lodash/pick';
 import type {Archive} from '@/services/archive/archive';
 import {
   createBlankItem,
+  getItems,
   isActiveItem,
   updateItems,
 } from '@/services/archive/items';
-import {findRecords} from '@/services/archive/recordRows';
 import type {Item} from '@/services/archive/records';
 import {items} from '@/services/archive/schema/records';
 
@@ -17,13 +17,15 @@ import {REASONS, type ImportOutcome} from './outcomes';
 const DESCRIPTIVE_FIELDS: (keyof Item)[] = [
   'importedName',
   'type',
+  'category',
+  'value',
+  'room',
   'tags',
   'title',
   'note',
   'author',
   'year',
   'rating',
-  'lat',
 ];
 
 function hasNoMetadata(item: Item): boolean {
@@ -33,19 +35,30 @@ function hasNoMetadata(item: Item): boolean {
   );
 }
 
+/** Selects ids first, because most files match nothing. */
+async function findItemsByHash(archive: Archive, contentHash: string) {
+  const rows = await archive.db
+    .select({id: items.id})
+    .from(items)
+    .where(eq(items.contentHash, contentHash));
+  const ids = rows.map(row => row.id);
+  return ids.length > 0 ? getItems(archive, ids) : [];
+}
+
 /** Skips or restores the item that has `contentHash`. Null if there is none. */
 export async function resolveDuplicate(
   archive: Archive,
   contentHash: string,
   fields: Partial<Item>,
 ): Promise<Omit<ImportOutcome, 'name'> | null> {
-  const condition = eq(items.contentHash, contentHash);
-  const matches = await findRecords(archive.db, 'item', condition);
+  const matches = await findItemsByHash(archive, contentHash);
   const item = matches.find(isActiveItem) ?? matches[0];
   if (!item) return null;
 
   // A crash inside `addItem` leaves an original that is adopted with no metadata.
-  if (hasNoMetadata(item)) await updateItems(archive, [item.id], fields);
+  if (hasNoMetadata(item)) {
+    await updateItems(archive, [item.id], pick(fields, DESCRIPTIVE_FIELDS));
+  }
   if (isActiveItem(item)) return {status: 'skipped', reason: REASONS.duplicate};
   await updateItems(archive, [item.id], {deletedAt: null});
   return {status: 'restored', reason: REASONS.restored, itemId: item.id};

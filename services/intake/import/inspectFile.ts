@@ -27,8 +27,7 @@ export type InspectedFile = Pick<
   size: number;
   metadata: Metadata;
   contentHash: string;
-  /** The library's or the file's date, for a file with no capture date. */
-  fallbackDate: string;
+  capturedAt: string;
 };
 
 async function resolveSource(
@@ -62,6 +61,13 @@ async function ensureSeekable(
   return {...file, uri, isTemporary: true};
 }
 
+async function getFileDate(archive: Archive, file: IncomingFile) {
+  // Providers report an unknown date as 0.
+  const modifiedAtMs =
+    file.modifiedAtMs || (await archive.files.getInfo(file.uri))?.modifiedAtMs;
+  return toLocalTimestamp(modifiedAtMs || archive.getTime());
+}
+
 export async function inspectFile(
   {archive, device}: Services<'photoLibrary'>,
   {source, sidecar}: ImportEntry,
@@ -80,14 +86,11 @@ export async function inspectFile(
     throw new UserFacingError(REASONS.tooManyPixels);
   }
 
-  // Providers report an unknown date as 0.
-  const modifiedAtMs =
-    file.modifiedAtMs || (await files.getInfo(file.uri))?.modifiedAtMs;
   return {
     ...file,
     size: reader.size,
     metadata,
     contentHash: await files.computeHash(file.uri),
-    fallbackDate: toLocalTimestamp(modifiedAtMs || archive.getTime()),
+    capturedAt: metadata.capturedAt ?? (await getFileDate(archive, file)),
   };
 }

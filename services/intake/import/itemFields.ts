@@ -5,8 +5,8 @@ import type {MetadataFields} from '@/services/metadata/read/fields';
 import {classifyKeywords, removeFiling} from './classifyKeywords';
 
 /**
- * The item fields that a file's metadata sets. `author` is the architect or
- * artist, so it comes from the Artwork fields and never from the photographer.
+ * The descriptive fields that a file's metadata sets. `author` is the architect
+ * or artist, so it comes from the Artwork fields, never from the photographer.
  */
 export function toItemFields(
   metadata: MetadataFields,
@@ -17,8 +17,6 @@ export function toItemFields(
   const isOwnExport = metadata.creatorTool === CREATOR_TOOL;
   return {
     ...(origin === 'share' ? removeFiling(classification) : classification),
-    ...metadata.position,
-    ...(metadata.capturedAt && {capturedAt: metadata.capturedAt}),
     title: metadata.title ?? null,
     note: isOwnExport ? null : (metadata.description ?? null),
     rating: metadata.rating ?? 0,

@@ -1,4 +1,4 @@
-/** Makes a complete item from an inspected file, or leaves nothing behind. */
+/** Stages an inspected file and makes its thumbnail, before any row exists. */
 
 import type {Archive} from '@/services/archive/archive';
 import {assertFreeSpace} from '@/services/archive/freeSpace';
@@ -15,7 +15,7 @@ import {createThumbnail} from '@/services/pictures/thumbnail';
 import type {Services} from '@/services/services';
 import {UserFacingError} from '@/utils/errors';
 
-import {addItem, type StagedFile} from '../addItem';
+import {createPendingItem, type PendingItem, type StagedFile} from '../addItem';
 import type {InspectedFile} from './inspectFile';
 
 /** The extension follows the content, because video players go by it. */
@@ -68,36 +68,27 @@ async function createPreview(
   return {thumbName, durationSec: frame?.durationSec ?? null};
 }
 
-export async function storeFile(
+export async function prepareItem(
   services: Services<'images' | 'videos'>,
   file: InspectedFile,
   fields: Partial<Item> & Pick<Item, 'source'>,
   temporaryUris: Set<string>,
-): Promise<Item> {
+): Promise<PendingItem> {
   const {archive} = services;
   const {format, width, height} = file.metadata;
   const id = archive.createId();
   const staged = await stageFile(archive, file, temporaryUris);
   const stagedFile = {...file, uri: staged.uri};
   const preview = await createPreview(services, id, stagedFile, temporaryUris);
-  try {
-    return await addItem(archive, staged, {
-      id,
-      kind: FORMATS[format].kind,
-      contentHash: file.contentHash,
-      capturedAt: file.fallbackDate,
-      width,
-      height,
-      ...preview,
-      ...fields,
-    });
-  } catch (error) {
-    // Otherwise the next launch would adopt the original without its metadata.
-    const fileName = `${id}.${staged.extension}`;
-    await removeUnreferencedMedia(
-      archive,
-      listMediaFiles({...preview, fileName, originalName: null}),
-    );
-    throw error;
-  }
+  return createPendingItem(archive, staged, {
+    id,
+    kind: FORMATS[format].kind,
+    contentHash: file.contentHash,
+    capturedAt: file.capturedAt,
+    width,
+    height,
+    ...file.metadata.position,
+    ...preview,
+    ...fields,
+  });
 }

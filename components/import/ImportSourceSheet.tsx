@@ -7,32 +7,40 @@ import {useImportSources} from '@/hooks/import/useImportSources';
 import LibraryAccessNote from './LibraryAccessNote';
 import SourceButton from './SourceButton';
 
+const SOURCES = [
+  {
+    action: 'choosePhotos',
+    label: 'Photos',
+    description: 'Pick photos and videos from your library',
+    icon: 'image-outline',
+  },
+  {
+    action: 'chooseAlbum',
+    label: 'Album',
+    description: 'A whole album, or some of it',
+    icon: 'albums-outline',
+  },
+  {
+    action: 'chooseFiles',
+    label: 'Files',
+    description: 'Scans, Lightroom exports and sidecars',
+    icon: 'folder-outline',
+  },
+] as const;
+
 export default function ImportSourceSheet() {
   const sources = useImportSources();
   return (
     <Sheet title="Import from" closeLabel="Cancel" onClose={sources.closeSheet}>
       <View className="gap-2">
-        <SourceButton
-          label="Photos"
-          description="Pick photos and videos from your library"
-          icon="image-outline"
-          disabled={sources.isWaiting}
-          onPress={sources.choosePhotos}
-        />
-        <SourceButton
-          label="Album"
-          description="A whole album, or some of it"
-          icon="albums-outline"
-          disabled={sources.isWaiting}
-          onPress={sources.chooseAlbum}
-        />
-        <SourceButton
-          label="Files"
-          description="Scans, Lightroom exports and .xmp sidecars"
-          icon="folder-outline"
-          disabled={sources.isWaiting}
-          onPress={sources.chooseFiles}
-        />
+        {SOURCES.map(({action, ...source}) => (
+          <SourceButton
+            key={action}
+            {...source}
+            disabled={sources.isWaiting}
+            onPress={sources[action]}
+          />
+        ))}
       </View>
       <View aria-live="polite">
         {sources.isLibraryDenied && !sources.isWaiting ? (

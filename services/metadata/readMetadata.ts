@@ -2,14 +2,17 @@
 
 import type {Size} from '@/services/capabilities/media';
 import {toLocalTimestamp} from '@/utils/dates';
-import {logError} from '@/utils/errors';
 
 import {MalformedFileError, type ByteReader} from './containers/byteReader';
 import {decodeUtf8, hasSignature} from './containers/bytes';
 import {JPEG_SIGNATURES} from './containers/jpeg';
 import {detectFormat, UnsupportedFormatError, type Format} from './formats';
 import {parseExifBlock, type ExifContents} from './read/exif';
-import type {ContainerContents, MetadataFields} from './read/fields';
+import {
+  parseOptionalBlock,
+  type ContainerContents,
+  type MetadataFields,
+} from './read/fields';
 import {readGifContents} from './read/gifContents';
 import {readHeifContents} from './read/heifContents';
 import {readJpegContents} from './read/jpegContents';
@@ -46,29 +49,23 @@ const CONTENT_READERS: Record<
 /** Their container holds the rotation, and decoders ignore the EXIF copy. */
 const SELF_ORIENTING_FORMATS: Format[] = ['heic', 'avif'];
 
-/** A corrupt metadata block does not make the picture unusable. */
-function parseOptionalBlock<Result>(parse: () => Result): Partial<Result> {
-  try {
-    return parse();
-  } catch (error) {
-    logError('Ignored a malformed metadata block', error);
-    return {};
-  }
-}
-
 function parseExif({exifBlock}: ContainerContents): ExifContents {
   if (!exifBlock) return {};
   // Some PNG and WebP writers keep the prefix that the block had in a JPEG.
   const prefix = JPEG_SIGNATURES.exif;
   const start = hasSignature(exifBlock, prefix) ? prefix.length : 0;
-  return parseOptionalBlock(() => parseExifBlock(exifBlock.subarray(start)));
+  return (
+    parseOptionalBlock(() => parseExifBlock(exifBlock.subarray(start))) ?? {}
+  );
 }
 
 function parseXmpPackets({xmpPackets = []}: ContainerContents) {
   return coalesceFields(
     xmpPackets
       .filter(packet => packet.length <= MAX_XMP_BYTES)
-      .map(packet => parseOptionalBlock(() => parseXmp(decodeUtf8(packet)))),
+      .map(
+        packet => parseOptionalBlock(() => parseXmp(decodeUtf8(packet))) ?? {},
+      ),
   );
 }
 

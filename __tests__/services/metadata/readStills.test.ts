@@ -1,3 +1,8 @@
+import {deflateSync} from 'node:zlib';
+
+import sum from 'lodash/sum';
+
+import {createPngWithChunk, joinBytes} from '../../support/hidingPlaces';
 import {
   createXmp,
   drawMarker,
@@ -89,4 +94,28 @@ test('reads EXIF when the XMP packet is malformed', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const image = drawMarker().withExif(MONTEVIDEO_EXIF).withXmp('<a><b></a>');
   expect((await readImage(image.jpeg())).position).toBeDefined();
+});
+
+test('ignores a PNG text chunk that inflates past the XMP limit', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const xmp = createXmp({'dc:title': 'Padded'}).padEnd(5_000_000);
+  const data = `XML:com.adobe.xmp\0\0${deflateSync(xmp).toString('latin1')}`;
+  const {title} = await readTestMetadata(
+    await createPngWithChunk('zTXt', data),
+  );
+  expect(title).toBeUndefined();
+});
+
+test('reads a JPEG with a stray byte after each segment in one pass', async () => {
+  const jpeg = await drawMarker().jpeg().toBuffer();
+  const comments = '\xff\xfe\0\x02\0'.repeat(5000);
+  const content = joinBytes(
+    '\xff\xd8',
+    comments,
+    jpeg.subarray(2),
+    Buffer.alloc(1_000_000),
+  );
+  const readLengths: number[] = [];
+  await readTestMetadata(content, length => readLengths.push(length));
+  expect(sum(readLengths)).toBeLessThan(content.length);
 });

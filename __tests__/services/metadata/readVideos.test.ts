@@ -59,6 +59,11 @@ test('reads XMP from a uuid box', async () => {
   expect((await readTestMetadata(content)).rating).toBe(4);
 });
 
+test('reads a video whose user data is not boxes', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  expect((await readUserData('CAMERA MAKER DATA')).format).toBe('mp4');
+});
+
 test('skips the samples', async () => {
   const readLengths: number[] = [];
   const content = createMovieHeaders([], 20_000_000);

@@ -48,7 +48,8 @@ async function findMarker(reader: ByteReader, startOffset: number) {
     }
     // One byte overlaps, because a marker can span two chunks.
     offset += length - 1;
-    length = Math.min(SEARCH_CHUNK_BYTES, reader.size - offset);
+    // Growing gradually keeps the cost of a single stray byte small.
+    length = Math.min(length * 8, SEARCH_CHUNK_BYTES, reader.size - offset);
   }
   throw new MalformedFileError(`No JPEG marker after offset ${startOffset}`);
 }

@@ -1,6 +1,7 @@
 /** What one metadata block says, and the parsers that all blocks share. */
 
 import type {Size} from '@/services/capabilities/media';
+import {logError} from '@/utils/errors';
 
 export type Position = {lat: number; lng: number};
 
@@ -40,6 +41,18 @@ export type ContainerContents = {
 const TIMESTAMP_PATTERN =
   /^(\d{4})(?:[-:/](\d\d)(?:[-:/](\d\d)(?:[T ](\d\d:\d\d)(:\d\d)?(?:[.,]\d+)? ?(Z|[+-][\d:]+)?)?)?)?$/;
 const OFFSET_PATTERN = /^([+-](?:0\d|1[0-4])):?([0-5]\d)?$/;
+
+/** A corrupt metadata block does not make the picture unusable. */
+export function parseOptionalBlock<Result>(
+  parse: () => Result,
+): Result | undefined {
+  try {
+    return parse();
+  } catch (error) {
+    logError('Ignored a malformed metadata block', error);
+    return undefined;
+  }
+}
 
 /** Trimmed, and undefined when nothing is left. */
 export function cleanText(text: string | null | undefined): string | undefined {

@@ -1,26 +1,36 @@
-import {unzlibSync} from 'fflate';
+import {Unzlib} from 'fflate';
 
 import {createByteCursor} from '../containers/byteCursor';
 import {
+  assertInBounds,
   MalformedFileError,
   readPrefix,
   type ByteReader,
 } from '../containers/byteReader';
-import {hasSignature} from '../containers/bytes';
+import {concatBytes, hasSignature} from '../containers/bytes';
 import {listPngChunks, PNG_XMP_KEYWORD, type PngChunk} from '../containers/png';
-import type {ContainerContents} from './fields';
+import {parseOptionalBlock, type ContainerContents} from './fields';
 import {MAX_XMP_BYTES} from './xmp';
 
 /** The standard puts XMP in iTXt, and libvips puts it in the other two. */
 const TEXT_CHUNK_TYPES = ['iTXt', 'tEXt', 'zTXt'];
 
+const INFLATE_STEP_BYTES = 1024;
+
+/** Inflates in steps, so that a chunk of gigabytes stops at the XMP limit. */
 function inflateText(bytes: Uint8Array): Uint8Array {
-  try {
-    // A fixed output buffer bounds the memory that a crafted chunk can take.
-    return unzlibSync(bytes, {out: new Uint8Array(MAX_XMP_BYTES)});
-  } catch (cause) {
-    throw new MalformedFileError('PNG text chunk is not zlib data', {cause});
+  const parts: Uint8Array[] = [];
+  let length = 0;
+  const stream = new Unzlib(part => {
+    length += part.length;
+    assertInBounds({offset: 0, length}, MAX_XMP_BYTES);
+    parts.push(part);
+  });
+  for (let start = 0; start < bytes.length; start += INFLATE_STEP_BYTES) {
+    const end = start + INFLATE_STEP_BYTES;
+    stream.push(bytes.subarray(start, end), end >= bytes.length);
   }
+  return concatBytes(parts);
 }
 
 function parseTextChunk(type: string, payload: Uint8Array): Uint8Array {
@@ -41,7 +51,8 @@ async function readXmpPackets(reader: ByteReader, chunks: PngChunk[]) {
     if (payload.length > MAX_XMP_BYTES) continue;
     const keyword = await readPrefix(reader, payload, PNG_XMP_KEYWORD.length);
     if (hasSignature(keyword, PNG_XMP_KEYWORD)) {
-      return [parseTextChunk(type, await reader.read(payload))];
+      const bytes = await reader.read(payload);
+      return parseOptionalBlock(() => [parseTextChunk(type, bytes)]);
     }
   }
   return [];

@@ -3,14 +3,22 @@
  * its first page are copied into one small block for the EXIF parser.
  */
 
-import {MAX_READ_BYTES, type ByteReader} from '../containers/byteReader';
+import {
+  MalformedFileError,
+  MAX_READ_BYTES,
+  type ByteReader,
+} from '../containers/byteReader';
 import {concatBytes, hasSignature, toDataView} from '../containers/bytes';
 import {UnsupportedFormatError} from '../formats';
 import type {ContainerContents} from './fields';
+import {MAX_XMP_BYTES} from './xmp';
 
 const HEADER_BYTES = 8;
 const ENTRY_BYTES = 12;
 const SHORT_TYPE = 3;
+
+/** Each part can cost a read from disk. Real files have about 100. */
+const MAX_PART_COUNT = 2000;
 
 /** The size of one value, by field type. */
 const TYPE_BYTES = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];
@@ -27,7 +35,10 @@ export async function readTiffContents(
   let blockLength = 0;
 
   async function appendCopy(offset: number, length: number) {
-    const part = Uint8Array.from(await reader.read({offset, length}));
+    if (parts.length >= MAX_PART_COUNT) {
+      throw new MalformedFileError(`TIFF has over ${MAX_PART_COUNT} values`);
+    }
+    const part = new Uint8Array(await reader.read({offset, length}));
     parts.push(part);
     blockLength += length;
     return part;
@@ -45,7 +56,7 @@ export async function readTiffContents(
       const shortValue = entry.getUint16(8, isLittleEndian);
       pageValues.set(tag, type === SHORT_TYPE ? shortValue : value);
     }
-    if (blockLength + length > MAX_READ_BYTES) {
+    if (length > MAX_XMP_BYTES || blockLength + length > MAX_READ_BYTES) {
       // Photoshop keeps its layers in a tag. A count of 0 drops it.
       entry.setUint32(4, 0);
     } else if (isPage && EXIF_AND_GPS_POINTER_TAGS.includes(tag)) {

@@ -1,9 +1,15 @@
 /** MOV and MP4. Only box headers and small boxes are read, never samples. */
 
 import type {Size} from '@/services/capabilities/media';
+import {logError} from '@/utils/errors';
 
 import {createByteCursor} from '../containers/byteCursor';
-import {readPrefix, skipBytes, type ByteReader} from '../containers/byteReader';
+import {
+  MalformedFileError,
+  readPrefix,
+  skipBytes,
+  type ByteReader,
+} from '../containers/byteReader';
 import {hasSignature} from '../containers/bytes';
 import {
   findBox,
@@ -63,16 +69,33 @@ async function readXmpPackets(reader: ByteReader, boxes: IsoBox[]) {
   return [];
 }
 
+/** Some cameras fill `udta` with data that is not boxes. Their video still plays. */
+async function readOptionalMetadata(
+  reader: ByteReader,
+  boxes: IsoBox[],
+  movieBoxes: IsoBox[],
+) {
+  try {
+    const userData = await listChildBoxes(reader, findBox(movieBoxes, 'udta'));
+    return {
+      fields: await readVideoFields(reader, movieBoxes, userData),
+      xmpPackets: await readXmpPackets(reader, [...boxes, ...userData]),
+    };
+  } catch (error) {
+    if (!(error instanceof MalformedFileError)) throw error;
+    logError('Ignored malformed video metadata', error);
+    return {};
+  }
+}
+
 export async function readVideoContents(
   reader: ByteReader,
 ): Promise<ContainerContents> {
   const boxes = await listBoxes(reader);
   const movieBoxes = await listChildBoxes(reader, requireBox(boxes, 'moov'));
-  const userData = await listChildBoxes(reader, findBox(movieBoxes, 'udta'));
   return {
     size: await readUprightSize(reader, movieBoxes),
     createdAtMs: await readCreationTime(reader, movieBoxes),
-    fields: await readVideoFields(reader, movieBoxes, userData),
-    xmpPackets: await readXmpPackets(reader, [...boxes, ...userData]),
+    ...(await readOptionalMetadata(reader, boxes, movieBoxes)),
   };
 }

@@ -2,7 +2,7 @@ import {imagesContract} from '@/__tests__/contracts/images';
 import {importsContract} from '@/__tests__/contracts/imports';
 import {removeTemporaryDirectories} from '@/__tests__/support/temporaryDirectory';
 
-import {shareFilesIn} from './support/importFiles';
+import {pressButtons} from './support/app';
 import {testStandInContract} from './support/standIns';
 import {test} from './support/test';
 
@@ -28,7 +28,8 @@ testStandInContract('imports', importsContract, (device, page) => {
         files.remove = async () => {};
         window.share = new Promise(onShare => subscribeToShares({onShare}));
       });
-      await shareFilesIn(page, paths);
+      chosenPaths = paths;
+      await pressButtons(page, 'Dev panel', 'Share files in');
       return page.evaluate(() => window.share);
     },
   };

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
 import {activeTags} from '../fakes/packages/expo-keep-awake';
@@ -35,7 +35,11 @@ test('the library imports through Photos on Android, and Album on iOS', async ()
   await pressButton('Import');
   const buttonNames = Platform.OS === 'ios' ? ['Album', 'Porto'] : ['Photos'];
   for (const name of buttonNames) await pressButton(name);
-  await pressButton('Import all');
+  const importButton = await screen.findByRole('button', {
+    name: 'Import all',
+    disabled: false,
+  });
+  await act(async () => fireEvent.press(importButton));
 
   expect(await screen.findByText('1 added')).toBeOnTheScreen();
   await pressButton('Done');

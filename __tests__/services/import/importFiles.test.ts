@@ -9,6 +9,7 @@ import {
   createMarkerJpeg,
   createXmp,
   drawMarker,
+  MONTEVIDEO_EXIF,
 } from '../../support/importFixtures';
 import {
   importTestFiles,
@@ -70,6 +71,17 @@ test('metadata fills the item, and the photographer is not its author', async ()
     status: 'filed',
     value: 'element.circulation.stair',
   });
+});
+
+test('the item has the file’s capture date and position', async () => {
+  const content = await drawMarker()
+    .withExif(MONTEVIDEO_EXIF)
+    .jpeg()
+    .toBuffer();
+  const paths = writeTestFiles({'a.jpg': content});
+  expect(await importTestFiles(services, paths)).toMatchObject([
+    {capturedAt: '2024-01-31T23:30:00-03:00', lat: -34.75, lng: -56.25},
+  ]);
 });
 
 test('the type comes from the bytes, not the name', async () => {

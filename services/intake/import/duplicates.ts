@@ -1,4 +1,4 @@
-import {eq} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 
@@ -37,11 +37,10 @@ function hasNoMetadata(item: Item): boolean {
 
 /** Selects ids first, because most files match nothing. */
 async function findItemsByHash(archive: Archive, contentHash: string) {
-  const rows = await archive.db
-    .select({id: items.id})
-    .from(items)
-    .where(eq(items.contentHash, contentHash));
-  const ids = rows.map(row => row.id);
+  const rows = await archive.db.values<[string]>(
+    sql`SELECT id FROM ${items} WHERE ${items.contentHash} = ${contentHash}`,
+  );
+  const ids = rows.flat();
   return ids.length > 0 ? getItems(archive, ids) : [];
 }
 

@@ -3,34 +3,34 @@
 import type {Archive} from '@/services/archive/archive';
 import type {Services} from '@/services/services';
 
-import type {PendingItem} from '../addItem';
 import {resolveDuplicate} from './duplicates';
 import {inspectFile} from './inspectFile';
 import {toItemFields} from './itemFields';
 import {describeFailure, REASONS, type ImportOutcome} from './outcomes';
-import {prepareItem} from './prepareItem';
+import {prepareItem, type PreparedItem} from './prepareItem';
 import {saveItems} from './saveItems';
 import {isSidecar, type ImportEntry} from './sidecars';
+import type {StagingArea} from './stagingArea';
 
 export type ImportServices = Services<'images' | 'videos' | 'photoLibrary'>;
 export type ImportOrigin = 'import' | 'share';
 
 /** A file whose outcome is known, or one that waits for the commit. */
-export type BatchEntry = ImportOutcome | (PendingItem & {name: string});
+export type BatchEntry = ImportOutcome | (PreparedItem & {name: string});
 
 /** Never rejects, so one bad file does not stop the rest. */
 export async function prepareEntry(
   services: ImportServices,
   entry: ImportEntry,
   origin: ImportOrigin,
-  temporaryUris: Set<string>,
+  staging: StagingArea,
 ): Promise<BatchEntry> {
   const {name} = entry.source;
   if (isSidecar(entry.source)) {
     return {name, status: 'skipped', reason: REASONS.unpairedSidecar};
   }
   try {
-    const file = await inspectFile(services, entry, temporaryUris);
+    const file = await inspectFile(services, entry, staging);
     const fields = {
       ...toItemFields(file.metadata, origin),
       importedName: name,
@@ -38,7 +38,7 @@ export async function prepareEntry(
     };
     const result =
       (await resolveDuplicate(services.archive, file.contentHash, fields)) ??
-      (await prepareItem(services, file, fields, temporaryUris));
+      (await prepareItem(services, file, fields, staging));
     return {...result, name};
   } catch (error) {
     return {name, status: 'failed', reason: describeFailure(error)};
@@ -49,18 +49,21 @@ export async function prepareEntry(
 export async function commitBatch(
   archive: Archive,
   batch: BatchEntry[],
-  temporaryUris: Set<string>,
+  staging: StagingArea,
 ): Promise<ImportOutcome[]> {
-  const pendingItems = batch.filter(entry => 'item' in entry);
-  let savedItems: PendingItem[] = [];
+  const preparedItems = batch.filter(entry => 'item' in entry);
+  let savedItems: PreparedItem[] = [];
   let unsavedOutcome: Omit<ImportOutcome, 'name'>;
   try {
-    savedItems = await saveItems(archive, pendingItems);
+    savedItems = await saveItems(archive, preparedItems);
     unsavedOutcome = {status: 'skipped', reason: REASONS.duplicate};
   } catch (error) {
     unsavedOutcome = {status: 'failed', reason: describeFailure(error)};
   }
-  savedItems.forEach(({stagedUri}) => temporaryUris.delete(stagedUri));
+  for (const {stagedUri, thumbnailUri} of savedItems) {
+    staging.temporaryUris.delete(stagedUri);
+    staging.temporaryUris.delete(thumbnailUri);
+  }
 
   return batch.map(entry => {
     if (!('item' in entry)) return entry;

@@ -13,6 +13,7 @@ import {
 import {hasSpaceForImport} from './importSpace';
 import {REASONS, type ImportOutcome, type ImportSummary} from './outcomes';
 import {pairSidecars} from './sidecars';
+import {createStagingArea} from './stagingArea';
 import {runWithTemporaryFiles} from './temporaryFiles';
 
 type ImportOptions = JobOptions & {origin: ImportOrigin};
@@ -50,17 +51,18 @@ async function importSources(
   });
 
   async function importNextBatch(temporaryUris: Set<string>) {
+    const staging = createStagingArea(archive, temporaryUris);
     const start = outcomes.length;
     const deadlineMs = archive.getTime() + MAX_BATCH_DURATION_MS;
     const batch: BatchEntry[] = [];
     for (const entry of entries.slice(start, start + MAX_BATCH_SIZE)) {
-      const result = await prepareEntry(services, entry, origin, temporaryUris);
+      const result = await prepareEntry(services, entry, origin, staging);
       batch.push(result);
       onProgress?.({completed: start + batch.length, total});
       const isPastDeadline = archive.getTime() >= deadlineMs;
       if (isPastDeadline || signal?.aborted || isSpaceFailure(result)) break;
     }
-    outcomes.push(...(await commitBatch(archive, batch, temporaryUris)));
+    outcomes.push(...(await commitBatch(archive, batch, staging)));
   }
 
   onProgress?.({completed: 0, total});

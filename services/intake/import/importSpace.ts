@@ -1,10 +1,11 @@
 import sumBy from 'lodash/sumBy';
 
-import {FREE_SPACE_MARGIN_BYTES} from '@/constants/limits';
 import type {Archive} from '@/services/archive/archive';
 import {isOneOf} from '@/services/archive/bulkSql';
 import {items} from '@/services/archive/schema/records';
 import type {ImportSource} from '@/services/capabilities/imports';
+
+import {getAvailableBytes} from './stagingArea';
 
 /** A temporary copy is moved, and a library asset's size is not known yet. */
 function getCopySize(source: ImportSource): number {
@@ -13,15 +14,15 @@ function getCopySize(source: ImportSource): number {
 
 /** An estimate. Each file is checked again before it is copied. */
 export async function hasSpaceForImport(
-  {db, files}: Archive,
+  archive: Archive,
   sources: ImportSource[],
 ): Promise<boolean> {
-  const availableBytes = (await files.getFreeBytes()) - FREE_SPACE_MARGIN_BYTES;
+  const availableBytes = await getAvailableBytes(archive);
   if (sumBy(sources, getCopySize) <= availableBytes) return true;
 
   // A repeated import needs no space for the files that it added before.
   const names = sources.map(source => source.name);
-  const rows = await db
+  const rows = await archive.db
     .selectDistinct({name: items.importedName})
     .from(items)
     .where(isOneOf(items.importedName, names));

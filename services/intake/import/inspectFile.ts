@@ -1,8 +1,6 @@
 /** Everything that is known about a file before it is copied or decoded. */
 
 import type {Archive} from '@/services/archive/archive';
-import {assertFreeSpace} from '@/services/archive/freeSpace';
-import {createTemporaryUri} from '@/services/archive/mediaFiles';
 import type {
   ImportSource,
   IncomingFile,
@@ -16,14 +14,12 @@ import {UserFacingError} from '@/utils/errors';
 
 import {REASONS} from './outcomes';
 import {readSidecar, type ImportEntry} from './sidecars';
+import type {StagingArea} from './stagingArea';
 
 const MAX_FILE_BYTES = 4 * 1024 ** 3;
 const MAX_PIXEL_COUNT = 200_000_000;
 
-export type InspectedFile = Pick<
-  IncomingFile,
-  'name' | 'uri' | 'isTemporary'
-> & {
+export type InspectedFile = IncomingFile & {
   size: number;
   metadata: Metadata;
   contentHash: string;
@@ -48,17 +44,12 @@ function assertSizeLimit(size = 0): void {
 
 /** Android's content providers may serve a pipe, so their files are copied. */
 async function ensureSeekable(
-  archive: Archive,
   file: IncomingFile,
-  temporaryUris: Set<string>,
+  staging: StagingArea,
 ): Promise<IncomingFile> {
   if (!file.uri.startsWith('content:')) return file;
   assertSizeLimit(file.size);
-  await assertFreeSpace(archive.files, file.size);
-  const uri = createTemporaryUri(archive);
-  temporaryUris.add(uri);
-  await archive.files.copy(file.uri, uri);
-  return {...file, uri, isTemporary: true};
+  return {...file, uri: await staging.stageFile(file), isTemporary: true};
 }
 
 async function getFileDate(archive: Archive, file: IncomingFile) {
@@ -71,11 +62,11 @@ async function getFileDate(archive: Archive, file: IncomingFile) {
 export async function inspectFile(
   {archive, device}: Services<'photoLibrary'>,
   {source, sidecar}: ImportEntry,
-  temporaryUris: Set<string>,
+  staging: StagingArea,
 ): Promise<InspectedFile> {
   const {files} = archive;
   const incomingFile = await resolveSource(device.photoLibrary, source);
-  const file = await ensureSeekable(archive, incomingFile, temporaryUris);
+  const file = await ensureSeekable(incomingFile, staging);
   const reader = await openByteReader(files, file.uri);
   if (reader.size === 0) throw new UserFacingError(REASONS.empty);
   assertSizeLimit(reader.size);

@@ -1,94 +1,69 @@
-/** Stages an inspected file and makes its thumbnail, before any row exists. */
+/** Stages an inspected file and renders its thumbnail, before any row exists. */
 
-import type {Archive} from '@/services/archive/archive';
-import {assertFreeSpace} from '@/services/archive/freeSpace';
-import {removeUnreferencedMedia} from '@/services/archive/mediaCleanup';
-import {
-  createTemporaryUri,
-  listMediaFiles,
-} from '@/services/archive/mediaFiles';
-import type {Item} from '@/services/archive/records';
-import type {ImageFile, RenderOptions} from '@/services/capabilities/media';
+import {parseRecord, type Item} from '@/services/archive/records';
+import type {MediaCapabilities} from '@/services/capabilities/media';
 import {FORMATS} from '@/services/metadata/formats';
 import {enqueueDecode} from '@/services/pictures/decodeQueue';
-import {createThumbnail} from '@/services/pictures/thumbnail';
+import {renderThumbnail} from '@/services/pictures/thumbnail';
 import type {Services} from '@/services/services';
 import {UserFacingError} from '@/utils/errors';
 
-import {createPendingItem, type PendingItem, type StagedFile} from '../addItem';
+import {createPendingItem, type PendingItem} from '../addItem';
 import type {InspectedFile} from './inspectFile';
+import type {StagingArea} from './stagingArea';
 
-/** The extension follows the content, because video players go by it. */
-async function stageFile(
-  archive: Archive,
-  file: InspectedFile,
-  temporaryUris: Set<string>,
-): Promise<StagedFile> {
-  const {extension} = FORMATS[file.metadata.format];
-  const uri = createTemporaryUri(archive, `.${extension}`);
-  temporaryUris.add(uri);
-  if (file.isTemporary) {
-    await archive.files.move(file.uri, uri);
-  } else {
-    await assertFreeSpace(archive.files, file.size);
-    await archive.files.copy(file.uri, uri);
-  }
-  return {uri, extension};
-}
+export type PreparedItem = PendingItem & {thumbnailUri: string};
 
-/** Making the thumbnail is also the test that this device decodes the file. */
-async function createPreview(
-  {archive, device}: Services<'images' | 'videos'>,
-  itemId: string,
-  {uri, metadata}: InspectedFile,
-  temporaryUris: Set<string>,
-): Promise<Pick<Item, 'thumbName' | 'durationSec'>> {
-  const {kind, label} = FORMATS[metadata.format];
-
-  async function trackDecode<File extends ImageFile>(decode: Promise<File>) {
-    const imageFile = await decode.catch((cause: unknown) => {
-      const reason = `This device cannot open this ${label} file`;
-      throw new UserFacingError(reason, {cause});
-    });
-    temporaryUris.add(imageFile.uri);
-    return imageFile;
-  }
-
+/** This is also the test that the device can decode the file. */
+async function renderPreview(
+  {images, videos}: MediaCapabilities,
+  kind: Item['kind'],
+  uri: string,
+  {temporaryUris}: StagingArea,
+) {
   const frame =
     kind === 'video'
-      ? await trackDecode(enqueueDecode(() => device.videos.extractFrame(uri)))
+      ? await enqueueDecode(() => videos.extractFrame(uri))
       : null;
-  const renderJpeg = (imageUri: string, options: RenderOptions) =>
-    trackDecode(device.images.renderJpeg(imageUri, options));
-  const thumbName = await createThumbnail(
-    {archive, device: {images: {renderJpeg}}},
-    itemId,
-    frame?.uri ?? uri,
-  );
-  return {thumbName, durationSec: frame?.durationSec ?? null};
+  if (frame) temporaryUris.add(frame.uri);
+  const thumbnail = await renderThumbnail(images, frame?.uri ?? uri);
+  temporaryUris.add(thumbnail.uri);
+  return {thumbnailUri: thumbnail.uri, durationSec: frame?.durationSec ?? null};
 }
 
 export async function prepareItem(
-  services: Services<'images' | 'videos'>,
+  {archive, device}: Services<'images' | 'videos'>,
   file: InspectedFile,
   fields: Partial<Item> & Pick<Item, 'source'>,
-  temporaryUris: Set<string>,
-): Promise<PendingItem> {
-  const {archive} = services;
-  const {format, width, height} = file.metadata;
-  const id = archive.createId();
-  const staged = await stageFile(archive, file, temporaryUris);
-  const stagedFile = {...file, uri: staged.uri};
-  const preview = await createPreview(services, id, stagedFile, temporaryUris);
-  return createPendingItem(archive, staged, {
-    id,
-    kind: FORMATS[format].kind,
-    contentHash: file.contentHash,
-    capturedAt: file.capturedAt,
-    width,
-    height,
-    ...file.metadata.position,
-    ...preview,
-    ...fields,
-  });
+  staging: StagingArea,
+): Promise<PreparedItem> {
+  const {contentHash, capturedAt} = file;
+  const {format, width, height, position} = file.metadata;
+  const {kind, extension, label} = FORMATS[format];
+  // The extension follows the content, because video players go by it.
+  const uri = await staging.stageFile(file, `.${extension}`);
+  const preview = await renderPreview(device, kind, uri, staging).catch(
+    (cause: unknown) => {
+      const reason = `This device cannot open this ${label} file`;
+      throw new UserFacingError(reason, {cause});
+    },
+  );
+  const {thumbnailUri, durationSec} = preview;
+  const pendingItem = createPendingItem(
+    archive,
+    {uri, extension},
+    {
+      ...fields,
+      ...position,
+      kind,
+      contentHash,
+      capturedAt,
+      width,
+      height,
+      durationSec,
+    },
+  );
+  // An invalid record fails here, alone, and not in the commit of its batch.
+  parseRecord(pendingItem.item);
+  return {...pendingItem, thumbnailUri};
 }

@@ -1,0 +1,46 @@
+import {FREE_SPACE_MARGIN_BYTES} from '@/constants/limits';
+import type {Archive} from '@/services/archive/archive';
+import {createTemporaryUri} from '@/services/archive/mediaFiles';
+import type {IncomingFile} from '@/services/capabilities/imports';
+import {NotEnoughSpaceError} from '@/utils/errors';
+
+/** Holds the files of one batch until it is committed. */
+export type StagingArea = {
+  /** Removed when the batch ends. */
+  temporaryUris: Set<string>;
+  /** Moves a temporary file in, or copies any other. Returns its new URI. */
+  stageFile(file: IncomingFile, suffix?: string): Promise<string>;
+};
+
+export async function getAvailableBytes({files}: Archive): Promise<number> {
+  return (await files.getFreeBytes()) - FREE_SPACE_MARGIN_BYTES;
+}
+
+export function createStagingArea(
+  archive: Archive,
+  temporaryUris: Set<string>,
+): StagingArea {
+  // Queried once for the batch, and then counted down.
+  let availableBytes: number | undefined;
+
+  async function reserveSpace(size = 0) {
+    availableBytes ??= await getAvailableBytes(archive);
+    if (size > availableBytes) throw new NotEnoughSpaceError();
+    availableBytes -= size;
+  }
+
+  return {
+    temporaryUris,
+    async stageFile(file, suffix) {
+      const uri = createTemporaryUri(archive, suffix);
+      temporaryUris.add(uri);
+      if (file.isTemporary) {
+        await archive.files.move(file.uri, uri);
+      } else {
+        await reserveSpace(file.size);
+        await archive.files.copy(file.uri, uri);
+      }
+      return uri;
+    },
+  };
+}

@@ -58,6 +58,19 @@ export const imagesContract: Contract<Subject> = {
     }
   },
 
+  async 'orientation also applies to PNG, AVIF and WebP'(subject) {
+    for (const format of ['png', 'avif', 'webp']) {
+      const source = drawMarker()
+        .withMetadata({orientation: 6})
+        .toFormat(format);
+      const {jpeg} = await renderContent(subject, await source.toBuffer());
+      expect([format, ...(await listMarkedCorners(jpeg))]).toEqual([
+        format,
+        'top right',
+      ]);
+    }
+  },
+
   async 'the result is a JPEG without the source’s EXIF'(subject) {
     const source = drawMarker().withExif(MONTEVIDEO_EXIF).jpeg();
     const {jpeg} = await renderContent(subject, await source.toBuffer());

@@ -8,12 +8,17 @@ import {createCanvasContext, drawJpeg, type JpegBlob} from './drawJpeg';
 export type RenderRequest = {
   blob: Blob;
   isHeic: boolean;
+  /** The EXIF orientation that the decoder leaves unapplied. */
+  orientation: number;
   options: RenderOptions;
 };
 export type RenderResponse = JpegBlob | {error: string};
 
 declare function importScripts(url: string): void;
 declare function libheif(): {HeifDecoder: new () => HeifDecoder};
+
+const ORIENTATION_DEGREES = [0, 0, 180, 180, 270, 90, 90, 270];
+const MIRRORED_ORIENTATIONS = [2, 4, 5, 7];
 
 let heifDecoder: HeifDecoder | undefined;
 
@@ -27,24 +32,34 @@ async function createHeicBitmap(blob: Blob): Promise<ImageBitmap> {
   return createImageBitmap(new ImageData(data, width, height));
 }
 
-/** Closes `bitmap` unless it is returned. */
-function rotateBitmap(bitmap: ImageBitmap, degrees = 0): ImageBitmap {
-  if (degrees === 0) return bitmap;
+/** Mirrors first. Closes `bitmap` unless it is returned. */
+function rotateBitmap(
+  bitmap: ImageBitmap,
+  degrees = 0,
+  isMirrored = false,
+): ImageBitmap {
+  if (degrees === 0 && !isMirrored) return bitmap;
   const {width, height} = bitmap;
   const size =
-    degrees === 180 ? {width, height} : {width: height, height: width};
+    degrees % 180 === 0 ? {width, height} : {width: height, height: width};
   const context = createCanvasContext(size);
   context.translate(size.width / 2, size.height / 2);
   context.rotate((degrees * Math.PI) / 180);
+  if (isMirrored) context.scale(-1, 1);
   context.drawImage(bitmap, -width / 2, -height / 2);
   bitmap.close();
   return context.canvas.transferToImageBitmap();
 }
 
-async function renderBlob({blob, isHeic, options}: RenderRequest) {
-  const upright = await (isHeic
+async function renderBlob({blob, isHeic, orientation, options}: RenderRequest) {
+  const decoded = await (isHeic
     ? createHeicBitmap(blob)
     : createImageBitmap(blob));
+  const upright = rotateBitmap(
+    decoded,
+    ORIENTATION_DEGREES[orientation - 1],
+    MIRRORED_ORIENTATIONS.includes(orientation),
+  );
   const bitmap = rotateBitmap(upright, options.rotation);
   const {width, height} = bitmap;
   try {

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import type {ImageFile, RenderOptions} from '@/services/capabilities/media';
 import {openByteReader} from '@/services/metadata/containers/byteReader';
 import {detectFormat} from '@/services/metadata/formats';
+import {readMetadata} from '@/services/metadata/readMetadata';
 
 import {readBlob} from '../storage/blobs';
 import {files} from '../storage/files';
@@ -30,10 +31,14 @@ export async function renderJpeg(
   uri: string,
   options: RenderOptions,
 ): Promise<ImageFile> {
-  const format = await detectFormat(await openByteReader(files, uri));
+  const reader = await openByteReader(files, uri);
+  const format = await detectFormat(reader);
   const request = {
     blob: await readBlob(uri),
     isHeic: format === 'heic',
+    // Chromium applies orientation to every format but WebP.
+    orientation:
+      format === 'webp' ? (await readMetadata(reader)).orientation : 1,
     options,
   };
   const response = await enqueueRequest(() => sendRequest(request));

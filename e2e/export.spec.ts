@@ -170,6 +170,6 @@ test('restoring a file that is not a ZIP says what to do', async ({page}) => {
     buffer: await createJpeg(),
   });
   await expect(
-    page.getByRole('dialog', {name: 'The archive was not restored'}),
+    page.getByRole('dialog', {name: 'The restore did not finish'}),
   ).toContainText('choose another copy');
 });

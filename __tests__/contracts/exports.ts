@@ -50,6 +50,17 @@ export const exportsContract: Contract<Subject> = {
     expect(await readContent(subject, uri)).toBe('ab1def');
   },
 
+  async 'overlapping calls fill separate ranges of a new file'(subject) {
+    const uri = await createUri(subject);
+    const writeDigit = digit =>
+      subject.streams.writePlan(uri, digit, {
+        sourceUri: null,
+        parts: [Uint8Array.of(48 + digit)],
+      });
+    await Promise.all([2, 0, 1].map(writeDigit));
+    expect(await readContent(subject, uri)).toBe('012');
+  },
+
   async 'a range past the end of the source rejects'(subject) {
     const sourceUri = await createUri(subject, 'abc');
     const plan = {sourceUri, parts: [{offset: 1, length: 3}]};

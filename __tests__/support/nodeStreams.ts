@@ -1,5 +1,5 @@
-import {constants} from 'node:fs';
-import fs from 'node:fs/promises';
+import fs from 'node:fs';
+import {promisify} from 'node:util';
 import {crc32} from 'node:zlib';
 
 import type {FileStreams} from '@/services/capabilities/exports';
@@ -8,13 +8,21 @@ import {toPath} from './nodeFiles';
 
 const CHUNK_BYTES = 1024 * 1024;
 
+// Only chunks are copied off the thread: Node pays a hand-over for each call,
+// where the native module pays one for the whole plan.
+const read = promisify(fs.read);
+const write = promisify(fs.write);
+
+const freeBuffers: Buffer[] = [];
+
 async function* readChunks(uri: string, {offset, length}) {
-  const input = await fs.open(toPath(uri));
+  const input = fs.openSync(toPath(uri), 'r');
+  const buffer = freeBuffers.pop() ?? Buffer.allocUnsafe(CHUNK_BYTES);
   try {
-    const buffer = Buffer.allocUnsafe(Math.min(CHUNK_BYTES, length));
     for (let start = 0; start < length; start += CHUNK_BYTES) {
       const byteCount = Math.min(CHUNK_BYTES, length - start);
-      const {bytesRead} = await input.read(
+      const {bytesRead} = await read(
+        input,
         buffer,
         0,
         byteCount,
@@ -26,26 +34,30 @@ async function* readChunks(uri: string, {offset, length}) {
       yield buffer.subarray(0, byteCount);
     }
   } finally {
-    await input.close();
+    freeBuffers.push(buffer);
+    fs.closeSync(input);
   }
 }
 
 /** `FileStreams` on real files, in chunks of the native module's size. */
 export const nodeStreams: FileStreams = {
   async writePlan(uri, position, {sourceUri, parts}) {
-    const flags = constants.O_WRONLY | constants.O_CREAT;
-    const output = await fs.open(toPath(uri), flags);
+    const {O_WRONLY, O_CREAT} = fs.constants;
+    const output = fs.openSync(toPath(uri), O_WRONLY | O_CREAT);
     try {
       let end = position;
       for (const part of parts) {
-        const chunks = 'offset' in part ? readChunks(sourceUri, part) : [part];
-        for await (const chunk of chunks) {
-          await output.write(chunk, 0, chunk.length, end);
+        if ('buffer' in part) {
+          end += fs.writeSync(output, part, 0, part.length, end);
+          continue;
+        }
+        for await (const chunk of readChunks(sourceUri, part)) {
+          await write(output, chunk, 0, chunk.length, end);
           end += chunk.length;
         }
       }
     } finally {
-      await output.close();
+      fs.closeSync(output);
     }
   },
 

@@ -20,7 +20,7 @@ import {runWithScreenAwake} from '../import/screenAwake';
 import {useJob} from '../useJob';
 import {useServices} from '../useServices';
 
-export const RESTORE_FAILED_TITLE = 'The archive was not restored';
+export const RESTORE_FAILED_TITLE = 'The restore did not finish';
 
 function describeFailure(error: unknown) {
   const message = describeError(error);

@@ -49,10 +49,11 @@ export function createMediaWriter(
   return async (item: Item): Promise<boolean> => {
     for (const file of listMediaFiles(item)) {
       const path = getMediaPath(file);
+      if (writtenPaths.has(path)) continue;
       const uri = getMediaUri(files, file);
       const info = await files.getInfo(uri);
       if (!info && file.directory === 'originals') return false;
-      if (!info || writtenPaths.has(path)) continue;
+      if (!info) continue;
       writtenPaths.add(path);
       // A file never changes under its name, so one of equal size is complete.
       if (existingSizes.get(path) !== info.size) {

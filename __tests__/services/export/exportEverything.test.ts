@@ -12,8 +12,9 @@ import {
 } from '@/services/export/restore/restoreArchive';
 import {parseXmp} from '@/services/metadata/read/xmp';
 
-import {openExportServices} from '../../support/exportServices';
+import {openExportServices, toExportServices} from '../../support/exportServices';
 import {toPath, toUri} from '../../support/nodeFiles';
+import {openSampleServices} from '../../support/testServices';
 import {
   createExportedDirectory,
   openFilledServices,
@@ -54,6 +55,14 @@ test('a directory restores to equal records and file hashes', async () => {
   const {source, root} = await createExportedDirectory();
   const target = await openExportServices();
   await restoreFromDirectory(target, root.uri);
+  expect(await takeSnapshot(target)).toEqual(await takeSnapshot(source));
+});
+
+test('an archive of several pages and batches restores whole', async () => {
+  const source = toExportServices(await openSampleServices(300));
+  await shareArchiveAsZip(source);
+  const target = await openExportServices();
+  await restoreFromZip(target, toUri(source.sharedPaths[0]));
   expect(await takeSnapshot(target)).toEqual(await takeSnapshot(source));
 });
 

@@ -3,7 +3,7 @@
 import {assertFreeSpace} from '@/services/archive/freeSpace';
 import type {ExternalFiles} from '@/services/capabilities/exports';
 import type {Services} from '@/services/services';
-import {logError, UserFacingError} from '@/utils/errors';
+import {isDiskFullError, logError, UserFacingError} from '@/utils/errors';
 
 import {ARCHIVE_NAME_PREFIX, RECORDS_FILE_NAME} from '../archiveLayout';
 import {extractZipEntry} from '../zip/extractZipEntry';
@@ -129,6 +129,15 @@ export async function openDirectorySource(
   rootUri: string,
 ): Promise<ExtractFile> {
   const prefix = requireOneArchive(await findPrefixes(externalFiles, rootUri));
-  return (path, destinationUri) =>
-    externalFiles.readFile(rootUri, prefix + path, destinationUri);
+  return async (path, destinationUri) => {
+    try {
+      return await externalFiles.readFile(rootUri, prefix + path, destinationUri);
+    } catch (cause) {
+      if (isDiskFullError(cause)) throw cause;
+      throw new UserFacingError(
+        'Spolia could not read from that folder. Check that it is still connected, then restore again to carry on.',
+        {cause},
+      );
+    }
+  };
 }

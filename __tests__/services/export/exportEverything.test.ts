@@ -12,7 +12,10 @@ import {
 } from '@/services/export/restore/restoreArchive';
 import {parseXmp} from '@/services/metadata/read/xmp';
 
-import {openExportServices, toExportServices} from '../../support/exportServices';
+import {
+  openExportServices,
+  toExportServices,
+} from '../../support/exportServices';
 import {toPath, toUri} from '../../support/nodeFiles';
 import {openSampleServices} from '../../support/testServices';
 import {

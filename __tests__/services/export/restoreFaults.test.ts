@@ -1,5 +1,8 @@
 import {shareArchiveAsZip} from '@/services/export/exportEverything';
-import {restoreFromDirectory, restoreFromZip} from '@/services/export/restore/restoreArchive';
+import {
+  restoreFromDirectory,
+  restoreFromZip,
+} from '@/services/export/restore/restoreArchive';
 import {adoptOriginal} from '@/services/intake/capture/adoption';
 
 import {
@@ -12,7 +15,11 @@ import {
   runWithEachFault,
 } from '../../support/faults';
 import {toUri} from '../../support/nodeFiles';
-import {addDevelopedItem, createExportedDirectory, takeSnapshot} from './testArchive';
+import {
+  addDevelopedItem,
+  createExportedDirectory,
+  takeSnapshot,
+} from './testArchive';
 
 test.each(FAULT_MODES)(
   'after any call fails %s, restoring again completes the archive',
@@ -44,15 +51,22 @@ test.each(FAULT_MODES)(
 test('a directory that cannot be read gets a clear message', async () => {
   const {root} = await createExportedDirectory();
   const target = await openExportServices();
-  jest.spyOn(target.device.externalFiles, 'readFile').mockRejectedValue(new Error('EIO'));
-  await expect(restoreFromDirectory(target, root.uri)).rejects.toThrow(/could not read from that folder/);
+  jest
+    .spyOn(target.device.externalFiles, 'readFile')
+    .mockRejectedValue(new Error('EIO'));
+  await expect(restoreFromDirectory(target, root.uri)).rejects.toThrow(
+    /could not read from that folder/,
+  );
 });
 
 test('an original adopted after a crash gets its record from the next restore', async () => {
   const {source, root, directory} = await createExportedDirectory();
   const target = await openExportServices();
   const {files} = target.archive;
-  await files.copy(toUri(`${directory}/originals/plain.jpg`), `${files.documentUri}/originals/plain.jpg`);
+  await files.copy(
+    toUri(`${directory}/originals/plain.jpg`),
+    `${files.documentUri}/originals/plain.jpg`,
+  );
   await adoptOriginal(target.archive, 'plain.jpg', Infinity);
   await restoreFromDirectory(target, root.uri);
   expect(await takeSnapshot(target)).toEqual(await takeSnapshot(source));
@@ -62,7 +76,12 @@ test('Cancel leaves no file without its record', async () => {
   const {root} = await createExportedDirectory();
   const target = await openExportServices();
   const controller = new AbortController();
-  const options = {signal: controller.signal, onProgress: () => controller.abort()};
-  await expect(restoreFromDirectory(target, root.uri, options)).rejects.toThrow(/cancelled/);
+  const options = {
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  };
+  await expect(restoreFromDirectory(target, root.uri, options)).rejects.toThrow(
+    /cancelled/,
+  );
   expect(await takeSnapshot(target)).toEqual({records: [], hashes: {}});
 });

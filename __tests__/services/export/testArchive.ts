@@ -11,8 +11,8 @@ import {
 import {createProject} from '@/services/archive/projects';
 import {insertRecord} from '@/services/archive/recordEdits';
 import {findRecords, RECORD_TYPES} from '@/services/archive/recordRows';
-import {createRecordHeader} from '@/services/archive/records';
 import {getSettings} from '@/services/archive/settingsRecord';
+import {createBlankBoard} from '@/services/boards/boardRecords';
 import {exportArchiveToDirectory} from '@/services/export/exportEverything';
 
 import {
@@ -63,18 +63,9 @@ export async function openFilledServices() {
     enabledFields: ['title'],
   });
   await insertRecord(archive, {
-    ...createRecordHeader('board'),
-    record: 'board',
-    format: 'b1',
+    ...createBlankBoard('board'),
     title: 'Thresholds',
     itemIds: ['plain', 'adjusted'],
-    showCaptions: true,
-    showPlaces: false,
-    showMark: true,
-    showNotes: false,
-    landscape: false,
-    cropToFill: true,
-    createdAt: '2026-05-16T08:00:00.000Z',
   });
   return services;
 }

@@ -131,7 +131,11 @@ export async function openDirectorySource(
   const prefix = requireOneArchive(await findPrefixes(externalFiles, rootUri));
   return async (path, destinationUri) => {
     try {
-      return await externalFiles.readFile(rootUri, prefix + path, destinationUri);
+      return await externalFiles.readFile(
+        rootUri,
+        prefix + path,
+        destinationUri,
+      );
     } catch (cause) {
       if (isDiskFullError(cause)) throw cause;
       throw new UserFacingError(

@@ -3,7 +3,7 @@ import {
   restoreFromDirectory,
   restoreFromZip,
 } from '@/services/export/restore/restoreArchive';
-import {adoptOriginal} from '@/services/intake/capture/adoption';
+import {adoptOriginals} from '@/services/intake/capture/adoption';
 
 import {
   openExportServices,
@@ -67,7 +67,7 @@ test('an original adopted after a crash gets its record from the next restore', 
     toUri(`${directory}/originals/plain.jpg`),
     `${files.documentUri}/originals/plain.jpg`,
   );
-  await adoptOriginal(target.archive, 'plain.jpg', Infinity);
+  await adoptOriginals(target.archive, ['plain.jpg'], Infinity);
   await restoreFromDirectory(target, root.uri);
   expect(await takeSnapshot(target)).toEqual(await takeSnapshot(source));
 });

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import RatingStars from '@/components/common/RatingStars';
 import {FIELD_LABELS} from '@/constants/fields';
 import {listTerms} from '@/constants/vocabulary';
-import {useItemEditor} from '@/hooks/item/useItemEditor';
+import {useItemEditor, useOptimisticItem} from '@/hooks/item/useItemEditor';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {useProjects} from '@/hooks/useProjects';
 import type {Item} from '@/services/archive/records';
@@ -15,7 +15,8 @@ import TermChips from './TermChips';
 type Props = {item: Item};
 
 /** Every optional field that needs no keyboard. Each tap saves. */
-export default function TagButtons({item}: Props) {
+export default function TagButtons({item: storedItem}: Props) {
+  const item = useOptimisticItem(storedItem);
   const {isFieldEnabled} = useEnabledFields();
   const {saveItem, termSelection, projectSelection} = useItemEditor(item);
   const projects = useProjects() ?? [];

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import AdjustButton from '@/components/adjust/AdjustButton';
 import ConflictNotice from '@/components/sync/ConflictNotice';
+import {useOptimisticItem} from '@/hooks/item/useItemEditor';
 import {useTagSections} from '@/hooks/item/useTagSections';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import type {Item} from '@/services/archive/records';
@@ -18,7 +19,8 @@ import TermSection from './TermSection';
 
 type Props = {item: Item};
 
-export default function ItemForm({item}: Props) {
+export default function ItemForm({item: storedItem}: Props) {
+  const item = useOptimisticItem(storedItem);
   const {isFieldEnabled} = useEnabledFields();
   const {getSectionState, jumpToTerm, clearHighlight} = useTagSections();
 

@@ -1,23 +1,62 @@
-import {runAction} from '@/hooks/feedback';
+import {
+  useMutation,
+  useMutationState,
+  type MutationState,
+} from '@tanstack/react-query';
+
+import {showError} from '@/hooks/feedback';
 import {useServices} from '@/hooks/useServices';
+import {normalizeItem} from '@/services/archive/filing';
 import {updateItems} from '@/services/archive/items';
 import type {Patch} from '@/services/archive/recordEdits';
-import type {Item} from '@/services/archive/records';
+import type {Item, RecordChange} from '@/services/archive/records';
 import {hasTerm, setTerm} from '@/services/editing/termEdits';
+
+const MUTATION_KEY = ['itemEdit'];
+const MUTATION_GC_TIME_MS = 10_000;
+
+type ItemEdit = {itemId: string; getFields: (item: Item) => Partial<Item>};
+type ItemEditState = MutationState<RecordChange<Item>[], Error, ItemEdit>;
+
+/** `item` with the edits that it does not show yet, so a tap never waits for SQLite. */
+export function useOptimisticItem(item: Item): Item {
+  const editStates = useMutationState<ItemEditState>({
+    filters: {mutationKey: MUTATION_KEY},
+  });
+  const isNewerThanItem = ({next}: RecordChange<Item>) =>
+    Date.parse(next.updatedAt) > Date.parse(item.updatedAt);
+
+  return editStates
+    .filter(
+      ({status, data}) => status === 'pending' || data?.some(isNewerThanItem),
+    )
+    .flatMap(({variables}) => (variables?.itemId === item.id ? variables : []))
+    .reduce(
+      (edited, {getFields}) => normalizeItem({...edited, ...getFields(edited)}),
+      item,
+    );
+}
 
 /** Edits to one item. Each is saved at once, and a failure is shown. */
 export function useItemEditor(item: Item) {
   const {archive} = useServices();
+  const {mutate} = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: ({itemId, getFields}: ItemEdit) =>
+      updateItems(archive, [itemId], getFields),
+    onError: error => showError('That change was not saved', error),
+    networkMode: 'always',
+    gcTime: MUTATION_GC_TIME_MS,
+  });
 
+  /** `patch` must be idempotent: it may also be applied to its own result. */
   function saveItem(patch: Patch<Item>) {
-    runAction('That change was not saved', () =>
-      updateItems(archive, [item.id], patch),
-    );
+    const getFields = typeof patch === 'function' ? patch : () => patch;
+    mutate({itemId: item.id, getFields});
   }
 
   const termSelection = {
     isSelected: (termId: string) => hasTerm(item, termId),
-    // Inverts the state on screen, so a second tap before it redraws is a no-op.
     onToggle: (termId: string) =>
       saveItem(stored => setTerm(stored, termId, !hasTerm(item, termId))),
   };

@@ -63,7 +63,7 @@ export default function InputRow({
           }}
           onSubmitEditing={() => setIsCompleting(false)}
           onBlur={onBlur}
-          className="flex-1"
+          className="flex-1 px-0"
         />
       </View>
       <FieldError message={error} />

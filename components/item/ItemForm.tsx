@@ -29,7 +29,7 @@ export default function ItemForm({item: storedItem}: Props) {
       <ItemSummary item={item} />
       <ConflictNotice item={item} />
       <JumpToTag onJump={jumpToTerm} onSearch={clearHighlight}>
-        {item.kind === 'photo' && <AdjustButton key={item.id} item={item} />}
+        {item.kind === 'photo' && <AdjustButton item={item} />}
       </JumpToTag>
       <FilingSection item={item} {...getSectionState('filing')} />
       {isFieldEnabled('materials') && (

@@ -1,4 +1,3 @@
-import {useIsFocused} from 'expo-router';
 import {View} from 'react-native';
 
 import ItemVideo from '@/components/video/ItemVideo';
@@ -16,11 +15,10 @@ type Props = {
 };
 
 export default function ItemMedia({item, isCurrent = true}: Props) {
-  const isFocused = useIsFocused();
   const {enabledFields} = useEnabledFields();
 
   if (item.kind === 'video' && isCurrent) {
-    return <ItemVideo item={item} isActive={isFocused} />;
+    return <ItemVideo item={item} isActive />;
   }
   return (
     <View

@@ -20,6 +20,9 @@ export default function ItemPager({pages}: Props) {
   const {pageIndex, panGesture, offsetInPages} = usePagerGesture(pages, width);
 
   const isPhoto = item.kind === 'photo';
+  // Swiping from a zoomed photo to a video returns to the video's player.
+  if (isZoomOpen && !isPhoto) setIsZoomOpen(false);
+
   const openZoom = () => setIsZoomOpen(true);
   const gesture = Gesture.Race(
     panGesture,

@@ -6,7 +6,6 @@ import type {ResumableZoomRefType} from 'react-native-zoom-toolkit';
 import IconButton from '@/components/common/IconButton';
 import Overlay from '@/components/common/Overlay';
 import SafeView from '@/components/common/SafeView';
-import ItemVideo from '@/components/video/ItemVideo';
 import type {ItemPages} from '@/hooks/item/useItemDetail';
 
 import PageButtons from './PageButtons';
@@ -18,9 +17,7 @@ type Props = {pages: ItemPages; onClose: () => void};
 
 /** The picture alone on a black screen. */
 export default function ZoomOverlay({pages, onClose}: Props) {
-  const {item} = pages;
   const zoomRef = useRef<ResumableZoomRefType>(null);
-  const isVideo = item.kind === 'video';
 
   function multiplyScale(factor: number) {
     zoomRef.current?.zoom(zoomRef.current.getState().scale * factor);
@@ -30,13 +27,7 @@ export default function ZoomOverlay({pages, onClose}: Props) {
     <Overlay label="Zoom" onClose={onClose}>
       <StatusBar style="light" />
       <View className="flex-1 overflow-hidden bg-black">
-        {isVideo ? (
-          <SafeView className="my-20 flex-1">
-            <ItemVideo key={item.id} item={item} isActive />
-          </SafeView>
-        ) : (
-          <ZoomablePicture key={item.id} pages={pages} zoomRef={zoomRef} />
-        )}
+        <ZoomablePicture key={pages.item.id} pages={pages} zoomRef={zoomRef} />
       </View>
       <SafeView edges={['top', 'left']} className="absolute left-3 top-3">
         <IconButton
@@ -54,14 +45,12 @@ export default function ZoomOverlay({pages, onClose}: Props) {
               label="Zoom out"
               icon="remove"
               tone="white"
-              disabled={isVideo}
               onPress={() => multiplyScale(1 / ZOOM_FACTOR)}
             />
             <IconButton
               label="Zoom in"
               icon="add"
               tone="white"
-              disabled={isVideo}
               onPress={() => multiplyScale(ZOOM_FACTOR)}
             />
           </PageButtons>

@@ -63,12 +63,14 @@ export function useFieldInput(item: Item, field: InputField) {
     if (error) showValidationToast(error);
   });
 
+  const shownText = draft?.text ?? unsavedInput?.text ?? storedText;
   return {
-    text: draft?.text ?? unsavedInput?.text ?? storedText,
+    text: shownText,
     error: unsavedInput?.message,
     onChangeText: (text: string) =>
       setDraft({text, initialValue, isEditing: true}),
     onSelectCompletion: submitText,
-    onBlur: finishEditing,
+    // Leaving the field again retries a write that failed.
+    onBlur: () => (unsavedInput ? submitText(shownText) : finishEditing()),
   };
 }

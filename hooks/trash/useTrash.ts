@@ -1,10 +1,13 @@
+import difference from 'lodash/difference';
 import xor from 'lodash/xor';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 
 import {runAction, showToast} from '@/hooks/feedback';
 import {useJob} from '@/hooks/useJob';
 import {useServices} from '@/hooks/useServices';
+import {subscribeToChanges} from '@/services/archive/archive';
 import {runInBatches} from '@/services/archive/batches';
+import {filterChanges} from '@/services/archive/records';
 import {
   deleteItemsNow,
   listTrashedIds,
@@ -25,6 +28,17 @@ export function useTrash() {
   // Fixed before asking, so an item that syncs in meanwhile is not deleted unseen.
   const [idsToDelete, setIdsToDelete] = useState<string[] | null>(null);
 
+  useEffect(
+    () =>
+      subscribeToChanges(archive, changes => {
+        const removedIds = filterChanges(changes, 'item')
+          .filter(({next}) => next.deletedAt === null)
+          .map(({next}) => next.id);
+        setSelectedIds(ids => difference(ids, removedIds));
+      }),
+    [archive],
+  );
+
   const listTargetIds = async () =>
     selectedIds.length > 0 ? selectedIds : listTrashedIds(archive);
 
@@ -32,7 +46,6 @@ export function useTrash() {
     startJob('Not everything was restored', async options => {
       const ids = await listTargetIds();
       await runInBatches(ids, batch => restoreItems(archive, batch), options);
-      setSelectedIds([]);
       showToast(`Restored ${formatCount(ids.length, 'reference')}`);
     });
   }
@@ -46,7 +59,6 @@ export function useTrash() {
   function confirmDelete(ids: string[]) {
     startJob('Not everything was deleted', async options => {
       await deleteItemsNow(archive, ids, options);
-      setSelectedIds([]);
       showToast(`Deleted ${formatCount(ids.length, 'reference')} for good`);
     });
   }

@@ -7,6 +7,7 @@ import type {Archive} from '@/services/archive/archive';
 import {isOneOf} from '@/services/archive/bulkSql';
 import {getTagKey, type Filing} from '@/services/archive/filing';
 import type {Item, Tag} from '@/services/archive/records';
+import {itemTags} from '@/services/archive/schema/browse';
 import {items} from '@/services/archive/schema/records';
 
 import {
@@ -52,13 +53,12 @@ export async function listDistinctValues<Field extends SummaryField>(
 }
 
 async function countTags({db}: Archive, itemIds: readonly string[]) {
-  const facet = sql<TagFacet>`tag.value->>'facet'`;
-  const value = sql<string>`tag.value->>'value'`;
+  const {itemId, facet, value} = itemTags;
   const rows = await db
-    .select({facet, value, itemCount: count()})
-    .from(sql`${items}, json_each(${items.tags}) AS tag`)
-    .where(isOneOf(items.id, itemIds))
-    .groupBy(sql`tag.value`);
+    .select({facet: sql<TagFacet>`${facet}`, value, itemCount: count()})
+    .from(itemTags)
+    .where(isOneOf(itemId, itemIds))
+    .groupBy(facet, value);
 
   // Spellings of a keyword that differ in case or accents count as one tag.
   const tagCounts: SelectionSummary['tagCounts'] = {};

@@ -1,7 +1,7 @@
 /** Reads and sets any vocabulary term on an item, whichever field holds it. */
 
 import {getTerm, ITEM_TYPES} from '@/constants/vocabulary';
-import {getTagKey, type Filing} from '@/services/archive/filing';
+import {getTagKey, toggleTag, type Filing} from '@/services/archive/filing';
 import type {Item, Tag} from '@/services/archive/records';
 
 export type TermField =
@@ -28,10 +28,8 @@ export function hasTerm(item: Item, termId: string): boolean {
 /** Returns `tags` itself when it already has the requested state. */
 export function setTag(tags: Tag[], tag: Tag, isSelected: boolean): Tag[] {
   const tagKey = getTagKey(tag);
-  const otherTags = tags.filter(other => getTagKey(other) !== tagKey);
-  const isPresent = otherTags.length < tags.length;
-  if (isPresent === isSelected) return tags;
-  return isSelected ? [...tags, tag] : otherTags;
+  const isPresent = tags.some(other => getTagKey(other) === tagKey);
+  return isPresent === isSelected ? tags : toggleTag(tags, tag);
 }
 
 /** The fields that file an item under `termId` and all of its ancestors. */

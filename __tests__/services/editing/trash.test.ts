@@ -12,6 +12,7 @@ import {
   purgeExpiredItems,
   restoreItems,
 } from '@/services/archive/trash';
+import {listUnknownOriginals} from '@/services/intake/capture/adoption';
 
 const DAY_MS = 86_400_000;
 const FIRST_PAGE = {offset: 0, limit: 10};
@@ -100,8 +101,9 @@ test.each(FAULT_MODES)(
         return {keptId, trashedIds};
       },
       act: ({archive}, {trashedIds}) => deleteItemsNow(archive, trashedIds),
-      assert: async (services, {keptId, trashedIds}, outcome) => {
-        const {archive} = services;
+      assert: async ({archive}, {keptId, trashedIds}, outcome) => {
+        // Launch adopts unknown originals, perhaps before the purge has run.
+        expect(await listUnknownOriginals(archive)).toEqual([]);
         await purgeExpiredItems(archive);
 
         const remainingItems = await getItems(archive, [keptId, ...trashedIds]);

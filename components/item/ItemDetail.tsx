@@ -38,9 +38,7 @@ export default function ItemDetail({pages, onDelete}: Props) {
         {isTablet && pager}
       </View>
       <FormScrollView
-        className={
-          isTablet ? 'w-[380px] max-w-[48%] border-l border-rule' : 'flex-1'
-        }
+        className={isTablet ? 'w-[392px] border-l border-rule' : 'flex-1'}
       >
         {!isTablet && <View style={{height: pictureHeight}}>{pager}</View>}
         <ItemForm item={pages.item} />

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import AdjustButton from '@/components/adjust/AdjustButton';
 import ConflictNotice from '@/components/sync/ConflictNotice';
+import {useIsNarrow} from '@/hooks/item/useIsNarrow';
 import {useOptimisticItem} from '@/hooks/item/useItemEditor';
 import {useTagSections} from '@/hooks/item/useTagSections';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
@@ -23,13 +24,15 @@ export default function ItemForm({item: storedItem}: Props) {
   const item = useOptimisticItem(storedItem);
   const {isFieldEnabled} = useEnabledFields();
   const {getSectionState, jumpToTerm, clearHighlight} = useTagSections();
+  const isNarrow = useIsNarrow();
+  const adjustButton = item.kind === 'photo' && <AdjustButton item={item} />;
 
   return (
     <View className="gap-3 px-5 pb-6 pt-3">
-      <ItemSummary item={item} />
+      <ItemSummary item={item}>{isNarrow && adjustButton}</ItemSummary>
       <ConflictNotice item={item} />
       <JumpToTag onJump={jumpToTerm} onSearch={clearHighlight}>
-        {item.kind === 'photo' && <AdjustButton item={item} />}
+        {!isNarrow && adjustButton}
       </JumpToTag>
       <FilingSection item={item} {...getSectionState('filing')} />
       {isFieldEnabled('materials') && (

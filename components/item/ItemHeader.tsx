@@ -5,6 +5,7 @@ import AppText from '@/components/common/AppText';
 import IconButton from '@/components/common/IconButton';
 import ShareButton from '@/components/export/ShareButton';
 import DeleteDialog from '@/components/trash/DeleteDialog';
+import {useIsNarrow} from '@/hooks/item/useIsNarrow';
 import type {ItemPages} from '@/hooks/item/useItemDetail';
 import {navigateBack} from '@/hooks/navigation';
 import {formatDateTime} from '@/utils/dates';
@@ -13,8 +14,14 @@ import PageButtons from './PageButtons';
 
 type Props = {pages: ItemPages; onDelete: () => void};
 
+function abbreviateMonth(date: string): string {
+  return date.replace(/[a-z]+/i, monthName => monthName.slice(0, 3));
+}
+
 export default function ItemHeader({pages, onDelete}: Props) {
   const [isConfirming, setIsConfirming] = useState(false);
+  const isNarrow = useIsNarrow();
+  const dateTime = abbreviateMonth(formatDateTime(pages.item.capturedAt));
 
   return (
     <View className="min-h-[60px] flex-row items-center px-2 pt-2">
@@ -27,7 +34,7 @@ export default function ItemHeader({pages, onDelete}: Props) {
             maxFontSizeMultiplier={1.3}
             className="shrink text-center"
           >
-            {formatDateTime(pages.item.capturedAt)}
+            {isNarrow ? dateTime.replace(' · ', '\n') : dateTime}
           </AppText>
         </PageButtons>
       </View>

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
@@ -12,10 +13,14 @@ import {STATUS_LABELS} from '@/services/archive/filing';
 import type {Item} from '@/services/archive/records';
 import {hideDisabledFields} from '@/services/archive/visibleFields';
 
-type Props = {item: Item};
+type Props = {
+  item: Item;
+  /** A button beside Read text. */
+  children?: ReactNode;
+};
 
 /** Title, caption, status, rating and Read text. */
-export default function ItemSummary({item}: Props) {
+export default function ItemSummary({item, children}: Props) {
   const {enabledFields, isFieldEnabled} = useEnabledFields();
   const {saveItem} = useItemEditor(item);
   const visibleItem = hideDisabledFields(item, enabledFields);
@@ -57,7 +62,12 @@ export default function ItemSummary({item}: Props) {
             onChange={rating => saveItem({rating})}
           />
         )}
-        {item.kind === 'photo' && <ReadTextButton key={item.id} item={item} />}
+        {item.kind === 'photo' && (
+          <View className="max-w-full flex-row flex-wrap gap-2">
+            <ReadTextButton key={item.id} item={item} />
+            {children}
+          </View>
+        )}
       </View>
     </View>
   );

@@ -44,8 +44,9 @@ export async function listDistinctValues<Field extends SummaryField>(
   field: Field,
   limit = -1,
 ): Promise<Item[Field][]> {
+  const column: (typeof items)[SummaryField] = items[field];
   const rows = await db
-    .selectDistinct({value: items[field as SummaryField]})
+    .selectDistinct({value: column})
     .from(items)
     .where(isOneOf(items.id, itemIds))
     .limit(limit);

@@ -1,12 +1,11 @@
+import {normalizeCaptureLink} from '@/utils/captureLink';
 import {isShareLink} from '@/utils/shareLink';
 
 type SystemLink = {path: string; initial: boolean};
 
-/**
- * The share extension's link names no route: its sheet opens over the current
- * screen. Every other link passes through unchanged.
- */
 export function redirectSystemPath({path, initial}: SystemLink): string | null {
-  if (!isShareLink(path)) return path;
-  return initial ? '/' : null;
+  // A share names no route: its sheet opens over the current screen.
+  if (isShareLink(path)) return initial ? '/' : null;
+  // The router misreads only percent-encoded project names.
+  return path.includes('%') ? normalizeCaptureLink(path) : path;
 }

@@ -97,6 +97,7 @@ test('a native share error reaches the listener', async () => {
 test.each([
   ['spolia://dataUrl=spoliaShareKey?nonce=1#media', true, '/'],
   ['spolia://dataUrl=spoliaShareKey?nonce=1#media', false, null],
+  ['spolia://capture?project=A%26B', false, '/capture?project=A%26B'],
   [
     'spolia://capture?project=dataUrl=',
     true,

@@ -1,6 +1,4 @@
-/** Each look, for both the viewfinder's overlay and Skia's shader. */
-
-export type Rgb = readonly [red: number, green: number, blue: number];
+/** Each look, for both the viewfinder's overlay and Skia. */
 
 /** No step moves pure white, so paper and plaster stay clean. */
 export type Look = {
@@ -9,13 +7,13 @@ export type Look = {
   label: string;
   /** 0 is grey and 1 is unchanged. */
   saturation: number;
-  /** The weight of an S-curve. A negative weight flattens. */
+  /** The weight of an S-curve, 0 to 1. */
   contrast: number;
   /** Blended as soft light, so it colours the midtones. */
-  tint: Rgb | null;
+  tint: string | null;
   /** Blended as screen, so it replaces black. */
-  blackLevel: Rgb | null;
-  /** The amplitude of the noise in the midtones, 0 to 1. */
+  blackLevel: string | null;
+  /** The opacity of noise, overlaid so that it shows in the midtones. */
   grain: number;
 };
 
@@ -36,33 +34,32 @@ export const LOOKS: Look[] = [
     id: 'warm-print',
     label: 'Warm Print',
     saturation: 0.96,
-    contrast: 0.18,
-    tint: [143, 129, 113],
-    blackLevel: [6, 4, 3],
+    contrast: 0.14,
+    tint: '#8F8171',
+    blackLevel: '#060403',
   },
   {
     ...NO_LOOK,
     id: 'cool-slide',
     label: 'Cool Slide',
     saturation: 1.1,
-    contrast: 0.32,
-    tint: [114, 128, 144],
+    contrast: 0.24,
+    tint: '#72808F',
   },
   {
     ...NO_LOOK,
     id: 'mono-grain',
     label: 'Mono Grain',
     saturation: 0,
-    contrast: 0.35,
-    grain: 0.08,
+    contrast: 0.26,
+    grain: 0.16,
   },
   {
     ...NO_LOOK,
     id: 'faded',
     label: 'Faded',
     saturation: 0.74,
-    contrast: -0.05,
-    blackLevel: [33, 32, 30],
+    blackLevel: '#21201E',
   },
 ];
 

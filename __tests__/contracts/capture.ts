@@ -105,7 +105,7 @@ export const rendererContract: Contract<
       {look: 'faded', edits: null},
     );
     await expect(renderPicture(new Uint8Array(64), plan)).rejects.toThrow(
-      'could not create the image',
+      'could not decode',
     );
   },
 };

@@ -1,15 +1,15 @@
 import {View, type ViewStyle} from 'react-native';
 
-import {getLook, type Look, type Rgb} from '@/constants/looks';
+import {getLook, type Look} from '@/constants/looks';
 import {useServices} from '@/hooks/useServices';
 import {useCameraStore} from '@/store/cameraStore';
 
-const NEUTRAL_GREY: Rgb = [128, 128, 128];
+const NEUTRAL_GREY = '#808080';
 /** The share of its opacity that a layer keeps where it cannot be blended. */
 const TINT_STRENGTH = 0.25;
 
 type Layer = {
-  color: Rgb | null;
+  color: string | null;
   blendMode: ViewStyle['mixBlendMode'];
   opacity: number;
 };
@@ -30,13 +30,13 @@ export default function LookOverlay() {
 
   return listLayers(look).map(({color, blendMode, opacity}) => {
     if (!color || opacity <= 0) return null;
-    const alpha = canBlendPreview ? opacity : opacity * TINT_STRENGTH;
     return (
       <View
         key={blendMode}
         className="pointer-events-none absolute inset-0"
         style={{
-          backgroundColor: `rgba(${color.join()},${alpha})`,
+          backgroundColor: color,
+          opacity: canBlendPreview ? opacity : opacity * TINT_STRENGTH,
           mixBlendMode: canBlendPreview ? blendMode : undefined,
         }}
       />

@@ -10,7 +10,7 @@ import {logError} from '@/utils/errors';
 
 const enqueuePreview = pLimit(1);
 
-/** `source` through the shader that saving uses, without the crop. */
+/** `source` drawn as saving would draw it, but without the crop. */
 export function useRenderedPreview(
   source: ImageFile,
   look: string | null,

@@ -1,5 +1,7 @@
 import type {ComponentType} from 'react';
 
+import type {Look} from '@/constants/looks';
+
 import type {ImageFile, Size} from './media';
 import type {Unsubscribe} from './system';
 
@@ -61,13 +63,17 @@ export type LocationProvider = {
 export type Gravity = {x: number; y: number; z: number};
 
 /** Plain data, so that it can cross to another thread. */
-export type RenderPlan = Size & {
-  /** SkSL with one child shader: the source image. */
-  shaderSource: string;
-  uniforms: number[];
-  /** JPEG quality, 0 to 1. */
-  quality: number;
-};
+export type RenderPlan = Size &
+  Pick<Look, 'contrast' | 'tint' | 'blackLevel' | 'grain'> & {
+    /** The row-major 3×3 matrix from source pixels to output pixels. */
+    transform: number[];
+    /** A row-major 4×5 matrix on RGBA. */
+    colorMatrix: number[];
+    /** In cycles per pixel. */
+    grainFrequency: number;
+    /** JPEG quality, 0 to 1. */
+    quality: number;
+  };
 
 export type VideoPlayerProps = {uri: string; isActive: boolean};
 

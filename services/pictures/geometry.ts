@@ -1,4 +1,6 @@
-/** Maps the pixels of an edited picture back to its upright source. */
+/** Maps the pixels of an upright source into its edited picture. */
+
+import unzip from 'lodash/unzip';
 
 import type {Edits} from '@/services/archive/records';
 import type {Rect, Size} from '@/services/capabilities/media';
@@ -36,41 +38,36 @@ export function getOutputRect(source: Size, edits: Edits): Rect {
   return toPixelRect(edits.crop ?? FULL_CROP, getCorrectedSize(source, edits));
 }
 
-/** From the unit square to the trapezoid. */
-function undoPerspective([x, y, w]: Vector, perspective: number): Vector {
-  const {top, bottom} = getEdgeWidths(perspective);
-  const depth = bottom * w + (top - bottom) * y;
-  return [top * bottom * (x - w / 2) + depth / 2, top * y, depth];
-}
-
-function undoRotation([x, y, w]: Vector, rotation: number): Vector {
+/** Turns the unit square clockwise. */
+function applyRotation([x, y, w]: Vector, rotation: number): Vector {
   return rotation === 0
     ? [x, y, w]
-    : undoRotation([y, w - x, w], rotation - 90);
+    : applyRotation([w - y, x, w], rotation - 90);
 }
 
-/** The column-major 3×3 matrix from output pixels to source pixels. */
-export function getSourceTransform(source: Size, edits: Edits): number[] {
-  const corrected = getCorrectedSize(source, edits);
+/** From the trapezoid to the unit square. */
+function applyPerspective([x, y, w]: Vector, perspective: number): Vector {
+  const {top, bottom} = getEdgeWidths(perspective);
+  const depth = top * w + (bottom - top) * y;
+  return [x - w / 2 + depth / 2, bottom * y, depth];
+}
+
+/** The row-major 3×3 matrix from source pixels to output pixels. */
+export function getTransform(source: Size, edits: Edits): number[] {
+  const {width, height} = getCorrectedSize(source, edits);
   const crop = getOutputRect(source, edits);
 
-  function mapToSource([x, y, w]: Vector): Vector {
-    const uncropped: Vector = [
-      (x + crop.x * w) / corrected.width,
-      (y + crop.y * w) / corrected.height,
-      w,
-    ];
-    const [sourceX, sourceY, depth] = undoRotation(
-      undoPerspective(uncropped, edits.perspective),
-      edits.rotation,
-    );
-    return [sourceX * source.width, sourceY * source.height, depth];
+  function mapToOutput(fractions: Vector): Vector {
+    const rotated = applyRotation(fractions, edits.rotation);
+    const [x, y, w] = applyPerspective(rotated, edits.perspective);
+    return [x * width - crop.x * w, y * height - crop.y * w, w];
   }
 
-  // The mapping is linear, so its columns are the images of the unit vectors.
-  return [
-    ...mapToSource([1, 0, 0]),
-    ...mapToSource([0, 1, 0]),
-    ...mapToSource([0, 0, 1]),
+  // The mapping is linear, so its columns are the images of the basis vectors.
+  const columns = [
+    mapToOutput([1 / source.width, 0, 0]),
+    mapToOutput([0, 1 / source.height, 0]),
+    mapToOutput([0, 0, 1]),
   ];
+  return unzip(columns).flat();
 }

@@ -1,73 +1,55 @@
-/** Turns a look and edits into one shader pass. */
+/** Turns a look and edits into the numbers that `drawPicture` needs. */
 
-import {getLook, type Rgb} from '@/constants/looks';
+import {getLook} from '@/constants/looks';
 import type {RenderPlan} from '@/services/capabilities/capture';
 import type {Size} from '@/services/capabilities/media';
 
 import {NO_EDITS, type Adjustments} from './edits';
-import {getOutputRect, getSourceTransform} from './geometry';
+import {getOutputRect, getTransform} from './geometry';
 
 export const DEVELOPED_QUALITY = 0.92;
 
-const GRAINS_ON_LONG_EDGE = 2000;
+const LUMA_WEIGHTS = [0.2126, 0.7152, 0.0722];
+const ALPHA_ROW = [0, 0, 0, 1, 0];
+const GRAINS_ON_LONG_EDGE = 1500;
+// Perlin noise is zero at whole multiples of its period.
+const MAX_GRAIN_FREQUENCY = 0.73;
 
-const SHADER_SOURCE = `
-uniform shader source;
-uniform float3x3 toSource;
-uniform float3 tint;
-uniform float3 blackLevel;
-uniform float saturation;
-uniform float contrast;
-uniform float grain;
-uniform float grainSize;
-
-float getNoise(float2 cell) {
-  float2 seed = fract(cell * float2(0.13717, 0.27191));
-  seed += dot(seed, seed.yx + 27.41);
-  return fract(seed.x * seed.y) - 0.5;
-}
-
-half4 main(float2 position) {
-  float3 point = toSource * float3(position, 1);
-  float3 color = source.eval(point.xy / point.z).rgb;
-  float luma = dot(color, float3(0.2126, 0.7152, 0.0722));
-  color = saturate(mix(float3(luma), color, saturation));
-
-  // The weight is 0 at black and at white, which therefore stay as they are.
-  float3 midtoneWeight = color * (1 - color);
-  float noise = 4 * grain * getNoise(floor(position / grainSize));
-  color += midtoneWeight * (contrast * (2 * color - 1) + 2 * tint - 1 + noise);
-  return half4(mix(blackLevel, float3(1), color), 1);
-}`;
-
-function toChannels(color: Rgb | null, neutralValue: number): number[] {
-  return color
-    ? color.map(channel => channel / 255)
-    : [neutralValue, neutralValue, neutralValue];
+function createSaturationMatrix(saturation: number): number[] {
+  const createRow = (channel: number) => [
+    ...LUMA_WEIGHTS.map(
+      (weight, index) =>
+        weight * (1 - saturation) + (index === channel ? saturation : 0),
+    ),
+    0,
+    0,
+  ];
+  return [...createRow(0), ...createRow(1), ...createRow(2), ...ALPHA_ROW];
 }
 
 export function createRenderPlan(
   source: Size,
   adjustments: Adjustments,
 ): RenderPlan {
-  const look = getLook(adjustments.look);
+  const {saturation, contrast, tint, blackLevel, grain} = getLook(
+    adjustments.look,
+  );
   const edits = adjustments.edits ?? NO_EDITS;
   const {width, height} = getOutputRect(source, edits);
   const longEdge = Math.max(source.width, source.height);
   return {
     width,
     height,
+    transform: getTransform(source, edits),
+    colorMatrix: createSaturationMatrix(saturation),
+    contrast,
+    tint,
+    blackLevel,
+    grain,
+    grainFrequency: Math.min(
+      MAX_GRAIN_FREQUENCY,
+      GRAINS_ON_LONG_EDGE / longEdge,
+    ),
     quality: DEVELOPED_QUALITY,
-    shaderSource: SHADER_SOURCE,
-    // In the order of the shader's declarations.
-    uniforms: [
-      ...getSourceTransform(source, edits),
-      ...toChannels(look.tint, 0.5),
-      ...toChannels(look.blackLevel, 0),
-      look.saturation,
-      look.contrast,
-      look.grain,
-      Math.max(1, Math.round(longEdge / GRAINS_ON_LONG_EDGE)),
-    ],
   };
 }

@@ -10,7 +10,7 @@ export default function BoardsRoute() {
   const boards = useBoards();
   return (
     <SafeView edges={['top', 'left', 'right']} className="flex-1 bg-paper">
-      <ScreenHeader title="Boards">
+      <ScreenHeader title="Boards" titleVariant="title">
         <Button
           label="New Board"
           icon="add"

@@ -25,7 +25,7 @@ export default function BoardComposer({content}: Props) {
       {captureRequest && <FeedCaptureView {...captureRequest} />}
       <ComposerLayout
         header={
-          <ScreenHeader title="Board">
+          <ScreenHeader title="Board" titleVariant="title">
             <Button
               label="Export"
               icon="share-outline"

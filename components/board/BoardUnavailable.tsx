@@ -10,7 +10,7 @@ type Props = {isLoading: boolean};
 export default function BoardUnavailable({isLoading}: Props) {
   return (
     <SafeView className="flex-1 bg-paper">
-      <ScreenHeader title="Board" />
+      <ScreenHeader title="Board" titleVariant="title" />
       {!isLoading && (
         <EmptyState
           icon="albums-outline"

@@ -1,5 +1,5 @@
 import difference from 'lodash/difference';
-import {Pressable} from 'react-native';
+import {Pressable, View} from 'react-native';
 
 import RowText from '@/components/common/RowText';
 import Thumbnail from '@/components/common/Thumbnail';
@@ -30,7 +30,9 @@ export default function DestinationRow({board, itemIds, onAdded}: Props) {
   const editor = useBoardEditor(board.id);
   const itemCount = (items ?? board.itemIds).length;
   const capacity = Math.max(0, MAX_BOARD_ITEMS - itemCount);
-  const newIds = difference(itemIds, board.itemIds);
+  // A selection can hold 50,000 ids, and only its start can matter here.
+  const leadingIds = itemIds.slice(0, board.itemIds.length + capacity + 1);
+  const newIds = difference(leadingIds, board.itemIds);
 
   function addItems() {
     editor.addItems(newIds.slice(0, capacity));
@@ -44,10 +46,11 @@ export default function DestinationRow({board, itemIds, onAdded}: Props) {
       onPress={addItems}
       className={`flex-row items-center gap-3 active:opacity-60 ${capacity === 0 ? 'opacity-40' : ''}`}
     >
-      <Thumbnail
-        thumbName={items?.[0]?.thumbName ?? null}
-        className="h-14 w-14"
-      />
+      <View className="h-14 w-14 bg-stone">
+        {items?.[0] && (
+          <Thumbnail thumbName={items[0].thumbName} className="flex-1" />
+        )}
+      </View>
       <RowText
         label={getBoardTitle(board)}
         description={

@@ -34,10 +34,12 @@ export default function EditorPane({content: {board, items}, notices}: Props) {
         <View className="px-5 pb-5 pt-3">
           <BoardOptions board={board} onChange={editor.setFields} />
           <BoardNotices notices={notices} />
-          <View className="flex-row flex-wrap items-center justify-between pt-1">
-            <SectionLabel>
-              {formatCount(items.length, 'photo') + reorderHint}
-            </SectionLabel>
+          <View className="flex-row items-center pt-1">
+            <View className="flex-1">
+              <SectionLabel>
+                {formatCount(items.length, 'photo') + reorderHint}
+              </SectionLabel>
+            </View>
             <Button
               label="Add photos"
               variant="link"

@@ -2,7 +2,7 @@ import {parse as parseFont} from 'opentype.js';
 
 import {formatDateRange} from '@/services/boards/text/dateRange';
 import {fitCaption} from '@/services/boards/text/fitCaption';
-import {wrapText} from '@/services/boards/text/fitText';
+import {truncateText, wrapText} from '@/services/boards/text/fitText';
 import {measureText} from '@/services/boards/text/measureText';
 
 import {readInterFile} from '../../support/boardFixtures';
@@ -64,6 +64,12 @@ describe('fitCaption', () => {
     };
     expect(fitCaption(place, FONT, getWidthFor('Trond…'))).toBe('Trond…');
   });
+});
+
+test('truncateText ends at a whole word', () => {
+  expect(truncateText('Timber kitchen', FONT, getWidthFor('Timber kit…'))).toBe(
+    'Timber…',
+  );
 });
 
 describe('wrapText', () => {

@@ -25,6 +25,14 @@ function takePrefix(text: string, font: Font, maxWidth: number): string {
   return text.slice(0, length);
 }
 
+/** Keeps a partial word that is most of `prefix`, but never part of a number. */
+function dropPartialWord(prefix: string, text: string): string {
+  const spaceIndex = text.lastIndexOf(' ', prefix.length);
+  const splitsNumber = /\d/.test(text.charAt(prefix.length));
+  const minLength = splitsNumber ? 1 : prefix.length / 2;
+  return spaceIndex >= minLength ? prefix.slice(0, spaceIndex) : prefix;
+}
+
 /** Empty when not even one character fits before the ellipsis. */
 export function truncateText(
   text: string,
@@ -33,12 +41,7 @@ export function truncateText(
 ): string {
   if (measureText(text, font) <= maxWidth) return text;
   const prefix = takePrefix(text, font, maxWidth - measureText(ELLIPSIS, font));
-  // A number is dropped whole, because "19…" would read as a different year.
-  const splitsNumber = /\d/.test(text.charAt(prefix.length));
-  const kept = (splitsNumber ? prefix.replace(/ \d+$/, '') : prefix).replace(
-    TRAILING_SEPARATORS,
-    '',
-  );
+  const kept = dropPartialWord(prefix, text).replace(TRAILING_SEPARATORS, '');
   return kept === '' ? '' : kept + ELLIPSIS;
 }
 

@@ -16,7 +16,7 @@ export default function ConflictNotice({item}: Props) {
   return (
     <Card>
       <View className="flex-row gap-3 py-3.5">
-        <Icon name="git-compare-outline" tone="accent" />
+        <Icon name="swap-horizontal-outline" tone="accent" />
         <View className="flex-1 gap-1">
           <AppText role="heading" variant="strong">
             Also edited on another device

@@ -11,7 +11,7 @@ export default function SyncReminder() {
   if (!reminder) return null;
 
   return (
-    <View className="flex-row items-center border-b border-rule bg-sheet py-1 pl-5 pr-2">
+    <View className="flex-row items-center border-t border-rule bg-sheet py-1 pl-5 pr-2">
       <AppText variant="note" tone="soft" className="flex-1 py-1">
         {reminder.message}
       </AppText>

@@ -21,7 +21,7 @@ const BENEFITS = [
     description: 'Originals too, exactly as you took them.',
   },
   {
-    icon: 'git-merge-outline',
+    icon: 'layers-outline',
     label: 'Joining loses nothing',
     description: 'An archive that is already there is merged with this one.',
   },

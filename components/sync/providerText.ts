@@ -7,7 +7,7 @@ export const PROVIDER_TEXT = {
       'Sign in to the same Apple Account on each device and set up sync there too.',
     connectLabel: 'Use iCloud Drive',
     changeLabel: 'Reconnect',
-    restoreLabel: 'From iCloud Drive',
+    restoreLabel: 'iCloud Drive',
   },
   directory: {
     introduction:
@@ -16,6 +16,6 @@ export const PROVIDER_TEXT = {
       'Choose a folder that your cloud app keeps in sync, and the same one on each device. A folder that is only on this device is not a backup.',
     connectLabel: 'Choose folder',
     changeLabel: 'Change folder',
-    restoreLabel: 'From your sync folder',
+    restoreLabel: 'Sync folder',
   },
 };

@@ -22,7 +22,8 @@ export const STATUS_TITLES: Record<SyncStatus['state'], string> = {
 const PAUSE_MESSAGES: Record<PauseReason, string> = {
   full: 'The sync folder is full.',
   offline: 'You are offline.',
-  signedOut: 'You are signed out of the cloud account that holds your archive.',
+  signedOut:
+    'You are signed out of your cloud storage. Sign in, or reconnect it.',
   directoryGone: 'The sync folder is gone. Choose it again.',
   deviceFull: 'This device is low on space.',
   error: 'Something could not be read or saved.',

@@ -55,8 +55,9 @@ export async function uploadFiles(
 }
 
 /** Uploads what the store lacks of the items whose records it already has. */
-export function uploadRemainingMedia(run: SyncRun): Promise<void> {
-  return transferMedia(run, 'upload', async rows => {
+export async function uploadRemainingMedia(run: SyncRun): Promise<void> {
+  if (run.result.isStoreFull) return;
+  await transferMedia(run, 'upload', async rows => {
     await uploadFiles(run, rows);
     return !run.result.isStoreFull;
   });

@@ -69,7 +69,7 @@ test.each([
   ['offline', 'You are offline.'],
   [
     'signed out',
-    'You are signed out of the cloud account that holds your archive.',
+    'You are signed out of your cloud storage. Sign in, or reconnect it.',
   ],
   ['folder gone', 'The sync folder is gone. Choose it again.'],
 ])(

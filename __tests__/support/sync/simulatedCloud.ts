@@ -49,7 +49,8 @@ export function createSimulatedCloud(random: Random) {
   ) {
     copyEntry(files, view, path);
     if (isReliable || !files.has(path)) return;
-    if (random.nextBoolean(0.12)) view.set(path, truncateText(files.get(path)));
+    const isTorn = random.nextBoolean(0.12);
+    if (isTorn) view.set(path, truncateText(files.get(path)));
     else if (random.nextBoolean(0.12)) view.placeholderPaths.add(path);
   }
 

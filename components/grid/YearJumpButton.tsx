@@ -25,7 +25,7 @@ export default function YearJumpButton({list, yearStarts}: Props) {
     <>
       <IconButton
         label={LABEL}
-        icon="calendar-clear-outline"
+        icon="calendar-outline"
         tone="soft"
         onPress={() => setIsOpen(true)}
       />

@@ -6,6 +6,10 @@ import type {ItemQuery} from '@/services/archive/itemQuery';
 export function openCollection(title: string, scope: ItemQuery): void {
   router.navigate({
     pathname: '/collection',
-    params: {title, scope: JSON.stringify(scope)},
+    // `useLocalSearchParams` decodes again, which would alter a typed "%20".
+    params: {
+      title: encodeURIComponent(title),
+      scope: encodeURIComponent(JSON.stringify(scope)),
+    },
   });
 }

@@ -21,10 +21,14 @@ export function useScrollAnchor(
   const anchorRef = useRef<CellPosition | null>(null);
 
   const scrollToAnchor = useEffectEvent(() => {
+    if (!list || list.getAbsoluteLastScrollOffset() <= 0) return;
     const anchor = anchorRef.current;
-    if (!anchor) return list?.scrollToTop({animated: false});
-    const index = findRowIndex(layout.rows, anchor.itemIndex);
-    void list?.scrollToIndex({index, viewOffset: -anchor.y, animated: false});
+    // Unlike `scrollToTop`, this pauses FlashList's own offset correction.
+    void list.scrollToIndex({
+      index: anchor ? findRowIndex(layout.rows, anchor.itemIndex) : 0,
+      viewOffset: anchor ? -anchor.y : 0,
+      animated: false,
+    });
   });
 
   useLayoutEffect(() => {

@@ -1,0 +1,47 @@
+/** Search and filters computed from the records alone, with no index. */
+
+import {getTagLabel, listFilingLabels} from '@/services/archive/filing';
+import {isActiveItem} from '@/services/archive/items';
+import {listProjects} from '@/services/archive/projects';
+import {findRecords} from '@/services/archive/recordRows';
+import {getSettings} from '@/services/archive/settingsRecord';
+import {hideDisabledFields} from '@/services/archive/visibleFields';
+import {foldText} from '@/utils/foldText';
+
+const splitWords = text => foldText(text).match(/\w+/g) ?? [];
+
+function listItemWords(item, projects) {
+  const texts = [
+    ...listFilingLabels(item),
+    ...item.tags.map(getTagLabel),
+    projects.find(project => project.id === item.projectId)?.name,
+    item.title,
+    item.author,
+    item.year,
+    item.placeName,
+    item.note,
+    item.recognisedText,
+  ];
+  return splitWords(texts.join(' '));
+}
+
+/** Returns a function from a query of Latin words to the matching items. */
+export async function loadReferenceModel({db}) {
+  const {enabledFields} = await getSettings(db);
+  const projects = await listProjects(db);
+  const items = (await findRecords(db, 'item')).filter(isActiveItem);
+
+  return ({text = '', minRating = 0}) =>
+    items.filter(item => {
+      const words = listItemWords(
+        hideDisabledFields(item, enabledFields),
+        projects,
+      );
+      return (
+        item.rating >= minRating &&
+        splitWords(text).every(prefix =>
+          words.some(word => word.startsWith(prefix)),
+        )
+      );
+    });
+}

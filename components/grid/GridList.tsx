@@ -2,13 +2,10 @@ import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
 import {memo} from 'react';
 import {Keyboard, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 
 import SafeView from '@/components/common/SafeView';
-import {useGridList} from '@/hooks/browse/useGridList';
-import type {GridResults} from '@/services/browse/gridItems';
+import {useGridList, type GridListOptions} from '@/hooks/browse/useGridList';
 import type {GridRow} from '@/services/browse/gridRows';
-import type {Selection} from '@/services/browse/selection';
 
 import CellRow from './CellRow';
 import MonthHeader from './MonthHeader';
@@ -17,31 +14,27 @@ import YearJumpButton from './YearJumpButton';
 import YearScrubber from './YearScrubber';
 
 const MIN_SCRUBBER_ROW_COUNT = 30;
-const FILL_PARENT = {flex: 1};
 const FOOTER = <SafeView edges={['bottom']} />;
 
 const getRowKind = (row: GridRow) => row.kind;
 
-type Props = {
-  results: GridResults;
-  selectedIds?: Selection;
-  onChangeSelection?: (selection: Selection) => void;
-  onPressItem: (itemId: string) => void;
-  onLongPressItem?: (itemId: string) => void;
-};
+type Props = GridListOptions & {onLongPressItem?: (itemId: string) => void};
 
-function GridList({onChangeSelection, ...cellProps}: Props) {
-  const {results, selectedIds} = cellProps;
-  const {list, setList, layout, scrubberRef, ...grid} = useGridList(
-    results,
-    selectedIds,
-    onChangeSelection,
-  );
+function GridList(props: Props) {
+  const {results, selectedIds, onChangeSelection, onLongPressItem} = props;
+  const {list, setList, layout, scrubberRef, ...grid} = useGridList(props);
 
   function renderRow({item: row, index, target}: ListRenderItemInfo<GridRow>) {
     if (row.kind === 'cells') {
       return (
-        <CellRow row={row} columnCount={layout.columnCount} {...cellProps} />
+        <CellRow
+          results={results}
+          row={row}
+          columnCount={layout.columnCount}
+          selectedIds={selectedIds}
+          onPressItem={grid.pressItem}
+          onLongPressItem={onLongPressItem}
+        />
       );
     }
     const isSticky = target === 'StickyHeader';
@@ -66,22 +59,20 @@ function GridList({onChangeSelection, ...cellProps}: Props) {
     <View className="flex-1 overflow-hidden bg-sheet">
       <GestureDetector gesture={grid.gesture} touchAction="pan-y">
         <View collapsable={false} className="flex-1">
-          <Animated.View style={[FILL_PARENT, grid.pinchStyle]}>
-            <FlashList
-              ref={setList}
-              data={layout.rows}
-              renderItem={renderRow}
-              keyExtractor={grid.getRowKey}
-              getItemType={getRowKind}
-              stickyHeaderIndices={layout.headerIndexes}
-              ListFooterComponent={FOOTER}
-              onScroll={grid.handleScroll}
-              scrollEnabled={grid.isScrollEnabled}
-              showsVerticalScrollIndicator={false}
-              onScrollBeginDrag={() => Keyboard.dismiss()}
-              keyboardShouldPersistTaps="handled"
-            />
-          </Animated.View>
+          <FlashList
+            ref={setList}
+            data={layout.rows}
+            renderItem={renderRow}
+            keyExtractor={grid.getRowKey}
+            getItemType={getRowKind}
+            stickyHeaderIndices={layout.headerIndexes}
+            ListFooterComponent={FOOTER}
+            onScroll={grid.handleScroll}
+            scrollEnabled={grid.isScrollEnabled}
+            showsVerticalScrollIndicator={false}
+            onScrollBeginDrag={() => Keyboard.dismiss()}
+            keyboardShouldPersistTaps="handled"
+          />
         </View>
       </GestureDetector>
       {list && layout.rows.length >= MIN_SCRUBBER_ROW_COUNT && (

@@ -9,14 +9,7 @@ const AUTOSCROLL_MARGIN = 60;
 const AUTOSCROLL_INTERVAL_MS = 32;
 const AUTOSCROLL_RATE = 0.5;
 
-type DragOptions = {
-  list: GridListHandle;
-  layout: GridLayout;
-  startPoint: Point;
-  initialSelection: Selection;
-  onChange: (selection: Selection) => void;
-};
-
+export type DragOrigin = {point: Point; selection: Selection};
 export type DragSelection = ReturnType<typeof startDragSelection>;
 
 /** Scrolls faster the deeper `y` is into the top or bottom margin. */
@@ -30,10 +23,14 @@ function autoscrollList(list: GridListHandle, y: number) {
   list.scrollToOffset({offset: Math.max(0, offset), animated: false});
 }
 
-export function startDragSelection(options: DragOptions) {
-  const {list, layout, startPoint, initialSelection, onChange} = options;
-  const startCell = findCellAt(list, layout, startPoint);
-  let point = startPoint;
+export function startDragSelection(
+  list: GridListHandle,
+  layout: GridLayout,
+  origin: DragOrigin,
+  onChange: (selection: Selection) => void,
+) {
+  const startCell = findCellAt(list, layout, origin.point);
+  let point = origin.point;
   let resultIds: string[] | null = null;
   let endIndex: number | null = null;
 
@@ -43,7 +40,7 @@ export function startDragSelection(options: DragOptions) {
     if (endCell.itemIndex === endIndex) return;
     endIndex = endCell.itemIndex;
     onChange(
-      toggleRange(initialSelection, resultIds, startCell.itemIndex, endIndex),
+      toggleRange(origin.selection, resultIds, startCell.itemIndex, endIndex),
     );
   }
 

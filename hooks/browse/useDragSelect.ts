@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 
 import {runAction} from '@/hooks/feedback';
@@ -8,7 +8,11 @@ import {listItemIds} from '@/services/archive/timeline';
 import type {GridLayout} from '@/services/browse/gridRows';
 import type {Selection} from '@/services/browse/selection';
 
-import {startDragSelection, type DragSelection} from './dragSelection';
+import {
+  startDragSelection,
+  type DragOrigin,
+  type DragSelection,
+} from './dragSelection';
 import type {GridListHandle, Point} from './gridGeometry';
 
 const ACTIVATION_RANGE: [number, number] = [-10, 10];
@@ -25,24 +29,20 @@ type Options = {
 export function useDragSelect(options: Options) {
   const {list, layout, query, selectedIds, onChangeSelection} = options;
   const {archive} = useServices();
-  const startPointRef = useRef<Point>({x: 0, y: 0});
+  const originRef = useRef<DragOrigin | null>(null);
   const dragRef = useRef<DragSelection | null>(null);
 
   useEffect(() => () => dragRef.current?.stop(), []);
 
-  function recordStartPoint({x, y}: Point) {
-    startPointRef.current = {x, y};
+  // At touch down, so that a long press before the drag does not invert it.
+  function recordOrigin({x, y}: Point) {
+    originRef.current = {point: {x, y}, selection: selectedIds ?? new Set()};
   }
 
   function startDrag() {
-    if (!list || !selectedIds || !onChangeSelection) return;
-    const drag = startDragSelection({
-      list,
-      layout,
-      startPoint: startPointRef.current,
-      initialSelection: selectedIds,
-      onChange: onChangeSelection,
-    });
+    const origin = originRef.current;
+    if (!list || !origin || !onChangeSelection) return;
+    const drag = startDragSelection(list, layout, origin, onChangeSelection);
     dragRef.current = drag;
     runAction('Those references could not be selected', async () =>
       drag.setResultIds(await listItemIds(archive, query)),
@@ -50,9 +50,18 @@ export function useDragSelect(options: Options) {
   }
 
   const moveDrag = ({x, y}: Point) => dragRef.current?.moveTo({x, y});
-  const stopDrag = () => dragRef.current?.stop();
 
-  return Gesture.Pan()
+  function stopDrag() {
+    dragRef.current?.stop();
+    // A mouse drag ends with a click on its first cell, within this task.
+    setTimeout(() => {
+      dragRef.current = null;
+    });
+  }
+
+  const isDragging = useCallback(() => dragRef.current !== null, []);
+
+  const gesture = Gesture.Pan()
     .enabled(selectedIds !== undefined && onChangeSelection !== undefined)
     .runOnJS(true)
     .maxPointers(1)
@@ -62,4 +71,6 @@ export function useDragSelect(options: Options) {
     .onStart(startDrag)
     .onUpdate(moveDrag)
     .onFinalize(stopDrag);
+
+  return {gesture, isDragging};
 }

@@ -16,12 +16,20 @@ import type {ScrubberHandle} from './useScrubber';
 // The first cell that is clear of the sticky month header.
 const DEFAULT_ANCHOR_POINT = {x: 0, y: 100};
 
+export type GridListOptions = {
+  results: GridResults;
+  selectedIds?: Selection;
+  onChangeSelection?: (selection: Selection) => void;
+  onPressItem: (itemId: string) => void;
+};
+
 /** The rows, gestures and scroll position of a grid. */
-export function useGridList(
-  {query, months}: GridResults,
-  selectedIds?: Selection,
-  onChangeSelection?: (selection: Selection) => void,
-) {
+export function useGridList({
+  results: {query, months},
+  selectedIds,
+  onChangeSelection,
+  onPressItem,
+}: GridListOptions) {
   const [list, setList] = useState<GridListHandle | null>(null);
   const scrubberRef = useRef<ScrubberHandle>(null);
   const {columnCount} = useGridColumns();
@@ -32,7 +40,7 @@ export function useGridList(
   const queryHash = hashKey([query]);
   const anchorAt = useScrollAnchor(list, layout, queryHash);
   const pinch = usePinchColumns(anchorAt);
-  const dragGesture = useDragSelect({
+  const {gesture: dragGesture, isDragging} = useDragSelect({
     list,
     layout,
     query,
@@ -50,6 +58,13 @@ export function useGridList(
     [columnCount, queryHash],
   );
 
+  const pressItem = useCallback(
+    (itemId: string) => {
+      if (!isDragging()) onPressItem(itemId);
+    },
+    [isDragging, onPressItem],
+  );
+
   function handleScroll() {
     anchorAt(DEFAULT_ANCHOR_POINT);
     scrubberRef.current?.reportScroll();
@@ -61,9 +76,9 @@ export function useGridList(
     scrubberRef,
     layout,
     getRowKey,
+    pressItem,
     handleScroll,
     gesture: Gesture.Race(pinch.gesture, dragGesture),
-    pinchStyle: pinch.style,
     // Android's scroll view would otherwise take over and cancel the pinch.
     isScrollEnabled: !pinch.isPinching,
   };

@@ -67,7 +67,7 @@ export function useDragSelect(options: Options) {
     .maxPointers(1)
     .activeOffsetX(ACTIVATION_RANGE)
     .failOffsetY(ACTIVATION_RANGE)
-    .onBegin(recordStartPoint)
+    .onBegin(recordOrigin)
     .onStart(startDrag)
     .onUpdate(moveDrag)
     .onFinalize(stopDrag);

@@ -18,10 +18,12 @@ import {
   itemTags,
   projectIndex,
 } from './schema/browse';
+import {computeSignature} from './searchSignature';
 import {
   buildItemSearchText,
   buildProjectSearchText,
   FIELD_MARKERS,
+  listTokens,
 } from './searchText';
 
 function listTermIds({tags}: Item, facet: TagFacet): string[] | null {
@@ -30,13 +32,15 @@ function listTermIds({tags}: Item, facet: TagFacet): string[] | null {
 }
 
 function toIndexRow(item: Item): typeof itemIndex.$inferInsert {
+  const searchText = buildItemSearchText(item);
   return {
     ...item,
     itemId: item.id,
     month: item.capturedAt.slice(0, 7),
     // The import time orders shots taken within one second.
     sortKey: item.capturedAt.slice(8, 19) + item.importedAt.slice(11, 23),
-    searchText: buildItemSearchText(item),
+    searchText,
+    searchSignature: computeSignature(listTokens(searchText)),
     author: item.author?.trim() || null,
     materials: listTermIds(item, 'material'),
     concepts: listTermIds(item, 'concept'),

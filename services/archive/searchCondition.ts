@@ -3,6 +3,7 @@
 import {and, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 
 import {disabledFields, itemIndex, projectIndex} from './schema/browse';
+import {computeSignature} from './searchSignature';
 import {parseSearchWords} from './searchText';
 
 function escapeGlob(token: string): string {
@@ -32,8 +33,10 @@ function buildWordCondition(tokens: string[]): SQL {
   const projectIds = sql`(
     SELECT ${projectIndex.projectId} FROM ${projectIndex}
     WHERE ${buildTextMatch(projectIndex.searchText, tokens)})`;
+  const missingBits = sql`~${itemIndex.searchSignature} & ${computeSignature(tokens)}`;
   // EXISTS is evaluated once, and saves a lookup per row when it is false.
-  return sql`(${buildTextMatch(itemIndex.searchText, tokens)}
+  return sql`(
+    NOT (${missingBits}) AND ${buildTextMatch(itemIndex.searchText, tokens)}
     OR (EXISTS ${projectIds} AND ${itemIndex.projectId} IN ${projectIds}))`;
 }
 

@@ -84,6 +84,10 @@ export function buildProjectSearchText(project: Project): string {
   return markTokens(FIELD_MARKERS.project, project.name);
 }
 
+export function listTokens(searchText: string): string[] {
+  return searchText.match(/[^\sA-Z]+/g) ?? [];
+}
+
 /** The tokens of each word in `query`. A word's tokens must match in a row. */
 export function parseSearchWords(query: string): string[][] {
   return uniq(query.split(/\s+/))

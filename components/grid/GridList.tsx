@@ -14,6 +14,7 @@ import YearJumpButton from './YearJumpButton';
 import YearScrubber from './YearScrubber';
 
 const MIN_SCRUBBER_ROW_COUNT = 30;
+const DRAW_DISTANCE = 250;
 const FOOTER = <SafeView edges={['bottom']} />;
 
 const getRowKind = (row: GridRow) => row.kind;
@@ -65,6 +66,7 @@ function GridList(props: Props) {
             renderItem={renderRow}
             keyExtractor={grid.getRowKey}
             getItemType={getRowKind}
+            drawDistance={DRAW_DISTANCE}
             stickyHeaderIndices={layout.headerIndexes}
             ListFooterComponent={FOOTER}
             onScroll={grid.handleScroll}

@@ -1,4 +1,4 @@
-import {useEffectEvent, useLayoutEffect, useRef} from 'react';
+import {useLayoutEffect, useRef} from 'react';
 
 import {findRowIndex, type GridLayout} from '@/services/browse/gridRows';
 
@@ -8,6 +8,9 @@ import {
   type GridListHandle,
   type Point,
 } from './gridGeometry';
+
+const isScrolled = (list: GridListHandle) =>
+  list.getAbsoluteLastScrollOffset() > 0;
 
 /**
  * Scrolls to the top for a new query, and keeps the anchor cell at its height
@@ -19,26 +22,27 @@ export function useScrollAnchor(
   queryHash: string,
 ) {
   const anchorRef = useRef<CellPosition | null>(null);
+  const previousRef = useRef({queryHash, columnCount: layout.columnCount});
 
-  const scrollToAnchor = useEffectEvent(() => {
-    if (!list || list.getAbsoluteLastScrollOffset() <= 0) return;
+  useLayoutEffect(() => {
+    const {rows, columnCount} = layout;
+    const previous = previousRef.current;
+    previousRef.current = {queryHash, columnCount};
+    if (queryHash !== previous.queryHash) anchorRef.current = null;
+    else if (columnCount === previous.columnCount) return;
+    if (!list || !isScrolled(list)) return;
+
     const anchor = anchorRef.current;
     // Unlike `scrollToTop`, this pauses FlashList's own offset correction.
     void list.scrollToIndex({
-      index: anchor ? findRowIndex(layout.rows, anchor.itemIndex) : 0,
+      index: anchor ? findRowIndex(rows, anchor.itemIndex) : 0,
       viewOffset: anchor ? -anchor.y : 0,
       animated: false,
     });
-  });
-
-  useLayoutEffect(() => {
-    anchorRef.current = null;
-  }, [queryHash]);
-
-  useLayoutEffect(() => scrollToAnchor(), [queryHash, layout.columnCount]);
+  }, [list, layout, queryHash]);
 
   return function anchorAt(point: Point) {
-    const isScrolled = list !== null && list.getAbsoluteLastScrollOffset() > 0;
-    anchorRef.current = isScrolled ? findCellAt(list, layout, point) : null;
+    anchorRef.current =
+      list && isScrolled(list) ? findCellAt(list, layout, point) : null;
   };
 }

@@ -11,7 +11,7 @@ type Props = {itemCount: number};
 export default function BrowseFooter({itemCount}: Props) {
   return (
     <SafeView edges={['bottom']} className="border-t border-rule bg-paper">
-      <View className="flex-row flex-wrap items-center justify-end gap-2 px-3 py-3 min-[350px]:px-5">
+      <View className="flex-row flex-wrap items-center justify-end gap-1 px-2.5 py-3 min-[350px]:gap-2 min-[350px]:px-5">
         <View
           accessible
           role="group"

@@ -2,6 +2,7 @@ import isEmpty from 'lodash/isEmpty';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import AppText from '@/components/common/AppText';
 import EmptyState from '@/components/common/EmptyState';
 import SafeView from '@/components/common/SafeView';
 import ScreenHeader from '@/components/common/ScreenHeader';
@@ -50,10 +51,19 @@ export default function CollectionScreen({
   return (
     <ScreenFocusProvider>
       <SafeView edges={['top', 'left', 'right']} className="flex-1 bg-paper">
-        <ScreenHeader title={title}>
+        <ScreenHeader>
           {headerButton}
           <SelectButton fillClassName="bg-sheet" />
         </ScreenHeader>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          className="px-5"
+        >
+          {title}
+        </AppText>
         <ResultSummary query={query}>
           {activeQuery.text !== undefined && (
             <RemovableChip
@@ -62,7 +72,7 @@ export default function CollectionScreen({
             />
           )}
         </ResultSummary>
-        <View className="mt-1 flex-1 bg-sheet">
+        <View className="flex-1 bg-sheet">
           <SelectableGrid query={query} emptyState={emptyState} />
         </View>
         {isSelecting && <SelectionBar scope={scope} />}

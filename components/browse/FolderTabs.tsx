@@ -21,7 +21,7 @@ export default function FolderTabs({
             className={`min-h-11 flex-1 items-center justify-center rounded-t-tab active:opacity-60 ${isActive ? 'bg-sheet' : 'bg-stone'}`}
           >
             <AppText
-              variant={isActive ? 'strong' : 'control'}
+              variant="control"
               tone={isActive ? 'ink' : 'soft'}
               numberOfLines={1}
               adjustsFontSizeToFit

@@ -1,5 +1,5 @@
 import times from 'lodash/times';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {useRowItems} from '@/hooks/browse/useRowItems';
 import type {GridResults} from '@/services/browse/gridItems';
@@ -7,6 +7,8 @@ import type {GridRow} from '@/services/browse/gridRows';
 import type {Selection} from '@/services/browse/selection';
 
 import ItemCell from './ItemCell';
+
+const MIN_LABELLED_CELL_WIDTH = 80;
 
 type Props = {
   results: GridResults;
@@ -26,6 +28,7 @@ export default function CellRow({
   onLongPressItem,
 }: Props) {
   const items = useRowItems(results, row);
+  const cellWidth = useWindowDimensions().width / columnCount;
 
   // Keyed by column, so that a recycled row reuses its image views.
   function renderCell(columnIndex: number) {
@@ -38,6 +41,7 @@ export default function CellRow({
       <ItemCell
         key={columnIndex}
         item={item}
+        isCompact={cellWidth < MIN_LABELLED_CELL_WIDTH}
         isSelected={selectedIds?.has(item.id)}
         onPress={onPressItem}
         onLongPress={onLongPressItem}

@@ -13,6 +13,8 @@ import {usePinchColumns} from './usePinchColumns';
 import {useScrollAnchor} from './useScrollAnchor';
 import type {ScrubberHandle} from './useScrubber';
 
+const TOP_ROW_COUNT = 24;
+
 // The first cell that is clear of the sticky month header.
 const DEFAULT_ANCHOR_POINT = {x: 0, y: 100};
 
@@ -48,12 +50,13 @@ export function useGridList({
     onChangeSelection,
   });
 
-  // FlashList holds the first visible key still. That must not apply across
-  // queries or column counts, nor hide a month that is added at the top.
+  // FlashList holds the first visible key still, which must not apply across
+  // queries or column counts. The top rows are keyed by index, so a new month
+  // shows at once and they keep their views while a search is typed.
   const getRowKey = useCallback(
-    ({kind, month, monthOffset}: GridRow, rowIndex: number) =>
-      rowIndex === 0
-        ? 'first'
+    ({kind, kindIndex, month, monthOffset}: GridRow, rowIndex: number) =>
+      rowIndex < TOP_ROW_COUNT
+        ? `${kind} ${kindIndex}`
         : `${month} ${monthOffset} ${kind} ${columnCount} ${queryHash}`,
     [columnCount, queryHash],
   );

@@ -1,3 +1,4 @@
+import meanBy from 'lodash/meanBy';
 import {useState} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 
@@ -11,6 +12,12 @@ export function usePinchColumns(anchorAt: (point: Point) => void) {
   const {columnCounts, densityIndex, setDensityIndex} = useGridColumns();
   const [isPinching, setIsPinching] = useState(false);
 
+  function beginPinch(touches: Point[]) {
+    if (touches.length < 2) return;
+    setIsPinching(true);
+    anchorAt({x: meanBy(touches, 'x'), y: meanBy(touches, 'y')});
+  }
+
   function stepDensity(scale: number) {
     if (Math.max(scale, 1 / scale) < MIN_STEP_SCALE) return;
     const nextIndex = densityIndex + (scale > 1 ? -1 : 1);
@@ -19,8 +26,7 @@ export function usePinchColumns(anchorAt: (point: Point) => void) {
 
   const gesture = Gesture.Pinch()
     .runOnJS(true)
-    .onTouchesDown(({numberOfTouches}) => setIsPinching(numberOfTouches > 1))
-    .onStart(({focalX, focalY}) => anchorAt({x: focalX, y: focalY}))
+    .onTouchesDown(({allTouches}) => beginPinch(allTouches))
     .onEnd(({scale}) => stepDensity(scale))
     .onFinalize(() => setIsPinching(false));
 

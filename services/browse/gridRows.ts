@@ -6,6 +6,8 @@ import type {MonthCount} from '@/services/archive/timeline';
 
 export type GridRow = {
   kind: 'header' | 'cells';
+  /** The index of the row among rows of its kind. */
+  kindIndex: number;
   month: string;
   /** The index of the row's first item in all results. */
   itemIndex: number;
@@ -39,10 +41,18 @@ export function buildGridLayout(
       yearStarts.push({year, rowIndex: rows.length});
     }
     headerIndexes.push(rows.length);
-    rows.push({kind: 'header', month, itemIndex, monthOffset: 0, itemCount});
+    rows.push({
+      kind: 'header',
+      kindIndex: headerIndexes.length - 1,
+      month,
+      itemIndex,
+      monthOffset: 0,
+      itemCount,
+    });
     for (let offset = 0; offset < itemCount; offset += columnCount) {
       rows.push({
         kind: 'cells',
+        kindIndex: rows.length - headerIndexes.length,
         month,
         itemIndex: itemIndex + offset,
         monthOffset: offset,

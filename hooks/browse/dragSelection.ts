@@ -1,4 +1,4 @@
-/** One drag across the grid, from the finger's first cell to its current one. */
+/** Selects the range from a finger's first cell to its current one. */
 
 import {toggleRange, type Selection} from '@/services/browse/selection';
 import type {GridLayout} from '@/services/browse/gridRows';
@@ -9,8 +9,20 @@ const AUTOSCROLL_MARGIN = 60;
 const AUTOSCROLL_INTERVAL_MS = 32;
 const AUTOSCROLL_RATE = 0.5;
 
-export type DragOrigin = {point: Point; selection: Selection};
-export type DragSelection = ReturnType<typeof startDragSelection>;
+/** The state of the grid at touch down. */
+type DragOrigin = {
+  list: GridListHandle;
+  layout: GridLayout;
+  selection: Selection;
+  onChange: (selection: Selection) => void;
+};
+
+type Drag = DragOrigin & {
+  point: Point;
+  startIndex: number;
+  endIndex?: number;
+  resultIds?: string[];
+};
 
 /** Scrolls faster the deeper `y` is into the top or bottom margin. */
 function autoscrollList(list: GridListHandle, y: number) {
@@ -23,41 +35,54 @@ function autoscrollList(list: GridListHandle, y: number) {
   list.scrollToOffset({offset: Math.max(0, offset), animated: false});
 }
 
-export function startDragSelection(
-  list: GridListHandle,
-  layout: GridLayout,
-  origin: DragOrigin,
-  onChange: (selection: Selection) => void,
-) {
-  const startCell = findCellAt(list, layout, origin.point);
-  let point = origin.point;
-  let resultIds: string[] | null = null;
-  let endIndex: number | null = null;
+function updateSelection(drag: Drag) {
+  const {list, layout, point, selection, resultIds, startIndex} = drag;
+  const endIndex = findCellAt(list, layout, point)?.itemIndex;
+  if (!resultIds || endIndex === undefined || endIndex === drag.endIndex)
+    return;
+  drag.endIndex = endIndex;
+  drag.onChange(toggleRange(selection, resultIds, startIndex, endIndex));
+}
 
-  function updateSelection() {
-    const endCell = findCellAt(list, layout, point);
-    if (!resultIds || !startCell || !endCell) return;
-    if (endCell.itemIndex === endIndex) return;
-    endIndex = endCell.itemIndex;
-    onChange(
-      toggleRange(origin.selection, resultIds, startCell.itemIndex, endIndex),
-    );
-  }
-
-  const timer = setInterval(() => {
-    autoscrollList(list, point.y);
-    updateSelection();
-  }, AUTOSCROLL_INTERVAL_MS);
+export function createDragSelector() {
+  let currentDrag: Drag | null = null;
+  let timer: ReturnType<typeof setInterval> | undefined;
+  let isActive = false;
 
   return {
-    setResultIds(itemIds: string[]) {
-      resultIds = itemIds;
-      updateSelection();
+    isDragging: () => isActive,
+
+    /** At touch down, so that a long press before the drag does not invert it. */
+    prepareDrag(origin: DragOrigin, point: Point) {
+      const cell = findCellAt(origin.list, origin.layout, point);
+      currentDrag = cell && {...origin, point, startIndex: cell.itemIndex};
     },
-    moveTo(nextPoint: Point) {
-      point = nextPoint;
-      updateSelection();
+
+    async startDrag(listResultIds: () => Promise<string[]>) {
+      const drag = currentDrag;
+      if (!drag) return;
+      isActive = true;
+      timer = setInterval(() => {
+        autoscrollList(drag.list, drag.point.y);
+        updateSelection(drag);
+      }, AUTOSCROLL_INTERVAL_MS);
+      drag.resultIds = await listResultIds();
+      updateSelection(drag);
     },
-    stop: () => clearInterval(timer),
+
+    moveDrag(point: Point) {
+      if (!currentDrag) return;
+      currentDrag.point = point;
+      updateSelection(currentDrag);
+    },
+
+    stopDrag() {
+      clearInterval(timer);
+      currentDrag = null;
+      // A mouse drag ends with a click on its first cell, within this task.
+      setTimeout(() => {
+        isActive = false;
+      });
+    },
   };
 }

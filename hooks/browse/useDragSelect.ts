@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef} from 'react';
+import {useEffect, useState} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 
 import {runAction} from '@/hooks/feedback';
@@ -8,11 +8,7 @@ import {listItemIds} from '@/services/archive/timeline';
 import type {GridLayout} from '@/services/browse/gridRows';
 import type {Selection} from '@/services/browse/selection';
 
-import {
-  startDragSelection,
-  type DragOrigin,
-  type DragSelection,
-} from './dragSelection';
+import {createDragSelector} from './dragSelection';
 import type {GridListHandle, Point} from './gridGeometry';
 
 const ACTIVATION_RANGE: [number, number] = [-10, 10];
@@ -29,37 +25,23 @@ type Options = {
 export function useDragSelect(options: Options) {
   const {list, layout, query, selectedIds, onChangeSelection} = options;
   const {archive} = useServices();
-  const originRef = useRef<DragOrigin | null>(null);
-  const dragRef = useRef<DragSelection | null>(null);
+  const [selector] = useState(createDragSelector);
 
-  useEffect(() => () => dragRef.current?.stop(), []);
+  useEffect(() => () => selector.stopDrag(), [selector]);
 
-  // At touch down, so that a long press before the drag does not invert it.
-  function recordOrigin({x, y}: Point) {
-    originRef.current = {point: {x, y}, selection: selectedIds ?? new Set()};
-  }
-
-  function startDrag() {
-    const origin = originRef.current;
-    if (!list || !origin || !onChangeSelection) return;
-    const drag = startDragSelection(list, layout, origin, onChangeSelection);
-    dragRef.current = drag;
-    runAction('Those references could not be selected', async () =>
-      drag.setResultIds(await listItemIds(archive, query)),
+  function prepareDrag({x, y}: Point) {
+    if (!list || !selectedIds || !onChangeSelection) return;
+    selector.prepareDrag(
+      {list, layout, selection: selectedIds, onChange: onChangeSelection},
+      {x, y},
     );
   }
 
-  const moveDrag = ({x, y}: Point) => dragRef.current?.moveTo({x, y});
-
-  function stopDrag() {
-    dragRef.current?.stop();
-    // A mouse drag ends with a click on its first cell, within this task.
-    setTimeout(() => {
-      dragRef.current = null;
-    });
+  function startDrag() {
+    runAction('Those references could not be selected', () =>
+      selector.startDrag(() => listItemIds(archive, query)),
+    );
   }
-
-  const isDragging = useCallback(() => dragRef.current !== null, []);
 
   const gesture = Gesture.Pan()
     .enabled(selectedIds !== undefined && onChangeSelection !== undefined)
@@ -67,10 +49,10 @@ export function useDragSelect(options: Options) {
     .maxPointers(1)
     .activeOffsetX(ACTIVATION_RANGE)
     .failOffsetY(ACTIVATION_RANGE)
-    .onBegin(recordOrigin)
+    .onBegin(prepareDrag)
     .onStart(startDrag)
-    .onUpdate(moveDrag)
-    .onFinalize(stopDrag);
+    .onUpdate(({x, y}) => selector.moveDrag({x, y}))
+    .onFinalize(() => selector.stopDrag());
 
-  return {gesture, isDragging};
+  return {gesture, isDragging: selector.isDragging};
 }

@@ -11,14 +11,20 @@ import CellBadge from './CellBadge';
 
 type Props = {
   item: GridItem;
-  isCompact: boolean;
+  isCompact?: boolean;
   /** Undefined outside select mode. */
   isSelected?: boolean;
   onPress: (itemId: string) => void;
   onLongPress?: (itemId: string) => void;
 };
 
-function ItemCell({item, isCompact, isSelected, onPress, onLongPress}: Props) {
+function ItemCell({
+  item,
+  isCompact = false,
+  isSelected,
+  onPress,
+  onLongPress,
+}: Props) {
   return (
     <Pressable
       role="button"

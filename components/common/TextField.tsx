@@ -21,7 +21,7 @@ export default function TextField({
       aria-label={label}
       placeholderTextColor={palette.soft}
       cursorColor={palette.accent}
-      className={`min-h-11 min-w-0 font-regular text-[15px] text-ink outline-none placeholder:text-soft ${className}`}
+      className={`min-h-11 min-w-0 font-regular text-[15px] text-ink outline-none ${className}`}
       {...inputProps}
     />
   );

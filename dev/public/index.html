@@ -24,6 +24,11 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* Tailwind's reset would override the placeholder colour. */
+      #root :placeholder-shown,
+      #root ::placeholder {
+        color: var(--soft);
+      }
     </style>
   </head>
   <body>

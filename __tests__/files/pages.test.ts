@@ -19,7 +19,7 @@ const {PHOTOS_DIR} = process.env;
 const MIN_WORD_OVERLAP = 0.9;
 
 // The aim is 80% for each. These are floors that catch a regression.
-const MIN_SHARES = {title: 0.6, author: 0.8, year: 0.8};
+const MIN_SHARES = {title: 0.75, author: 0.8, year: 0.8};
 
 let recognizer;
 let services;

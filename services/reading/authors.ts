@@ -2,7 +2,12 @@
 
 import {foldText} from '@/utils/foldText';
 
-import {CONNECTIVES, NAME_PARTICLES, tidyPhrase} from './phrases';
+import {
+  CAPTION_SEPARATOR,
+  CONNECTIVES,
+  NAME_PARTICLES,
+  tidyPhrase,
+} from './phrases';
 import {findLifeDates} from './years';
 
 const MAX_NAME_WORD_COUNT = 6;
@@ -25,7 +30,7 @@ const NATIONALITY = /^\p{L}+(?:an|ish|ese|ch|iss|eek|i)$/iu;
 
 // Words that mark a capitalised phrase as a title or a place, not a person.
 const SUBJECT_WORD =
-  /\b(?:architectur\w*|buildings?|house|housing|haus|villa|casa|maison|palazzo|palace|hall|tower|church|chapel|cathedral|temple|museum|gallery|library|school|university|institute|pavilion|bridge|station|theat(?:re|er)|cent(?:re|er)|garden|city|town|street|chair|plan|section|elevation|model|design|works|history|modern|new|space|form|art|study|chapter|volume|series|untitled|\w{3,}(?:tions?|ism|ness|ology|scapes?))\b/;
+  /\b(?:architectur\w*|buildings?|house|housing|\w*haus|villa|casa|maison|palazzo|palace|hall|tower|church|chapel|cathedral|temple|museum|gallery|library|school|university|institute|pavilion|bridge|station|theat(?:re|er)|cent(?:re|er)|garden|city|town|street|chair|plan|section|elevation|model|design|works|history|modern|new|space|form|art|study|chapter|volume|series|untitled|\w{3,}(?:tions?|ism|ness|ology|scapes?))\b/;
 
 /** `lineIndexes` are the lines that the credit is written on. */
 export type Credit = {name: string; lineIndexes: number[]};
@@ -33,7 +38,9 @@ export type Credit = {name: string; lineIndexes: number[]};
 function isNameWord(word: string): boolean {
   const foldedWord = foldText(word);
   if (NAME_PARTICLES.has(foldedWord)) return true;
-  return /^\p{Lu}[\p{L}.'’-]*$/u.test(word) && !CONNECTIVES.has(foldedWord);
+  return (
+    /^[\p{Lu}\p{Lo}][\p{L}.'’-]*$/u.test(word) && !CONNECTIVES.has(foldedWord)
+  );
 }
 
 function hasOnlyNameWords(text: string): boolean {
@@ -81,7 +88,7 @@ function findLifeDateCredit(texts: string[], index: number): Credit | null {
   if (findLifeDates(text).length === 0) return null;
   const name = extractLeadingName(text);
   if (isNameShaped(name)) return {name, lineIndexes: [index]};
-  const nameAbove = tidyPhrase(texts[index - 1] ?? '');
+  const nameAbove = extractLeadingName(texts[index - 1] ?? '');
   if (hasOnlyNameWords(nameAbove)) {
     return {name: nameAbove, lineIndexes: [index - 1, index]};
   }
@@ -113,6 +120,6 @@ export function findCredits(texts: string[]): Credit[] {
 export function findPossibleNames(texts: string[]): string[] {
   return texts
     .filter(text => !BOILERPLATE.test(text))
-    .flatMap(text => text.split(/, | by /).map(extractLeadingName))
+    .flatMap(text => text.split(CAPTION_SEPARATOR).map(extractLeadingName))
     .filter(isNameShaped);
 }

@@ -17,6 +17,8 @@ export const CONNECTIVES = new Set(
   'a an and as at by for from in into of on or the to with'.split(' '),
 );
 
+export const CAPTION_SEPARATOR = /, | (?:by|[—–·|]) /;
+
 const LEADING_PUNCTUATION = /^[\s,.;:|·•\-–—)]+/;
 // A full stop after an initial is part of the phrase.
 const TRAILING_PUNCTUATION = /(?:[\s,;:|·•\-–—(]|(?<!\b\p{Lu})\.)+$/u;

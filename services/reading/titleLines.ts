@@ -4,12 +4,18 @@ import type {TextLine} from '@/services/capabilities/reading';
 
 import {BOILERPLATE, isNameShaped, type Credit} from './authors';
 import {estimateTypeSize} from './layout';
-import {tidyPhrase} from './phrases';
+import {CAPTION_SEPARATOR, tidyPhrase} from './phrases';
 import {findLifeDates} from './years';
+
+const SAME_SIZE_RATIO = 0.9;
+
+const FIELD_NAME = /^(?:title|project|date|year|built|completed) ?:/i;
 
 // After a preposition the year is part of the title: "Architecture since 1900".
 const TRAILING_DATE =
   /(?<!\b(?:after|before|from|in|of|since|to|until))(?:, ?| \(?)(?:(?:ca?\.|circa|about|built|designed) ?)?(?:1[4-9]|20)\d\d(?: ?[-–—/] ?\d{1,4})?\)?\.?$/i;
+const DATE_LINE =
+  /^(?:built|completed|designed|opened|circa|ca?\.)(?: in)? \d/i;
 
 export type TitleLine = TextLine & {
   typeSize: number;
@@ -26,10 +32,25 @@ function removeCredit(text: string): string {
   return rest.replace(/^(?:[^(]*\))?[,.:]? ?/, '');
 }
 
-function removeLeadingAuthor(text: string, author: string | undefined) {
-  const [firstPart = '', ...otherParts] = text.split(', ');
-  const hasAuthor = otherParts.length > 0 && tidyPhrase(firstPart) === author;
+function removeInlineAuthor(text: string, author: string | undefined): string {
+  const parts = text.split(CAPTION_SEPARATOR);
+  const otherParts = parts.filter(part => tidyPhrase(part) !== author);
+  const hasAuthor = parts.length > 1 && otherParts.length < parts.length;
   return hasAuthor ? otherParts.join(', ') : text;
+}
+
+/** "AMERICAN CITIES" in the largest type is no author if a smaller line can be. */
+function excludeDisplayType(lines: TitleLine[]): TitleLine[] {
+  const displaySize =
+    SAME_SIZE_RATIO * Math.max(...lines.map(line => line.typeSize));
+  const smallerNames = lines.filter(
+    line => line.isPossibleAuthor && line.typeSize < displaySize,
+  );
+  if (smallerNames.length === 0) return lines;
+  return lines.map(line => ({
+    ...line,
+    isPossibleAuthor: smallerNames.includes(line),
+  }));
 }
 
 /** `lines` is in reading order, and `credits` index into it. */
@@ -39,20 +60,29 @@ export function listTitleLines(
   likelyAuthor: string | undefined,
 ): TitleLine[] {
   const creditIndexes = new Set(credits.flatMap(credit => credit.lineIndexes));
-  return lines.flatMap((line, index) => {
+  const titleLines = lines.flatMap((line, index) => {
     const caption = creditIndexes.has(index)
       ? removeCredit(line.text)
-      : line.text;
+      : line.text.replace(FIELD_NAME, '');
     const undatedText = caption.replace(TRAILING_DATE, '');
-    const text = removeLeadingAuthor(undatedText, likelyAuthor);
-    if (!/\p{L}/u.test(text) || BOILERPLATE.test(text)) return [];
+    const text = removeInlineAuthor(undatedText, likelyAuthor).trim();
+    if (
+      !/\p{L}/u.test(text) ||
+      BOILERPLATE.test(text) ||
+      DATE_LINE.test(caption)
+    )
+      return [];
     const isDated = undatedText !== caption;
+    const isName = isDated
+      ? tidyPhrase(text) === likelyAuthor
+      : isNameShaped(text);
     return {
       text,
       box: line.box,
       typeSize: estimateTypeSize(line),
       isDated,
-      isPossibleAuthor: credits.length === 0 && !isDated && isNameShaped(text),
+      isPossibleAuthor: credits.length === 0 && isName,
     };
   });
+  return excludeDisplayType(titleLines);
 }

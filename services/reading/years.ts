@@ -21,7 +21,7 @@ const YEAR_RANGE =
 const LIFE_SPAN_PREFIX =
   /(?:\([^()\n]*|\p{Lu}\p{Ll}+(?:an|ish|ese|ch|iss),\s*)$/u;
 const LIFE_EVENT =
-  /(?:\b(?:born|died|née?)\s[^\d\n)]{0,30}|(?:\b(?:b|d|geb)\.|[*†]) ?)\d{4}/gi;
+  /(?:\b(?:born|died|née?)\s[^\d\n)]{0,30}|(?:\b(?:b|d|geb)\.|[*†]) ?)\d{4}|\(\d{4} ?[-–—] ?\)/gi;
 
 const DIMENSION_SUFFIX =
   /^\s?(?:[x×]\s?\d|(?:mm|cm|m|m²|m2|ft|kg|sq)(?!\p{L}))/u;

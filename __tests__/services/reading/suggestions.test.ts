@@ -26,6 +26,13 @@ const LABELS = {
     'Signal Box | Herzog & de Meuron | 1994',
   'ROBIE HOUSE / Designed by Frank Lloyd Wright in 1909':
     'Robie House | Frank Lloyd Wright | 1909',
+  'Le Corbusier (Charles-Édouard Jeanneret) / French, 1887–1965 / Villa Savoye, Poissy 1929–31':
+    'Villa Savoye | Le Corbusier | 1929',
+  'Title: Kimbell Art Museum / Architect: Louis I. Kahn / Date: 1972':
+    'Kimbell Art Museum | Louis I. Kahn | 1972',
+  'Barcelona Pavilion by Mies van der Rohe / Built 1929':
+    'Barcelona Pavilion | Mies van der Rohe | 1929',
+  '安藤忠雄 (1941–) / 光の教会 / 1989': '光の教会 | 安藤忠雄 | 1989',
   'Neues Museum / David Chipperfield Architects / 2009':
     'Neues Museum | David Chipperfield Architects | 2009',
 };
@@ -68,6 +75,18 @@ test('does not take a larger author for the title', () => {
     ['Atmospheres', 60],
   ]);
   expect(best).toEqual({title: 'Atmospheres', author: 'Peter Zumthor'});
+});
+
+test('keeps a title line that looks like a name', () => {
+  const {best} = suggestForRows([
+    ['THE DEATH AND LIFE OF GREAT', 60],
+    ['AMERICAN CITIES', 60],
+    ['JANE JACOBS', 40],
+  ]);
+  expect(best).toEqual({
+    title: 'The Death and Life of Great American Cities',
+    author: 'Jane Jacobs',
+  });
 });
 
 test('offers a title both with and without its subtitle', () => {

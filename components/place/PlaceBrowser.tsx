@@ -1,6 +1,7 @@
 import {useRef, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
+import LoadingRows from '@/components/browse/LoadingRows';
 import EmptyState from '@/components/common/EmptyState';
 import type {Size} from '@/services/capabilities/media';
 import type {MapOverview} from '@/services/places/mapCells';
@@ -52,7 +53,7 @@ export default function PlaceBrowser({
         </View>
       )}
       <View className="flex-1">
-        {counts && (
+        {counts ? (
           <PlaceList
             counts={counts}
             header={
@@ -69,6 +70,8 @@ export default function PlaceBrowser({
             }
             onShowOnMap={bounds => mapRef.current?.showBounds(bounds)}
           />
+        ) : (
+          <LoadingRows />
         )}
       </View>
     </View>

@@ -14,6 +14,7 @@ export function useMapGestures(
   onSettle: (viewport: Viewport) => void,
 ) {
   const liveViewport = useSharedValue(initialViewport);
+  const pinchFocus = useSharedValue({x: 0, y: 0});
 
   const reportViewport = () => {
     'worklet';
@@ -28,8 +29,18 @@ export function useMapGestures(
     .onEnd(reportViewport);
 
   const pinch = Gesture.Pinch()
-    .onChange(({scaleChange, focalX: x, focalY: y}) => {
-      liveViewport.set(zoomViewport(liveViewport.get(), scaleChange, {x, y}));
+    // Touches are relative to the view on every platform. `focalX` is not.
+    .onTouchesMove(({allTouches: [first, second]}) => {
+      if (!first || !second) return;
+      pinchFocus.set({
+        x: (first.x + second.x) / 2,
+        y: (first.y + second.y) / 2,
+      });
+    })
+    .onChange(({scaleChange}) => {
+      liveViewport.set(
+        zoomViewport(liveViewport.get(), scaleChange, pinchFocus.get()),
+      );
     })
     .onEnd(reportViewport);
 

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import isMatch from 'lodash/isMatch';
 import {useState} from 'react';
 
 import type {GeoBounds} from '@/services/archive/itemQuery';
@@ -13,22 +14,25 @@ import {
 } from '@/services/places/viewport';
 
 /**
- * `viewport` is what the map shows. `target` is where a button or a new search
- * last sent it, with an id that changes each time. `overview` must have a cell.
+ * `viewport` is what the map shows. `target` is where a button or new results
+ * last sent it, with an id that changes each time. `cells` must not be empty.
  */
 export function useMapViewport({query, cells}: MapOverview, size: Size) {
-  const fitAllCells = () =>
-    fitViewport(cells.map(cell => cell.bounds).reduce(mergeBounds), size);
-  const [viewport, setViewport] = useState(fitAllCells);
-  const [target, setTarget] = useState({id: 0, viewport, query, size});
+  const allBounds = cells.map(cell => cell.bounds).reduce(mergeBounds);
+  const fullView = fitViewport(allBounds, size);
+  const [viewport, setViewport] = useState(fullView);
+  const [target, setTarget] = useState({id: 0, viewport, query, fullView});
 
   function moveTo(nextViewport: Viewport) {
     setViewport(nextViewport);
-    setTarget({id: target.id + 1, viewport: nextViewport, query, size});
+    setTarget({id: target.id + 1, viewport: nextViewport, query, fullView});
   }
 
-  if (!isEqual(query, target.query)) moveTo(fitAllCells());
-  else if (!isEqual(size, target.size)) moveTo({...viewport, ...size});
+  // New items refit the map only while the user has not moved it.
+  const isFitStale =
+    isEqual(viewport, target.fullView) && !isEqual(viewport, fullView);
+  if (isFitStale || !isEqual(query, target.query)) moveTo(fullView);
+  else if (!isMatch(viewport, size)) moveTo({...viewport, ...size});
 
   return {
     viewport,
@@ -37,6 +41,6 @@ export function useMapViewport({query, cells}: MapOverview, size: Size) {
     zoomBy: (factor: number, focus?: ScreenPoint) =>
       moveTo(zoomViewport(viewport, factor, focus)),
     showBounds: (bounds: GeoBounds) => moveTo(fitViewport(bounds, size)),
-    showAll: () => moveTo(fitAllCells()),
+    showAll: () => moveTo(fullView),
   };
 }

@@ -35,13 +35,17 @@ function getCellsPerDegree({worldSize}: Viewport): number {
 
 async function selectCells(
   archive: Archive,
-  condition: SQL | undefined,
+  query: ItemQuery,
   cellKey: SQL,
 ): Promise<MapCell[]> {
+  // Only the second form matches the cell index, which has no filter columns.
+  const hasCoordinates = buildItemCondition({...query, areas: undefined})
+    ? and(isNotNull(lat), isNotNull(lng))
+    : sql`${lat} + ${lng} IS NOT NULL`;
   const rows = await archive.db
     .select({itemCount: count(), bounds: BOUNDS_COLUMNS})
     .from(itemIndex)
-    .where(and(isNotNull(lat), isNotNull(lng), condition))
+    .where(and(hasCoordinates, buildItemCondition(query)))
     .groupBy(cellKey);
   return rows.map(row => ({...row, position: getBoundsCenter(row.bounds)}));
 }
@@ -51,13 +55,10 @@ export function listOverviewCells(
   archive: Archive,
   query: ItemQuery,
 ): Promise<MapCell[]> {
-  const condition = buildItemCondition(query);
-  const cellKey = sql`CAST(${lat} + 90 AS INTEGER), CAST(${lng} + 180 AS INTEGER)`;
-  // The cell index lacks the filtered columns. A unary plus selects a table scan.
   return selectCells(
     archive,
-    condition,
-    condition ? sql`+${cellKey}` : cellKey,
+    query,
+    sql`CAST(${lat} + 90 AS INTEGER), CAST(${lng} + 180 AS INTEGER)`,
   );
 }
 
@@ -76,7 +77,7 @@ export function listDetailCells(
   const cellsPerDegree = getCellsPerDegree(viewport);
   return selectCells(
     archive,
-    buildItemCondition({...query, areas}),
+    {...query, areas},
     sql`CAST((${lat} + 90) * ${cellsPerDegree} AS INTEGER),
       CAST((${lng} + 180) * ${cellsPerDegree} AS INTEGER)`,
   );

@@ -1,6 +1,6 @@
 /** The matching items by place name. */
 
-import {count, desc, sql} from 'drizzle-orm';
+import {count, desc} from 'drizzle-orm';
 import sumBy from 'lodash/sumBy';
 
 import type {Archive} from '@/services/archive/archive';

@@ -2,7 +2,7 @@
 export default `
 CREATE INDEX itemIndexByMapCell ON itemIndex (
   CAST(lat + 90 AS INTEGER), CAST(lng + 180 AS INTEGER), lat, lng
-) WHERE lat IS NOT NULL;
+) WHERE lat + lng IS NOT NULL;
 
 CREATE INDEX itemsToName ON items (round(lat, 2), round(lng, 2), importedAt)
   WHERE placeName IS NULL AND deletedAt IS NULL

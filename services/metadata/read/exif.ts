@@ -53,7 +53,8 @@ function parseRational(value: unknown): number {
 
 function parseExifTags(tags: ExifTags): ExifContents {
   const listValues = (name: ExifTagName) => castArray(tags[name]?.value ?? []);
-  const getText = (name: ExifTagName) => cleanText(listValues(name).join(' '));
+  const getText = (name: ExifTagName) =>
+    cleanText(listValues(name).map(String).join(' '));
   const getDegrees = (name: 'GPSLatitude' | 'GPSLongitude') =>
     toDegrees(listValues(name).map(parseRational), getText(`${name}Ref`));
   const getTimestamp = (event: 'Original' | 'Digitized') =>

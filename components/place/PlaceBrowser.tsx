@@ -40,7 +40,7 @@ export default function PlaceBrowser({
           onLayout={({nativeEvent: {layout}}) =>
             setMapSize({width: layout.width, height: layout.height})
           }
-          className={`flex-[1.3] overflow-hidden rounded-card bg-paper ${isStacked ? 'mx-5 mb-1 mt-5' : 'my-2 ml-5'}`}
+          className={`flex-[1.3] overflow-hidden rounded-card bg-paper ${isStacked ? 'mx-5 mb-1 mt-5 min-h-[220px]' : 'my-2 ml-5'}`}
         >
           {overview && mapSize && (
             <PlaceMap

@@ -16,8 +16,8 @@ const MAX_WORLD_SIZE = 2 ** 25;
 // A lone town is first shown in its region, where the coast tells where it is.
 const MAX_FITTED_WORLD_SIZE = 2 ** 14;
 
-// In points. The top padding clears the zoom buttons.
-const FIT_PADDING = {horizontal: 44, top: 76, bottom: 48};
+// In points. The top clears the zoom buttons, and the bottom the scale bar.
+const FIT_PADDING = {horizontal: 44, top: 76, bottom: 64};
 
 /** How many points are loaded and drawn beyond each edge, ready for a pan. */
 export const OVERSCAN = 200;

@@ -20,7 +20,6 @@ type Props = {pages: ItemPages; onDelete: () => void};
 export default function ItemDetail({pages, onDelete}: Props) {
   const isTablet = useIsTablet();
   const {width, height} = useWindowDimensions();
-  const header = <ItemHeader pages={pages} onDelete={onDelete} />;
   const pager = <ItemPager pages={pages} />;
   const pictureHeight = clamp(
     width / getAspectRatio(pages.item),
@@ -34,7 +33,7 @@ export default function ItemDetail({pages, onDelete}: Props) {
       className={`flex-1 bg-paper ${isTablet ? 'flex-row' : ''}`}
     >
       <View className={isTablet ? 'flex-1' : ''}>
-        {header}
+        <ItemHeader item={pages.item} onDelete={onDelete} />
         {isTablet && pager}
       </View>
       <FormScrollView

@@ -1,13 +1,13 @@
 import {useState} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
-import Icon from '@/components/common/Icon';
 import type {ItemPages} from '@/hooks/item/useItemDetail';
 import {usePagerGesture} from '@/hooks/item/usePagerGesture';
 
 import ItemMedia from './ItemMedia';
 import PagerPage from './PagerPage';
+import PictureButton from './PictureButton';
 import ZoomOverlay from './ZoomOverlay';
 
 type Props = {pages: ItemPages};
@@ -55,25 +55,31 @@ export default function ItemPager({pages}: Props) {
           )}
         </View>
       </GestureDetector>
-      {isPhoto && <ZoomButton onPress={openZoom} />}
+      <PictureButton
+        label="Previous"
+        icon="chevron-back"
+        disabled={!previousItem}
+        onPress={pages.showPrevious}
+        className="left-0 top-1/2 -mt-6"
+      />
+      <PictureButton
+        label="Next"
+        icon="chevron-forward"
+        disabled={!nextItem}
+        onPress={pages.showNext}
+        className="right-0 top-1/2 -mt-6"
+      />
+      {isPhoto && (
+        <PictureButton
+          label="Zoom"
+          icon="expand-outline"
+          onPress={openZoom}
+          className="bottom-0 right-0"
+        />
+      )}
       {isZoomOpen && (
         <ZoomOverlay pages={pages} onClose={() => setIsZoomOpen(false)} />
       )}
     </View>
-  );
-}
-
-function ZoomButton({onPress}: {onPress: () => void}) {
-  return (
-    <Pressable
-      role="button"
-      aria-label="Zoom"
-      onPress={onPress}
-      className="absolute bottom-0 right-0 h-12 w-12 items-center justify-center active:opacity-60"
-    >
-      <View className="h-7 w-7 items-center justify-center rounded-full bg-black/50">
-        <Icon name="expand-outline" size={15} tone="white" />
-      </View>
-    </Pressable>
   );
 }

@@ -8,7 +8,6 @@ import Overlay from '@/components/common/Overlay';
 import SafeView from '@/components/common/SafeView';
 import type {ItemPages} from '@/hooks/item/useItemDetail';
 
-import PageButtons from './PageButtons';
 import ZoomablePicture from './ZoomablePicture';
 
 const ZOOM_FACTOR = 2;
@@ -40,20 +39,32 @@ export default function ZoomOverlay({pages, onClose}: Props) {
       </SafeView>
       <SafeView edges={['bottom']} className="absolute bottom-4 self-center">
         <View className="flex-row gap-2 rounded-full bg-neutral-800/80 px-2">
-          <PageButtons pages={pages} tone="white">
-            <IconButton
-              label="Zoom out"
-              icon="remove"
-              tone="white"
-              onPress={() => multiplyScale(1 / ZOOM_FACTOR)}
-            />
-            <IconButton
-              label="Zoom in"
-              icon="add"
-              tone="white"
-              onPress={() => multiplyScale(ZOOM_FACTOR)}
-            />
-          </PageButtons>
+          <IconButton
+            label="Previous"
+            icon="chevron-back"
+            tone="white"
+            disabled={!pages.previousItem}
+            onPress={pages.showPrevious}
+          />
+          <IconButton
+            label="Zoom out"
+            icon="remove"
+            tone="white"
+            onPress={() => multiplyScale(1 / ZOOM_FACTOR)}
+          />
+          <IconButton
+            label="Zoom in"
+            icon="add"
+            tone="white"
+            onPress={() => multiplyScale(ZOOM_FACTOR)}
+          />
+          <IconButton
+            label="Next"
+            icon="chevron-forward"
+            tone="white"
+            disabled={!pages.nextItem}
+            onPress={pages.showNext}
+          />
         </View>
       </SafeView>
     </Overlay>

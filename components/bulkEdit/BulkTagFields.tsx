@@ -5,9 +5,9 @@ import Card from '@/components/common/Card';
 import FilingChips from '@/components/filing/FilingChips';
 import InputRow from '@/components/filing/InputRow';
 import KeywordField from '@/components/filing/KeywordField';
+import TagFacetChips from '@/components/filing/TagFacetChips';
 import TermChips from '@/components/filing/TermChips';
 import {FIELD_LABELS} from '@/constants/fields';
-import {listTerms} from '@/constants/vocabulary';
 import type {TagDraftState} from '@/hooks/bulkEdit/useTagDraft';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {
@@ -53,20 +53,8 @@ export default function BulkTagFields({form}: Props) {
           ))}
         </Card>
       )}
-      {isFieldEnabled('materials') && (
-        <TermChips
-          label={FIELD_LABELS.materials}
-          terms={listTerms('material')}
-          {...termSelection}
-        />
-      )}
-      {isFieldEnabled('concepts') && (
-        <TermChips
-          label={FIELD_LABELS.concepts}
-          terms={listTerms('concept')}
-          {...termSelection}
-        />
-      )}
+      <TagFacetChips facet="material" {...termSelection} />
+      <TagFacetChips facet="concept" {...termSelection} />
       {isFieldEnabled('keywords') && (
         <View className="gap-1">
           <TermChips

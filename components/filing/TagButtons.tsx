@@ -2,7 +2,6 @@ import {View} from 'react-native';
 
 import RatingStars from '@/components/common/RatingStars';
 import {FIELD_LABELS} from '@/constants/fields';
-import {listTerms} from '@/constants/vocabulary';
 import {useItemEditor, useOptimisticItem} from '@/hooks/item/useItemEditor';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {useProjects} from '@/hooks/useProjects';
@@ -10,6 +9,7 @@ import type {Item} from '@/services/archive/records';
 
 import FavouriteButton from './FavouriteButton';
 import RoomOrValueChips from './RoomOrValueChips';
+import TagFacetChips from './TagFacetChips';
 import TermChips from './TermChips';
 
 type Props = {item: Item};
@@ -42,20 +42,8 @@ export default function TagButtons({item: storedItem}: Props) {
         category={item.category}
         {...termSelection}
       />
-      {isFieldEnabled('materials') && (
-        <TermChips
-          label={FIELD_LABELS.materials}
-          terms={listTerms('material')}
-          {...termSelection}
-        />
-      )}
-      {isFieldEnabled('concepts') && (
-        <TermChips
-          label={FIELD_LABELS.concepts}
-          terms={listTerms('concept')}
-          {...termSelection}
-        />
-      )}
+      <TagFacetChips facet="material" {...termSelection} />
+      <TagFacetChips facet="concept" {...termSelection} />
       {isFieldEnabled('project') && projects.length > 0 && (
         <TermChips
           label={FIELD_LABELS.project}

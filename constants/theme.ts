@@ -11,7 +11,6 @@ const LIGHT_PALETTE = {
 };
 
 export type Palette = typeof LIGHT_PALETTE;
-export type ColorToken = keyof Palette;
 export type ColorScheme = 'light' | 'dark';
 
 export const PALETTES: Record<ColorScheme, Palette> = {

@@ -8,7 +8,7 @@ import places from './003-places';
 import sync from './004-sync';
 
 /** Append only: `user_version` counts how many of these a database has run. */
-export const MIGRATIONS = [records, browse, places, sync];
+const MIGRATIONS = [records, browse, places, sync];
 
 export async function migrateDatabase(
   connection: SqlConnection,

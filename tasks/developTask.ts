@@ -1,6 +1,7 @@
 /** Items without a thumbnail are the queue, so it survives a restart. */
 
 import {and, desc, eq, isNull, not} from 'drizzle-orm';
+import throttle from 'lodash/throttle';
 
 import {subscribeToChanges, type Archive} from '@/services/archive/archive';
 import {isOneOf} from '@/services/archive/bulkSql';
@@ -15,6 +16,8 @@ import {logError} from '@/utils/errors';
 
 import {createSerialRunner} from './serialRunner';
 
+// Quick File opens before the work on its shot begins.
+const START_DELAY_MS = 250;
 const RETRY_INTERVAL_MS = 5 * 60_000;
 
 type DevelopOptions = {
@@ -95,12 +98,16 @@ export function startDevelopTask(
     skippedIds.clear();
     requestRun();
   }, RETRY_INTERVAL_MS);
-  const unsubscribe = subscribeToChanges(services.archive, requestRun);
+  const requestDelayedRun = throttle(requestRun, START_DELAY_MS, {
+    leading: false,
+  });
+  const unsubscribe = subscribeToChanges(services.archive, requestDelayedRun);
   requestRun();
 
   return () => {
     controller.abort();
     clearInterval(retryTimer);
+    requestDelayedRun.cancel();
     unsubscribe();
   };
 }

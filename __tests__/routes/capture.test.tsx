@@ -7,7 +7,7 @@ import {installSkia} from '../fakes/packages/@shopify+react-native-skia';
 import {emitUrl} from '../fakes/packages/expo-linking';
 import {countWatchers} from '../fakes/packages/expo-location';
 import {emitGravity, motionListeners} from '../fakes/packages/expo-sensors';
-import {permissionStatuses} from '../fakes/phoneState';
+import {permissionStatuses, sandboxFiles} from '../fakes/phoneState';
 import {pressButton, renderPhoneApp} from '../support/renderPhoneApp';
 
 const appStateListeners = new Set<(state: string) => void>();
@@ -39,6 +39,17 @@ async function startRecording() {
   await pressButton('Video');
   await pressButton('Shutter');
   await waitFor(() => expect([...mountedCameras][0].recording).not.toBeNull());
+}
+
+const listMediaNames = directory =>
+  sandboxFiles.listNames(`${sandboxFiles.documentUri}/${directory}`);
+
+/** Otherwise the queue may still be writing when the sandbox is removed. */
+async function waitUntilDeveloped() {
+  const {length} = await listMediaNames('originals');
+  await waitFor(async () =>
+    expect(await listMediaNames('thumbnails')).toHaveLength(length),
+  );
 }
 
 const findButton = name => screen.findByRole('button', {name});
@@ -123,4 +134,5 @@ test('Adjust draws its preview, with the camera stopped beneath it', async () =>
     await pressButton(name);
   expect(await screen.findByLabelText('Preview')).toBeOnTheScreen();
   await expectRunningHardware(0);
+  await waitUntilDeveloped();
 });

@@ -1,22 +1,21 @@
 import {useState} from 'react';
 
 import type {ItemType} from '@/constants/vocabulary';
-import {runAction} from '@/hooks/feedback';
 import {useServices} from '@/hooks/useServices';
 import {updateItems} from '@/services/archive/items';
 import type {Item} from '@/services/archive/records';
-import {fileLikeItem} from '@/services/intake/capture/runs';
+import {fileLikeItem, pickRepeatedFields} from '@/services/intake/capture/runs';
 import {fileAsLabel} from '@/services/reading/labels';
 import {useCameraStore} from '@/store/cameraStore';
 import {useQuickFileStore} from '@/store/quickFileStore';
 
 import {useActiveItem} from './useActiveItem';
-
-const ERROR_TITLE = 'The shot is saved, but was not filed';
+import {useFilingSaver} from './useFilingSaver';
 
 /** The two steps of Quick File. Each tap saves, and none waits for the write. */
 export function useQuickFile(itemId: string) {
   const {archive} = useServices();
+  const saveFiling = useFilingSaver(itemId);
   const [type, setType] = useState<ItemType | null>(null);
   const updateOptions = useCameraStore(state => state.updateOptions);
   const setStage = useQuickFileStore(state => state.setStage);
@@ -27,7 +26,7 @@ export function useQuickFile(itemId: string) {
 
   const closeSheet = () => setStage('banner');
   const saveFields = (fields: Partial<Item>) =>
-    runAction(ERROR_TITLE, () => updateItems(archive, [itemId], fields));
+    saveFiling(fields, () => updateItems(archive, [itemId], fields));
 
   function finishFiling() {
     updateOptions({lastFiledId: itemId});
@@ -50,11 +49,16 @@ export function useQuickFile(itemId: string) {
     },
     selectProject: (projectId: string | null) => saveFields({projectId}),
     fileLikeLast: (lastItem: Item) => {
-      runAction(ERROR_TITLE, () => fileLikeItem(archive, itemId, lastItem));
+      saveFiling(pickRepeatedFields(lastItem), () =>
+        fileLikeItem(archive, itemId, lastItem),
+      );
       finishFiling();
     },
     fileAsLabelFor: (subject: Item) => {
-      runAction(ERROR_TITLE, () => fileAsLabel(archive, itemId, subject.id));
+      saveFiling(
+        {type: 'graphic', category: 'graphic.label', labelForId: subject.id},
+        () => fileAsLabel(archive, itemId, subject.id),
+      );
       closeSheet();
     },
   };

@@ -55,6 +55,13 @@ const UI_LIBRARIES = {
   message: 'This layer is plain TypeScript.',
 };
 
+const TEXT_OUTSIDE_APP_TEXT = {
+  selector:
+    ':matches(JSXFragment, JSXElement[openingElement.name.name!="AppText"])' +
+    ' > JSXExpressionContainer > Literal',
+  message: 'A phone renders text only inside AppText.',
+};
+
 const MISSING_IN_HERMES = [
   {property: 'toSorted'},
   {object: 'Object', property: 'groupBy'},
@@ -149,7 +156,10 @@ module.exports = defineConfig(
   },
   {
     files: toGlobs(UI_LAYERS),
-    rules: {'no-restricted-imports': ['error', {patterns: [DEVICE_LIBRARIES]}]},
+    rules: {
+      'no-restricted-imports': ['error', {patterns: [DEVICE_LIBRARIES]}],
+      'no-restricted-syntax': ['error', TEXT_OUTSIDE_APP_TEXT],
+    },
   },
   {
     files: toGlobs(PLAIN_LAYERS),

@@ -28,7 +28,7 @@ export default function CaptureRoute() {
           isTakingPhoto={shutter.isBusy && !shutter.isRecording}
         />
         <CameraControls shutter={shutter} />
-      </DarkScreen>{' '}
+      </DarkScreen>
       <ShotSheets />
       <ProjectLinkDialog />
     </>

@@ -9,6 +9,7 @@ import {keepOverwrittenEdits, listConflictFiles} from './localEdits';
 import {removeScheduledMedia, scheduleMediaRemoval} from './mediaCleanup';
 import {listMediaFiles, type MediaFile} from './mediaFiles';
 import {mergeSameNamedProjects} from './projectMerge';
+import {updateRecords} from './recordEdits';
 import {getRecords, RECORD_TYPES} from './recordRows';
 import {
   filterChanges,
@@ -56,6 +57,18 @@ function listReplacedFiles(
   );
 }
 
+/** A late GPS fix is background work and can lose, but it cannot be redone. */
+async function restoreLostCoordinates(
+  archive: Archive,
+  changes: RecordChange<Item>[],
+) {
+  for (const {previous, next} of changes) {
+    if (previous?.lat == null || next.lat !== null || next.deleted) continue;
+    const {lat, lng} = previous;
+    await updateRecords(archive, 'item', [next.id], {lat, lng}, 'background');
+  }
+}
+
 /**
  * Stores those of `records` that beat the stored version, and returns them.
  * Removes the local files that only the replaced versions named. Idempotent.
@@ -82,6 +95,7 @@ export async function mergeRecords(
     );
     return changes;
   });
+  await restoreLostCoordinates(archive, filterChanges(committed, 'item'));
   await removeScheduledMedia(archive);
   await mergeSameNamedProjects(archive);
   return committed;

@@ -130,3 +130,14 @@ describe('between two devices with one id', () => {
     expect(phone.archive.deviceId).not.toBe(tablet.archive.deviceId);
   });
 });
+
+test('a late GPS fix survives an edit that had not seen it', async () => {
+  await editItem(phone, {lat: 60.17, lng: 24.94}, 'background');
+  await editItem(tablet, {title: 'Baths'});
+  await syncInOrder(tablet, phone, tablet);
+  expect(await getItem(tablet.archive, id)).toMatchObject({
+    title: 'Baths',
+    lat: 60.17,
+    lng: 24.94,
+  });
+});

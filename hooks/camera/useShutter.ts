@@ -22,6 +22,7 @@ export function useShutter(isActive: boolean) {
   const {saveShot, isInRun, isLoaded} = useShotSaver(isActive);
   const readyCamera = useViewfinderStore(state => state.camera);
   const pendingShotsRef = useRef(new Set<Promise<void>>());
+  const isLockedRef = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
   const [recording, setRecording] = useState<AbortController | null>(null);
 
@@ -36,7 +37,9 @@ export function useShutter(isActive: boolean) {
       .catch((error: unknown) => showError(errorTitle, error))
       .finally(() => {
         pendingShots.delete(shot);
-        setIsBusy(pendingShots.size > 0);
+        if (pendingShots.size > 0) return;
+        isLockedRef.current = false;
+        setIsBusy(false);
         setRecording(null);
       });
     pendingShots.add(shot);
@@ -66,10 +69,9 @@ export function useShutter(isActive: boolean) {
   function pressShutter() {
     if (recording) return recording.abort();
     const isVideo = useViewfinderStore.getState().mode === 'video';
+    if (!readyCamera || isLockedRef.current) return;
     // In a run every tap is a shot. Otherwise a second tap is a double tap.
-    const canOverlap = isInRun && !isVideo;
-    if (!readyCamera || (pendingShotsRef.current.size > 0 && !canOverlap))
-      return;
+    isLockedRef.current = isVideo || !isInRun;
     if (isVideo) startRecording(readyCamera);
     else takePhoto(readyCamera);
   }

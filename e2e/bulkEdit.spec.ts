@@ -1,9 +1,6 @@
 import {getButton, getCells, openApp, pressButtons} from './support/app';
-import {
-  getField,
-  openFirstSampleItem,
-  readItemColumns,
-} from './support/itemDetail';
+import {readItemColumns} from './support/database';
+import {getField, openFirstSampleItem} from './support/itemDetail';
 import {expect, test} from './support/test';
 
 const CONTENT_COLUMNS =

@@ -17,11 +17,11 @@ import {
   pressButtons,
   setDevControl,
 } from './support/app';
+import {readItemColumns} from './support/database';
 import {
   chooseFiles,
   getImportSummary,
   importFiles,
-  readItemColumns,
   toChosenFile,
 } from './support/importFiles';
 import {expect, test} from './support/test';
@@ -63,7 +63,7 @@ test('an imported photo keeps its month, position and orientation', async ({
   await pressButtons(getImportSummary(page), 'Done');
 
   await expect(page.getByText('January 2024').first()).toBeVisible();
-  expect(await readItemColumns(page, 'lat', 'lng', 'width', 'height')).toEqual([
+  expect(await readItemColumns(page, 'lat, lng, width, height')).toEqual([
     [-34.75, -56.25, 48, 64],
   ]);
 });

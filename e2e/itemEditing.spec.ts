@@ -1,10 +1,10 @@
 import {getButton, getCells, pressButtons} from './support/app';
+import {readItemColumns} from './support/database';
 import {
   getField,
   getGroup,
   getPicture,
   openFirstSampleItem,
-  readItemColumns,
   swipeToNextItem,
 } from './support/itemDetail';
 import {expect, test} from './support/test';

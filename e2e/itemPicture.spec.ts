@@ -5,12 +5,8 @@ import {
   pressButtons,
   TABLET_VIEWPORT,
 } from './support/app';
-import {
-  getField,
-  getPicture,
-  openFirstSampleItem,
-  readItemColumns,
-} from './support/itemDetail';
+import {readItemColumns} from './support/database';
+import {getField, getPicture, openFirstSampleItem} from './support/itemDetail';
 import {expect, test} from './support/test';
 
 test('a tap opens the picture full screen, where Zoom in doubles it', async ({

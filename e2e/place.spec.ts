@@ -10,7 +10,8 @@ import {
   pressButtons,
   setDevControl,
 } from './support/app';
-import {getField, readItemColumns} from './support/itemDetail';
+import {readItemColumns} from './support/database';
+import {getField} from './support/itemDetail';
 import {testStandInContract} from './support/standIns';
 import {expect, test} from './support/test';
 

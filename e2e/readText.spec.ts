@@ -9,8 +9,9 @@ import {
 } from '@/__tests__/support/pages';
 
 import {getButton, getCells, openApp, pressButtons} from './support/app';
+import {readItemColumns} from './support/database';
 import {importFiles} from './support/importFiles';
-import {getField, getGroup, readItemColumns} from './support/itemDetail';
+import {getField, getGroup} from './support/itemDetail';
 import {testStandInContract} from './support/standIns';
 import {expect, test} from './support/test';
 

@@ -1,11 +1,8 @@
 import {drawMarker} from '@/__tests__/support/importFixtures';
 
 import {getButton, getCells, openApp, pressButtons} from './support/app';
-import {
-  readItemColumns,
-  shareFilesIn,
-  toChosenFile,
-} from './support/importFiles';
+import {readItemColumns} from './support/database';
+import {shareFilesIn, toChosenFile} from './support/importFiles';
 import {expect, test} from './support/test';
 
 test.beforeEach(({page}) => openApp(page));
@@ -26,7 +23,7 @@ test('a shared screenshot filed as Graphic is partial, with source share', async
 
   await expect(page.getByText('Saved', {exact: true})).toBeVisible();
   await expect(getCells(page)).toHaveCount(1);
-  expect(await readItemColumns(page, 'type', 'status', 'source')).toEqual([
+  expect(await readItemColumns(page, 'type, status, source')).toEqual([
     ['graphic', 'partial', 'share'],
   ]);
 });

@@ -1,5 +1,5 @@
 import {openApp, pressButtons} from './support/app';
-import {readItemColumns} from './support/itemDetail';
+import {readItemColumns} from './support/database';
 import {expect, test} from './support/test';
 
 test('To file steps through unfiled items and keeps a skipped one', async ({

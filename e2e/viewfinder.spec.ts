@@ -5,7 +5,8 @@ import {
   pressButtons,
   setDevControl,
 } from './support/app';
-import {openCamera, selectItemColumns} from './support/camera';
+import {openCamera} from './support/camera';
+import {readItemColumns} from './support/database';
 import {expect, test} from './support/test';
 
 test('choices are remembered after a restart', async ({page}) => {
@@ -38,7 +39,7 @@ test('a tap focuses, and a drag exposes up to +2 EV', async ({page}) => {
 
 test('a shot is developed, adjusted and reverted', async ({page}) => {
   const pollPicture = () =>
-    expect.poll(() => selectItemColumns(page, 'look, width, height'));
+    expect.poll(() => readItemColumns(page, 'look, width, height'));
   await openCamera(page);
   await pressButtons(page, 'Faded', '4:3', '3:2', 'Shutter', 'Later');
   await pollPicture().toEqual([['faded', 300, 300]]);

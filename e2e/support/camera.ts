@@ -18,11 +18,3 @@ export async function openCamera(page: Page, path = '/capture') {
     .setInputFiles({name: 'scene.jpg', mimeType: 'image/jpeg', buffer});
   await pressButtons(page, 'Dev panel');
 }
-
-/** The values of the SQL `columns` for each item, oldest first. */
-export function selectItemColumns(page: Page, columns: string) {
-  return page.evaluate(
-    statement => window.spolia.archive.db.values(statement),
-    `SELECT ${columns} FROM items ORDER BY importedAt`,
-  );
-}

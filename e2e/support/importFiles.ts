@@ -31,14 +31,6 @@ export function shareFilesIn(page: Page, files: ChosenFiles) {
   return chooseFiles(page, ['Dev panel', 'Share files in'], files);
 }
 
-/** The named columns of every row of the items table. */
-export function readItemColumns(page: Page, ...columns: string[]) {
-  return page.evaluate(
-    statement => window.spolia.archive.db.values(statement),
-    `SELECT ${columns.join()} FROM items`,
-  );
-}
-
 export function toChosenFile(name: string, buffer: Buffer) {
   return {name, buffer, mimeType: 'application/octet-stream'};
 }

@@ -26,11 +26,3 @@ export async function swipeToNextItem(page: Page) {
   await page.mouse.move(box.x + 20, box.y + box.height / 2, {steps: 6});
   await page.mouse.up();
 }
-
-/** Reads columns of the stored items, newest first. */
-export function readItemColumns(page: Page, columns: string) {
-  return page.evaluate(
-    statement => window.spolia.archive.db.values(statement),
-    `SELECT ${columns} FROM items WHERE NOT deleted ORDER BY capturedAt DESC`,
-  );
-}

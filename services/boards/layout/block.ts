@@ -14,7 +14,7 @@ export const NEW_ROW = 'r';
 export type Arrangement = string;
 
 export type BlockSpace = {area: Rect; gutter: number; captionBand: number};
-export type Block = Size & {pictureWidths: number[]};
+type Block = Size & {pictureWidths: number[]};
 
 /** `aspect` is that of the column's pictures, stacked without gaps. */
 export type Column = {aspect: number; pictureCount: number};

@@ -10,7 +10,7 @@ import type {Rect, Size} from '@/services/capabilities/media';
 import type {BoardLayout, BoardPage, PlacedText} from '../layout/page';
 import {listShapes} from './shapes';
 
-export type HtmlResources = {
+type HtmlResources = {
   title: string;
   fonts: PrintFonts;
   /** Each plate's cropped JPEG in base64, in plate order. */

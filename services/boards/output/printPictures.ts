@@ -8,7 +8,7 @@ import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';
 import type {PlacedPicture} from '../layout/page';
 import {renderPlate, type RenderServices} from './renderPlate';
 
-export type PrintLimits = {maxPpi: number; maxBytes: number};
+type PrintLimits = {maxPpi: number; maxBytes: number};
 
 /** From best to smallest. `relativeSize` estimates the size of the result. */
 const QUALITY_LEVELS = [

@@ -16,7 +16,7 @@ import type {PlacedPicture, Plate} from '../layout/page';
 export type RenderServices = Services<'images' | 'videos'>;
 
 /** `scale` is in pixels for each unit of the page. */
-export type Sampling = {scale: number; quality: number};
+type Sampling = {scale: number; quality: number};
 
 /** "Plate 3 (Opera House)", or only the numbers for several plates. */
 function namePlates(plates: Plate[]): string {

@@ -1,7 +1,8 @@
+import {useCallback} from 'react';
 import {View} from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type {AnimatedRef} from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import Sortable, {type SortableGridRenderItem} from 'react-native-sortables';
 
 import AppText from '@/components/common/AppText';
 import type {Item} from '@/services/archive/records';
@@ -27,6 +28,19 @@ export default function PlateGrid({
   onSelect,
   onMove,
 }: Props) {
+  // Stable, so that the grid renders only the plates that have moved.
+  const renderPlate = useCallback<SortableGridRenderItem<Item>>(
+    ({item, index}) => (
+      <PlateCell
+        item={item}
+        plateNumber={index + 1}
+        isSelected={item.id === selectedId}
+        onPress={onSelect}
+      />
+    ),
+    [selectedId, onSelect],
+  );
+
   if (items.length === 0) {
     return (
       <View className="gap-1 rounded-card bg-stone p-5">
@@ -48,14 +62,7 @@ export default function PlateGrid({
         rowGap={CELL_GAP}
         overDrag="none"
         scrollableRef={scrollRef}
-        renderItem={({item, index}) => (
-          <PlateCell
-            item={item}
-            plateNumber={index + 1}
-            isSelected={item.id === selectedId}
-            onPress={onSelect}
-          />
-        )}
+        renderItem={renderPlate}
         onDragEnd={({key, toIndex}) => onMove(key, items[toIndex]?.id ?? key)}
       />
     </View>

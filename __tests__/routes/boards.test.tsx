@@ -1,9 +1,22 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import sharp from 'sharp';
 
 import {shareAsync} from '../fakes/packages/expo-sharing';
 import {toPath} from '../support/nodeFiles';
 import {pressButton, renderPhoneApp} from '../support/renderPhoneApp';
+
+function waitUntilPlateIsDeveloped() {
+  return waitFor(() => {
+    const plate = within(screen.getByRole('button', {name: /^Plate 1,/}));
+    const icons = plate.UNSAFE_queryAllByProps({name: 'hourglass-outline'});
+    expect(icons.length).toBe(0);
+  });
+}
 
 test('a shot becomes a feed image in the share sheet', async () => {
   await renderPhoneApp();
@@ -18,6 +31,8 @@ test('a shot becomes a feed image in the share sheet', async () => {
   ]) {
     await pressButton(name);
   }
+
+  await waitUntilPlateIsDeveloped();
 
   await pressButton('Export');
   // No native view loads here, so the test reports the picture as displayed.

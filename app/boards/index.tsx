@@ -13,7 +13,7 @@ export default function BoardsRoute() {
       <ScreenHeader title="Boards" titleVariant="title">
         <Button
           label="New Board"
-          icon="add"
+          variant="compact"
           onPress={() => router.navigate('/boards/new')}
         />
       </ScreenHeader>

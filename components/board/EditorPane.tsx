@@ -1,11 +1,12 @@
 import {router} from 'expo-router';
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 
 import Button from '@/components/common/Button';
 import SafeView from '@/components/common/SafeView';
 import SectionLabel from '@/components/common/SectionLabel';
+import BlankTiles from '@/components/grid/BlankTiles';
 import {useBoardEditor} from '@/hooks/board/useBoardEditor';
 import type {BoardContent} from '@/services/boards/boardContent';
 import {formatCount} from '@/utils/format';
@@ -22,6 +23,8 @@ export default function EditorPane({content: {board, items}, notices}: Props) {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedItem = items.find(item => item.id === selectedId);
+  // Mounting 48 draggable plates is slow, so the options are painted first.
+  const isGridMounted = useDeferredValue(true, false);
   const reorderHint = items.length > 1 ? ' · drag to reorder' : '';
 
   return (
@@ -47,13 +50,17 @@ export default function EditorPane({content: {board, items}, notices}: Props) {
               className="-mr-2"
             />
           </View>
-          <PlateGrid
-            items={items}
-            selectedId={selectedId}
-            scrollRef={scrollRef}
-            onSelect={setSelectedId}
-            onMove={editor.moveItem}
-          />
+          {isGridMounted ? (
+            <PlateGrid
+              items={items}
+              selectedId={selectedId}
+              scrollRef={scrollRef}
+              onSelect={setSelectedId}
+              onMove={editor.moveItem}
+            />
+          ) : (
+            <BlankTiles className="h-64" />
+          )}
 
           <SafeView edges={['bottom']} />
         </View>

@@ -1,11 +1,10 @@
 /** Resamples a plate from its full file. A thumbnail is never a source. */
 
-import clamp from 'lodash/clamp';
-
 import type {Archive} from '@/services/archive/archive';
 import {formatCaption} from '@/services/archive/caption';
 import {getDisplayFile, getMediaUri} from '@/services/archive/mediaFiles';
-import type {ImageFile, Rect, Size} from '@/services/capabilities/media';
+import type {ImageFile} from '@/services/capabilities/media';
+import {toPixelRect} from '@/services/pictures/crop';
 import {enqueueDecode} from '@/services/pictures/decodeQueue';
 import type {Services} from '@/services/services';
 import {isDiskFullError, UserFacingError} from '@/utils/errors';
@@ -16,7 +15,7 @@ import type {PlacedPicture, Plate} from '../layout/page';
 export type RenderServices = Services<'images' | 'videos'>;
 
 /** `scale` is in pixels for each unit of the page. */
-type Sampling = {scale: number; quality: number};
+export type Sampling = {scale: number; quality: number};
 
 /** "Plate 3 (Opera House)", or only the numbers for several plates. */
 function namePlates(plates: Plate[]): string {
@@ -43,17 +42,6 @@ export async function assertFullFiles(
     `${namePlates(missingPlates)} ${verb} no full-size file on this device yet. ` +
       `Try again later, or remove ${pronoun} from the Board.`,
   );
-}
-
-function toPixelRect(crop: Rect, size: Size): Rect {
-  const x = Math.floor(crop.x * size.width);
-  const y = Math.floor(crop.y * size.height);
-  return {
-    x,
-    y,
-    width: clamp(Math.round(crop.width * size.width), 1, size.width - x),
-    height: clamp(Math.round(crop.height * size.height), 1, size.height - y),
-  };
 }
 
 async function renderCrop(

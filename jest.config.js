@@ -10,16 +10,22 @@ const ESM_PACKAGES = 'd3-|internmap|kdbush|supercluster|@shopify';
 const NATIVE_PACKAGES =
   '@?react-native|@?expo|@gorhom|nativewind|standard-navigation';
 
+// Node needs no other transform, and native async functions run much faster.
+const NODE_BABEL_OPTIONS = {
+  configFile: false,
+  presets: ['@babel/preset-typescript'],
+  plugins: ['@babel/plugin-transform-modules-commonjs'],
+};
+
 function createNodeProject(name) {
   return {
     displayName: name,
     testMatch: [`<rootDir>/__tests__/${name}/**/*.test.ts`],
     testEnvironment: 'node',
+    // Global look-ups are slow inside Jest's sandbox.
+    sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
     transform: {
-      '\\.m?[jt]sx?$': [
-        'babel-jest',
-        {configFile: false, presets: ['babel-preset-expo']},
-      ],
+      '\\.m?[jt]sx?$': ['babel-jest', NODE_BABEL_OPTIONS],
     },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES}|expo/)`],
     moduleNameMapper,
@@ -50,6 +56,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves a core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     ...['services', 'files', 'phones'].map(createNodeProject),
     ...['ios', 'android'].map(createPhoneProject),

@@ -1,10 +1,7 @@
-import {
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import sharp from 'sharp';
+
+import Thumbnail from '@/components/common/Thumbnail';
 
 import {shareAsync} from '../fakes/packages/expo-sharing';
 import {toPath} from '../support/nodeFiles';
@@ -12,9 +9,8 @@ import {pressButton, renderPhoneApp} from '../support/renderPhoneApp';
 
 function waitUntilPlateIsDeveloped() {
   return waitFor(() => {
-    const plate = within(screen.getByRole('button', {name: /^Plate 1,/}));
-    const icons = plate.UNSAFE_queryAllByProps({name: 'hourglass-outline'});
-    expect(icons.length).toBe(0);
+    const plate = screen.getByRole('button', {name: /^Plate 1,/});
+    expect(plate.findByType(Thumbnail).props.thumbName).not.toBeNull();
   });
 }
 

@@ -52,6 +52,10 @@ function createFaultInjector(failingCall: number, mode: string) {
   return {state, injectInto};
 }
 
+// They guard against power loss, which no injected fault imitates.
+const disableDiskFlushes = ({archive}: TestServices) =>
+  archive.db.run('PRAGMA synchronous = OFF');
+
 /** The database passes its integrity check, and no row lacks a file. */
 export async function expectConsistentArchive({archive}: TestServices) {
   expect(await archive.db.values('PRAGMA integrity_check')).toEqual([['ok']]);
@@ -75,6 +79,7 @@ export async function runWithEachFault<Context>(
       openDatabase: async name => injectInto(await base.openDatabase(name)),
     };
     const services = await openTestServices({device});
+    await disableDiskFlushes(services);
     const context = await scenario.arrange(services, injectInto);
 
     state.isArmed = true;
@@ -84,6 +89,7 @@ export async function runWithEachFault<Context>(
     state.isArmed = false;
 
     const restarted = await restartServices(services);
+    await disableDiskFlushes(restarted);
     try {
       await scenario.assert(restarted, context, outcome);
       await expectConsistentArchive(restarted);

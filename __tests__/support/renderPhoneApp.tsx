@@ -24,6 +24,11 @@ jest.mock('@/routeContext', () => ({
 
 configure({asyncUtilTimeout: 30_000});
 
+// Real I/O updates the app between steps, where `act` cannot wrap it.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 const PhoneApp = jest.mocked(registerRootComponent).mock.calls[0][0];
 
 /** The tests of one file share one archive. */

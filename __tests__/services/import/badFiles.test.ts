@@ -98,7 +98,6 @@ function createSample(format: string) {
 test.each(['jpeg', 'png', 'webp', 'avif', 'gif', 'tiff', 'mp4'])(
   'a mutated or truncated %s is added whole or refused for a known reason',
   async format => {
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
     const sample = await createSample(format);
     const offset = fc.nat(sample.length - 1);
     const property = fc.asyncProperty(

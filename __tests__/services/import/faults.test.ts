@@ -20,10 +20,6 @@ const scenario = {
   act: (services, paths) => runTestImport(services, paths),
 };
 
-beforeAll(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-});
-
 test('after one failed call, rows and files match the summary exactly', () =>
   runWithEachFault('once', {
     ...scenario,

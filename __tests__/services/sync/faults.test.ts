@@ -16,7 +16,6 @@ import {attemptSync} from '@/services/sync/syncStatus';
 const tabletDirectory = new MemoryDirectory();
 
 beforeAll(async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const tablet = await openSyncDevice(tabletDirectory);
   await addDevelopedItem(tablet.archive, {id: 'item-received'});
   await tablet.runSync();

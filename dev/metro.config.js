@@ -12,6 +12,8 @@ const {withLoopbackHandlers} = tsx.require(
 const appRoot = path.resolve(__dirname, '..');
 const config = getDefaultConfig(__dirname);
 
+// Metro's default uses only one core of two.
+config.maxWorkers = Math.max(2, config.maxWorkers);
 config.watchFolders = [appRoot];
 config.resolver.assetExts.push('wasm');
 config.server.enhanceMiddleware = withLoopbackHandlers;

@@ -1,3 +1,5 @@
+import {availableParallelism} from 'node:os';
+
 import {createTemporaryDirectory} from '@/__tests__/support/temporaryDirectory';
 
 import {readFiles, runCommand} from './support/project';
@@ -17,6 +19,8 @@ describe.each(['ios', 'android'])('the %s release bundle', platform => {
       'expo',
       'export',
       '--source-maps',
+      '--max-workers',
+      String(availableParallelism()),
       '--platform',
       platform,
       '--output-dir',

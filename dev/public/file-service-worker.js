@@ -5,15 +5,26 @@
 
 const PATH_PREFIX = '/__files/';
 
+// Each look-up is a call to the browser process, and a grid loads many files.
+const directoriesByPath = new Map();
+
+async function openDirectory(segments) {
+  const path = segments.join('/');
+  if (directoriesByPath.has(path)) return directoriesByPath.get(path);
+  let directory = await navigator.storage.getDirectory();
+  for (const segment of segments) {
+    directory = await directory.getDirectoryHandle(segment);
+  }
+  directoriesByPath.set(path, directory);
+  return directory;
+}
+
 async function openFile(pathname) {
   const segments = pathname
     .slice(PATH_PREFIX.length)
     .split('/')
     .map(decodeURIComponent);
-  let directory = await navigator.storage.getDirectory();
-  for (const segment of segments.slice(0, -1)) {
-    directory = await directory.getDirectoryHandle(segment);
-  }
+  const directory = await openDirectory(segments.slice(0, -1));
   const handle = await directory.getFileHandle(segments.at(-1));
   return handle.getFile();
 }

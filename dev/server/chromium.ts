@@ -1,6 +1,12 @@
 import which from 'which';
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell opens a page much faster than the full browser.
+const COMMAND_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function findChromium(): string {
   const executablePath =

@@ -3,6 +3,7 @@
 import {text as readText} from 'node:stream/consumers';
 
 import type {LoopbackHandler} from './handler';
+import {printWithChromium} from './printWithChromium';
 
 export const handlePrintRequest: LoopbackHandler = async (
   request,
@@ -20,8 +21,6 @@ export const handlePrintRequest: LoopbackHandler = async (
       .end('Expected a POST with positive integer width and height');
     return;
   }
-  // Imported on first use, because Playwright would slow the server's start.
-  const {printWithChromium} = await import('./printWithChromium');
   const pdf = await printWithChromium(await readText(request), {width, height});
   response.writeHead(200, {'Content-Type': 'application/pdf'}).end(pdf);
 };

@@ -6,7 +6,12 @@ import differenceBy from 'lodash/differenceBy';
 import type {Archive} from './archive';
 import {insertRows, isOneOf} from './bulkSql';
 import type {Database} from './database';
-import {getMediaUri, listMediaFiles, type MediaFile} from './mediaFiles';
+import {
+  getMediaPath,
+  getMediaUri,
+  listMediaFiles,
+  type MediaFile,
+} from './mediaFiles';
 import {items, localValues} from './schema/records';
 
 const REMOVAL_KEY_PREFIX = 'mediaRemoval:';
@@ -32,7 +37,7 @@ export async function filterUnreferencedMedia(
   return differenceBy(
     candidates,
     referencingItems.flatMap(listMediaFiles),
-    file => `${file.directory}/${file.name}`,
+    getMediaPath,
   );
 }
 
@@ -55,7 +60,7 @@ export function scheduleMediaRemoval(
   mediaFiles: MediaFile[],
 ): Promise<void> {
   const entries = mediaFiles.map(file => ({
-    key: `${REMOVAL_KEY_PREFIX}${file.directory}/${file.name}`,
+    key: `${REMOVAL_KEY_PREFIX}${getMediaPath(file)}`,
     value: JSON.stringify(file),
   }));
   return insertRows(tx, localValues, entries);

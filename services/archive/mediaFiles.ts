@@ -23,6 +23,11 @@ export function getMediaDirectoryUri(
   return joinUri(files.documentUri, directory);
 }
 
+/** The path within the archive, which also identifies the file. */
+export function getMediaPath({directory, name}: MediaFile): string {
+  return `${directory}/${name}`;
+}
+
 export function getMediaUri(files: FileStore, file: MediaFile): string {
   return joinUri(getMediaDirectoryUri(files, file.directory), file.name);
 }

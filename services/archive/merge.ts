@@ -7,7 +7,7 @@ import {commitChanges} from './commitChanges';
 import type {Database} from './database';
 import {keepOverwrittenEdits, listConflictFiles} from './localEdits';
 import {removeScheduledMedia, scheduleMediaRemoval} from './mediaCleanup';
-import {listMediaFiles, type MediaFile} from './mediaFiles';
+import {getMediaPath, listMediaFiles, type MediaFile} from './mediaFiles';
 import {mergeSameNamedProjects} from './projectMerge';
 import {updateRecords} from './recordEdits';
 import {getRecords, RECORD_TYPES} from './recordRows';
@@ -53,7 +53,7 @@ function listReplacedFiles(
     changes.flatMap(({previous}) => (previous ? listMediaFiles(previous) : [])),
     changes.flatMap(({next}) => listMediaFiles(next)),
     conflictFiles,
-    file => `${file.directory}/${file.name}`,
+    getMediaPath,
   );
 }
 

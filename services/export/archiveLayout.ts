@@ -1,6 +1,6 @@
 /** The names in an exported archive. Every later release must read them. */
 
-import type {MediaFile} from '@/services/archive/mediaFiles';
+import {getMediaPath, type MediaFile} from '@/services/archive/mediaFiles';
 import {toLocalTimestamp} from '@/utils/dates';
 import {removeExtension} from '@/utils/fileNames';
 
@@ -10,10 +10,6 @@ export const ARCHIVE_NAME_PREFIX = 'spolia-archive-';
 /** "2026-05-14", in this device's time zone. */
 export function getLocalDate(epochMs: number): string {
   return toLocalTimestamp(epochMs).slice(0, 10);
-}
-
-export function getMediaPath({directory, name}: MediaFile): string {
-  return `${directory}/${name}`;
 }
 
 /** Adobe's tools look for a sidecar under the file's name less its extension. */

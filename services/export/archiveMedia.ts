@@ -2,6 +2,7 @@
 
 import {OPTIONAL_FIELDS} from '@/constants/fields';
 import {
+  getMediaPath,
   getMediaUri,
   listMediaFiles,
   type MediaFile,
@@ -10,7 +11,7 @@ import type {Item} from '@/services/archive/records';
 import type {FileStore} from '@/services/capabilities/storage';
 import {encodeXmp} from '@/services/metadata/write/xmp';
 
-import {getLocalDate, getMediaPath, getSidecarPath} from './archiveLayout';
+import {getLocalDate, getSidecarPath} from './archiveLayout';
 import type {Destination} from './destinations';
 import {describeForExport} from './itemMetadata';
 import {planBytes} from './writePlan';

@@ -5,6 +5,7 @@ import type {Archive} from '@/services/archive/archive';
 import {assertFreeSpace} from '@/services/archive/freeSpace';
 import {removeUnreferencedMedia} from '@/services/archive/mediaCleanup';
 import {
+  getMediaPath,
   getMediaUri,
   listMediaFiles,
   type MediaFile,
@@ -22,7 +23,6 @@ import {compareVersions} from '@/services/archive/recordVersions';
 import {throwIfCancelled} from '@/utils/cancellation';
 import {joinUri} from '@/utils/uri';
 
-import {getMediaPath} from '../archiveLayout';
 import {runWithTemporaryUri} from '../temporaryUri';
 import type {ExtractFile} from './sources';
 

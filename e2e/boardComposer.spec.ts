@@ -5,10 +5,8 @@ import {
   pressButtons,
   TABLET_VIEWPORT,
 } from './support/app';
-import {getPlates, getSwitch, startBoard} from './support/boards';
+import {dragPlate, getPlates, getSwitch, startBoard} from './support/boards';
 import {expect, test} from './support/test';
-
-const DRAG_ACTIVATION_MS = 600;
 
 const listNames = locator =>
   locator.evaluateAll(elements => elements.map(element => element.ariaLabel));
@@ -98,13 +96,8 @@ test.describe('on a tablet', () => {
   test('dragging reorders the plates', async ({page}) => {
     const [first, second, third] = await openThreeItems(page);
     await startBoard(page, [0, 1, 2]);
-    await getPlates(page).first().hover();
-    const {x, y, width, height} = await getPlates(page).last().boundingBox();
 
-    await page.mouse.down();
-    await page.waitForTimeout(DRAG_ACTIVATION_MS);
-    await page.mouse.move(x + width / 2, y + height / 2, {steps: 20});
-    await page.mouse.up();
+    await dragPlate(page, getPlates(page).first(), getPlates(page).last());
 
     await expectPlates(page, [second, third, first]);
   });

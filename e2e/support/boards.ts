@@ -2,7 +2,7 @@
 
 import {readFile} from 'node:fs/promises';
 
-import type {Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 
 import {getButton, getCells, pressButtons} from './app';
 
@@ -20,6 +20,32 @@ export async function startBoard(page: Page, indexes?: number[]) {
   if (!indexes) await pressButtons(page, 'Select all');
   for (const index of indexes ?? []) await getCells(page).nth(index).click();
   await pressButtons(page, 'Make Board');
+}
+
+/** Holds `plate` until it grows, which shows that its drag has started. */
+async function holdPlate(page: Page, plate: Locator) {
+  const getScale = () =>
+    plate.evaluate(
+      element => element.getBoundingClientRect().width / element.clientWidth,
+    );
+  // The grid ignores a press for 100 ms after it has measured itself.
+  await expect(async () => {
+    await page.mouse.up();
+    await plate.hover();
+    await page.mouse.down();
+    await expect.poll(getScale, {timeout: 3000}).toBeGreaterThan(1.05);
+  }).toPass();
+}
+
+/** Drops `plate` once `target`, a later plate in its row, has made room. */
+export async function dragPlate(page: Page, plate: Locator, target: Locator) {
+  await holdPlate(page, plate);
+  const {x, y, width, height} = await target.boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2, {steps: 20});
+  await expect
+    .poll(async () => (await target.boundingBox()).x)
+    .toBeLessThan(x - width / 2);
+  await page.mouse.up();
 }
 
 /** From the composer: presses Export and returns the shared file. */

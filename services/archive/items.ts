@@ -19,6 +19,7 @@ export function createBlankItem(id: string): Item {
     thumbName: null,
     contentHash: null,
     importedName: null,
+    importedPlaces: null,
     capturedAt: header.updatedAt,
     importedAt: header.updatedAt,
     width: 0,

@@ -52,6 +52,10 @@ const itemSchema = recordHeader.extend({
   /** SHA-256 of the untouched file. Null until the item has been developed. */
   contentHash: optionalText,
   importedName: optionalText,
+  /** The places that an imported file named, so that export can withhold them. */
+  importedPlaces: z
+    .object({names: z.array(z.string()), sublocations: z.array(z.string())})
+    .nullable(),
   /** Wall-clock time, with its UTC offset where known. */
   capturedAt: z.iso.datetime({offset: true, local: true}),
   importedAt: instant,

@@ -15,6 +15,7 @@ CREATE TABLE items (${HEADER_COLUMNS},
   thumbName TEXT,
   contentHash TEXT,
   importedName TEXT,
+  importedPlaces TEXT,
   capturedAt TEXT NOT NULL,
   importedAt TEXT NOT NULL,
   width INTEGER NOT NULL,
@@ -45,6 +46,8 @@ CREATE TABLE items (${HEADER_COLUMNS},
 CREATE INDEX itemsByContentHash ON items (contentHash);
 CREATE INDEX itemsByProject ON items (projectId) WHERE projectId IS NOT NULL;
 CREATE INDEX itemsByLabel ON items (labelForId) WHERE labelForId IS NOT NULL;
+CREATE INDEX itemsByImportedPlaces ON items (importedPlaces)
+  WHERE importedPlaces IS NOT NULL;
 CREATE INDEX itemsToDevelop ON items (deleted, importedAt)
   WHERE thumbName IS NULL;
 

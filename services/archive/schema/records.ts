@@ -26,6 +26,7 @@ export const items = sqliteTable('items', {
   thumbName: text(),
   contentHash: text(),
   importedName: text(),
+  importedPlaces: createJsonColumn<Item['importedPlaces']>(),
   capturedAt: text().notNull(),
   importedAt: text().notNull(),
   width: integer().notNull(),

@@ -68,6 +68,19 @@ test.each([
   },
 );
 
+test('reads the place names in IPTC', async () => {
+  const {importedPlaces} = await importWithTags('jpeg', [
+    '-IPTC:Sub-location=Ribeira',
+    '-IPTC:City=Porto',
+    '-IPTC:Province-State=Norte',
+    '-IPTC:Country-PrimaryLocationName=Portugal',
+  ]);
+  expect(importedPlaces).toEqual({
+    names: ['Ribeira', 'Porto', 'Norte', 'Portugal'],
+    sublocations: ['Ribeira'],
+  });
+});
+
 function getExpectedDate(entry, filePath: string) {
   if (entry.capturedLocal) return entry.capturedLocal + (entry.utcOffset ?? '');
   return toLocalTimestamp(

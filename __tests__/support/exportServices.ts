@@ -10,6 +10,8 @@ import type {Item} from '@/services/archive/records';
 import type {ExternalFiles} from '@/services/capabilities/exports';
 import {shareItem} from '@/services/export/exportSelection';
 import {addItem} from '@/services/intake/addItem';
+import {openByteReader} from '@/services/metadata/containers/byteReader';
+import {readMetadata} from '@/services/metadata/readMetadata';
 
 import {toPath, toUri} from './nodeFiles';
 import {nodeStreams} from './nodeStreams';
@@ -116,6 +118,16 @@ export async function shareContent(
 ) {
   const item = await addItemWithContent(services, content, fields);
   return readFileSync(await shareTestItem(services, item));
+}
+
+/** The metadata of the file that was shared last. */
+export async function readSharedMetadata(services: ExportServices) {
+  const uri = toUri(services.sharedPaths.at(-1));
+  return readMetadata(await openByteReader(services.archive.files, uri));
+}
+
+export function toKeywordTags(values: string[]) {
+  return values.map(value => ({facet: 'keyword', value}));
 }
 
 export function listCacheFiles({archive}: TestServices) {

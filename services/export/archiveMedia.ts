@@ -14,6 +14,7 @@ import {encodeXmp} from '@/services/metadata/write/xmp';
 import {getLocalDate, getSidecarPath} from './archiveLayout';
 import type {Destination} from './destinations';
 import {describeForExport} from './itemMetadata';
+import {NO_KNOWN_PLACES} from './location/knownPlaces';
 import {planBytes} from './writePlan';
 
 const COMPLETE_POLICY = {shareLocation: true, enabledFields: OPTIONAL_FIELDS};
@@ -37,7 +38,11 @@ export function createMediaWriter(
   const writtenPaths = new Set<string>();
 
   async function writeSidecar(item: Item, file: MediaFile) {
-    const {metadata} = describeForExport(item, COMPLETE_POLICY);
+    const {metadata} = describeForExport(
+      item,
+      COMPLETE_POLICY,
+      NO_KNOWN_PLACES,
+    );
     // The untouched original keeps its own credits.
     const bytes = encodeXmp({...metadata, photographer: null, copyright: null});
     const path = getSidecarPath(file);

@@ -20,6 +20,7 @@ import {logError} from '@/utils/errors';
 import {createNameAllocator, removeExtension} from '@/utils/fileNames';
 
 import {describeForExport} from './itemMetadata';
+import {getKnownPlaces} from './location/knownPlaces';
 import {isContentError, planItem, type ItemPlan} from './planItem';
 import {
   describeSkippedItem,
@@ -84,15 +85,14 @@ export async function writeItems(
 ): Promise<ExportSummary> {
   const {archive} = services;
   const {enabledFields} = await getSettings(archive.db);
+  const policy = {shareLocation, enabledFields};
+  const knownPlaces = await getKnownPlaces(archive.db);
   // Stems are unique, or Lightroom would pair a photo with an unrelated video.
   const allocateStem = createNameAllocator(existingNames.map(removeExtension));
   const summary: ExportSummary = {exportedCount: 0, skipped: []};
 
   function createTask(item: Item): Task {
-    const {metadata, fileStem} = describeForExport(item, {
-      shareLocation,
-      enabledFields,
-    });
+    const {metadata, fileStem} = describeForExport(item, policy, knownPlaces);
     const stem = allocateStem(fileStem);
     const exportItem = () =>
       planItem(services, item, metadata, itemPlan =>

@@ -1,6 +1,7 @@
 /**
  * Filing and tags as `lr:hierarchicalSubject` paths of labels, and back:
- * "Building|Civic|Atrium", "Room|Atrium", "Materials|Timber", "Keywords|oak".
+ * "Building|Civic|Atrium", "Room|Atrium", "Materials|Timber", "Keywords|oak",
+ * "Places|Porto".
  */
 
 import {TAG_FACETS} from '@/constants/fields';
@@ -21,9 +22,10 @@ import type {Tag} from '@/services/archive/records';
 /** The `xmp:CreatorTool` of our exports, whose paths are taken literally. */
 export const CREATOR_TOOL = 'Spolia';
 
-export const PATH_SEPARATOR = '|';
+const PATH_SEPARATOR = '|';
 
 const ROOM_ROOT = 'Room';
+const PLACE_ROOT = 'Places';
 const TAG_ROOTS: Record<Tag['facet'], string> = {
   material: 'Materials',
   concept: 'Concepts',
@@ -42,7 +44,16 @@ export const UNFILED: Filing = {
 
 export type Classification = Filing & {tags: Tag[]};
 
-export function formatKeywordPaths(item: Classification): string[] {
+/** The labels of another tool's path. */
+export function splitKeywordPath(path: string): string[] {
+  return path.split(PATH_SEPARATOR).map(label => label.trim());
+}
+
+/** `placeTags` are the keywords, among the item's tags, that name a place. */
+export function formatKeywordPaths(
+  item: Classification,
+  placeTags: Tag[] = [],
+): string[] {
   // Without a category, the room would read as one.
   const filingPaths =
     item.room !== null && item.category === null
@@ -52,7 +63,7 @@ export function formatKeywordPaths(item: Classification): string[] {
         ]
       : [listFilingLabels(item)];
   const tagPaths = item.tags.map(tag => [
-    TAG_ROOTS[tag.facet],
+    placeTags.includes(tag) ? PLACE_ROOT : TAG_ROOTS[tag.facet],
     getTagLabel(tag),
   ]);
   return [...filingPaths, ...tagPaths]
@@ -84,7 +95,8 @@ function parseFilingPath(labels: string[]): Partial<Filing> | null {
 /** A label that is not in the vocabulary is kept as a keyword. */
 function parseTagPath(labels: string[]): Tag {
   const facet = TAG_FACETS.find(name => TAG_ROOTS[name] === labels[0]);
-  const label = labels.slice(facet ? 1 : -1).join(PATH_SEPARATOR);
+  const hasRoot = facet !== undefined || labels[0] === PLACE_ROOT;
+  const label = labels.slice(hasRoot ? 1 : -1).join(PATH_SEPARATOR);
   if (facet && facet !== 'keyword') {
     const value = findTermId(listTerms(facet), label);
     if (value !== null) return {facet, value};

@@ -3,12 +3,10 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import {openByteReader} from '@/services/metadata/containers/byteReader';
-import {readMetadata} from '@/services/metadata/readMetadata';
-
 import {
   addItemWithContent,
   openExportServices,
+  readSharedMetadata,
   shareContent,
   shareTestItem,
 } from '../../support/exportServices';
@@ -20,7 +18,6 @@ import {
   SECRET,
   STILL_HIDING_PLACES,
 } from '../../support/hidingPlaces';
-import {toUri} from '../../support/nodeFiles';
 import {createVideo, FRAMES, VIDEO_HIDING_PLACES} from './testVideos';
 
 let services;
@@ -28,16 +25,11 @@ beforeAll(async () => {
   services = await openExportServices();
 });
 
-async function readSharedMetadata() {
-  const uri = toUri(services.sharedPaths.at(-1));
-  return readMetadata(await openByteReader(services.archive.files, uri));
-}
-
 async function shareWithoutSecret(input) {
   expect(input.includes(SECRET)).toBe(true);
   const output = await shareContent(services, input);
   expect(output.includes(SECRET)).toBe(false);
-  expect((await readSharedMetadata()).position).toBeUndefined();
+  expect((await readSharedMetadata(services)).position).toBeUndefined();
   return output;
 }
 
@@ -65,7 +57,7 @@ describe('with location off', () => {
       value => ({facet: 'keyword', value}),
     );
     await shareContent(services, await createJpeg(), {tags});
-    expect(await readSharedMetadata()).toMatchObject({
+    expect(await readSharedMetadata(services)).toMatchObject({
       description: 'Public · Siza · 1999',
       keywords: ['Building', 'Public', 'portico'],
       keywordPaths: ['Building|Public', 'Keywords|portico'],
@@ -124,7 +116,7 @@ describe('with location on', () => {
       lng,
     });
     await shareTestItem(services, item, true);
-    expect((await readSharedMetadata()).position).toEqual({
+    expect((await readSharedMetadata(services)).position).toEqual({
       lat: expect.closeTo(lat, 6),
       lng: expect.closeTo(lng, 6),
     });
@@ -136,7 +128,7 @@ describe('with location on', () => {
       await addItemWithContent(services, await createJpeg()),
       true,
     );
-    expect((await readSharedMetadata()).description).toBe(
+    expect((await readSharedMetadata(services)).description).toBe(
       'Public · Siza · 1999 · Porto, Portugal',
     );
   });
@@ -149,6 +141,6 @@ describe('with location on', () => {
     });
     const output = readFileSync(await shareTestItem(services, item, true));
     expect(output.includes(SECRET)).toBe(false);
-    expect((await readSharedMetadata()).position).toBeUndefined();
+    expect((await readSharedMetadata(services)).position).toBeUndefined();
   });
 });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {createBlankItem} from '@/services/archive/items';
 import {describeForExport} from '@/services/export/itemMetadata';
+import {NO_KNOWN_PLACES} from '@/services/export/location/knownPlaces';
 import {isContentError} from '@/services/export/planItem';
 import {openByteReader} from '@/services/metadata/containers/byteReader';
 import {readMetadata} from '@/services/metadata/readMetadata';
@@ -10,10 +11,14 @@ import {planFile} from '@/services/metadata/write/planFile';
 import {STILL_HIDING_PLACES} from '../../support/hidingPlaces';
 import {VIDEO_HIDING_PLACES} from './testVideos';
 
-const {metadata} = describeForExport(createBlankItem('a'), {
-  shareLocation: false,
-  enabledFields: [],
-});
+const {metadata} = describeForExport(
+  createBlankItem('a'),
+  {
+    shareLocation: false,
+    enabledFields: [],
+  },
+  NO_KNOWN_PLACES,
+);
 
 async function planContent(bytes) {
   const files = {

@@ -14,6 +14,7 @@ import {
   openExportServices,
   shareContent,
   shareTestItem,
+  toKeywordTags,
 } from '../../support/exportServices';
 import {createJpeg, createPng, drawPicture} from '../../support/hidingPlaces';
 import {importTestFiles} from '../../support/importTestFiles';
@@ -32,8 +33,6 @@ const KEPT_FIELDS = [
   'capturedAt',
   'note',
 ];
-
-const toKeywords = values => values.map(value => ({facet: 'keyword', value}));
 
 /** Shares `item`, and imports the file into an empty archive. */
 async function exportAndImport({services, item}, shareLocation = false) {
@@ -75,13 +74,13 @@ test.each([
     await expectTwoRoundTrips(await createContent(), {
       title: 'Łódź A&B <x>',
       author: '安藤忠雄',
-      tags: toKeywords(keywords),
+      tags: toKeywordTags(keywords),
     });
   },
 );
 
 test('keywords that overflow a JPEG segment survive', async () => {
-  const tags = toKeywords(
+  const tags = toKeywordTags(
     times(300, index => `${'安藤忠雄'.repeat(12)} ${index}`),
   );
   await expectTwoRoundTrips(await createJpeg(), {tags});

@@ -70,6 +70,17 @@ test.each([
   expect(artworkYear).toBe(expected);
 });
 
+test('every location that is shown gives its names', () => {
+  const fields = parseElements(`<Iptc4xmpExt:LocationShown><rdf:Bag>
+    <rdf:li Iptc4xmpExt:Sublocation="Ribeira" Iptc4xmpExt:City="Porto"/>
+    <rdf:li rdf:parseType="Resource"><Iptc4xmpExt:City>Gaia</Iptc4xmpExt:City></rdf:li>
+  </rdf:Bag></Iptc4xmpExt:LocationShown>`);
+  expect(fields).toMatchObject({
+    sublocations: ['Ribeira'],
+    areaNames: ['Porto', 'Gaia'],
+  });
+});
+
 test('IPTC’s lossy copies of XMP keywords are dropped', () => {
   const longKeyword = 'béton '.repeat(12).trim();
   const {keywords} = mergeFields({

@@ -14,7 +14,7 @@ import {
   CREATOR_TOOL,
   GROUP_ROOTS,
   parseKeywordPaths,
-  PATH_SEPARATOR,
+  splitKeywordPath,
   UNFILED,
   type Classification,
 } from '@/services/metadata/keywordPaths';
@@ -79,9 +79,7 @@ export function classifyKeywords(metadata: MetadataFields): Classification {
 
   const paths = [
     ...keywords.map(keyword => [keyword]),
-    ...keywordPaths.map(path =>
-      path.split(PATH_SEPARATOR).map(label => label.trim()),
-    ),
+    ...keywordPaths.map(splitKeywordPath),
   ];
   const terms = uniq(paths.flatMap(matchPathTerms));
   const tags = terms.flatMap(({facet, id}) =>

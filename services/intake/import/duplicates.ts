@@ -16,6 +16,7 @@ import {REASONS, type ImportOutcome} from './outcomes';
 
 const DESCRIPTIVE_FIELDS: (keyof Item)[] = [
   'importedName',
+  'importedPlaces',
   'type',
   'category',
   'value',

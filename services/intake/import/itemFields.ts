@@ -3,6 +3,7 @@ import {CREATOR_TOOL} from '@/services/metadata/keywordPaths';
 import type {MetadataFields} from '@/services/metadata/read/fields';
 
 import {classifyKeywords, removeFiling} from './classifyKeywords';
+import {findImportedPlaces} from './importedPlaces';
 
 /**
  * The descriptive fields that a file's metadata sets. `author` is the architect
@@ -17,6 +18,7 @@ export function toItemFields(
   const isOwnExport = metadata.creatorTool === CREATOR_TOOL;
   return {
     ...(origin === 'share' ? removeFiling(classification) : classification),
+    importedPlaces: findImportedPlaces(metadata),
     title: metadata.title ?? null,
     note: isOwnExport ? null : (metadata.description ?? null),
     rating: metadata.rating ?? 0,

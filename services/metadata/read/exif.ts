@@ -30,6 +30,13 @@ const EXIF_TAG_NAMES = [
   'Copyright',
 ] as const;
 
+const IPTC_AREA_NAMES = [
+  'City',
+  'Province/State',
+  'Country/Primary Location Name',
+  'Content Location Name',
+] as const;
+
 /** What cameras write as the description of every photo. */
 const DEFAULT_DESCRIPTION =
   /^(.{0,20}DIGITAL CAMERA|SONY DSC|SAMSUNG( CSC)?|DCIM\\.*|default)$/;
@@ -88,6 +95,8 @@ function parseIptcTags(tags: ExpandedTags['iptc'] = {}): MetadataFields {
     title: listIptcValues(tags['Object Name'])[0],
     description: listIptcValues(tags['Caption/Abstract'])[0],
     keywords: listIptcValues(tags.Keywords),
+    sublocations: listIptcValues(tags['Sub-location']),
+    areaNames: IPTC_AREA_NAMES.flatMap(name => listIptcValues(tags[name])),
     photographer: listIptcValues(tags['By-line'])[0],
     copyright: listIptcValues(tags['Copyright Notice'])[0],
   };

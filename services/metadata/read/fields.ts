@@ -10,6 +10,10 @@ export type MetadataFields = {
   /** Wall-clock ISO time, with its UTC offset where the file has one. */
   capturedAt?: string;
   position?: Position;
+  /** Named places finer than a town: a street, an estate or a building. */
+  sublocations?: string[];
+  /** Towns, regions and countries. */
+  areaNames?: string[];
   title?: string;
   description?: string;
   /** 0 to 5. */

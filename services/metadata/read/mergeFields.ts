@@ -29,18 +29,24 @@ function isLossyCopy(keyword: string, xmpKeywords: string[]): boolean {
 
 /**
  * The camera (EXIF, or a video's own boxes) wins for date and position, and the
- * latest editor for the rest. Keywords add up. Our own XMP is taken whole.
+ * latest editor for the rest. Keywords and place names add up. Our own XMP is
+ * otherwise taken whole.
  */
 export function mergeFields(sources: FieldSources): MetadataFields {
   const {sidecar = {}, xmp = {}, iptc = {}, camera = {}} = sources;
-  const merged = coalesceFields([sidecar, xmp, iptc, camera]);
+  const blocks = [sidecar, xmp, iptc, camera];
+  const merged = coalesceFields(blocks);
+  const placeNames = {
+    sublocations: blocks.flatMap(block => block.sublocations ?? []),
+    areaNames: blocks.flatMap(block => block.areaNames ?? []),
+  };
   const {capturedAt, position} = coalesceFields([camera, merged]);
 
   const latestXmp = sources.sidecar ?? xmp;
   if (latestXmp.creatorTool === CREATOR_TOOL) {
     const {photographer, copyright} = merged;
     const original = {capturedAt, position, photographer, copyright};
-    return coalesceFields([latestXmp, original]);
+    return coalesceFields([placeNames, latestXmp, original]);
   }
 
   const iptcKeywords = iptc.keywords?.filter(
@@ -48,6 +54,7 @@ export function mergeFields(sources: FieldSources): MetadataFields {
   );
   return {
     ...merged,
+    ...placeNames,
     capturedAt,
     position,
     keywords: union(

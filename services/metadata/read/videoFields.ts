@@ -1,5 +1,7 @@
 /** The date, position and text that phones write into a video's `moov` box. */
 
+import compact from 'lodash/compact';
+
 import {readPrefix, skipBytes, type ByteReader} from '../containers/byteReader';
 import {decodeUtf8, toDataView} from '../containers/bytes';
 import {
@@ -77,6 +79,7 @@ export async function readVideoFields(
     position:
       parseIso6709(getText('location.ISO6709')) ??
       (await readUserDataPosition(reader, userData)),
+    sublocations: compact([getText('location.name')]),
     title: getText('title'),
     description: getText('description'),
     keywords: getText('keywords')

@@ -16,6 +16,21 @@ const DATE_NAMES: XmpName[] = [
   'xmp:CreateDate',
 ];
 
+const SUBLOCATION_NAMES: XmpName[] = [
+  'Iptc4xmpCore:Location',
+  'Iptc4xmpExt:Sublocation',
+  'Iptc4xmpExt:LocationName',
+];
+
+const AREA_NAMES: XmpName[] = [
+  'photoshop:City',
+  'photoshop:State',
+  'photoshop:Country',
+  'Iptc4xmpExt:City',
+  'Iptc4xmpExt:ProvinceState',
+  'Iptc4xmpExt:CountryName',
+];
+
 /** "48,53.32N", "48,53,19N", or signed decimal degrees. */
 function parseDegrees(text: string | undefined): number {
   const [, parts, hemisphere] = /^([\d.,]+) ?([NSEW])$/i.exec(text ?? '') ?? [];
@@ -45,6 +60,8 @@ export function parseXmp(text: string): MetadataFields {
       parseDegrees(getText('exif:GPSLatitude')),
       parseDegrees(getText('exif:GPSLongitude')),
     ),
+    sublocations: SUBLOCATION_NAMES.flatMap(name => listValues(name) ?? []),
+    areaNames: AREA_NAMES.flatMap(name => listValues(name) ?? []),
     title: getText('dc:title'),
     description: getText('dc:description'),
     rating: parseRating(getText('xmp:Rating')),

@@ -12,6 +12,7 @@ export const XMP_NAMESPACES = {
   exif: 'http://ns.adobe.com/exif/1.0/',
   photoshop: 'http://ns.adobe.com/photoshop/1.0/',
   lr: 'http://ns.adobe.com/lightroom/1.0/',
+  Iptc4xmpCore: 'http://iptc.org/std/Iptc4xmpCore/1.0/xmlns/',
   Iptc4xmpExt: 'http://iptc.org/std/Iptc4xmpExt/2008-02-29/',
 } as const;
 
@@ -25,6 +26,7 @@ const PREFIXES = new Map<string | null, string>(
 );
 
 const ARTWORK: XmpName = 'Iptc4xmpExt:ArtworkOrObject';
+const LOCATION = /^Iptc4xmpExt:Location(?:Created|Shown)$/;
 
 function getName(node: Element | Attr): string | undefined {
   const prefix = PREFIXES.get(node.namespaceURI);
@@ -50,11 +52,18 @@ function listValues(property: Element): string[] {
   );
 }
 
-/** Enters no structure but Artwork: the others describe other documents. */
-function collectProperties(element: Element, properties: XmpProperties) {
+/**
+ * Enters no structure but Artwork and Location: the others describe other
+ * documents. The first value of a name wins, except that locations add up.
+ */
+function collectProperties(
+  element: Element,
+  properties: XmpProperties,
+  isLocation = false,
+) {
   function addProperty(name: string | undefined, values: string[]) {
-    if (name && values[0] && !properties.has(name)) {
-      properties.set(name, values);
+    if (name && values[0] && (isLocation || !properties.has(name))) {
+      properties.set(name, [...(properties.get(name) ?? []), ...values]);
     }
   }
   for (const attribute of Array.from(element.attributes)) {
@@ -62,9 +71,12 @@ function collectProperties(element: Element, properties: XmpProperties) {
   }
   for (const child of listChildElements(element)) {
     const name = getName(child);
-    if (name === ARTWORK || name?.startsWith('rdf:')) {
-      collectProperties(child, properties);
-    } else if (name) {
+    if (!name) continue;
+    if (name === ARTWORK || name.startsWith('rdf:')) {
+      collectProperties(child, properties, isLocation);
+    } else if (LOCATION.test(name)) {
+      collectProperties(child, properties, true);
+    } else {
       addProperty(name, listValues(child));
     }
   }

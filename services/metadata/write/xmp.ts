@@ -12,7 +12,6 @@ const {rdf: RDF_NAMESPACE, ...PROPERTY_NAMESPACES} = XMP_NAMESPACES;
 const NAMESPACES = {
   ...PROPERTY_NAMESPACES,
   xmpNote: 'http://ns.adobe.com/xmp/note/',
-  Iptc4xmpCore: 'http://iptc.org/std/Iptc4xmpCore/1.0/xmlns/',
 };
 
 const ILLEGAL_IN_XML = /[^\t\n\r -\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;

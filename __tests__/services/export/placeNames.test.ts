@@ -1,0 +1,166 @@
+import path from 'node:path';
+
+import {updateItems} from '@/services/archive/items';
+import {fetchPlaceName} from '@/services/places/placeNames';
+
+import {
+  addItemWithContent,
+  openExportServices,
+  readSharedMetadata,
+  shareTestItem,
+  toKeywordTags,
+} from '../../support/exportServices';
+import {createMarkerJpeg, createXmp} from '../../support/importFixtures';
+import {importTestFiles, writeTestFiles} from '../../support/importTestFiles';
+
+const UNFILED = {type: null, category: null};
+const NO_PLACE = {lat: null, lng: null, placeName: null};
+const ESTATE_XMP = {
+  'lr:hierarchicalSubject': ['Places|Portugal|Porto|Quinta do Vale', 'dusk'],
+};
+
+let services;
+beforeEach(async () => {
+  services = await openExportServices();
+});
+
+/** The archive keeps no sidecar, so only the record knows what it said. */
+async function importWithSidecar(properties) {
+  const filePaths = writeTestFiles({
+    'a.jpg': await createMarkerJpeg(1),
+    'a.xmp': createXmp(properties),
+  });
+  return (await importTestFiles(services, filePaths))[0];
+}
+
+async function addTestItem(fields, keywords = []) {
+  return addItemWithContent(services, await createMarkerJpeg(), {
+    ...UNFILED,
+    tags: toKeywordTags(keywords),
+    ...fields,
+  });
+}
+
+async function shareAndRead(item) {
+  const fileName = path.basename(await shareTestItem(services, item));
+  return {fileName, ...(await readSharedMetadata(services))};
+}
+
+describe('with location off, a keyword is withheld', () => {
+  test.each([
+    'Places|Portugal|Porto|Quinta do Vale',
+    '[3 WHERE]|Foz|Quinta do Vale',
+    'Orte|Foz',
+    'Portugal|Porto|Foz',
+    'dusk|Address|Quinta do Vale',
+  ])('under the hierarchy %s', async keywordPath => {
+    const item = await importWithSidecar({
+      'dc:subject': keywordPath.split('|'),
+      'lr:hierarchicalSubject': [keywordPath, 'dusk'],
+    });
+    expect((await shareAndRead(item)).keywords).toEqual(['dusk']);
+  });
+
+  test.each([
+    'Iptc4xmpCore:Location',
+    'photoshop:City',
+    'photoshop:State',
+    'photoshop:Country',
+  ])('if it repeats the file’s %s', async property => {
+    const item = await importWithSidecar({
+      'dc:subject': ['Évora', 'evora walls', 'dusk'],
+      [property]: 'Évora',
+    });
+    expect((await shareAndRead(item)).keywords).toEqual(['dusk']);
+  });
+
+  test('if it repeats a typed address without its number', async () => {
+    const item = await addTestItem({placeName: '14 The Coppice, Oxted'}, [
+      'the coppice kitchen',
+      'dusk',
+    ]);
+    expect((await shareAndRead(item)).keywords).toEqual(['dusk']);
+  });
+
+  test.each([null, ''])(
+    'if the geocoder gave it for the position and placeName is %j',
+    async placeName => {
+      const reverseGeocode = async () => ({locality: 'Porto', country: null});
+      await fetchPlaceName(
+        {...services, device: {reverseGeocode}},
+        {lat: 41.16, lng: -8.66},
+      );
+      const item = await addTestItem({placeName}, ['Porto bridges', 'dusk']);
+      expect((await shareAndRead(item)).keywords).toEqual(['dusk']);
+    },
+  );
+
+  test('if it is the place name of another item', async () => {
+    await addTestItem({placeName: 'Bath, United Kingdom'});
+    const item = await addTestItem(NO_PLACE, ['Bath', 'sunken bath']);
+    expect((await shareAndRead(item)).keywords).toEqual(['sunken bath']);
+  });
+
+  test('if it holds a place that another imported file named', async () => {
+    await importWithSidecar(ESTATE_XMP);
+    const item = await addTestItem(NO_PLACE, ['Quinta do Vale pool', 'dusk']);
+    expect((await shareAndRead(item)).keywords).toEqual(['dusk']);
+  });
+
+  test('if it is an address that the archive does not know', async () => {
+    const item = await addTestItem(NO_PLACE, ['12 Acacia Avenue', 'dusk']);
+    expect((await shareAndRead(item)).keywords).toEqual(['dusk']);
+  });
+
+  test('after a round trip with location on', async () => {
+    const original = await importWithSidecar(ESTATE_XMP);
+    const filePath = await shareTestItem(services, original, true);
+    services = await openExportServices();
+    const [item] = await importTestFiles(services, [filePath]);
+    expect(item.tags).toEqual(original.tags);
+    expect((await shareAndRead(item)).keywords).toEqual(['dusk']);
+  });
+});
+
+test('place keywords stay in the archive', async () => {
+  const {tags} = await importWithSidecar(ESTATE_XMP);
+  expect(tags).toEqual(
+    toKeywordTags(['Places', 'Portugal', 'Porto', 'Quinta do Vale', 'dusk']),
+  );
+});
+
+describe('with location off, a title', () => {
+  test.each([
+    {title: 'Smith house, 12 Acacia Avenue'},
+    {title: 'Porto, Portugal 2019'},
+    {title: 'Kitchen at the Coppice', placeName: '14 The Coppice, Oxted'},
+    {title: 'Coppice Oxted.JPG'},
+    {title: 'coppice_oxted_04', importedName: 'coppice_oxted_04.jpg'},
+  ])('is withheld for %j', async fields => {
+    const {title, fileName} = await shareAndRead(await addTestItem(fields));
+    expect([title, fileName]).toEqual([undefined, '2026-05-14-siza.jpg']);
+  });
+
+  test('is withheld if it holds the file’s sublocation', async () => {
+    const item = await importWithSidecar({
+      'dc:title': 'Kitchen at Quinta do Vale',
+      'Iptc4xmpCore:Location': 'Quinta do Vale',
+    });
+    expect((await shareAndRead(item)).title).toBeUndefined();
+  });
+
+  test.each([
+    {title: 'Porto Metro'},
+    {title: '1962'},
+    {title: 'Villa Savoye', importedName: 'Villa Savoye.jpg'},
+  ])('is kept for %j', async fields => {
+    const {title} = await shareAndRead(await addTestItem(fields));
+    expect(title).toBe(fields.title);
+  });
+
+  test('loses an imported place name in the file name', async () => {
+    const item = await importWithSidecar(ESTATE_XMP);
+    await updateItems(services.archive, [item.id], {title: 'Porto Metro'});
+    expect((await shareAndRead(item)).fileName).toMatch(/\d-metro\.jpg$/);
+  });
+});

@@ -1,5 +1,6 @@
-import {imagesContract} from '@/__tests__/contracts/images';
+import {imagesContract, renderContent} from '@/__tests__/contracts/images';
 import {importsContract} from '@/__tests__/contracts/imports';
+import {expectSrgbRed, readDisplayP3Heic} from '@/__tests__/support/displayP3';
 import {removeTemporaryDirectories} from '@/__tests__/support/temporaryDirectory';
 
 import {pressButtons} from './support/app';
@@ -8,7 +9,14 @@ import {test} from './support/test';
 
 test.afterAll(removeTemporaryDirectories);
 
-testStandInContract('images', imagesContract);
+testStandInContract('images', {
+  ...imagesContract,
+  // The phones decode HEIC like any other format, and this stand-in does not.
+  async 'a Display P3 HEIC is converted to sRGB'(subject) {
+    const {bytes} = await renderContent(subject, readDisplayP3Heic());
+    await expectSrgbRed(bytes);
+  },
+});
 
 testStandInContract('imports', importsContract, (device, page) => {
   let chosenPaths: string[] = [];

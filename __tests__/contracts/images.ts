@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import type {Device} from '@/services/capabilities/device';
 import {joinUri} from '@/utils/uri';
 
+import {drawDisplayP3Red, expectSrgbRed} from '../support/displayP3';
 import {drawMarker, MONTEVIDEO_EXIF} from '../support/importFixtures';
 import type {Contract} from './contract';
 
@@ -14,13 +15,17 @@ const CORNERS = ['top left', 'top right', 'bottom left', 'bottom right'];
 /** Where the stored top-left corner is shown, for orientations 1 to 8. */
 const CORNER_INDICES = [0, 1, 3, 2, 0, 1, 3, 2];
 
-async function renderContent(subject: Subject, content: Buffer, options = {}) {
+export async function renderContent(
+  subject: Subject,
+  content: Buffer,
+  options = {},
+) {
   const {images, files, createId} = subject;
   const uri = joinUri(files.cacheUri, await createId());
   await files.write(uri, new Uint8Array(content));
   const result = await images.renderJpeg(uri, {quality: 0.9, ...options});
-  const jpeg = sharp(Buffer.from(await files.readBase64(result.uri), 'base64'));
-  return {...result, jpeg};
+  const bytes = Buffer.from(await files.readBase64(result.uri), 'base64');
+  return {...result, bytes, jpeg: sharp(bytes)};
 }
 
 async function renderMarker(subject: Subject, options = {}) {
@@ -76,6 +81,11 @@ export const imagesContract: Contract<Subject> = {
     const {jpeg} = await renderContent(subject, await source.toBuffer());
     const {format, exif} = await jpeg.metadata();
     expect({format, exif}).toEqual({format: 'jpeg', exif: undefined});
+  },
+
+  async 'Display P3 is converted to sRGB'(subject) {
+    const source = await drawDisplayP3Red().jpeg().toBuffer();
+    await expectSrgbRed((await renderContent(subject, source)).bytes);
   },
 
   async 'maxEdge limits the longer edge'(subject) {

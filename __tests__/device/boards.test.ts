@@ -7,6 +7,7 @@ import {testContract} from '../contracts/contract';
 import {retainedObjects} from '../fakes/packages/expo-image-manipulator';
 import {printToFileAsync} from '../fakes/packages/expo-print';
 import {sandboxFiles as files} from '../fakes/phoneState';
+import {expectSrgbRed} from '../support/displayP3';
 
 // Jest gives every asset the same module id, so the fonts are told apart by style.
 jest.mock('@expo-google-fonts/inter/400Regular', () => ({
@@ -57,6 +58,11 @@ describe.each([1, 2, 2.625, 3])('captureView at pixel ratio %d', pixelRatio => {
     captureMountedView: pixelSize => captureView({}, pixelSize),
     captureMissingView: pixelSize => captureView(null, pixelSize),
   }));
+});
+
+test('captureView writes sRGB', async () => {
+  const {uri} = await captureView({}, {width: 30, height: 30});
+  await expectSrgbRed(Buffer.from(await files.readBytes(uri)));
 });
 
 test('captureView releases its bitmaps and its intermediate file', async () => {

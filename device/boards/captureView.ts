@@ -1,22 +1,10 @@
-import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import {PixelRatio, Platform, type View} from 'react-native';
 import {captureRef, releaseCapture} from 'react-native-view-shot';
 
 import {FEED_JPEG_QUALITY} from '@/constants/boardFormats';
 import type {ImageFile, Size} from '@/services/capabilities/media';
 
-/** Rounding from points can leave a capture one pixel off, so it is resized. */
-async function saveJpeg(uri: string, pixelSize: Size): Promise<ImageFile> {
-  const context = ImageManipulator.manipulate(uri);
-  try {
-    const image = await context.resize(pixelSize).renderAsync();
-    return await image
-      .saveAsync({format: SaveFormat.JPEG, compress: FEED_JPEG_QUALITY})
-      .finally(() => image.release());
-  } finally {
-    context.release();
-  }
-}
+import {renderJpeg} from '../media/images';
 
 export async function captureView(
   view: View,
@@ -33,7 +21,11 @@ export async function captureView(
     useRenderInContext: true,
   });
   try {
-    return await saveJpeg(isIos ? `file://${result}` : result, pixelSize);
+    // iOS captures in the screen's colour space, and may round up by a pixel.
+    return await renderJpeg(isIos ? `file://${result}` : result, {
+      crop: {x: 0, y: 0, ...pixelSize},
+      quality: FEED_JPEG_QUALITY,
+    });
   } finally {
     releaseCapture(result);
   }

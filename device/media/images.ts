@@ -19,7 +19,8 @@ export async function renderJpeg(
   }
 
   try {
-    // The manipulator would decode at full size and turn transparency black.
+    // The manipulator would decode at full size, keep a wide colour space and
+    // turn transparency black.
     const decodeEdge = maxEdge && !crop ? Math.round(maxEdge) : null;
     const bitmap =
       typeof source === 'string'

@@ -16,7 +16,7 @@ export type RenderOptions = {
 };
 
 export type ImageProcessor = {
-  /** Re-encodes any still the system decodes: upright, on white, no metadata. */
+  /** Re-encodes any still the system decodes: upright sRGB on white, no metadata. */
   renderJpeg(uri: string, options: RenderOptions): Promise<ImageFile>;
 };
 

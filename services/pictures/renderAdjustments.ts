@@ -11,7 +11,10 @@ import {createRenderPlan, DEVELOPED_QUALITY} from './renderPlan';
 // Skia has no HEIC codec, and holds the source and the result in memory.
 const SKIA_SOURCE_OPTIONS = {maxEdge: 4096, quality: 0.98};
 
-/** `source` must be an upright JPEG of at most 4096 pixels a side. */
+/**
+ * `source` must be an upright JPEG of at most 4096 pixels a side, in sRGB: on a
+ * phone, Skia's surface neither converts a colour profile nor writes one.
+ */
 export async function renderWithSkia(
   {archive, device}: Services<'renderPicture'>,
   source: ImageFile,
@@ -34,7 +37,7 @@ export async function renderAdjustments(
   const {images} = services.device;
   const edits = adjustments.edits ?? NO_EDITS;
 
-  // Cropping and rotating bypass Skia, which would drop the colour profile.
+  // Cropping and rotating bypass Skia, and so keep the full size.
   if (adjustments.look === null && edits.perspective === 0) {
     const crop = getOutputRect(await readImageSize(files, originalUri), edits);
     const options = {

@@ -1,4 +1,7 @@
-/** Like the library: bakes orientation in, and turns transparency black in JPEG. */
+/**
+ * Like the library: bakes orientation in, converts no colour space, and turns
+ * transparency black in JPEG.
+ */
 
 import {randomUUID} from 'node:crypto';
 
@@ -18,6 +21,8 @@ function createSharedObject(members) {
   return object;
 }
 
+const openImage = input => sharp(input).keepIccProfile();
+
 export const toBitmap = image => image.png({compressionLevel: 0}).toBuffer();
 
 export async function createImageRef(bitmap) {
@@ -28,16 +33,18 @@ export async function createImageRef(bitmap) {
     height,
     async saveAsync({format}) {
       const uri = `${sandboxFiles.cacheUri}/${randomUUID()}.${format}`;
-      await sharp(bitmap).toFile(toPath(uri));
+      await openImage(bitmap).toFile(toPath(uri));
       return {uri, width, height};
     },
   });
 }
 
 function manipulate(source) {
-  let bitmap = toBitmap(sharp(source.bitmap ?? toPath(source)).autoOrient());
+  let bitmap = toBitmap(
+    openImage(source.bitmap ?? toPath(source)).autoOrient(),
+  );
   function addTransform(transform) {
-    bitmap = bitmap.then(input => toBitmap(transform(sharp(input))));
+    bitmap = bitmap.then(input => toBitmap(transform(openImage(input))));
     return context;
   }
   const context = createSharedObject({

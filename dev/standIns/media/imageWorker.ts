@@ -7,7 +7,8 @@ import {createCanvasContext, drawJpeg, type JpegBlob} from './drawJpeg';
 
 export type RenderRequest = {
   blob: Blob;
-  isHeic: boolean;
+  /** Set for a HEIC, whose pixels libheif returns unconverted. */
+  heicColorSpace: PredefinedColorSpace | null;
   /** The EXIF orientation that the decoder leaves unapplied. */
   orientation: number;
   options: RenderOptions;
@@ -22,14 +23,17 @@ const MIRRORED_ORIENTATIONS = [2, 4, 5, 7];
 
 let heifDecoder: HeifDecoder | undefined;
 
-async function createHeicBitmap(blob: Blob): Promise<ImageBitmap> {
+async function createHeicBitmap(
+  blob: Blob,
+  colorSpace: PredefinedColorSpace,
+): Promise<ImageBitmap> {
   if (!heifDecoder) {
     importScripts(`${location.origin}/__dev/vendor/libheif-bundle.js`);
     heifDecoder = new (libheif().HeifDecoder)();
   }
   const bytes = new Uint8Array(await blob.arrayBuffer());
   const {data, width, height} = await decodeHeic(heifDecoder, bytes);
-  return createImageBitmap(new ImageData(data, width, height));
+  return createImageBitmap(new ImageData(data, width, height, {colorSpace}));
 }
 
 /** Mirrors first. Closes `bitmap` unless it is returned. */
@@ -51,9 +55,10 @@ function rotateBitmap(
   return context.canvas.transferToImageBitmap();
 }
 
-async function renderBlob({blob, isHeic, orientation, options}: RenderRequest) {
-  const decoded = await (isHeic
-    ? createHeicBitmap(blob)
+async function renderBlob(request: RenderRequest) {
+  const {blob, heicColorSpace, orientation, options} = request;
+  const decoded = await (heicColorSpace
+    ? createHeicBitmap(blob, heicColorSpace)
     : createImageBitmap(blob));
   const upright = rotateBitmap(
     decoded,

@@ -1,3 +1,4 @@
+import {loadView} from 'exifreader';
 import once from 'lodash/once';
 import pLimit from 'p-limit';
 
@@ -27,15 +28,25 @@ function sendRequest(request: RenderRequest): Promise<RenderResponse> {
   });
 }
 
+async function readColorSpace(blob: Blob): Promise<PredefinedColorSpace> {
+  const {icc} = loadView(new DataView(await blob.arrayBuffer()), {
+    expanded: true,
+    includeTags: {icc: true},
+  });
+  const profileName = icc?.['ICC Description']?.description;
+  return profileName?.includes('P3') ? 'display-p3' : 'srgb';
+}
+
 export async function renderJpeg(
   uri: string,
   options: RenderOptions,
 ): Promise<ImageFile> {
   const reader = await openByteReader(files, uri);
   const format = await detectFormat(reader);
+  const blob = await readBlob(uri);
   const request = {
-    blob: await readBlob(uri),
-    isHeic: format === 'heic',
+    blob,
+    heicColorSpace: format === 'heic' ? await readColorSpace(blob) : null,
     // Chromium applies orientation to every format but WebP.
     orientation:
       format === 'webp' ? (await readMetadata(reader)).orientation : 1,

@@ -18,7 +18,7 @@ import {
   itemTags,
   projectIndex,
 } from './schema/browse';
-import {computeSignature} from './searchSignature';
+import {computeInitialBits, computePrefixBits} from './searchSignature';
 import {
   buildItemSearchText,
   buildProjectSearchText,
@@ -33,6 +33,7 @@ function listTermIds({tags}: Item, facet: TagFacet): string[] | null {
 
 function toIndexRow(item: Item): typeof itemIndex.$inferInsert {
   const searchText = buildItemSearchText(item);
+  const tokens = listTokens(searchText);
   return {
     ...item,
     itemId: item.id,
@@ -40,7 +41,8 @@ function toIndexRow(item: Item): typeof itemIndex.$inferInsert {
     // The import time orders shots taken within one second.
     sortKey: item.capturedAt.slice(8, 19) + item.importedAt.slice(11, 23),
     searchText,
-    searchSignature: computeSignature(listTokens(searchText)),
+    initialBits: computeInitialBits(tokens),
+    prefixBits: computePrefixBits(tokens),
     author: item.author?.trim() || null,
     materials: listTermIds(item, 'material'),
     concepts: listTermIds(item, 'concept'),

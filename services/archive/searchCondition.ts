@@ -3,8 +3,14 @@
 import {and, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 
 import {disabledFields, itemIndex, projectIndex} from './schema/browse';
-import {computeSignature} from './searchSignature';
+import {
+  computeInitialBits,
+  computePrefixBits,
+  isDecidedByInitialBits,
+} from './searchSignature';
 import {parseSearchWords} from './searchText';
+
+const ARE_ALL_FIELDS_ENABLED = sql`NOT EXISTS (SELECT 1 FROM ${disabledFields})`;
 
 function escapeGlob(token: string): string {
   return token.replace(/[*?[]/g, '[$&]');
@@ -21,22 +27,30 @@ function buildTextMatch(searchText: SQLWrapper, tokens: string[]): SQL {
     SELECT '*[^ ' || coalesce(group_concat(marker, ''), '') || ']'
       || ${tokenPattern} || '*'
     FROM ${disabledFields})`;
-  const isExact =
-    tokens.length === 1
-      ? sql`NOT EXISTS (SELECT 1 FROM ${disabledFields})`
-      : sql`FALSE`;
+  const isExact = tokens.length === 1 ? ARE_ALL_FIELDS_ENABLED : sql`FALSE`;
   return sql`instr(${searchText}, ${` ${tokens[0]}`})
     AND (${isExact} OR ${searchText} GLOB ${pattern})`;
+}
+
+function hasAllBits(column: SQLWrapper, bits: number): SQL {
+  return sql`NOT (~${column} & ${bits})`;
+}
+
+function buildItemMatch(tokens: string[]): SQL {
+  const isDecided = isDecidedByInitialBits(tokens)
+    ? ARE_ALL_FIELDS_ENABLED
+    : sql`FALSE`;
+  return sql`${hasAllBits(itemIndex.initialBits, computeInitialBits(tokens))}
+    AND ${hasAllBits(itemIndex.prefixBits, computePrefixBits(tokens))}
+    AND (${isDecided} OR ${buildTextMatch(itemIndex.searchText, tokens)})`;
 }
 
 function buildWordCondition(tokens: string[]): SQL {
   const projectIds = sql`(
     SELECT ${projectIndex.projectId} FROM ${projectIndex}
     WHERE ${buildTextMatch(projectIndex.searchText, tokens)})`;
-  const missingBits = sql`~${itemIndex.searchSignature} & ${computeSignature(tokens)}`;
   // EXISTS is evaluated once, and saves a lookup per row when it is false.
-  return sql`(
-    NOT (${missingBits}) AND ${buildTextMatch(itemIndex.searchText, tokens)}
+  return sql`(${buildItemMatch(tokens)}
     OR (EXISTS ${projectIds} AND ${itemIndex.projectId} IN ${projectIds}))`;
 }
 

@@ -3,7 +3,8 @@ CREATE TABLE itemIndex (
   month TEXT NOT NULL,
   sortKey TEXT NOT NULL,
   itemId TEXT NOT NULL UNIQUE,
-  searchSignature INTEGER NOT NULL,
+  initialBits INTEGER NOT NULL,
+  prefixBits INTEGER NOT NULL,
   projectId TEXT,
   searchText TEXT NOT NULL,
   type TEXT,
@@ -20,6 +21,9 @@ CREATE TABLE itemIndex (
   concepts TEXT,
   PRIMARY KEY (month, sortKey, itemId)
 ) WITHOUT ROWID;
+-- Covers a search's month counts, which then read half as many pages.
+CREATE INDEX itemIndexForSearch
+  ON itemIndex (month, initialBits, prefixBits, projectId, searchText);
 CREATE INDEX itemIndexByProject ON itemIndex (projectId)
   WHERE projectId IS NOT NULL;
 

@@ -17,7 +17,7 @@ type Props = {content: BoardContent};
 export default function BoardComposer({content}: Props) {
   const {layout, notices} = useBoardLayout(content);
   const {progress, captureRequest, startExport, cancelExport} = useBoardExport(
-    content.board.id,
+    content.id,
   );
 
   return (

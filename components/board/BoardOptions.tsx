@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
@@ -12,7 +12,7 @@ import {
   BOARD_FORMATS,
   MAX_BOARD_TITLE_LENGTH,
 } from '@/constants/boardFormats';
-import type {Board} from '@/services/archive/records';
+import type {BoardDesign} from '@/services/boards/boardDesign';
 import {DEFAULT_BOARD_TITLE} from '@/services/boards/boardDescription';
 
 const COMMON_SWITCHES = [
@@ -28,7 +28,10 @@ const SWITCHES_BY_KIND = {
   feed: COMMON_SWITCHES,
 } as const;
 
-type Props = {board: Board; onChange: (fields: Partial<Board>) => void};
+type Props = {
+  board: BoardDesign;
+  onChange: (fields: Partial<BoardDesign>) => void;
+};
 
 function TitleRow({board, onChange}: Props) {
   // While typing, the saved title is a moment behind and would move the cursor.
@@ -55,7 +58,7 @@ function TitleRow({board, onChange}: Props) {
   );
 }
 
-export default function BoardOptions({board, onChange}: Props) {
+function BoardOptions({board, onChange}: Props) {
   return (
     <View className="gap-3">
       <ChipGroup label="Format">
@@ -84,3 +87,5 @@ export default function BoardOptions({board, onChange}: Props) {
     </View>
   );
 }
+
+export default memo(BoardOptions);

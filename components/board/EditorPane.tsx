@@ -18,8 +18,11 @@ import PlateGrid from './PlateGrid';
 
 type Props = {content: BoardContent; notices: string[]};
 
-export default function EditorPane({content: {board, items}, notices}: Props) {
-  const editor = useBoardEditor(board.id);
+export default function EditorPane({
+  content: {id, board, items},
+  notices,
+}: Props) {
+  const editor = useBoardEditor(id);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedItem = items.find(item => item.id === selectedId);
@@ -46,7 +49,7 @@ export default function EditorPane({content: {board, items}, notices}: Props) {
             <Button
               label="Add photos"
               variant="link"
-              onPress={() => router.navigate(`/boards/${board.id}/add`)}
+              onPress={() => router.navigate(`/boards/${id}/add`)}
               className="-mr-2"
             />
           </View>

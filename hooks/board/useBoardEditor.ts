@@ -5,22 +5,28 @@ import {useMemo} from 'react';
 
 import {runAction} from '@/hooks/feedback';
 import {useServices} from '@/hooks/useServices';
-import type {Board} from '@/services/archive/records';
 import type {BoardContent} from '@/services/boards/boardContent';
+import type {BoardDesign} from '@/services/boards/boardDesign';
 import {updateBoard} from '@/services/boards/boardRecords';
 import {moveItemId} from '@/services/boards/itemOrder';
 
 import {getBoardQueryKey} from './useBoardContent';
 
-type BoardEdit = (board: Board) => Partial<Board>;
+/** From a Board's current item ids to the fields that change. */
+type BoardEdit = (
+  itemIds: string[],
+) => Partial<BoardDesign & {itemIds: string[]}>;
+
 export type BoardEditor = ReturnType<typeof useBoardEditor>;
 
-function applyEdit(content: BoardContent, edit: BoardEdit): BoardContent {
-  const board = {...content.board, ...edit(content.board)};
-  const items = board.itemIds.flatMap(
-    id => content.items.find(item => item.id === id) ?? [],
-  );
-  return {board, items};
+function applyEdit({id, board, items}: BoardContent, edit: BoardEdit) {
+  const currentIds = items.map(item => item.id);
+  const {itemIds = currentIds, ...fields} = edit(currentIds);
+  return {
+    id,
+    board: {...board, ...fields},
+    items: itemIds.flatMap(itemId => items[currentIds.indexOf(itemId)] ?? []),
+  };
 }
 
 /** Each edit shows at once and is saved. One that fails to save is taken back. */
@@ -38,22 +44,22 @@ export function useBoardEditor(boardId: string) {
           queryKey,
           content => content && applyEdit(content, edit),
         );
-        await updateBoard(archive, boardId, edit).finally(() =>
+        await updateBoard(archive, boardId, ({itemIds}) =>
+          edit(itemIds),
+        ).finally(() =>
           queryClient.invalidateQueries({queryKey}, {cancelRefetch: false}),
         );
       });
     }
 
-    const saveItemIds = (getItemIds: (itemIds: string[]) => string[]) =>
-      saveEdit(board => ({itemIds: getItemIds(board.itemIds)}));
-
     return {
-      setFields: (fields: Partial<Board>) => saveEdit(() => fields),
+      setFields: (fields: Partial<BoardDesign>) => saveEdit(() => fields),
       addItems: (addedIds: string[]) =>
-        saveItemIds(ids => union(ids, addedIds)),
-      removeItem: (itemId: string) => saveItemIds(ids => without(ids, itemId)),
+        saveEdit(ids => ({itemIds: union(ids, addedIds)})),
+      removeItem: (itemId: string) =>
+        saveEdit(ids => ({itemIds: without(ids, itemId)})),
       moveItem: (itemId: string, targetId: string) =>
-        saveItemIds(ids => moveItemId(ids, itemId, targetId)),
+        saveEdit(ids => ({itemIds: moveItemId(ids, itemId, targetId)})),
     };
   }, [archive, boardId, queryClient]);
 }

@@ -2,12 +2,14 @@ import type {Archive} from '@/services/archive/archive';
 import type {Database} from '@/services/archive/database';
 import {isActiveItem} from '@/services/archive/items';
 import {getRecords} from '@/services/archive/recordRows';
-import type {Board, Item} from '@/services/archive/records';
+import type {Item} from '@/services/archive/records';
 import {getSettings} from '@/services/archive/settingsRecord';
 import {hideDisabledFields} from '@/services/archive/visibleFields';
 
+import {getBoardDesign, type BoardDesign} from './boardDesign';
+
 /** `items` are in the Board's order, without fields that are switched off. */
-export type BoardContent = {board: Board; items: Item[]};
+export type BoardContent = {id: string; board: BoardDesign; items: Item[]};
 
 /**
  * A Board keeps the ids of its deleted items and they are filtered out here,
@@ -32,7 +34,9 @@ export async function getBoardContent(
     getSettings(db),
   ]);
   return {
-    board,
+    id,
+    // Without the record's stamps, so that saving an edit lays nothing out again.
+    board: getBoardDesign(board),
     items: items.map(item => hideDisabledFields(item, enabledFields)),
   };
 }

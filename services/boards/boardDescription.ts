@@ -1,19 +1,19 @@
 /** A Board's title and format, as its pages and the screens show them. */
 
 import {BOARD_FORMATS, MM, type BoardFormat} from '@/constants/boardFormats';
-import type {Board} from '@/services/archive/records';
+import type {BoardDesign} from './boardDesign';
 import {formatCount} from '@/utils/format';
 
 import {normalizeLine} from './text/fitText';
 
 export const DEFAULT_BOARD_TITLE = 'References';
 
-export function getBoardTitle(board: Board): string {
+export function getBoardTitle(board: BoardDesign): string {
   return normalizeLine(board.title) || DEFAULT_BOARD_TITLE;
 }
 
 /** The Board's format, with its page turned if it is a landscape poster. */
-export function getBoardFormat(board: Board): BoardFormat {
+export function getBoardFormat(board: BoardDesign): BoardFormat {
   const format: BoardFormat = BOARD_FORMATS[board.format];
   const {width, height} = format.size;
   return format.kind === 'poster' && board.landscape
@@ -22,7 +22,7 @@ export function getBoardFormat(board: Board): BoardFormat {
 }
 
 /** "Poster B1 · 12 photos" */
-export function summarizeBoard(board: Board, itemCount: number): string {
+export function summarizeBoard(board: BoardDesign, itemCount: number): string {
   return `${getBoardFormat(board).label} · ${formatCount(itemCount, 'photo')}`;
 }
 

@@ -1,6 +1,6 @@
 import {formatCaption} from '@/services/archive/caption';
-import type {Board} from '@/services/archive/records';
 
+import type {BoardDesign} from '../boardDesign';
 import {getBoardFormat} from '../boardDescription';
 import {arrangePlates, type FramedPlate} from './arrangePlates';
 import {fitInlineCaption} from './captions';
@@ -21,11 +21,11 @@ const CAPTION_END_GAP_EM = 0.5;
 
 type FeedPlates = {framed: FramedPlate[]; captioned: FramedPlate[]};
 
-function needsCaption(board: Board, {item}: Plate): boolean {
+function needsCaption(board: BoardDesign, {item}: Plate): boolean {
   return board.showCaptions && Boolean(item.title || formatCaption(item));
 }
 
-function arrangeFeedPlates(board: Board, plates: Plate[]): FeedPlates {
+function arrangeFeedPlates(board: BoardDesign, plates: Plate[]): FeedPlates {
   const format = getBoardFormat(board);
   const {gutter, captionBand, captionSize} = format;
   const space = {area: getPictureArea(format), gutter, captionBand};
@@ -46,7 +46,10 @@ function arrangeFeedPlates(board: Board, plates: Plate[]): FeedPlates {
 }
 
 /** The plates of a feed image that are too narrow for their captions. */
-export function listUncaptionedPlates(board: Board, plates: Plate[]): Plate[] {
+export function listUncaptionedPlates(
+  board: BoardDesign,
+  plates: Plate[],
+): Plate[] {
   const {captioned} = arrangeFeedPlates(board, plates);
   return plates.filter(
     plate =>
@@ -62,7 +65,7 @@ function placeCaption({plate, frame}: FramedPlate, fontSize: number) {
   return placeSpans(spans, fontSize, {x: frame.x, baseline, width});
 }
 
-export function layOutFeed(board: Board, plates: Plate[]): BoardPage[] {
+export function layOutFeed(board: BoardDesign, plates: Plate[]): BoardPage[] {
   const {captionSize, hairline} = getBoardFormat(board);
   const {framed, captioned} = arrangeFeedPlates(board, plates);
   const pictureParts = framed.map(({plate, frame}) =>

@@ -3,8 +3,8 @@
 import clamp from 'lodash/clamp';
 
 import {BOARD_COLORS} from '@/constants/boardFormats';
-import type {Board} from '@/services/archive/records';
 
+import type {BoardDesign} from '../boardDesign';
 import {getBoardFormat, getBoardTitle} from '../boardDescription';
 import {formatDateRange} from '../text/dateRange';
 import {truncateText} from '../text/fitText';
@@ -30,7 +30,11 @@ const PAGE_NUMBER_WIDTH_EM = 2.4;
 const RUNNING_FOOT_OFFSET_EM = 4.2;
 
 /** A long title shrinks as far as `minSize` before it is truncated. */
-function placeTitle(board: Board, minSize: number, position: LinePosition) {
+function placeTitle(
+  board: BoardDesign,
+  minSize: number,
+  position: LinePosition,
+) {
   const title = getBoardTitle(board);
   const widthEm = measureText(title, {weight: 'medium', size: 1});
   const fittingSize = Math.floor(position.width / widthEm);
@@ -39,12 +43,15 @@ function placeTitle(board: Board, minSize: number, position: LinePosition) {
   return placeText(truncateText(title, font, position.width), font, position);
 }
 
-function placeOptionalMark(board: Board, x: number, baseline: number) {
+function placeOptionalMark(board: BoardDesign, x: number, baseline: number) {
   const {captionSize} = getBoardFormat(board);
   return board.showMark ? placeMark(captionSize, x, baseline) : {};
 }
 
-export function placePosterFooter(board: Board, plates: Plate[]): BoardPage {
+export function placePosterFooter(
+  board: BoardDesign,
+  plates: Plate[],
+): BoardPage {
   const format = getBoardFormat(board);
   const {captionSize, titleSize, hairline} = format;
   const {x, width} = getPictureArea(format);
@@ -76,7 +83,7 @@ export function placePosterFooter(board: Board, plates: Plate[]): BoardPage {
   ]);
 }
 
-export function placeFeedFooter(board: Board): BoardPage {
+export function placeFeedFooter(board: BoardDesign): BoardPage {
   const format = getBoardFormat(board);
   const {captionSize} = format;
   const area = getPictureArea(format);
@@ -93,7 +100,10 @@ export function placeFeedFooter(board: Board): BoardPage {
  * The page number and the title at the outer edge, and the mark at the inner
  * edge. The cover, which is page 1, has only the mark.
  */
-export function placeRunningFoot(board: Board, pageNumber: number): BoardPage {
+export function placeRunningFoot(
+  board: BoardDesign,
+  pageNumber: number,
+): BoardPage {
   const format = getBoardFormat(board);
   const {x, y, width, height} = getPictureArea(format, pageNumber);
   const font: Font = {weight: 'regular', size: format.captionSize};

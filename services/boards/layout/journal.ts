@@ -1,7 +1,7 @@
 import {BOARD_FORMATS, MM} from '@/constants/boardFormats';
-import type {Board} from '@/services/archive/records';
 import type {Rect} from '@/services/capabilities/media';
 
+import type {BoardDesign} from '../boardDesign';
 import {getBoardTitle} from '../boardDescription';
 import {formatDateRange} from '../text/dateRange';
 import {wrapText} from '../text/fitText';
@@ -29,7 +29,7 @@ const MIN_PLATE_COUNT_FOR_LIST = 7;
 /** A plate with a longer caption and note needs a page to itself. */
 const MAX_SHARED_CAPTION_HEIGHT = 35 * MM;
 
-function canSharePage(board: Board, plate: Plate): boolean {
+function canSharePage(board: BoardDesign, plate: Plate): boolean {
   const area = getPictureArea(FORMAT);
   return (
     plate.aspect > 1 &&
@@ -38,7 +38,7 @@ function canSharePage(board: Board, plate: Plate): boolean {
 }
 
 /** The plates of each page. The first plate is alone, on the cover. */
-function paginatePlates(board: Board, plates: Plate[]): Plate[][] {
+function paginatePlates(board: BoardDesign, plates: Plate[]): Plate[][] {
   const pages: Plate[][] = [];
   let halfFullPage: Plate[] | null = null;
   for (const plate of plates) {
@@ -56,7 +56,11 @@ function paginatePlates(board: Board, plates: Plate[]): Plate[][] {
 }
 
 /** Divides `area` equally. A plate that has it to itself is never cropped. */
-function placePlates(board: Board, plates: Plate[], area: Rect): BoardPage {
+function placePlates(
+  board: BoardDesign,
+  plates: Plate[],
+  area: Rect,
+): BoardPage {
   const pitch = (area.height + FORMAT.gutter) / plates.length;
   return mergePageParts(
     plates.map((plate, index) =>
@@ -70,14 +74,14 @@ function placePlates(board: Board, plates: Plate[], area: Rect): BoardPage {
 }
 
 /** The part at the foot of `area` that `plate` needs at the area's full width. */
-function getBottomSlot(board: Board, plate: Plate, area: Rect): Rect {
+function getBottomSlot(board: BoardDesign, plate: Plate, area: Rect): Rect {
   const fullHeight =
     area.width / plate.aspect + measureCaptionHeight(board, plate, area);
   const height = Math.min(area.height, fullHeight);
   return {...area, y: area.y + area.height - height, height};
 }
 
-function placeCover(board: Board, plates: Plate[]): BoardPage {
+function placeCover(board: BoardDesign, plates: Plate[]): BoardPage {
   const {x, y, width, height} = getPictureArea(FORMAT);
   const title = getBoardTitle(board);
   const lines = wrapText(title, TITLE_FONT, width, MAX_TITLE_LINE_COUNT);
@@ -105,7 +109,10 @@ function placeCover(board: Board, plates: Plate[]): BoardPage {
   ]);
 }
 
-export function layOutJournal(board: Board, plates: Plate[]): BoardPage[] {
+export function layOutJournal(
+  board: BoardDesign,
+  plates: Plate[],
+): BoardPage[] {
   const platesByPage = paginatePlates(board, plates);
   const pages = platesByPage.map((pagePlates, index) =>
     index === 0

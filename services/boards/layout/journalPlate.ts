@@ -4,9 +4,10 @@ import clamp from 'lodash/clamp';
 
 import {BOARD_FORMATS} from '@/constants/boardFormats';
 import {getTermLabel} from '@/constants/vocabulary';
-import type {Board, Item} from '@/services/archive/records';
+import type {Item} from '@/services/archive/records';
 import type {Rect} from '@/services/capabilities/media';
 
+import type {BoardDesign} from '../boardDesign';
 import {wrapText} from '../text/fitText';
 import type {Font} from '../text/measureText';
 import {
@@ -53,7 +54,7 @@ function wrapLines(text: string, width: number, maxCount: number): TextSpan[] {
 
 /** The lines under a picture in `frame`, in a slot `slotHeight` high. */
 function listJournalLines(
-  board: Board,
+  board: BoardDesign,
   {item}: Plate,
   frame: Rect,
   slotHeight: number,
@@ -81,7 +82,7 @@ function getCaptionHeight(lineCount: number): number {
 
 /** The height under `plate` when its picture is as wide as `slot`. */
 export function measureCaptionHeight(
-  board: Board,
+  board: BoardDesign,
   plate: Plate,
   slot: Rect,
 ): number {
@@ -104,7 +105,7 @@ function fitFrame(plate: Plate, slot: Rect, lineCount: number): Rect {
 }
 
 export function placeJournalPlate(
-  board: Board,
+  board: BoardDesign,
   plate: Plate,
   slot: Rect,
   lineCount = BAND_LINE_COUNT,

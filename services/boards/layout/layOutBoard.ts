@@ -1,5 +1,6 @@
-import type {Board, Item} from '@/services/archive/records';
+import type {Item} from '@/services/archive/records';
 
+import type {BoardDesign} from '../boardDesign';
 import {getBoardFormat} from '../boardDescription';
 import {layOutFeed} from './feed';
 import {layOutJournal} from './journal';
@@ -17,7 +18,7 @@ const LAYOUT_FUNCTIONS = {
  * Decides every position on every page, so that no painter has to. The same
  * input gives the same layout. A Board without items has no pages.
  */
-export function layOutBoard(board: Board, items: Item[]): BoardLayout {
+export function layOutBoard(board: BoardDesign, items: Item[]): BoardLayout {
   const format = getBoardFormat(board);
   const plates = createPlates(board, items);
   const layOutPages = LAYOUT_FUNCTIONS[format.kind];

@@ -1,10 +1,10 @@
 /** The list of plates that ends a journal. All 48 rows fit on one page. */
 
 import {BOARD_COLORS, BOARD_FORMATS, MM} from '@/constants/boardFormats';
-import type {Board} from '@/services/archive/records';
 import type {Rect} from '@/services/capabilities/media';
 import {formatDate} from '@/utils/dates';
 
+import type {BoardDesign} from '../boardDesign';
 import type {Font} from '../text/measureText';
 import {fitInlineCaption, NUMBER_INDENT_EM, placePlateNumber} from './captions';
 import {
@@ -31,7 +31,7 @@ type Entry = {plate: Plate; pageNumber: number};
 
 /** A plate with no caption is listed by its capture date. */
 function fitDescription(
-  board: Board,
+  board: BoardDesign,
   {item}: Plate,
   width: number,
 ): TextSpan[] {
@@ -41,7 +41,7 @@ function fitDescription(
     : [{text: formatDate(item.capturedAt), weight: FONT.weight}];
 }
 
-function placeRow(board: Board, {plate, pageNumber}: Entry, row: Rect) {
+function placeRow(board: BoardDesign, {plate, pageNumber}: Entry, row: Rect) {
   const baseline = row.y + (row.height + CAP_HEIGHT_EM * captionSize) / 2;
   const x = row.x + NUMBER_COLUMN_WIDTH;
   const width = row.width - 2 * NUMBER_COLUMN_WIDTH;
@@ -57,7 +57,7 @@ function placeRow(board: Board, {plate, pageNumber}: Entry, row: Rect) {
 }
 
 export function placePlateList(
-  board: Board,
+  board: BoardDesign,
   platesByPage: Plate[][],
   {x, y, width, height}: Rect,
 ): BoardPage {

@@ -1,9 +1,10 @@
 /** Turns items into plates, and plates into pictures on a page. */
 
 import {BOARD_COLORS, MAX_BOARD_ITEMS} from '@/constants/boardFormats';
-import type {Board, Item} from '@/services/archive/records';
+import type {Item} from '@/services/archive/records';
 import type {Rect} from '@/services/capabilities/media';
 
+import type {BoardDesign} from '../boardDesign';
 import type {BoardPage, PlacedRule, Plate} from './page';
 
 /** A crop changes an aspect by at most this factor, so it keeps half. */
@@ -13,7 +14,7 @@ const PANORAMA_ASPECT = 2;
 /** For an item whose size has not been read yet. */
 const DEFAULT_ASPECT = 4 / 3;
 
-export function createPlates(board: Board, items: Item[]): Plate[] {
+export function createPlates(board: BoardDesign, items: Item[]): Plate[] {
   return items.slice(0, MAX_BOARD_ITEMS).map((item, index) => {
     const hasSize = item.width > 0 && item.height > 0;
     const aspect = hasSize ? item.width / item.height : DEFAULT_ASPECT;

@@ -1,5 +1,4 @@
-import type {Board} from '@/services/archive/records';
-
+import type {BoardDesign} from '../boardDesign';
 import {getBoardFormat} from '../boardDescription';
 import {arrangePlates, measureCoverage} from './arrangePlates';
 import type {BlockSpace} from './block';
@@ -20,19 +19,22 @@ import {placePicture} from './plates';
 /** The gain in coverage from which landscape counts as cropping clearly less. */
 const MIN_LANDSCAPE_GAIN = 0.1;
 
-function getBlockSpace(board: Board): BlockSpace {
+function getBlockSpace(board: BoardDesign): BlockSpace {
   const format = getBoardFormat(board);
   const {gutter, captionBand} = format;
   return {area: getPictureArea(format), gutter, captionBand};
 }
 
-export function isLandscapeBetter(board: Board, plates: Plate[]): boolean {
+export function isLandscapeBetter(
+  board: BoardDesign,
+  plates: Plate[],
+): boolean {
   const getCoverage = (landscape: boolean) =>
     measureCoverage(plates, getBlockSpace({...board, landscape}));
   return getCoverage(true) - getCoverage(false) >= MIN_LANDSCAPE_GAIN;
 }
 
-export function layOutPoster(board: Board, plates: Plate[]): BoardPage[] {
+export function layOutPoster(board: BoardDesign, plates: Plate[]): BoardPage[] {
   const {captionSize, hairline} = getBoardFormat(board);
   const plateParts = arrangePlates(plates, getBlockSpace(board)).map(
     ({plate, frame}) => {

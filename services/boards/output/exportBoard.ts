@@ -2,7 +2,6 @@
 
 import {assertFreeSpace} from '@/services/archive/freeSpace';
 import {createTemporaryUri} from '@/services/archive/mediaFiles';
-import type {Board} from '@/services/archive/records';
 import type {ImageFile, Size} from '@/services/capabilities/media';
 import type {OutgoingFile} from '@/services/export/shareTemporaryFile';
 import type {Services} from '@/services/services';
@@ -15,6 +14,7 @@ import {UserFacingError} from '@/utils/errors';
 import {slugifyFileName} from '@/utils/fileNames';
 
 import {getBoardContent} from '../boardContent';
+import type {BoardDesign} from '../boardDesign';
 import {getBoardTitle} from '../boardDescription';
 import {layOutBoard} from '../layout/layOutBoard';
 import {listPictures, type BoardLayout, type BoardPage} from '../layout/page';
@@ -67,7 +67,7 @@ function runPainter(
 
 async function exportPdf(
   services: ExportServices,
-  board: Board,
+  board: BoardDesign,
   layout: BoardLayout,
   options: JobOptions,
 ): Promise<string> {

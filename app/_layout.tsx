@@ -1,8 +1,8 @@
 import {Stack, type ErrorBoundaryProps} from 'expo-router';
 
 import ImportHost from '@/components/import/ImportHost';
+import BackgroundTasks from '@/components/shell/BackgroundTasks';
 import ErrorScreen from '@/components/shell/ErrorScreen';
-import {useBackgroundTasks} from '@/hooks/useBackgroundTasks';
 import {usePalette} from '@/hooks/usePalette';
 
 export function ErrorBoundary({error, retry}: ErrorBoundaryProps) {
@@ -17,7 +17,6 @@ export function ErrorBoundary({error, retry}: ErrorBoundaryProps) {
 
 export default function AppLayout() {
   const palette = usePalette();
-  useBackgroundTasks();
 
   return (
     <>
@@ -28,6 +27,7 @@ export default function AppLayout() {
         }}
       />
       <ImportHost />
+      <BackgroundTasks />
     </>
   );
 }

@@ -32,6 +32,7 @@ function GridList(props: Props) {
           results={results}
           row={row}
           columnCount={layout.columnCount}
+          isBlank={grid.isResizing}
           selectedIds={selectedIds}
           onPressItem={grid.pressItem}
           onLongPressItem={onLongPressItem}

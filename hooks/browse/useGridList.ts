@@ -1,5 +1,5 @@
 import {hashKey} from '@tanstack/react-query';
-import {useCallback, useMemo, useRef, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useRef, useState} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 
 import type {GridResults} from '@/services/browse/gridItems';
@@ -39,6 +39,8 @@ export function useGridList({
     () => buildGridLayout(months, columnCount),
     [months, columnCount],
   );
+  // True until the renders that scroll back to the anchor are over.
+  const isResizing = useDeferredValue(columnCount) !== columnCount;
   const queryHash = hashKey([query]);
   const anchorAt = useScrollAnchor(list, layout, queryHash);
   const pinch = usePinchColumns(anchorAt);
@@ -78,6 +80,7 @@ export function useGridList({
     setList,
     scrubberRef,
     layout,
+    isResizing,
     getRowKey,
     pressItem,
     handleScroll,

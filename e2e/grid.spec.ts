@@ -92,6 +92,13 @@ test('a long grid keeps its position', async ({page}) => {
     await expect.poll(getCellTop).toBeCloseTo(initialTop, -1);
   });
 
+  await test.step('Time reopens at that cell after another tab', async () => {
+    await page.getByRole('tab', {name: 'Reference'}).click();
+    await getButton(page, 'Authors').waitFor();
+    await page.getByRole('tab', {name: 'Time'}).click();
+    await expect(getButton(page, cellName)).toBeInViewport();
+  });
+
   await test.step('the column count survives a reload', async () => {
     await page.reload();
     await expect.poll(() => getColumnCount(page)).toBe(4);

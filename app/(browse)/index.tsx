@@ -10,6 +10,7 @@ export default function TimeRoute() {
   return (
     <SelectableGrid
       query={query}
+      restoresPosition
       emptyState={isArchiveEmpty ? <FirstLaunch /> : <NoMatches />}
     />
   );

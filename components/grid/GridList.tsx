@@ -64,6 +64,7 @@ function GridList(props: Props) {
           <FlashList
             ref={setList}
             data={layout.rows}
+            initialScrollIndex={grid.initialRowIndex}
             renderItem={renderRow}
             keyExtractor={grid.getRowKey}
             getItemType={getRowKind}

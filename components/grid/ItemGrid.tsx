@@ -13,6 +13,8 @@ import GridList from './GridList';
 type Props = {
   query: ItemQuery;
   emptyState?: ReactNode;
+  /** Reopens where it was left, for a grid that a tab change unmounts. */
+  restoresPosition?: boolean;
   /** Shows a check mark on each cell. */
   selectedIds?: Selection;
   /** Called for a tap, in place of opening the item. */
@@ -25,6 +27,7 @@ type Props = {
 export default function ItemGrid({
   query,
   emptyState,
+  restoresPosition,
   selectedIds,
   onToggleItem,
   onChangeSelection,
@@ -50,6 +53,7 @@ export default function ItemGrid({
   return (
     <GridList
       results={results}
+      restoresPosition={restoresPosition}
       selectedIds={selectedIds}
       onChangeSelection={onChangeSelection}
       onPressItem={onToggleItem ?? openItem}

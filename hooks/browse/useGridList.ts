@@ -10,6 +10,7 @@ import type {GridListHandle} from './gridGeometry';
 import {useDragSelect} from './useDragSelect';
 import {useGridColumns} from './useGridColumns';
 import {usePinchColumns} from './usePinchColumns';
+import {useSavedPosition} from './useSavedPosition';
 import {useScrollAnchor} from './useScrollAnchor';
 import type {ScrubberHandle} from './useScrubber';
 
@@ -20,6 +21,7 @@ const DEFAULT_ANCHOR_POINT = {x: 0, y: 100};
 
 export type GridListOptions = {
   results: GridResults;
+  restoresPosition?: boolean;
   selectedIds?: Selection;
   onChangeSelection?: (selection: Selection) => void;
   onPressItem: (itemId: string) => void;
@@ -28,6 +30,7 @@ export type GridListOptions = {
 /** The rows, gestures and scroll position of a grid. */
 export function useGridList({
   results: {query, months},
+  restoresPosition = false,
   selectedIds,
   onChangeSelection,
   onPressItem,
@@ -43,6 +46,11 @@ export function useGridList({
   const isResizing = useDeferredValue(columnCount) !== columnCount;
   const queryHash = hashKey([query]);
   const anchorAt = useScrollAnchor(list, layout, queryHash);
+  const {initialRowIndex, savePosition} = useSavedPosition(
+    layout.rows,
+    queryHash,
+    restoresPosition,
+  );
   const pinch = usePinchColumns(anchorAt);
   const {gesture: dragGesture, isDragging} = useDragSelect({
     list,
@@ -72,6 +80,7 @@ export function useGridList({
 
   function handleScroll() {
     anchorAt(DEFAULT_ANCHOR_POINT);
+    if (list) savePosition(list.getFirstVisibleIndex());
     scrubberRef.current?.reportScroll();
   }
 
@@ -80,6 +89,7 @@ export function useGridList({
     setList,
     scrubberRef,
     layout,
+    initialRowIndex,
     isResizing,
     getRowKey,
     pressItem,

@@ -1,9 +1,9 @@
 /** A Board's title and format, as its pages and the screens show them. */
 
 import {BOARD_FORMATS, MM, type BoardFormat} from '@/constants/boardFormats';
-import type {BoardDesign} from './boardDesign';
 import {formatCount} from '@/utils/format';
 
+import type {BoardDesign} from './boardDesign';
 import {normalizeLine} from './text/fitText';
 
 export const DEFAULT_BOARD_TITLE = 'References';

@@ -65,6 +65,12 @@ export const syncStoreContract: Contract<StoreSubject> = {
     ]);
   },
 
+  async 'sending a missing file rejects'({store, files}) {
+    await expect(
+      store.putFile('media/originals/aa/b.jpg', `${files.cacheUri}/missing`),
+    ).rejects.toThrow();
+  },
+
   async 'removing a file twice is accepted'({store}) {
     await store.putRecord('removed/a.json', '');
     await store.removeFile('removed/a.json');

@@ -10,6 +10,10 @@ import {createICloudProvider} from '@/device/sync/icloudProvider';
 
 import {testContract} from '../contracts/contract';
 import {networkContract, syncStoreContract} from '../contracts/sync';
+import {
+  coordinatedFiles,
+  placeholderPaths,
+} from '../fakes/modules/coordinated-files';
 import {documentTree, getTreeDirectory} from '../fakes/modules/document-tree';
 import {
   icloudAccount,
@@ -34,7 +38,7 @@ test('each platform has its own provider', () => {
 });
 
 describe('iCloud Drive', () => {
-  const provider = createICloudProvider(icloudDrive);
+  const provider = createICloudProvider(icloudDrive, coordinatedFiles);
   const revokeStore = () => (icloudAccount.identityToken = null);
 
   beforeEach(async () => {
@@ -65,7 +69,9 @@ describe('iCloud Drive', () => {
 
   test('reading a placeholder starts its download', async () => {
     await store.putRecord('a.json', '{}');
-    icloudAccount.placeholderPaths.add('a.json');
+    placeholderPaths.add(
+      `${icloudAccount.containerDirectory}/Documents/a.json`,
+    );
     expect(await store.getRecord('a.json')).toBeNull();
     expect(await store.getRecord('a.json')).toBe('{}');
   });

@@ -1,3 +1,4 @@
+import get from 'lodash/get';
 import once from 'lodash/once';
 
 import type {DocumentTreeModule} from '@/modules/document-tree';
@@ -9,9 +10,13 @@ import {
 import {MEDIA_PATH} from '@/services/sync/storePaths';
 import {isDiskFullError} from '@/utils/errors';
 
-import {rethrowNativeError} from './nativeErrors';
-
 const NO_MEDIA_NAME = '.nomedia';
+const LISTING_INCOMPLETE_CODE = 'ERR_LISTING_INCOMPLETE';
+
+function rethrowNativeError(error: unknown): never {
+  const isOffline = get(error, 'code') === LISTING_INCOMPLETE_CODE;
+  throw isOffline ? new SyncPausedError('offline', error) : error;
+}
 
 function openStore(tree: DocumentTreeModule, treeUri: string): SyncStore {
   // Providers report a removed tree with any of several exceptions.

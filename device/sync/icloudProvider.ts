@@ -1,20 +1,37 @@
+import trimEnd from 'lodash/trimEnd';
+
+import type {CoordinatedFilesModule} from '@/modules/coordinated-files';
 import type {ICloudDriveModule} from '@/modules/icloud-drive';
-import type {
-  StoreStatus,
-  SyncProvider,
-  SyncStore,
+import {
+  SyncPausedError,
+  type StoreStatus,
+  type SyncProvider,
+  type SyncStore,
 } from '@/services/capabilities/sync';
 import {UserFacingError} from '@/utils/errors';
+import {joinUri} from '@/utils/uri';
 
-import {rethrowNativeError} from './nativeErrors';
+async function getContainerUri(drive: ICloudDriveModule): Promise<string> {
+  const uri = await drive.getContainerUri();
+  if (uri === null) throw new SyncPausedError('signedOut');
+  return trimEnd(uri, '/');
+}
+
+/** The Files app shows only the container's Documents directory. */
+function getDocumentUri(containerUri: string, path: string): string {
+  return joinUri(containerUri, 'Documents', ...path.split('/'));
+}
 
 async function getUploadStatus(
   drive: ICloudDriveModule,
   paths: string[],
 ): Promise<StoreStatus> {
-  const states = await drive.getUploadStates(paths).catch(rethrowNativeError);
+  const containerUri = await getContainerUri(drive);
+  const states = await drive.getUploadStates(
+    paths.map(path => getDocumentUri(containerUri, path)),
+  );
   const pendingPaths = paths.filter(
-    (_, index) => states[index] !== 'uploaded' && states[index] !== 'missing',
+    (_, index) => states[index] !== 'uploaded' && states[index] !== 'absent',
   );
   if (states.includes('quotaExceeded'))
     return {pauseReason: 'full', pendingPaths};
@@ -24,13 +41,13 @@ async function getUploadStatus(
   };
 }
 
-function openStore(drive: ICloudDriveModule, identityToken: string): SyncStore {
-  // Reading a file that is not downloaded would block with no timeout.
-  async function requestDownload(path: string) {
-    const state = await drive.getDownloadState(path).catch(rethrowNativeError);
-    if (state === 'notDownloaded') await drive.startDownload(path);
-    return state === 'downloaded';
-  }
+function openStore(
+  drive: ICloudDriveModule,
+  files: CoordinatedFilesModule,
+  identityToken: string,
+): SyncStore {
+  const resolveUri = async (path: string) =>
+    getDocumentUri(await getContainerUri(drive), path);
 
   return {
     // The archive must never be copied into an account that signs in later.
@@ -40,28 +57,39 @@ function openStore(drive: ICloudDriveModule, identityToken: string): SyncStore {
         : {pauseReason: 'signedOut', pendingPaths: paths},
 
     async listDirectory(path) {
-      const entries = await drive.listDirectory(path).catch(rethrowNativeError);
+      const entries = await files.listKnownEntries(await resolveUri(path));
       return entries.map(entry => ({...entry, size: entry.size ?? null}));
     },
 
-    getRecord: async path =>
-      (await requestDownload(path)) ? drive.readText(path) : null,
-
-    async getFile(path, destinationUri) {
-      const isDownloaded = await requestDownload(path);
-      if (isDownloaded) await drive.copyFromContainer(path, destinationUri);
-      return isDownloaded;
+    // Reading a file that is not downloaded would block with no timeout.
+    async getRecord(path) {
+      const uri = await resolveUri(path);
+      return (await files.requestDownload(uri)) ? files.readText(uri) : null;
     },
 
-    putRecord: (path, text) =>
-      drive.writeText(path, text).catch(rethrowNativeError),
-    putFile: (path, sourceUri) =>
-      drive.copyToContainer(path, sourceUri).catch(rethrowNativeError),
-    removeFile: path => drive.removeFile(path).catch(rethrowNativeError),
+    async getFile(path, destinationUri) {
+      const uri = await resolveUri(path);
+      const isDownloaded = await files.requestDownload(uri);
+      return isDownloaded && files.copyFile(uri, destinationUri);
+    },
+
+    putRecord: async (path, text) =>
+      files.writeText(await resolveUri(path), text),
+
+    async putFile(path, sourceUri) {
+      const isCopied = await files.copyFile(sourceUri, await resolveUri(path));
+      if (!isCopied)
+        throw new Error(`No file exists at sourceUri ${sourceUri}`);
+    },
+
+    removeFile: async path => files.removeFile(await resolveUri(path)),
   };
 }
 
-export function createICloudProvider(drive: ICloudDriveModule): SyncProvider {
+export function createICloudProvider(
+  drive: ICloudDriveModule,
+  files: CoordinatedFilesModule,
+): SyncProvider {
   return {
     kind: 'icloud',
     async chooseLocation() {
@@ -73,6 +101,6 @@ export function createICloudProvider(drive: ICloudDriveModule): SyncProvider {
       }
       return {id: identityToken, name: 'iCloud Drive'};
     },
-    openStore: location => openStore(drive, location.id),
+    openStore: location => openStore(drive, files, location.id),
   };
 }

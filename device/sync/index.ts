@@ -1,3 +1,4 @@
+import CoordinatedFiles from '@/modules/coordinated-files';
 import DocumentTree from '@/modules/document-tree';
 import ICloudDrive from '@/modules/icloud-drive';
 import type {
@@ -11,10 +12,12 @@ import {createICloudProvider} from './icloudProvider';
 import {network} from './network';
 
 function createSyncProvider(): SyncProvider {
-  if (ICloudDrive) return createICloudProvider(ICloudDrive);
+  if (ICloudDrive && CoordinatedFiles) {
+    return createICloudProvider(ICloudDrive, CoordinatedFiles);
+  }
   if (DocumentTree) return createDocumentTreeProvider(DocumentTree);
   throw new Error(
-    'Neither the ICloudDrive nor the DocumentTree module is linked',
+    'Neither ICloudDrive with CoordinatedFiles nor DocumentTree is linked',
   );
 }
 

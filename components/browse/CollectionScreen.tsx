@@ -25,6 +25,8 @@ type Props = {
   /** Says how references get here. */
   emptyMessage: string;
   headerButton?: ReactNode;
+  /** Shown above the grid. */
+  notice?: ReactNode;
 };
 
 /** A grid of the items in `scope`, under the active search and filters. */
@@ -33,6 +35,7 @@ export default function CollectionScreen({
   scope,
   emptyMessage,
   headerButton,
+  notice,
 }: Props) {
   const activeQuery = useActiveQuery();
   const updateFilters = useFilterStore(state => state.updateFilters);
@@ -72,6 +75,7 @@ export default function CollectionScreen({
             />
           )}
         </ResultSummary>
+        {notice}
         <View className="flex-1 bg-sheet">
           <SelectableGrid query={query} emptyState={emptyState} />
         </View>

@@ -30,7 +30,7 @@ export default function ItemForm({item: storedItem}: Props) {
   return (
     <View className="gap-3 px-5 pb-6 pt-3">
       <ItemSummary item={item}>{isNarrow && adjustButton}</ItemSummary>
-      <ConflictNotice item={item} />
+      <ConflictNotice recordId={item.id} />
       <JumpToTag onJump={jumpToTerm} onSearch={clearHighlight}>
         {!isNarrow && adjustButton}
       </JumpToTag>

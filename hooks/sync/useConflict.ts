@@ -10,13 +10,14 @@ import {
 } from '@/services/sync/conflicts';
 import {describeConflict} from '@/services/sync/conflictText';
 
-/** Null unless an edit of the item made here lost to another device's. */
-export function useConflict(itemId: string) {
+/** Null unless an edit of the record made here lost to another device's. */
+export function useConflict(recordId: string) {
   const {archive} = useServices();
   const {enabledFields} = useEnabledFields();
   const projects = useProjects();
-  const {data: conflict, refetch} = useArchiveQuery(['conflict', itemId], () =>
-    getConflict(archive, itemId),
+  const {data: conflict, refetch} = useArchiveQuery(
+    ['conflict', recordId],
+    () => getConflict(archive, recordId),
   );
   if (!conflict || !projects) return null;
   const lostValues = describeConflict(conflict, enabledFields, projects);

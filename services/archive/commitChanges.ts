@@ -122,10 +122,8 @@ export async function commitChanges<Value extends ArchiveRecord>(
     await updateBrowseIndex(tx, changes);
     await updateTrashEntries(tx, itemChanges, getTimestamp(archive));
     await trackMediaChanges(tx, itemChanges);
-    await forgetPurgedEdits(tx, itemChanges);
-    if (origin === 'user') {
-      await trackLocalEdits(tx, archive.deviceId, itemChanges);
-    }
+    await forgetPurgedEdits(tx, changes);
+    if (origin === 'user') await trackLocalEdits(tx, archive.deviceId, changes);
     if (origin === 'sync') await dequeueReplaced(tx, changes);
     else await enqueueForSync(tx, records);
     return changes;

@@ -1,14 +1,16 @@
 /** Tracks what was edited here, and keeps it when a merge overwrites it. */
 
-import {and, eq} from 'drizzle-orm';
+import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
+import intersection from 'lodash/intersection';
+import takeRightWhile from 'lodash/takeRightWhile';
 
 import {insertRows, isOneOf} from './bulkSql';
 import type {Database} from './database';
-import {EDITABLE_FIELDS, isFieldEqual} from './editableFields';
+import {listChangedFields} from './editableFields';
 import {scheduleMediaRemoval} from './mediaCleanup';
 import {listMediaFiles, type MediaFile} from './mediaFiles';
-import type {Item, RecordChange} from './records';
+import type {ArchiveRecord, RecordChange} from './records';
 import {editConflicts, localEdits} from './schema/sync';
 
 type LocalEdit = typeof localEdits.$inferSelect;
@@ -18,18 +20,16 @@ type NewConflict = typeof editConflicts.$inferInsert;
 export function trackLocalEdits(
   tx: Database,
   deviceId: string,
-  changes: RecordChange<Item>[],
+  changes: RecordChange[],
 ): Promise<void> {
   const rows = changes.flatMap(({previous, next}) => {
     if (previous === null || next.deleted) return [];
-    return EDITABLE_FIELDS.filter(
-      field => !isFieldEqual(field, previous, next),
-    ).map(field => ({
-      itemId: next.id,
-      field,
-      deviceId,
+    return {
+      recordId: next.id,
       editedAt: next.updatedAt,
-    }));
+      deviceId,
+      fields: listChangedFields(previous, next),
+    };
   });
   return insertRows(tx, localEdits, rows);
 }
@@ -39,80 +39,74 @@ export function listConflictFiles({
   fields,
   lostVersion,
 }: NewConflict): MediaFile[] {
-  return fields.includes('picture') ? listMediaFiles(lostVersion) : [];
+  return lostVersion.record === 'item' && fields.includes('picture')
+    ? listMediaFiles(lostVersion)
+    : [];
+}
+
+/** A project that was merged into another keeps its content, and can return. */
+function isErased(record: ArchiveRecord): boolean {
+  return record.deleted && !('mergedIntoId' in record);
 }
 
 /** Runs in the write transaction, so that a tombstone leaves no content. */
 export async function forgetPurgedEdits(
   tx: Database,
-  changes: RecordChange<Item>[],
+  changes: RecordChange[],
 ): Promise<void> {
-  const ids = changes.filter(({next}) => next.deleted).map(({next}) => next.id);
+  const ids = changes.flatMap(({next}) => (isErased(next) ? next.id : []));
   if (ids.length === 0) return;
-  await tx.delete(localEdits).where(isOneOf(localEdits.itemId, ids));
+  await tx.delete(localEdits).where(isOneOf(localEdits.recordId, ids));
   const conflicts = await tx
     .delete(editConflicts)
-    .where(isOneOf(editConflicts.itemId, ids))
+    .where(isOneOf(editConflicts.recordId, ids))
     .returning();
   await scheduleMediaRemoval(tx, conflicts.flatMap(listConflictFiles));
 }
 
-function getLastEditMs(item: Item, deviceId: string): number {
-  const editedAt = item.basedOn[deviceId];
-  return editedAt === undefined ? -Infinity : Date.parse(editedAt);
-}
-
-function hasSeenEdit(
-  edit: LocalEdit,
-  previous: Item,
-  next: Item,
-  deviceId: string,
-) {
-  const seenMs = getLastEditMs(next, edit.deviceId);
-  // An edit under this device's id that it did not make comes from a copy of
-  // the device, restored from a backup. Its stamp says nothing about `edit`.
-  const isFromClone =
-    edit.deviceId === deviceId && seenMs > getLastEditMs(previous, deviceId);
-  return !isFromClone && seenMs >= Date.parse(edit.editedAt);
+/**
+ * Only the exact stamp of an edit made here counts as seen. A later one can be
+ * from a copy of this device, restored from a backup, that has the same id.
+ */
+function listUnseenFields(version: ArchiveRecord, edits: LocalEdit[]) {
+  return takeRightWhile(
+    edits,
+    ({deviceId, editedAt}) => version.basedOn[deviceId] !== editedAt,
+  ).flatMap(edit => edit.fields);
 }
 
 /** Runs in the write transaction of a merge. Returns the conflicts it stored. */
 export async function keepOverwrittenEdits(
   tx: Database,
-  deviceId: string,
-  changes: RecordChange<Item>[],
+  changes: RecordChange[],
 ): Promise<NewConflict[]> {
   const ids = changes.flatMap(({previous}) => previous?.id ?? []);
   if (ids.length === 0) return [];
-  const edits = await tx
+  const rows = await tx
     .select()
     .from(localEdits)
-    .where(isOneOf(localEdits.itemId, ids));
-  const editsByItemId = new Map(Object.entries(groupBy(edits, 'itemId')));
+    .where(isOneOf(localEdits.recordId, ids))
+    .orderBy(localEdits.editedAt);
+  const editsByRecordId = new Map(Object.entries(groupBy(rows, 'recordId')));
 
+  const updatedEdits: LocalEdit[] = [];
   const conflicts: NewConflict[] = [];
   for (const {previous, next} of changes) {
-    if (previous === null || next.deleted) continue;
-    const overwrittenEdits = (editsByItemId.get(next.id) ?? []).filter(
-      ({field}) => !isFieldEqual(field, previous, next),
-    );
-    if (overwrittenEdits.length === 0) continue;
-    const overwrittenFields = overwrittenEdits.map(({field}) => field);
-    await tx
-      .delete(localEdits)
-      .where(
-        and(
-          eq(localEdits.itemId, next.id),
-          isOneOf(localEdits.field, overwrittenFields),
-        ),
-      );
-    const fields = overwrittenEdits
-      .filter(edit => !hasSeenEdit(edit, previous, next, deviceId))
-      .map(({field}) => field);
+    const edits = editsByRecordId.get(next.id);
+    if (!previous || !edits || isErased(next)) continue;
+    const changedFields = listChangedFields(previous, next);
+    for (const edit of edits) {
+      updatedEdits.push({
+        ...edit,
+        fields: difference(edit.fields, changedFields),
+      });
+    }
+    const fields = intersection(changedFields, listUnseenFields(next, edits));
     if (fields.length > 0) {
-      conflicts.push({itemId: next.id, fields, lostVersion: previous});
+      conflicts.push({recordId: next.id, fields, lostVersion: previous});
     }
   }
+  await insertRows(tx, localEdits, updatedEdits);
   await insertRows(tx, editConflicts, conflicts);
   return conflicts;
 }

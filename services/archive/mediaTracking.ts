@@ -36,6 +36,7 @@ async function replaceMediaRows(tx: Database, changedItems: Item[]) {
       shard: getMediaShard(file),
       state: 'unchecked' as const,
       recheckCount: 0,
+      missingCount: 0,
     })),
   );
   await insertRows(tx, syncMedia, rows);

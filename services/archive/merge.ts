@@ -1,8 +1,10 @@
 /** Merges records from the sync store or from an exported archive. */
 
+import {eq} from 'drizzle-orm';
 import differenceBy from 'lodash/differenceBy';
 
 import type {Archive} from './archive';
+import {insertRows} from './bulkSql';
 import {commitChanges} from './commitChanges';
 import type {Database} from './database';
 import {keepOverwrittenEdits, listConflictFiles} from './localEdits';
@@ -19,6 +21,7 @@ import {
   type RecordType,
 } from './records';
 import {compareVersions} from './recordVersions';
+import {lostCoordinates, revivedItems} from './schema/sync';
 
 async function selectWinners(
   tx: Database,
@@ -58,15 +61,34 @@ function listReplacedFiles(
 }
 
 /** A late GPS fix is background work and can lose, but it cannot be redone. */
-async function restoreLostCoordinates(
-  archive: Archive,
-  changes: RecordChange<Item>[],
-) {
-  for (const {previous, next} of changes) {
-    if (previous?.lat == null || next.lat !== null || next.deleted) continue;
-    const {lat, lng} = previous;
-    await updateRecords(archive, 'item', [next.id], {lat, lng}, 'background');
+function keepLostCoordinates(tx: Database, changes: RecordChange<Item>[]) {
+  const rows = changes.flatMap(({previous, next}) =>
+    previous?.lat == null || next.lat !== null || next.deleted
+      ? []
+      : {itemId: next.id, lat: previous.lat, lng: previous.lng},
+  );
+  return insertRows(tx, lostCoordinates, rows);
+}
+
+async function restoreLostCoordinates(archive: Archive) {
+  const {db} = archive;
+  for (const {itemId, lat, lng} of await db.select().from(lostCoordinates)) {
+    await updateRecords(
+      archive,
+      'item',
+      [itemId],
+      item => (item.lat === null ? {lat, lng} : {}),
+      'background',
+    );
+    await db.delete(lostCoordinates).where(eq(lostCoordinates.itemId, itemId));
   }
+}
+
+function trackRevivedItems(tx: Database, changes: RecordChange<Item>[]) {
+  const rows = changes
+    .filter(({previous, next}) => previous?.deleted && !next.deleted)
+    .map(({next}) => ({itemId: next.id}));
+  return insertRows(tx, revivedItems, rows);
 }
 
 /**
@@ -84,18 +106,16 @@ export async function mergeRecords(
       changes = changes.concat(await selectWinners(tx, type, records));
     }
     const itemChanges = filterChanges(changes, 'item');
-    const conflicts = await keepOverwrittenEdits(
-      tx,
-      archive.deviceId,
-      itemChanges,
-    );
+    const conflicts = await keepOverwrittenEdits(tx, changes);
+    await keepLostCoordinates(tx, itemChanges);
+    await trackRevivedItems(tx, itemChanges);
     await scheduleMediaRemoval(
       tx,
       listReplacedFiles(itemChanges, conflicts.flatMap(listConflictFiles)),
     );
     return changes;
   });
-  await restoreLostCoordinates(archive, filterChanges(committed, 'item'));
+  await restoreLostCoordinates(archive);
   await removeScheduledMedia(archive);
   await mergeSameNamedProjects(archive);
   return committed;

@@ -41,7 +41,10 @@ export async function listProjects(db: Database): Promise<Project[]> {
   return sortBy(records, project => foldText(project.name));
 }
 
-async function assertNameAvailable(tx: Database, {id, name}: Project) {
+export async function assertNameAvailable(
+  tx: Database,
+  {id, name}: Project,
+): Promise<void> {
   const message = validateProjectName(name);
   if (message !== null) throw new UserFacingError(message);
   const nameKey = getProjectNameKey(name);

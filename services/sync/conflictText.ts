@@ -1,3 +1,6 @@
+import partition from 'lodash/partition';
+
+import {BOARD_FORMATS} from '@/constants/boardFormats';
 import {
   FIELD_BY_TAG_FACET,
   FIELD_LABELS,
@@ -5,28 +8,32 @@ import {
 } from '@/constants/fields';
 import {getTermLabel} from '@/constants/vocabulary';
 import {
+  getPhotoId,
   listFacetTags,
   type EditableField,
+  type ItemField,
 } from '@/services/archive/editableFields';
 import {formatYear} from '@/services/archive/caption';
 import {getTagLabel, listFilingLabels} from '@/services/archive/filing';
-import type {Item, Project} from '@/services/archive/records';
+import type {Board, Item, Project} from '@/services/archive/records';
 import {formatCount} from '@/utils/format';
 
 import type {EditConflict} from './conflicts';
 
+type LostValue = {label: string; value: string};
+
 /** The fields that cannot be switched off. */
-const FIXED_FIELD_LABELS: Partial<Record<EditableField, string>> = {
+const FIXED_FIELD_LABELS: Partial<Record<ItemField, string>> = {
   filing: 'Filed as',
   recognisedText: 'Text',
   labelLink: 'Label',
   picture: 'Picture',
 };
 
-const SWITCH_BY_FIELD: Partial<Record<EditableField, OptionalField>> =
+const SWITCH_BY_FIELD: Partial<Record<ItemField, OptionalField>> =
   FIELD_BY_TAG_FACET;
 
-function formatValue(field: EditableField, item: Item, projects: Project[]) {
+function formatItemValue(field: ItemField, item: Item, projects: Project[]) {
   switch (field) {
     case 'filing':
       return listFilingLabels({...item, room: null}).join(' · ');
@@ -55,14 +62,14 @@ function formatValue(field: EditableField, item: Item, projects: Project[]) {
   }
 }
 
-/** The lost values as users read them, without fields that are switched off. */
-export function describeConflict(
-  {fields, lostVersion}: EditConflict,
+function describeItemFields(
+  fields: ItemField[],
+  item: Item,
   enabledFields: readonly string[],
   projects: Project[],
-): {label: string; value: string}[] {
+): LostValue[] {
   return fields.flatMap(field => {
-    const value = formatValue(field, lostVersion, projects) || 'None';
+    const value = formatItemValue(field, item, projects) || 'None';
     const fixedLabel = FIXED_FIELD_LABELS[field];
     if (fixedLabel) return {label: fixedLabel, value};
     const optionalField = SWITCH_BY_FIELD[field] ?? (field as OptionalField);
@@ -70,4 +77,66 @@ export function describeConflict(
       ? {label: FIELD_LABELS[optionalField], value}
       : [];
   });
+}
+
+function describeProjectFields(fields: EditableField[], {name}: Project) {
+  return fields.map(field =>
+    field === 'name'
+      ? {label: 'Name', value: name}
+      : {label: 'Cover', value: 'As chosen on this device'},
+  );
+}
+
+function describePhotos(label: string, count: number): LostValue[] {
+  return count === 0 ? [] : [{label, value: formatCount(count, 'photo')}];
+}
+
+function describeSwitch(label: string, isOn: boolean): LostValue {
+  return {label, value: isOn ? 'On' : 'Off'};
+}
+
+function describeBoardFields(fields: EditableField[], board: Board) {
+  const valuesByField: Partial<Record<EditableField, LostValue>> = {
+    title: {label: 'Title', value: board.title || 'None'},
+    format: {label: 'Format', value: BOARD_FORMATS[board.format].label},
+    order: {label: 'Order', value: 'As arranged on this device'},
+    showCaptions: describeSwitch('Captions', board.showCaptions),
+    showPlaces: describeSwitch('Place names', board.showPlaces),
+    showMark: describeSwitch('App mark', board.showMark),
+    showNotes: describeSwitch('Notes', board.showNotes),
+    landscape: describeSwitch('Landscape', board.landscape),
+    cropToFill: describeSwitch('Crop to fill', board.cropToFill),
+  };
+  const [addedIds, removedIds] = partition(
+    fields.flatMap(field => getPhotoId(field) ?? []),
+    id => board.itemIds.includes(id),
+  );
+  return [
+    ...fields.flatMap(field => valuesByField[field] ?? []),
+    ...describePhotos('Added', addedIds.length),
+    ...describePhotos('Removed', removedIds.length),
+  ];
+}
+
+/** The lost values as users read them, without fields that are switched off. */
+export function describeConflict(
+  {fields, lostVersion}: EditConflict,
+  enabledFields: readonly string[],
+  projects: Project[],
+): LostValue[] {
+  switch (lostVersion.record) {
+    case 'item':
+      return describeItemFields(
+        fields as ItemField[],
+        lostVersion,
+        enabledFields,
+        projects,
+      );
+    case 'project':
+      return describeProjectFields(fields, lostVersion);
+    case 'board':
+      return describeBoardFields(fields, lostVersion);
+    case 'settings':
+      return [];
+  }
 }

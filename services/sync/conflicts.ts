@@ -1,37 +1,45 @@
 /** Edits that lost to another device's, and the two ways to resolve one. */
 
 import {desc, eq} from 'drizzle-orm';
+import intersection from 'lodash/intersection';
 
 import type {Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
-import {copyField, isFieldEqual} from '@/services/archive/editableFields';
-import {getItem} from '@/services/archive/items';
+import type {Database} from '@/services/archive/database';
+import {copyFields, listChangedFields} from '@/services/archive/editableFields';
 import {listConflictFiles} from '@/services/archive/localEdits';
 import {
   removeScheduledMedia,
   scheduleMediaRemoval,
 } from '@/services/archive/mediaCleanup';
 import {listMediaFiles} from '@/services/archive/mediaFiles';
+import {assertNameAvailable} from '@/services/archive/projects';
 import {getRecords} from '@/services/archive/recordRows';
 import {editConflicts} from '@/services/archive/schema/sync';
 
 export type EditConflict = typeof editConflicts.$inferSelect;
 
-/** The latest conflict of an item, with only the fields that still differ. */
+async function getCurrentVersion(db: Database, {lostVersion}: EditConflict) {
+  const [record] = await getRecords(db, lostVersion.record, [lostVersion.id]);
+  return record && !record.deleted ? record : null;
+}
+
+/** The latest conflict of a record, with only the fields that still differ. */
 export async function getConflict(
-  archive: Archive,
-  itemId: string,
+  {db}: Archive,
+  recordId: string,
 ): Promise<EditConflict | null> {
-  const conflicts = await archive.db
+  const conflicts = await db
     .select()
     .from(editConflicts)
-    .where(eq(editConflicts.itemId, itemId))
+    .where(eq(editConflicts.recordId, recordId))
     .orderBy(desc(editConflicts.id));
-  const item = conflicts.length > 0 ? await getItem(archive, itemId) : null;
-  if (item === null) return null;
   for (const conflict of conflicts) {
-    const fields = conflict.fields.filter(
-      field => !isFieldEqual(field, conflict.lostVersion, item),
+    const record = await getCurrentVersion(db, conflict);
+    if (record === null) return null;
+    const fields = intersection(
+      conflict.fields,
+      listChangedFields(conflict.lostVersion, record),
     );
     if (fields.length > 0) return {...conflict, fields};
   }
@@ -41,22 +49,21 @@ export async function getConflict(
 /** Writes the lost values as a new edit. Other fields keep their values. */
 export async function restoreConflict(
   archive: Archive,
-  {id, itemId, fields, lostVersion}: EditConflict,
+  conflict: EditConflict,
 ): Promise<void> {
+  const {id, fields, lostVersion} = conflict;
   await commitChanges(archive, 'user', async tx => {
-    const [previous] = await getRecords(tx, 'item', [itemId]);
+    const previous = await getCurrentVersion(tx, conflict);
     const removedRows = await tx
       .delete(editConflicts)
       .where(eq(editConflicts.id, id))
       .returning({id: editConflicts.id});
     if (!previous || removedRows.length === 0) return [];
-    if (fields.includes('picture')) {
+    if (previous.record === 'item' && fields.includes('picture')) {
       await scheduleMediaRemoval(tx, listMediaFiles(previous));
     }
-    const next = fields.reduce(
-      (item, field) => copyField(field, lostVersion, item),
-      previous,
-    );
+    const next = copyFields(fields, lostVersion, previous);
+    if (next.record === 'project') await assertNameAvailable(tx, next);
     return [{previous, next}];
   });
   await removeScheduledMedia(archive);

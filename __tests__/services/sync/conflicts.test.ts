@@ -8,6 +8,7 @@ import {
   applyLook,
   listAbsentMedia,
 } from '@/__tests__/support/sync/testItems';
+import {subscribeToChanges} from '@/services/archive/archive';
 import {getItem, updateItems} from '@/services/archive/items';
 import {
   discardConflict,
@@ -131,6 +132,17 @@ describe('between two devices with one id', () => {
   });
 });
 
+test('an edit is kept when it loses to a device with its former id', async () => {
+  tablet.archive.deviceId = phone.archive.deviceId;
+  await editItem(phone, {title: 'Baths'});
+  await editItem(tablet, {title: 'Therme'});
+  phone.archive.deviceId = 'replacement';
+  await syncInOrder(tablet, phone);
+  expect(await getConflict(phone.archive, id)).toMatchObject({
+    fields: ['title'],
+  });
+});
+
 test('a late GPS fix survives an edit that had not seen it', async () => {
   await editItem(phone, {lat: 60.17, lng: 24.94}, 'background');
   await editItem(tablet, {title: 'Baths'});
@@ -140,4 +152,17 @@ test('a late GPS fix survives an edit that had not seen it', async () => {
     lat: 60.17,
     lng: 24.94,
   });
+});
+
+test('a late GPS fix survives a crash after the merge that dropped it', async () => {
+  await editItem(phone, {lat: 60.17, lng: 24.94}, 'background');
+  await editItem(tablet, {title: 'Baths'});
+  await tablet.runSync();
+  subscribeToChanges(phone.archive, () => {
+    throw new Error('Crashed');
+  });
+  await expect(phone.runSync()).rejects.toThrow('Crashed');
+  await phone.restartApp();
+  await phone.runSync();
+  expect(await getItem(phone.archive, id)).toMatchObject({lat: 60.17});
 });

@@ -7,6 +7,8 @@ import {
   listProjects,
   renameProject,
 } from '@/services/archive/projects';
+import {getConflict, restoreConflict} from '@/services/sync/conflicts';
+import {describeConflict} from '@/services/sync/conflictText';
 
 let phone, tablet, olderId, newerId, item;
 
@@ -56,4 +58,38 @@ test('a deletion after the merge deletes both', async () => {
   await deleteProject(tablet.archive, newerId);
   await syncInOrder(tablet, phone);
   expect(await listProjectIds(phone)).toEqual([]);
+});
+
+describe('a rename that lost to another', () => {
+  let conflict;
+
+  beforeEach(async () => {
+    await syncInOrder(phone, tablet, phone);
+    await renameProject(phone.archive, newerId, 'Baths');
+    await renameProject(tablet.archive, newerId, 'Therme');
+    await syncInOrder(tablet, phone);
+    conflict = await getConflict(phone.archive, newerId);
+  });
+
+  test('is described by its name', () => {
+    expect(describeConflict(conflict, [], [])).toEqual([
+      {label: 'Name', value: 'Baths'},
+    ]);
+  });
+
+  test('can be brought back', async () => {
+    await restoreConflict(phone.archive, conflict);
+    await syncInOrder(phone, tablet);
+    expect(await listProjects(tablet.archive.db)).toMatchObject([
+      {name: 'Baths'},
+    ]);
+  });
+
+  test('is refused and kept while another project has that name', async () => {
+    await createProject(phone.archive, 'Baths');
+    await expect(restoreConflict(phone.archive, conflict)).rejects.toThrow(
+      'There is already a project called “Baths”.',
+    );
+    expect(await getConflict(phone.archive, newerId)).toEqual(conflict);
+  });
 });

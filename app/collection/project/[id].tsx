@@ -2,6 +2,7 @@ import CollectionScreen from '@/components/browse/CollectionScreen';
 import MissingCollection from '@/components/browse/MissingCollection';
 import IconButton from '@/components/common/IconButton';
 import ProjectEditSteps from '@/components/project/ProjectEditSteps';
+import ConflictNotice from '@/components/sync/ConflictNotice';
 import {useProjectScreen} from '@/hooks/browse/useProjectScreen';
 
 export default function ProjectRoute() {
@@ -15,6 +16,12 @@ export default function ProjectRoute() {
         title={project.name}
         scope={{projectId: project.id}}
         emptyMessage="Choose this project in the camera, or select references and tap Project."
+        notice={
+          <ConflictNotice
+            recordId={project.id}
+            className="max-w-[560px] px-5 pb-3"
+          />
+        }
         headerButton={
           <IconButton
             label="Edit project"

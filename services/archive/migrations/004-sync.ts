@@ -1,19 +1,27 @@
 export default `
 CREATE TABLE localEdits (
-  itemId TEXT NOT NULL,
-  field TEXT NOT NULL,
-  deviceId TEXT NOT NULL,
+  recordId TEXT NOT NULL,
   editedAt TEXT NOT NULL,
-  PRIMARY KEY (itemId, field)
+  deviceId TEXT NOT NULL,
+  fields TEXT NOT NULL,
+  PRIMARY KEY (recordId, editedAt)
 ) WITHOUT ROWID;
 
 CREATE TABLE editConflicts (
   id INTEGER PRIMARY KEY AUTOINCREMENT NOT NULL,
-  itemId TEXT NOT NULL,
+  recordId TEXT NOT NULL,
   fields TEXT NOT NULL,
   lostVersion TEXT NOT NULL
 );
-CREATE INDEX editConflictsByItem ON editConflicts (itemId);
+CREATE INDEX editConflictsByRecord ON editConflicts (recordId);
+
+CREATE TABLE lostCoordinates (
+  itemId TEXT PRIMARY KEY NOT NULL,
+  lat REAL,
+  lng REAL
+) WITHOUT ROWID;
+
+CREATE TABLE revivedItems (itemId TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;
 
 CREATE TABLE projectMoves (
   itemId TEXT PRIMARY KEY NOT NULL,
@@ -49,7 +57,8 @@ CREATE TABLE syncMedia (
   name TEXT NOT NULL,
   shard TEXT NOT NULL,
   state TEXT NOT NULL,
-  recheckCount INTEGER NOT NULL
+  recheckCount INTEGER NOT NULL,
+  missingCount INTEGER NOT NULL
 );
 CREATE INDEX syncMediaByItem ON syncMedia (itemId);
 CREATE INDEX syncMediaByShard ON syncMedia (shard, name);

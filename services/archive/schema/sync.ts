@@ -1,25 +1,38 @@
 /** This device's bookkeeping for merging and for the sync store. */
 
-import {integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import {integer, real, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 
 import type {EditableField} from '../editableFields';
 import type {MediaDirectory} from '../mediaFiles';
-import type {Item} from '../records';
+import type {ArchiveRecord} from '../records';
 
-/** The item fields whose current value was set by the user on this device. */
+/** One row for each edit that the user made on this device. */
 export const localEdits = sqliteTable('localEdits', {
-  itemId: text().notNull(),
-  field: text().$type<EditableField>().notNull(),
-  deviceId: text().notNull(),
+  recordId: text().notNull(),
   editedAt: text().notNull(),
+  deviceId: text().notNull(),
+  /** The fields that the edit changed and no merge has overwritten since. */
+  fields: text({mode: 'json'}).$type<EditableField[]>().notNull(),
 });
 
 /** Local edits that lost to a version which had not seen them. */
 export const editConflicts = sqliteTable('editConflicts', {
   id: integer().primaryKey(),
-  itemId: text().notNull(),
+  recordId: text().notNull(),
   fields: text({mode: 'json'}).$type<EditableField[]>().notNull(),
-  lostVersion: text({mode: 'json'}).$type<Item>().notNull(),
+  lostVersion: text({mode: 'json'}).$type<ArchiveRecord>().notNull(),
+});
+
+/** Coordinates that a merge has dropped, until they are written again. */
+export const lostCoordinates = sqliteTable('lostCoordinates', {
+  itemId: text().primaryKey(),
+  lat: real(),
+  lng: real(),
+});
+
+/** Items whose tombstone was beaten. The purge may have taken their original. */
+export const revivedItems = sqliteTable('revivedItems', {
+  itemId: text().primaryKey(),
 });
 
 /** Items that this device moved in a project merge, so it can be reversed. */
@@ -73,6 +86,8 @@ export const syncMedia = sqliteTable('syncMedia', {
   state: text().$type<MediaState>().notNull(),
   /** How many more syncs check the file, whatever its state. */
   recheckCount: integer().notNull(),
+  /** How many syncs have ended with the file `missing`. */
+  missingCount: integer().notNull(),
 });
 
 /** Files written to the store that its cloud has not confirmed. */

@@ -21,7 +21,9 @@ export default function TrashCell({item, remainingDays, ...cellProps}: Props) {
         />
       </View>
       <AppText variant="mono" tone="soft" className="pb-2 pt-1 text-center">
-        {formatCount(remainingDays, 'day')} left
+        {item.isRestorePending
+          ? 'Waiting for original'
+          : `${formatCount(remainingDays, 'day')} left`}
       </AppText>
     </>
   );

@@ -8,16 +8,23 @@ import {useServices} from '@/hooks/useServices';
 import {subscribeToChanges} from '@/services/archive/archive';
 import {runInBatches} from '@/services/archive/batches';
 import {filterChanges} from '@/services/archive/records';
-import {
-  deleteItemsNow,
-  listTrashedIds,
-  restoreItems,
-} from '@/services/archive/trash';
+import {deleteItemsNow, listTrashedIds} from '@/services/archive/trash';
+import {requestRestore} from '@/services/sync/pendingRestores';
 import {formatCount} from '@/utils/format';
 
 import {useTrashCount} from './useTrashCount';
 
 export type TrashState = ReturnType<typeof useTrash>;
+
+function describeRestore(restoredCount: number, pendingCount: number) {
+  const restoredText = `Restored ${formatCount(restoredCount, 'reference')}`;
+  if (pendingCount === 0) return restoredText;
+  const pendingText =
+    pendingCount === 1
+      ? '1 reference will be restored when its original arrives'
+      : `${formatCount(pendingCount, 'reference')} will be restored when their originals arrive`;
+  return restoredCount === 0 ? pendingText : `${restoredText}. ${pendingText}.`;
+}
 
 /** Each action applies to the selected items, or to all if none is selected. */
 export function useTrash() {
@@ -45,8 +52,15 @@ export function useTrash() {
   function restoreTargets() {
     startJob('Not everything was restored', async options => {
       const ids = await listTargetIds();
-      await runInBatches(ids, batch => restoreItems(archive, batch), options);
-      showToast(`Restored ${formatCount(ids.length, 'reference')}`);
+      let pendingCount = 0;
+      await runInBatches(
+        ids,
+        async batch => {
+          pendingCount += await requestRestore(archive, batch);
+        },
+        options,
+      );
+      showToast(describeRestore(ids.length - pendingCount, pendingCount));
     });
   }
 

@@ -98,7 +98,12 @@ export async function purgeItems(
 ): Promise<void> {
   await commitChanges(archive, origin, async tx => {
     const records = await getRecords(tx, 'item', ids);
-    const trashedItems = records.filter(item => item.deletedAt !== null);
+    const trashedItems = records.filter(
+      // An item that is waiting to be restored does not expire.
+      item =>
+        item.deletedAt !== null &&
+        (origin === 'user' || !item.isRestorePending),
+    );
     await scheduleMediaRemoval(tx, trashedItems.flatMap(listMediaFiles));
     return trashedItems.map(previous => ({
       previous,

@@ -84,6 +84,8 @@ const itemSchema = recordHeader.extend({
   projectId: id.nullable(),
   /** Set while the item is in Recently deleted. */
   deletedAt: instant.nullable(),
+  /** In Recently deleted until a device that has the original restores it. */
+  isRestorePending: z.boolean().optional(),
 });
 
 const projectSchema = recordHeader.extend({

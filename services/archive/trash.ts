@@ -10,6 +10,7 @@ import type {Archive} from './archive';
 import {runInBatches} from './batches';
 import {getItems, purgeItems, updateItems} from './items';
 import {removeScheduledMedia} from './mediaCleanup';
+import type {EditOrigin} from './recordEdits';
 import type {Item, RecordChange} from './records';
 import {trashEntries} from './schema/records';
 
@@ -59,11 +60,21 @@ export async function listTrashedItems(
   });
 }
 
+/** At once, as for Undo. Recently deleted goes through `requestRestore`. */
 export function restoreItems(
   archive: Archive,
   ids: readonly string[],
+  origin?: EditOrigin,
 ): Promise<RecordChange<Item>[]> {
-  return updateItems(archive, ids, {deletedAt: null});
+  return updateItems(
+    archive,
+    ids,
+    ({isRestorePending}) => ({
+      deletedAt: null,
+      ...(isRestorePending && {isRestorePending: false}),
+    }),
+    origin,
+  );
 }
 
 /** Purges `ids` before they expire. */

@@ -1,4 +1,4 @@
-import {and, inArray, ne} from 'drizzle-orm';
+import {and, inArray, ne, type SQL} from 'drizzle-orm';
 
 import {assertFreeSpace} from '@/services/archive/freeSpace';
 import {removeUnreferencedMedia} from '@/services/archive/mediaCleanup';
@@ -50,11 +50,15 @@ async function recordArrivals(
   if (currentCount < rows.length) await removeUnreferencedMedia(archive, rows);
 }
 
-export async function downloadMedia(run: SyncRun): Promise<void> {
+/** `condition` selects among the rows of `syncMedia`. */
+export async function downloadMedia(
+  run: SyncRun,
+  condition?: SQL,
+): Promise<void> {
   const {db, files} = run.archive;
   let startedCount = 0;
 
-  await transferMedia(run, 'download', async rows => {
+  async function downloadBatch(rows: MediaRow[]) {
     const isFullSize = rows.some(row => row.directory !== 'thumbnails');
     await assertFreeSpace(files, isFullSize ? CAPTURE_RESERVE_BYTES : 0);
     const outcomes = await mapConcurrently(run, rows, row =>
@@ -71,6 +75,8 @@ export async function downloadMedia(run: SyncRun): Promise<void> {
     await setMediaState(db, filterRows('started'), 'unchecked');
     startedCount += filterRows('started').length;
     return startedCount < MAX_STARTED_DOWNLOADS;
-  });
+  }
+
+  await transferMedia(run, 'download', downloadBatch, condition);
   run.result.transferringCount += startedCount;
 }

@@ -1,6 +1,6 @@
 /** Reads and updates `syncMedia`. Several items may name one file. */
 
-import {and, eq, gt, ne, sql} from 'drizzle-orm';
+import {and, eq, gt, ne, sql, type SQL} from 'drizzle-orm';
 import uniqBy from 'lodash/uniqBy';
 
 import type {Archive} from '@/services/archive/archive';
@@ -55,13 +55,14 @@ export async function transferMedia(
   run: SyncRun,
   state: 'upload' | 'download',
   transferBatch: (rows: MediaRow[]) => Promise<boolean>,
+  condition?: SQL,
 ): Promise<void> {
   const {db} = run.archive;
   const directories = run.canTransferFullSize
     ? [...TRANSFER_ORDER]
     : TRANSFER_ORDER.slice(0, 1);
-  const isInState = eq(syncMedia.state, state);
-  let remainingCount = await db.$count(syncMedia, isInState);
+  const isSelected = and(eq(syncMedia.state, state), condition);
+  let remainingCount = await db.$count(syncMedia, isSelected);
   let lastId = 0;
 
   await runTimeSlice(run, async () => {
@@ -72,7 +73,7 @@ export async function transferMedia(
       .from(syncMedia)
       .where(
         and(
-          isInState,
+          isSelected,
           eq(syncMedia.directory, directory),
           gt(syncMedia.id, lastId),
         ),

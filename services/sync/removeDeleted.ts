@@ -11,7 +11,11 @@ import type {Database} from '@/services/archive/database';
 import {filterUnreferencedMedia} from '@/services/archive/mediaCleanup';
 import {getMediaShard, getMediaStem} from '@/services/archive/mediaTracking';
 import {hashRecord} from '@/services/archive/recordVersions';
-import {syncFiles, syncMedia} from '@/services/archive/schema/sync';
+import {
+  revivedItems,
+  syncFiles,
+  syncMedia,
+} from '@/services/archive/schema/sync';
 
 import {deleteFileRows} from './goneFiles';
 import {TRANSFER_ORDER} from './mediaRows';
@@ -95,6 +99,11 @@ async function applyTombstones(run: SyncRun, tombstones: KnownFile[]) {
   const currentHashes = new Set([...recordsById.values()].map(hashRecord));
   const [winners, losers] = partition(tombstones, ({hash}) =>
     currentHashes.has(hash),
+  );
+  await insertRows(
+    db,
+    revivedItems,
+    losers.map(file => ({itemId: file.recordId})),
   );
   await insertRows(
     db,

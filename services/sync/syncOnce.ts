@@ -9,6 +9,11 @@ import {SyncPausedError, type SyncStore} from '@/services/capabilities/sync';
 
 import {checkMedia} from './checkMedia';
 import {downloadMedia} from './downloadMedia';
+import {handleMissingMedia} from './missingMedia';
+import {
+  completePendingRestores,
+  downloadPendingRestores,
+} from './pendingRestores';
 import {publishRecords} from './publishRecords';
 import {pullRecords} from './pullRecords';
 import {removeDeletedFiles} from './removeDeleted';
@@ -74,12 +79,15 @@ export async function syncOnce(
 
   await checkStoreStatus(run);
   await pullRecords(run);
+  await completePendingRestores(archive);
   await checkMedia(run);
   await runUntilFull(run, () => publishRecords(run));
   await removeDeletedFiles(run);
   // While records are queued, their own media have the connection.
   if (!run.result.hasMoreWork) await uploadRemainingMedia(run);
+  await downloadPendingRestores(run);
   await downloadMedia(run);
+  await handleMissingMedia(archive);
   await checkStoreStatus(run);
   if (run.fileErrors.length > 0) throw run.fileErrors[0];
   run.result.transferringCount += await archive.db.$count(pendingUploads);

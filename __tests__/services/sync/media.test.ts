@@ -1,9 +1,11 @@
 import {openDevicePair, syncInOrder} from '@/__tests__/support/sync/syncDevice';
 import {
   addDevelopedItem,
+  developQueuedItems,
   listAbsentMedia,
 } from '@/__tests__/support/sync/testItems';
 import {getItem, updateItems} from '@/services/archive/items';
+import {REDEVELOP_AFTER_SYNC_COUNT} from '@/services/sync/missingMedia';
 import {NotEnoughSpaceError} from '@/utils/errors';
 
 let directory, clock, phone, tablet, item;
@@ -55,6 +57,25 @@ test('a truncated file on the device is repaired from the store', async () => {
   phone.localFiles.set(uri, 'torn');
   await syncInOrder(phone, phone);
   expect(phone.localFiles.get(uri)).toBe(expectedText);
+});
+
+describe('a thumbnail that is neither here nor in the store', () => {
+  beforeEach(async () => {
+    await phone.runSync();
+    directory.delete(directory.findPaths('thumbnails')[0]);
+    await syncInOrder(...Array(REDEVELOP_AFTER_SYNC_COUNT - 1).fill(tablet));
+  });
+
+  test('is waited for at first', async () => {
+    expect(await getItem(tablet.archive, item.id)).toEqual(item);
+  });
+
+  test('is developed again from the original in the end', async () => {
+    await tablet.runSync();
+    await developQueuedItems(tablet.archive);
+    await tablet.runSync();
+    expect(directory.findPaths('thumbnails')).toHaveLength(1);
+  });
 });
 
 test('one file that cannot be written holds up no other item', async () => {

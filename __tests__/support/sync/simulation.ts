@@ -5,12 +5,14 @@ import assert from 'node:assert';
 import {createRandom} from '@/dev/sample/random';
 import {subscribeToChanges} from '@/services/archive/archive';
 import {setLocalValue} from '@/services/archive/localValues';
-import {filterChanges} from '@/services/archive/records';
+import {createBoard} from '@/services/boards/boardRecords';
 
+import {assertNoTitleLost} from './lostEditChecks';
 import {createSimulatedCloud} from './simulatedCloud';
-import {assertConverged, assertNoTitleLost} from './simulationChecks';
+import {assertConverged} from './simulationChecks';
 import {captureItem, runRandomStep} from './simulationSteps';
 import {DAY_MS, openSyncDevice, START_MS} from './syncDevice';
+import {developQueuedItems} from './testItems';
 
 const DEVICE_COUNT = 3;
 const STEP_COUNT = 50;
@@ -22,23 +24,22 @@ const CLONED_DEVICE_ID = 'cloned';
 const MAX_ROUND_COUNT = 60;
 
 function logChanges(simulation, device, changes, origin) {
-  for (const change of filterChanges(changes, 'item')) {
-    if (change.next.deleted) {
-      simulation.purgedIds.add(change.next.id);
-    } else if (origin === 'user') {
-      const isIdShared = device.archive.deviceId === CLONED_DEVICE_ID;
-      simulation.edits.push({
-        ...change,
-        device,
-        isIdShared,
-        localUris: new Set(device.localFiles.keys()),
-      });
-      simulation.mediaByUri = new Map([
-        ...device.localFiles,
-        ...simulation.mediaByUri,
-      ]);
-    }
+  for (const change of changes) {
+    const entry = {
+      ...change,
+      origin,
+      device,
+      deviceId: device.archive.deviceId,
+      localUris: new Set(device.localFiles.keys()),
+      editCount: simulation.edits.length,
+    };
+    if (change.next.deleted) simulation.tombstones.push(entry);
+    else if (origin === 'user') simulation.edits.push(entry);
   }
+  simulation.mediaByUri = new Map([
+    ...device.localFiles,
+    ...simulation.mediaByUri,
+  ]);
 }
 
 async function addDevice(simulation, {isClone = false} = {}) {
@@ -61,9 +62,10 @@ async function addDevice(simulation, {isClone = false} = {}) {
 }
 
 /** Returns the paths that the sync wrote or removed. */
-async function runReliableSync({cloud}, device) {
+async function runReliableSync({cloud}, device, options?) {
   cloud.exchangeFiles(device.directory);
-  await device.runSync();
+  await developQueuedItems(device.archive);
+  await device.runSync(options);
   cloud.exchangeFiles(device.directory);
   return device.listWrittenPaths();
 }
@@ -90,7 +92,13 @@ async function runScenario(simulation) {
   }
   await captureItem(simulation, devices[0]);
   await captureItem(simulation, devices[0]);
-  for (const device of devices) await runReliableSync(simulation, device);
+  await createBoard(devices[0].archive, {itemIds: [], showPlaces: false});
+  for (const device of devices) {
+    // A device that is seldom on Wi-Fi acts on items without their originals.
+    const hasWifi = device === devices[0] || random.nextBoolean();
+    device.wifiProbability = hasWifi ? 0.85 : 0.1;
+    await runReliableSync(simulation, device, {canTransferFullSize: hasWifi});
+  }
   for (let index = 0; index < STEP_COUNT; index += 1)
     await runRandomStep(simulation);
 
@@ -118,7 +126,7 @@ export async function runSimulation(seed: number) {
     devices: [],
     itemIds: [],
     edits: [],
-    purgedIds: new Set(),
+    tombstones: [],
     mediaByUri: new Map(),
   };
   try {

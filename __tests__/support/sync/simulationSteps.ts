@@ -1,7 +1,14 @@
 /** What users, devices and the cloud do in a simulation. */
 
+import assert from 'node:assert';
+
+import without from 'lodash/without';
+import xor from 'lodash/xor';
+
 import {
   getItem,
+  getItems,
+  isActiveItem,
   purgeItems,
   trashItems,
   updateItems,
@@ -12,18 +19,18 @@ import {
   listProjects,
   renameProject,
 } from '@/services/archive/projects';
-import {purgeExpiredItems, restoreItems} from '@/services/archive/trash';
-import {SyncPausedError} from '@/services/capabilities/sync';
+import {listTrashedIds, restoreItems} from '@/services/archive/trash';
+import {listBoards, updateBoard} from '@/services/boards/boardRecords';
 import {getConflict, restoreConflict} from '@/services/sync/conflicts';
+import {requestRestore} from '@/services/sync/pendingRestores';
 
 import {DAY_MS} from './syncDevice';
-import {addDevelopedItem, applyLook} from './testItems';
+import {addDevelopedItem, applyLook, listAbsentMedia} from './testItems';
+import {crashDuringSync, runUnreliableSync} from './unreliableSync';
 
 // Few items and names, so that most edits are concurrent with another.
 const MAX_ITEM_COUNT = 4;
 const PROJECT_NAMES = ['Thesis', 'Baths'];
-
-class SimulatedCrash extends Error {}
 
 export async function captureItem({random, itemIds}, {archive}) {
   if (itemIds.length === MAX_ITEM_COUNT) return;
@@ -48,52 +55,47 @@ async function editProjects({random}, {archive}, itemId) {
     : createProject(archive, freeName);
 }
 
-async function runUnreliableSync({random, cloud}, device) {
-  cloud.exchangeFiles(device.directory, random.nextFloat(0.4, 1));
-  device.mode = random.nextBoolean(0.85)
-    ? 'normal'
-    : random.pickOne(['full', 'offline']);
-  try {
-    await device.runSync({canTransferFullSize: random.nextBoolean(0.85)});
-    await purgeExpiredItems(device.archive);
-  } catch (error) {
-    const isCrash =
-      error instanceof SimulatedCrash || error.cause instanceof SimulatedCrash;
-    if (!isCrash && !(error instanceof SyncPausedError)) throw error;
-  }
-  device.mode = 'normal';
-  cloud.exchangeFiles(device.directory, random.nextFloat(0.4, 1));
-}
-
-/** From a random call on, every call fails; a write in flight is left torn. */
-async function crashDuringSync(simulation, device) {
-  const {random, cloud} = simulation;
-  const countsOnlyWrites = random.nextBoolean();
-  let remainingCount = random.nextInteger(1, countsOnlyWrites ? 3 : 110);
-  device.beforeCall = (name, [target, source]) => {
-    if (target === 'ROLLBACK') return;
-    if (remainingCount === 0) throw new SimulatedCrash();
-    const isWrite = name === 'putRecord' || name === 'putFile';
-    if (isWrite || !countsOnlyWrites) remainingCount -= 1;
-    if (remainingCount > 0) return;
-    if (isWrite) {
-      device.directory.set(
-        target,
-        cloud.truncateText(
-          name === 'putFile' ? device.localFiles.get(source) : source,
-        ),
-      );
-    }
-    throw new SimulatedCrash();
-  };
-  await runUnreliableSync(simulation, device);
-  device.beforeCall = null;
-  await device.restartApp();
-}
-
 async function restoreLostEdit(_simulation, {archive}, itemId) {
   const conflict = await getConflict(archive, itemId);
   if (conflict) await restoreConflict(archive, conflict);
+}
+
+async function editBoard(simulation, device, itemId) {
+  const {random} = simulation;
+  const [{id}] = await listBoards(device.archive);
+  if (random.nextBoolean(0.2)) return restoreLostEdit(simulation, device, id);
+  return updateBoard(device.archive, id, board =>
+    random.nextBoolean()
+      ? {title: random.nextUuid()}
+      : {itemIds: xor(board.itemIds, [itemId])},
+  );
+}
+
+async function restoreAll(_simulation, {archive}) {
+  const ids = await listTrashedIds(archive);
+  await requestRestore(archive, ids);
+  for (const item of (await getItems(archive, ids)).filter(isActiveItem)) {
+    assert(
+      !(await listAbsentMedia(archive, item)).includes('originals'),
+      `${item.id} is shown as restored without its original`,
+    );
+  }
+}
+
+/** One device restores an item while another deletes it for good. */
+async function restoreDuringPurge(simulation, device, itemId) {
+  const {random, devices} = simulation;
+  const otherDevice = random.pickOne(without(devices, device));
+  await trashItems(device.archive, [itemId]);
+  await runUnreliableSync(simulation, device);
+  await runUnreliableSync(simulation, otherDevice);
+  await restoreAll(simulation, otherDevice);
+  await purgeItems(device.archive, [itemId]);
+}
+
+async function trashAndUndo(_simulation, {archive}, itemId) {
+  await trashItems(archive, [itemId]);
+  await restoreItems(archive, [itemId]);
 }
 
 const WEIGHTED_STEPS = [
@@ -116,10 +118,13 @@ const WEIGHTED_STEPS = [
       (await getItem(archive, id)) && applyLook(archive, id, random.nextUuid()),
   ],
   [6, (_, {archive}, id) => trashItems(archive, [id])],
-  [3, ({itemIds}, {archive}) => restoreItems(archive, itemIds)],
+  [1, trashAndUndo],
+  [2, restoreDuringPurge],
+  [3, restoreAll],
   [3, ({itemIds}, {archive}) => purgeItems(archive, itemIds)],
   [3, restoreLostEdit],
   [12, editProjects],
+  [6, editBoard],
   [2, ({clock}) => (clock.nowMs += 31 * DAY_MS)],
   [3, ({cloud}) => cloud.damageRandomFile()],
   [1, ({cloud}) => cloud.files.clear()],

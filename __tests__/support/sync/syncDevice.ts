@@ -7,6 +7,7 @@ import mapValues from 'lodash/mapValues';
 import {applySyncMode, type SyncMode} from '@/dev/standIns/sync/syncModes';
 import {openArchive} from '@/services/archive/openArchive';
 import {syncOnce, type SyncOptions} from '@/services/sync/syncOnce';
+import {setSyncLocation} from '@/services/sync/syncSettings';
 
 import {createMemoryConnection, createMemoryFiles} from './memoryStorage';
 import {createMemoryStore, MemoryDirectory} from './memoryStore';
@@ -96,6 +97,7 @@ export async function openSyncDevice(
     },
   };
   await device.restartApp();
+  await setSyncLocation(device.archive, {id: 'memory', name: 'Memory'});
   return device;
 }
 

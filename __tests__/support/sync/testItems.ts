@@ -1,5 +1,6 @@
 /** Developed items whose media are short text. */
 
+import {and, eq, isNull} from 'drizzle-orm';
 import sortBy from 'lodash/sortBy';
 
 import type {Archive} from '@/services/archive/archive';
@@ -13,6 +14,7 @@ import {
 import {insertRecord} from '@/services/archive/recordEdits';
 import {findRecords, RECORD_TYPES} from '@/services/archive/recordRows';
 import type {Item} from '@/services/archive/records';
+import {items} from '@/services/archive/schema/records';
 
 import {computeSha256} from './memoryStorage';
 
@@ -64,6 +66,19 @@ export async function applyLook(
     thumbName: await writeDerivedFile(archive, 'thumbnails', itemId, look),
   });
   await removeUnreferencedMedia(archive, listMediaFiles(item));
+}
+
+/** Writes the derived files of each queued item, as the develop task does. */
+export async function developQueuedItems(archive: Archive) {
+  const isQueued = and(isNull(items.thumbName), eq(items.deleted, false));
+  for (const item of await findRecords(archive.db, 'item', isQueued)) {
+    const {id, look} = item;
+    const fileName = item.originalName
+      ? await writeDerivedFile(archive, 'developed', id, look)
+      : item.fileName;
+    const thumbName = await writeDerivedFile(archive, 'thumbnails', id, look);
+    await updateItems(archive, [id], {fileName, thumbName}, 'background');
+  }
 }
 
 /** The directories of the item's files that are not on the device. */

@@ -1,0 +1,75 @@
+/**
+ * Another device may be purging an item as it is restored. So an item leaves
+ * the trash only through a device that has its original and can send it again.
+ */
+
+import {sql} from 'drizzle-orm';
+import difference from 'lodash/difference';
+
+import type {Archive} from '@/services/archive/archive';
+import {runInBatches} from '@/services/archive/batches';
+import {isOneOf} from '@/services/archive/bulkSql';
+import {getItems, updateItems} from '@/services/archive/items';
+import {getMediaUri, getOriginalFile} from '@/services/archive/mediaFiles';
+import {items, trashEntries} from '@/services/archive/schema/records';
+import {syncMedia} from '@/services/archive/schema/sync';
+import {restoreItems} from '@/services/archive/trash';
+
+import {downloadMedia} from './downloadMedia';
+import type {SyncRun} from './syncRun';
+import {getSyncSettings} from './syncSettings';
+
+async function filterIdsWithOriginal(archive: Archive, ids: readonly string[]) {
+  const {files} = archive;
+  const matches = await Promise.all(
+    (await getItems(archive, ids)).map(async item =>
+      (await files.getInfo(getMediaUri(files, getOriginalFile(item))))
+        ? item.id
+        : [],
+    ),
+  );
+  return matches.flat();
+}
+
+/** Returns how many of `ids` stay in the trash until their original arrives. */
+export async function requestRestore(
+  archive: Archive,
+  ids: readonly string[],
+): Promise<number> {
+  const {location} = await getSyncSettings(archive.db);
+  const readyIds = location ? await filterIdsWithOriginal(archive, ids) : ids;
+  await restoreItems(archive, readyIds);
+
+  // A user edit, so the request beats a purge that had not seen it.
+  const pendingIds = difference(ids, readyIds);
+  await updateItems(archive, pendingIds, item =>
+    item.deletedAt === null ? {} : {isRestorePending: true},
+  );
+  return pendingIds.length;
+}
+
+async function listPendingIds({db}: Archive): Promise<string[]> {
+  const rows = await db.values<[string]>(sql`
+    SELECT id FROM ${trashEntries} CROSS JOIN ${items} ON id = itemId
+    WHERE unknownFields->>'isRestorePending'`);
+  return rows.flat();
+}
+
+/** Includes the restores that other devices requested. */
+export async function completePendingRestores(archive: Archive): Promise<void> {
+  await runInBatches(await listPendingIds(archive), async ids =>
+    restoreItems(
+      archive,
+      await filterIdsWithOriginal(archive, ids),
+      'background',
+    ),
+  );
+}
+
+/** Runs ahead of the other downloads, which can take days. */
+export async function downloadPendingRestores(run: SyncRun): Promise<void> {
+  const ids = await listPendingIds(run.archive);
+  if (ids.length === 0) return;
+  await downloadMedia(run, isOneOf(syncMedia.itemId, ids));
+  await completePendingRestores(run.archive);
+}

@@ -1,6 +1,7 @@
 /** Renders the app through the phone entry, over the fake native layer. */
 
 import {
+  cleanup,
   configure,
   fireEvent,
   render,
@@ -9,6 +10,8 @@ import {
 import {registerRootComponent} from 'expo';
 
 import '@/index';
+import {routeContext} from '@/routeContext';
+import * as develop from '@/services/pictures/develop';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
@@ -27,6 +30,16 @@ configure({asyncUtilTimeout: 30_000});
 // Real I/O updates the app between steps, where `act` cannot wrap it.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// With a cold cache, transforming the routes would exceed a test's timeout.
+routeContext.keys().forEach(key => routeContext(key));
+
+// Unmounting stops the develop queue, but not the item that is in progress.
+const developItem = jest.spyOn(develop, 'developItem');
+afterEach(async () => {
+  cleanup();
+  await Promise.allSettled(developItem.mock.results.map(({value}) => value));
 });
 
 const PhoneApp = jest.mocked(registerRootComponent).mock.calls[0][0];

@@ -179,6 +179,18 @@ module.exports = defineConfig(
     },
   },
   {
+    files: toGlobs(['dev/server']),
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportExpression',
+          message: "Metro's process cannot import TypeScript after start-up.",
+        },
+      ],
+    },
+  },
+  {
     files: ['dev/public/*.js'],
     languageOptions: {globals: {...globals.serviceworker, ...globals.worker}},
   },

@@ -7,6 +7,7 @@ import Button from '@/components/common/Button';
 import SafeView from '@/components/common/SafeView';
 import SectionLabel from '@/components/common/SectionLabel';
 import BlankTiles from '@/components/grid/BlankTiles';
+import ConflictNotice from '@/components/sync/ConflictNotice';
 import {useBoardEditor} from '@/hooks/board/useBoardEditor';
 import type {BoardContent} from '@/services/boards/boardContent';
 import {formatCount} from '@/utils/format';
@@ -38,6 +39,7 @@ export default function EditorPane({
         automaticallyAdjustKeyboardInsets
       >
         <View className="px-5 pb-5 pt-3">
+          <ConflictNotice recordId={id} className="mb-4" />
           <BoardOptions board={board} onChange={editor.setFields} />
           <BoardNotices notices={notices} />
           <View className="flex-row items-center pt-1">

@@ -9,6 +9,9 @@ type CameraOptions = {
   isLevelOn: boolean;
   aspect: Aspect;
   look: string | null;
+  zoom: number;
+  /** When the torch was last known to be lit. Null while it is switched off. */
+  torchLitAtMs: number | null;
   /** The project that new shots go into. */
   projectId: string | null;
   lastShotId: string | null;
@@ -25,6 +28,8 @@ export const useCameraStore = create<CameraState>(set => ({
   isLevelOn: true,
   aspect: SENSOR_ASPECT,
   look: null,
+  zoom: 1,
+  torchLitAtMs: null,
   projectId: null,
   lastShotId: null,
   lastFiledId: null,

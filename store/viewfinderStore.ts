@@ -8,8 +8,8 @@ type Viewfinder = {
   /** Null until the preview is ready. */
   camera: Camera | null;
   mode: CameraMode;
-  zoom: number;
-  isTorchOn: boolean;
+  /** The zoom during a pinch, which is saved only once the pinch ends. */
+  pinchZoom: number | null;
   focusPoint: Point | null;
   exposureBias: number;
 };
@@ -17,17 +17,14 @@ type Viewfinder = {
 type ViewfinderState = Viewfinder & {
   updateViewfinder: (viewfinder: Partial<Viewfinder>) => void;
   setCamera: (camera: Camera | null) => void;
-  resetViewfinder: () => void;
 };
 
-const SCREEN_DEFAULTS = {mode: 'photo', zoom: 1, isTorchOn: false} as const;
-const CAMERA_DEFAULTS = {focusPoint: null, exposureBias: 0};
+const CAMERA_DEFAULTS = {pinchZoom: null, focusPoint: null, exposureBias: 0};
 
 export const useViewfinderStore = create<ViewfinderState>(set => ({
-  ...SCREEN_DEFAULTS,
   ...CAMERA_DEFAULTS,
   camera: null,
+  mode: 'photo',
   updateViewfinder: viewfinder => set(viewfinder),
   setCamera: camera => set({...CAMERA_DEFAULTS, camera}),
-  resetViewfinder: () => set(SCREEN_DEFAULTS),
 }));

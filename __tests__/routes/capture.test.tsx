@@ -1,67 +1,27 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
-import {AppState, Linking} from 'react-native';
+import {act, screen} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 
-import {mountedCameras} from '../fakes/packages/expo-camera';
+import {useCameraStore} from '@/store/cameraStore';
+
 import {selectionAsync} from '../fakes/packages/expo-haptics';
 import {installSkia} from '../fakes/packages/@shopify+react-native-skia';
 import {emitUrl} from '../fakes/packages/expo-linking';
-import {countWatchers} from '../fakes/packages/expo-location';
-import {emitGravity, motionListeners} from '../fakes/packages/expo-sensors';
-import {permissionStatuses, sandboxFiles} from '../fakes/phoneState';
+import {emitGravity} from '../fakes/packages/expo-sensors';
+import {permissionStatuses} from '../fakes/phoneState';
+import {
+  advanceClock,
+  closeCamera,
+  expectRunningHardware,
+  findButton,
+  getCameraView,
+  listMediaNames,
+  openCamera,
+  pauseNextPhoto,
+  setAppState,
+  startRecording,
+  waitUntilDeveloped,
+} from '../support/cameraScreen';
 import {pressButton, renderPhoneApp} from '../support/renderPhoneApp';
-
-const appStateListeners = new Set<(state: string) => void>();
-
-function setAppState(state: string) {
-  act(() => {
-    AppState.currentState = state;
-    appStateListeners.forEach(listener => listener(state));
-  });
-}
-
-function expectRunningHardware(count: number) {
-  return waitFor(() =>
-    expect([
-      mountedCameras.size,
-      motionListeners.size,
-      countWatchers(),
-    ]).toEqual([count, count, count]),
-  );
-}
-
-async function openCamera() {
-  await renderPhoneApp();
-  await pressButton(/^Capture/);
-}
-
-async function startRecording() {
-  await openCamera();
-  await pressButton('Video');
-  await pressButton('Shutter');
-  await waitFor(() => expect([...mountedCameras][0].recording).not.toBeNull());
-}
-
-const listMediaNames = directory =>
-  sandboxFiles.listNames(`${sandboxFiles.documentUri}/${directory}`);
-
-/** Otherwise the queue may still be writing when the sandbox is removed. */
-async function waitUntilDeveloped() {
-  const {length} = await listMediaNames('originals');
-  await waitFor(async () =>
-    expect(await listMediaNames('thumbnails')).toHaveLength(length),
-  );
-}
-
-const findButton = name => screen.findByRole('button', {name});
-
-beforeEach(() => {
-  permissionStatuses.clear();
-  AppState.currentState = 'active';
-  AppState.addEventListener = (_eventName, listener) => {
-    appStateListeners.add(listener);
-    return {remove: () => appStateListeners.delete(listener)};
-  };
-});
 
 test('a shot filed in two taps appears in Time', async () => {
   await openCamera();
@@ -136,3 +96,39 @@ test('Adjust draws its preview, with the camera stopped beneath it', async () =>
   await expectRunningHardware(0);
   await waitUntilDeveloped();
 });
+
+test('a tap just after a run ends takes a shot, while the last one is still saving', async () => {
+  await openCamera();
+  for (const name of ['Shutter', 'Building', 'Civic', 'Keep'])
+    await pressButton(name);
+  const {length: initialCount} = await listMediaNames('originals');
+  const resumePhoto = pauseNextPhoto();
+
+  for (const name of ['Shutter', /^Keeping/, 'Shutter'])
+    await pressButton(name);
+  resumePhoto();
+  await closeCamera();
+
+  expect(await listMediaNames('originals')).toHaveLength(initialCount + 2);
+  await waitUntilDeveloped();
+});
+
+test.each([
+  {lightMinutes: 30, pauseMinutes: 9, expected: true},
+  {lightMinutes: 0, pauseMinutes: 10, expected: false},
+])(
+  'a torch lit for $lightMinutes minutes relights $pauseMinutes minutes after closing: $expected',
+  async ({lightMinutes, pauseMinutes, expected}) => {
+    useCameraStore.setState({torchLitAtMs: null});
+    await openCamera();
+    await pressButton('Torch');
+    advanceClock(lightMinutes);
+    await closeCamera();
+    advanceClock(pauseMinutes);
+
+    await pressButton(/^Capture/);
+    await findButton('Torch');
+
+    expect(getCameraView().props.enableTorch).toBe(expected);
+  },
+);

@@ -1,6 +1,8 @@
 import {useEffect} from 'react';
 
 import {useMetering} from '@/hooks/camera/useMetering';
+import {useTorch, useTorchTimeout} from '@/hooks/camera/useTorch';
+import {useZoom} from '@/hooks/camera/useZoom';
 import {useServices} from '@/hooks/useServices';
 import {useViewfinderStore} from '@/store/viewfinderStore';
 
@@ -10,10 +12,13 @@ type Props = {isMuted: boolean; onError: (error: unknown) => void};
 export default function CameraFeed({isMuted, onError}: Props) {
   const {CameraPreview} = useServices().device;
   const mode = useViewfinderStore(state => state.mode);
-  const zoom = useViewfinderStore(state => state.zoom);
-  const isTorchOn = useViewfinderStore(state => state.isTorchOn);
+  const isReady = useViewfinderStore(state => state.camera !== null);
   const setCamera = useViewfinderStore(state => state.setCamera);
 
+  const {zoom} = useZoom();
+  const {isTorchOn} = useTorch();
+
+  useTorchTimeout();
   useMetering();
   useEffect(() => () => setCamera(null), [setCamera]);
 
@@ -21,7 +26,8 @@ export default function CameraFeed({isMuted, onError}: Props) {
     <CameraPreview
       mode={mode}
       zoom={zoom}
-      isTorchOn={isTorchOn}
+      // Not on the first render, when a torch that has timed out would flash.
+      isTorchOn={isReady && isTorchOn}
       isMuted={isMuted}
       onReady={setCamera}
       onError={onError}

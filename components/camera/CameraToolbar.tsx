@@ -4,6 +4,7 @@ import AppText from '@/components/common/AppText';
 import IconButton from '@/components/common/IconButton';
 import {ASPECTS, SENSOR_ASPECT} from '@/constants/aspects';
 import {useIsLandscape} from '@/hooks/camera/useIsLandscape';
+import {useTorch} from '@/hooks/camera/useTorch';
 import {useCameraStore} from '@/store/cameraStore';
 import {useViewfinderStore} from '@/store/viewfinderStore';
 
@@ -18,9 +19,8 @@ export default function CameraToolbar({onClose}: Props) {
   const aspect = useCameraStore(state => state.aspect);
   const updateOptions = useCameraStore(state => state.updateOptions);
   const isPhotoMode = useViewfinderStore(state => state.mode === 'photo');
-  const isTorchOn = useViewfinderStore(state => state.isTorchOn);
   const hasTorch = useViewfinderStore(state => state.camera?.limits.hasTorch);
-  const updateViewfinder = useViewfinderStore(state => state.updateViewfinder);
+  const {isTorchOn, switchTorch} = useTorch();
   const nextAspect = ASPECTS[ASPECTS.indexOf(aspect) + 1] ?? SENSOR_ASPECT;
 
   return (
@@ -39,7 +39,7 @@ export default function CameraToolbar({onClose}: Props) {
           label="Torch"
           icon="flashlight-outline"
           isOn={isTorchOn}
-          onChange={isOn => updateViewfinder({isTorchOn: isOn})}
+          onChange={switchTorch}
         />
       )}
       <ToolbarToggle

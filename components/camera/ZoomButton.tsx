@@ -3,11 +3,9 @@ import {Pressable} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import {useZoom} from '@/hooks/camera/useZoom';
-import {useViewfinderStore} from '@/store/viewfinderStore';
 
 export default function ZoomButton() {
-  const zoom = useViewfinderStore(state => round(state.zoom, 1));
-  const {cycleZoom} = useZoom();
+  const {zoom, cycleZoom} = useZoom();
   return (
     <Pressable
       role="button"
@@ -16,7 +14,7 @@ export default function ZoomButton() {
       className="h-12 w-12 items-center justify-center rounded-full bg-stone active:opacity-60"
     >
       <AppText variant="mono" tone="white" maxFontSizeMultiplier={1.4}>
-        {`${zoom}×`}
+        {`${round(zoom, 1)}×`}
       </AppText>
     </Pressable>
   );

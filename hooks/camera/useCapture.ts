@@ -10,7 +10,7 @@ import {usePermission} from './usePermission';
 import {useShutter} from './useShutter';
 
 function resetScreenState() {
-  useViewfinderStore.getState().resetViewfinder();
+  useViewfinderStore.getState().updateViewfinder({mode: 'photo'});
   useQuickFileStore.getState().setStage(null);
 }
 

@@ -6,7 +6,7 @@ import {useQuickFileStore} from '@/store/quickFileStore';
 import {useViewfinderStore} from '@/store/viewfinderStore';
 
 import {changeExposureBias} from './useMetering';
-import {useZoom} from './useZoom';
+import {savePinchZoom, updatePinchZoom} from './useZoom';
 
 const POINTS_PER_EV = 100;
 const DRAG_THRESHOLD = 12;
@@ -18,7 +18,6 @@ export function setFocusPoint(focusPoint: Point): void {
 
 /** Tap to focus, drag up or down to expose, and pinch to zoom. */
 export function useViewfinderGesture({width, height}: Size) {
-  const {scaleZoom} = useZoom();
   const setStage = useQuickFileStore(state => state.setStage);
 
   const tap = Gesture.Tap()
@@ -35,7 +34,8 @@ export function useViewfinderGesture({width, height}: Size) {
     .onChange(({changeY}) => changeExposureBias(-changeY / POINTS_PER_EV));
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({scaleChange}) => scaleZoom(scaleChange));
+    .onChange(({scaleChange}) => updatePinchZoom(scaleChange))
+    .onEnd(savePinchZoom);
 
   return Gesture.Race(pinch, drag, tap);
 }

@@ -101,6 +101,19 @@ test('a 10,000-character paste is saved as a note and refused as a title', async
     .toEqual([[expectedTitle, LONG_PASTE]]);
 });
 
+test('a long title wraps, so all of it can be read', async ({page}) => {
+  await openFirstSampleItem(page);
+  const field = getField(page, 'Title');
+
+  await field.fill(LONG_PASTE.slice(0, 200));
+
+  const overflow = await field.evaluate(element => ({
+    x: element.scrollWidth - element.clientWidth,
+    y: element.scrollHeight - element.clientHeight,
+  }));
+  expect(overflow).toEqual({x: 0, y: 0});
+});
+
 test('an author completed from the archive relates the two items', async ({
   page,
 }) => {

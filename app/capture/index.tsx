@@ -8,14 +8,14 @@ import ProjectLinkDialog from '@/components/camera/ProjectLinkDialog';
 import ShotSheets from '@/components/camera/ShotSheets';
 import Viewfinder from '@/components/camera/Viewfinder';
 import {useCapture} from '@/hooks/camera/useCapture';
-import {useIsLandscape} from '@/hooks/camera/useIsLandscape';
+import {useWindowShape} from '@/hooks/useWindowShape';
 
 // A swipe back would unmount the preview under a recording.
 const SCREEN_OPTIONS = {gestureEnabled: false};
 
 export default function CaptureRoute() {
   const {isRefused, isRunning, shutter, closeCamera} = useCapture();
-  const isLandscape = useIsLandscape();
+  const {isLandscape} = useWindowShape();
 
   if (isRefused) return <CameraRefused onClose={closeCamera} />;
   return (

@@ -18,7 +18,7 @@ export default function AboutSection() {
       <Card label="About">
         <LinkRow
           label="Privacy"
-          onPress={() => router.push('/settings/privacy')}
+          onPress={() => router.navigate('/settings/privacy')}
         />
         <LinkRow
           label="Rate the app"

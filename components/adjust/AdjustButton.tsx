@@ -6,7 +6,6 @@ import type {Item} from '@/services/archive/records';
 type Props = {item: Item};
 
 export default function AdjustButton({item}: Props) {
-  if (item.kind !== 'photo') return null;
   return (
     <Button
       label="Adjust"

@@ -5,7 +5,7 @@ import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import {useAdjustments} from '@/hooks/adjust/useAdjustments';
 import {usePreviewSource} from '@/hooks/adjust/usePreviewSource';
-import {useIsLandscape} from '@/hooks/camera/useIsLandscape';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import type {Item} from '@/services/archive/records';
 import {setPerspective} from '@/services/pictures/edits';
 import {describeError} from '@/utils/errors';
@@ -19,7 +19,7 @@ import StraightenSlider from './StraightenSlider';
 type Props = {item: Item};
 
 export default function AdjustEditor({item}: Props) {
-  const isLandscape = useIsLandscape();
+  const {isLandscape} = useWindowShape();
   const {source, error, isWaitingForSync, retry} = usePreviewSource(item);
   const {look, edits, setEdits, ...editor} = useAdjustments(item);
 
@@ -27,6 +27,7 @@ export default function AdjustEditor({item}: Props) {
     <View className="flex-1">
       <AdjustHeader
         disabled={!source || editor.isSaving}
+        hasChanges={editor.hasChanges && !editor.isSaving}
         onSave={editor.saveAdjustments}
         onRevert={editor.canRevert ? editor.revertToOriginal : undefined}
       />

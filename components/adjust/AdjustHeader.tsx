@@ -1,29 +1,30 @@
-import {View} from 'react-native';
-
-import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
-import IconButton from '@/components/common/IconButton';
 import {navigateBack} from '@/hooks/navigation';
+import ScreenHeader from '@/components/common/ScreenHeader';
+import DiscardDialog from '@/components/common/DiscardDialog';
+import {useDiscardPrompt} from '@/hooks/useDiscardPrompt';
 
 type Props = {
   disabled: boolean;
+  hasChanges: boolean;
   onSave: () => void;
   /** Omit for a photo that has not been adjusted. */
   onRevert?: () => void;
 };
 
-export default function AdjustHeader({disabled, onSave, onRevert}: Props) {
+export default function AdjustHeader({
+  disabled,
+  hasChanges,
+  onSave,
+  onRevert,
+}: Props) {
+  const {requestClose, dialogProps} = useDiscardPrompt(
+    hasChanges,
+    navigateBack,
+  );
+
   return (
-    <View className="flex-row items-center gap-1 py-1.5 pl-2.5 pr-5">
-      <IconButton label="Close" icon="close-outline" onPress={navigateBack} />
-      <AppText
-        role="heading"
-        variant="heading"
-        numberOfLines={1}
-        className="flex-1"
-      >
-        Adjust
-      </AppText>
+    <ScreenHeader title="Adjust" onClose={requestClose}>
       {onRevert && (
         <Button
           label="Revert"
@@ -39,6 +40,7 @@ export default function AdjustHeader({disabled, onSave, onRevert}: Props) {
         disabled={disabled}
         onPress={onSave}
       />
-    </View>
+      {dialogProps && <DiscardDialog {...dialogProps} />}
+    </ScreenHeader>
   );
 }

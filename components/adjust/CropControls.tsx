@@ -10,16 +10,19 @@ import {
   rotateClockwise,
   setCropAspect,
 } from '@/services/pictures/edits';
+import {useWindowShape} from '@/hooks/useWindowShape';
+import IconButton from '@/components/common/IconButton';
 
 type Props = {source: Size; edits: Edits; onChange: (edits: Edits) => void};
 
 export default function CropControls({source, edits, onChange}: Props) {
   const selectedAspect = getCropAspect(source, edits);
+  const RotateButton = useWindowShape().isNarrow ? IconButton : Chip;
   return (
     <View
       role="group"
       aria-label="Crop"
-      className="flex-row flex-wrap items-center justify-between pl-2.5 pr-5"
+      className="flex-row flex-wrap items-center justify-between px-3.5"
     >
       <TextOption
         label="Full"
@@ -34,7 +37,7 @@ export default function CropControls({source, edits, onChange}: Props) {
           onPress={() => onChange(setCropAspect(source, edits, aspect))}
         />
       ))}
-      <Chip
+      <RotateButton
         label="Rotate"
         icon="refresh-outline"
         onPress={() => onChange(rotateClockwise(source, edits))}

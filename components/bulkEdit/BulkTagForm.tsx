@@ -1,10 +1,8 @@
-import {useState} from 'react';
-
-import Dialog from '@/components/common/Dialog';
 import {useTagDraft} from '@/hooks/bulkEdit/useTagDraft';
 import {showToast} from '@/hooks/feedback';
-import {useBackButton} from '@/hooks/useBackButton';
 import type {SelectionSummary} from '@/services/editing/selectionSummary';
+import DiscardDialog from '@/components/common/DiscardDialog';
+import {useDiscardPrompt} from '@/hooks/useDiscardPrompt';
 
 import type {BulkSheetProps} from './bulkSheetProps';
 import BulkTagFields from './BulkTagFields';
@@ -17,11 +15,10 @@ type Props = Omit<BulkSheetProps, 'itemIds'> & {
 
 export default function BulkTagForm({title, summary, onApply, onClose}: Props) {
   const form = useTagDraft(summary);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const requestClose = form.hasChanges
-    ? () => setIsConfirmingClose(true)
-    : onClose;
-  useBackButton(requestClose, form.hasChanges);
+  const {requestClose, dialogProps} = useDiscardPrompt(
+    form.hasChanges,
+    onClose,
+  );
 
   function applyDraft() {
     const patch = form.buildPatch();
@@ -36,15 +33,7 @@ export default function BulkTagForm({title, summary, onApply, onClose}: Props) {
       onClose={requestClose}
     >
       <BulkTagFields form={form} />
-      {isConfirmingClose && (
-        <Dialog
-          title="Discard these changes?"
-          message="They have not been applied yet."
-          actions={[{label: 'Discard', variant: 'danger', onPress: onClose}]}
-          closeLabel="Keep editing"
-          onClose={() => setIsConfirmingClose(false)}
-        />
-      )}
+      {dialogProps && <DiscardDialog {...dialogProps} />}
     </FormPage>
   );
 }

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {useIsLandscape} from '@/hooks/camera/useIsLandscape';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import type {Shutter} from '@/hooks/camera/useShutter';
 import {useCameraStore} from '@/store/cameraStore';
 import {useViewfinderStore} from '@/store/viewfinderStore';
@@ -21,21 +21,21 @@ const PORTRAIT_CLASSES = {
   root: 'w-full max-w-[440px] flex-col',
   looks: 'min-h-11',
   shutter: 'flex-row px-8 py-3',
-  modes: 'flex-row gap-3',
+  modes: 'flex-row gap-5',
 };
 
 const LANDSCAPE_CLASSES = {
   root: 'h-full max-h-[360px] flex-row',
   looks: 'min-w-28',
   shutter: 'flex-col-reverse py-6',
-  modes: 'flex-col px-2',
+  modes: 'flex-col px-3',
 };
 
 type Props = {shutter: Shutter};
 
 /** Under the thumb: below the viewfinder in portrait, beside it in landscape. */
 export default function CameraControls({shutter}: Props) {
-  const isLandscape = useIsLandscape();
+  const {isLandscape} = useWindowShape();
   const classes = isLandscape ? LANDSCAPE_CLASSES : PORTRAIT_CLASSES;
   const look = useCameraStore(state => state.look);
   const updateOptions = useCameraStore(state => state.updateOptions);

@@ -1,8 +1,8 @@
 import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
-import IconButton from '@/components/common/IconButton';
 import {useOpenSettings} from '@/hooks/camera/useOpenSettings';
 import {useImportStore} from '@/store/importStore';
+import ScreenHeader from '@/components/common/ScreenHeader';
 
 import DarkScreen from './DarkScreen';
 
@@ -19,12 +19,7 @@ export default function CameraRefused({onClose}: Props) {
 
   return (
     <DarkScreen>
-      <IconButton
-        label="Close"
-        icon="close"
-        onPress={onClose}
-        className="mx-2.5 my-1.5"
-      />
+      <ScreenHeader onClose={onClose} />
       <EmptyState
         icon="camera-outline"
         title="Camera access is off"

@@ -3,7 +3,7 @@ import {Pressable, View} from 'react-native';
 import AppText from '@/components/common/AppText';
 import IconButton from '@/components/common/IconButton';
 import {ASPECTS, SENSOR_ASPECT} from '@/constants/aspects';
-import {useIsLandscape} from '@/hooks/camera/useIsLandscape';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import {useTorch} from '@/hooks/camera/useTorch';
 import {useCameraStore} from '@/store/cameraStore';
 import {useViewfinderStore} from '@/store/viewfinderStore';
@@ -13,7 +13,7 @@ import ToolbarToggle from './ToolbarToggle';
 type Props = {onClose: () => void};
 
 export default function CameraToolbar({onClose}: Props) {
-  const isLandscape = useIsLandscape();
+  const {isLandscape} = useWindowShape();
   const isGridOn = useCameraStore(state => state.isGridOn);
   const isLevelOn = useCameraStore(state => state.isLevelOn);
   const aspect = useCameraStore(state => state.aspect);

@@ -4,16 +4,19 @@ import type {ReactNode} from 'react';
 
 import SafeView from '@/components/common/SafeView';
 import ThemeScope from '@/components/common/ThemeScope';
+import BarTextScope from '@/components/common/BarTextScope';
 
 type Props = {className?: string; children: ReactNode};
 
-/** A screen that is black in both themes. */
+/** A screen that is black in both themes, with its controls in bars. */
 export default function DarkScreen({className = '', children}: Props) {
   const isFocused = useIsFocused();
   return (
-    <ThemeScope scheme="dark">
+    <ThemeScope scheme="dark" className="flex-1">
       {isFocused && <StatusBar style="light" />}
-      <SafeView className={`flex-1 bg-black ${className}`}>{children}</SafeView>
+      <SafeView className={`flex-1 bg-black ${className}`}>
+        <BarTextScope>{children}</BarTextScope>
+      </SafeView>
     </ThemeScope>
   );
 }

@@ -27,7 +27,7 @@ export default function ExposureControl() {
         onPress={() => setIsOpen(!isOpen)}
         className="min-w-11 items-end py-1.5 active:opacity-60"
       >
-        <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-black/65 px-2">
+        <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-neutral-800/80 px-2">
           <Icon name="sunny-outline" size={16} tone="white" />
           {(isOpen || bias !== 0) && (
             <AppText variant="mono" tone="white">
@@ -37,7 +37,7 @@ export default function ExposureControl() {
         </View>
       </Pressable>
       {isOpen && (
-        <View className="rounded-full bg-black/65">
+        <View className="rounded-full bg-neutral-800/80">
           <IconButton
             label="Brighter"
             icon="add"

@@ -2,6 +2,10 @@ import {Pressable, View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Thumbnail from '@/components/common/Thumbnail';
+import {useFontScale} from '@/hooks/useFontScale';
+
+// No wider than the label, so that two shortcuts share a row on a phone.
+const MAX_DETAIL_WIDTH = 104;
 
 type Props = {
   label: string;
@@ -17,18 +21,25 @@ export default function FilingShortcut({
   thumbName,
   onPress,
 }: Props) {
+  const fontScale = useFontScale();
+
   return (
     <Pressable
       role="button"
       aria-label={label}
       accessibilityHint={detail}
       onPress={() => onPress()}
-      className="min-h-[58px] grow basis-40 flex-row items-center gap-2 rounded-card border border-rule py-2 pl-2 active:opacity-60"
+      className="min-h-[58px] shrink grow flex-row items-center gap-2 rounded-card border border-rule p-2 active:opacity-60"
     >
       <Thumbnail thumbName={thumbName} className="h-9 w-9 rounded-lg" />
-      <View className="flex-1">
+      <View className="shrink">
         <AppText variant="note">{label}</AppText>
-        <AppText variant="badge" tone="soft" numberOfLines={2}>
+        <AppText
+          variant="badge"
+          tone="soft"
+          numberOfLines={2}
+          style={{maxWidth: MAX_DETAIL_WIDTH * fontScale}}
+        >
           {detail}
         </AppText>
       </View>

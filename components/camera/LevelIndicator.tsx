@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import {useAttitude} from '@/hooks/camera/useAttitude';
-import {useIsLandscape} from '@/hooks/camera/useIsLandscape';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import {isLevel} from '@/services/intake/capture/level';
 import {formatSignedNumber} from '@/utils/formatSignedNumber';
 
@@ -17,7 +17,7 @@ const getFill = (angle: number) => (isLevel(angle) ? 'bg-accent' : 'bg-white');
 /** The long line stays horizontal, and the short one follows the horizon. */
 export default function LevelIndicator() {
   const attitude = useAttitude();
-  const isLandscape = useIsLandscape();
+  const {isLandscape} = useWindowShape();
   if (!attitude) return null;
 
   const {hold, roll, pitch} = attitude;

@@ -3,6 +3,7 @@ import {ScrollView} from 'react-native';
 import {getLook, LOOKS} from '@/constants/looks';
 
 import TextOption from './TextOption';
+import {useFontScale} from '@/hooks/useFontScale';
 
 type Props = {
   look: string | null;
@@ -11,6 +12,9 @@ type Props = {
 };
 
 export default function LookPicker({look, onChange, isVertical}: Props) {
+  // Larger text overflows the row, which leaves no spare width between looks.
+  const gap = useFontScale() > 1 ? 'gap-x-3' : '';
+
   return (
     <ScrollView
       role="group"
@@ -18,7 +22,7 @@ export default function LookPicker({look, onChange, isVertical}: Props) {
       horizontal={!isVertical}
       showsHorizontalScrollIndicator={false}
       className="grow-0"
-      contentContainerClassName="grow justify-between px-2.5"
+      contentContainerClassName={`grow justify-between min-[360px]:px-3.5 ${gap}`}
     >
       {LOOKS.map(option => (
         <TextOption

@@ -1,4 +1,4 @@
-import {useState, type ComponentType} from 'react';
+import {useState, type ReactNode} from 'react';
 
 import Chip from '@/components/common/Chip';
 import ChipGroup from '@/components/common/ChipGroup';
@@ -11,16 +11,16 @@ import {useCameraStore} from '@/store/cameraStore';
 const NO_PROJECT = {id: null, name: 'No project'};
 
 type Props = {
-  component: ComponentType<{
+  renderChip: (props: {
     label: string;
     icon: IconName;
     onPress: () => void;
-  }>;
+  }) => ReactNode;
   onChange?: (projectId: string | null) => void;
 };
 
 /** Shows the project that new shots go into, and changes it with buttons. */
-export default function ProjectChip({component: Trigger, onChange}: Props) {
+export default function ProjectChip({renderChip, onChange}: Props) {
   const [isOpen, setIsOpen] = useState(false);
   const projects = useProjects() ?? [];
   const {isFieldEnabled} = useEnabledFields();
@@ -37,11 +37,11 @@ export default function ProjectChip({component: Trigger, onChange}: Props) {
 
   return (
     <>
-      <Trigger
-        label={selected.name}
-        icon="folder-outline"
-        onPress={() => setIsOpen(true)}
-      />
+      {renderChip({
+        label: selected.name,
+        icon: 'folder-outline',
+        onPress: () => setIsOpen(true),
+      })}
       {isOpen && (
         <Sheet title="Project" onClose={() => setIsOpen(false)}>
           <ChipGroup>

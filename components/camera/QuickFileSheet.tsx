@@ -34,7 +34,10 @@ export default function QuickFileSheet({itemId}: Props) {
         {title}
       </AppText>
       <View className="flex-1 items-end">
-        <ProjectChip component={Chip} onChange={actions.selectProject} />
+        <ProjectChip
+          renderChip={props => <Chip {...props} numberOfLines={1} />}
+          onChange={actions.selectProject}
+        />
       </View>
       <Button
         label="Later"

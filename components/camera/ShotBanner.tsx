@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, Pressable, View} from 'react-native';
+import {AccessibilityInfo, Pressable, ScrollView, View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
@@ -25,47 +25,45 @@ export default function ShotBanner({item}: Props) {
   }, [item.id, banner.filingLabel]);
 
   return (
-    <View className="w-full max-w-[480px] flex-row self-center">
-      <ThemeScope scheme={scheme}>
-        <View className="rounded-card bg-sheet px-4 py-1">
-          <View className="-mr-2 flex-row flex-wrap items-center justify-end">
-            <Pressable
-              role="button"
-              accessibilityHint="Files this shot again"
-              onPress={() => setStage('sheet')}
-              className="min-h-11 grow basis-28 justify-center active:opacity-60"
-            >
-              <AppText variant="control" numberOfLines={2}>
-                {banner.filingLabel}
+    <ThemeScope scheme={scheme} className="mt-auto w-full max-w-[480px] shrink">
+      <ScrollView
+        alwaysBounceVertical={false}
+        className="rounded-card bg-sheet"
+        contentContainerClassName="px-4 py-1"
+      >
+        <View className="-mr-2 flex-row flex-wrap items-center justify-end">
+          <Pressable
+            role="button"
+            accessibilityHint="Files this shot again"
+            onPress={() => setStage('sheet')}
+            className="min-h-11 grow basis-28 justify-center active:opacity-60"
+          >
+            <AppText variant="control" numberOfLines={2}>
+              {banner.filingLabel}
+            </AppText>
+            {banner.detail !== '' && (
+              <AppText variant="note" tone="soft" numberOfLines={1}>
+                {banner.detail}
               </AppText>
-              {banner.detail !== '' && (
-                <AppText variant="note" tone="soft" numberOfLines={1}>
-                  {banner.detail}
-                </AppText>
-              )}
-            </Pressable>
-            {banner.canKeep && (
-              <Button
-                label="Keep"
-                variant="plain"
-                onPress={banner.keepFiling}
-              />
             )}
-            <Button
-              label="Add more"
-              variant="link"
-              onPress={() => setStage('addMore')}
-            />
-          </View>
-          {banner.isReadable && (
-            <BannerSuggestions
-              key={item.id}
-              sourceItemId={item.id}
-              targetItemId={item.labelForId ?? item.id}
-            />
+          </Pressable>
+          {banner.canKeep && (
+            <Button label="Keep" variant="plain" onPress={banner.keepFiling} />
           )}
+          <Button
+            label="Add more"
+            variant="link"
+            onPress={() => setStage('addMore')}
+          />
         </View>
-      </ThemeScope>
-    </View>
+        {banner.isReadable && (
+          <BannerSuggestions
+            key={item.id}
+            sourceItemId={item.id}
+            targetItemId={item.labelForId ?? item.id}
+          />
+        )}
+      </ScrollView>
+    </ThemeScope>
   );
 }

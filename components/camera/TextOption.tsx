@@ -25,7 +25,7 @@ export default function TextOption({
       {...getToggleProps(selected)}
       disabled={disabled}
       onPress={() => onPress()}
-      className="min-h-11 min-w-11 items-center justify-center px-2 active:opacity-60"
+      className="min-h-11 min-w-11 items-center justify-center px-1 active:opacity-60"
     >
       <AppText
         variant={selected ? 'control' : 'note'}

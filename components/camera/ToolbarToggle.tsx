@@ -1,7 +1,5 @@
-import {Pressable} from 'react-native';
-
-import Icon, {type IconName} from '@/components/common/Icon';
-import {getToggleProps} from '@/components/common/toggleProps';
+import type {IconName} from '@/components/common/Icon';
+import IconButton from '@/components/common/IconButton';
 
 type Props = {
   label: string;
@@ -12,14 +10,12 @@ type Props = {
 
 export default function ToolbarToggle({label, icon, isOn, onChange}: Props) {
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      {...getToggleProps(isOn)}
+    <IconButton
+      label={label}
+      icon={icon}
+      tone={isOn ? 'accent' : 'white'}
+      selected={isOn}
       onPress={() => onChange(!isOn)}
-      className="h-11 w-11 items-center justify-center active:opacity-60"
-    >
-      <Icon name={icon} tone={isOn ? 'accent' : 'white'} />
-    </Pressable>
+    />
   );
 }

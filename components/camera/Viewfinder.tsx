@@ -34,7 +34,7 @@ export default function Viewfinder({isRunning, isTakingPhoto}: Props) {
   return (
     <View
       onLayout={onLayout}
-      className="shrink overflow-hidden"
+      className="shrink justify-center overflow-hidden"
       style={{
         flexBasis: Math.min(width, height) * ASPECT_RATIOS[SENSOR_ASPECT],
       }}
@@ -61,7 +61,10 @@ export default function Viewfinder({isRunning, isTakingPhoto}: Props) {
           <Button label="Retry" onPress={() => setHasFailed(false)} />
         </EmptyState>
       ) : (
-        <ViewfinderChrome isSilent={isLive && isVideo && isMuted} />
+        <ViewfinderChrome
+          frameHeight={size.height}
+          isSilent={isLive && isVideo && isMuted}
+        />
       )}
     </View>
   );

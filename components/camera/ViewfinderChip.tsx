@@ -23,7 +23,7 @@ export default function ViewfinderChip({
       onPress={() => onPress()}
       className="max-w-full py-1.5 active:opacity-60"
     >
-      <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-black/65 px-3">
+      <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-neutral-800/80 px-3">
         <Icon name={icon} size={15} tone="white" />
         <AppText
           variant="control"

@@ -12,10 +12,10 @@ import ProjectChip from './ProjectChip';
 import ShotBanner from './ShotBanner';
 import ViewfinderChip from './ViewfinderChip';
 
-type Props = {isSilent: boolean};
+type Props = {frameHeight: number; isSilent: boolean};
 
 /** The chips and the banner that float over the viewfinder. */
-export default function ViewfinderChrome({isSilent}: Props) {
+export default function ViewfinderChrome({frameHeight, isSilent}: Props) {
   const {keptItem, endRun} = useRun();
   const openSettings = useOpenSettings();
   const lastShot = useActiveItem(useCameraStore(state => state.lastShotId));
@@ -26,11 +26,12 @@ export default function ViewfinderChrome({isSilent}: Props) {
   return (
     <View
       pointerEvents="box-none"
-      className="flex-1 justify-between px-3 pb-3 pt-1.5"
+      className="flex-1 px-3 pt-1.5"
+      style={{maxHeight: frameHeight}}
     >
       <View pointerEvents="box-none" className="flex-row items-start gap-2">
         <View pointerEvents="box-none" className="flex-1 items-start">
-          <ProjectChip component={ViewfinderChip} />
+          <ProjectChip renderChip={props => <ViewfinderChip {...props} />} />
           {keptItem && (
             <ViewfinderChip
               label={`Keeping ${formatRepeatedFiling(keptItem)}`}
@@ -50,7 +51,14 @@ export default function ViewfinderChrome({isSilent}: Props) {
         </View>
         <ExposureControl />
       </View>
-      {hasBanner && lastShot && <ShotBanner item={lastShot} />}
+      {hasBanner && lastShot && (
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-3 items-center"
+        >
+          <ShotBanner item={lastShot} />
+        </View>
+      )}
     </View>
   );
 }

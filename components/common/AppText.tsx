@@ -1,4 +1,7 @@
 import {Text, type TextProps} from 'react-native';
+import {useContext} from 'react';
+
+import {MaxFontScaleContext} from '@/hooks/useFontScale';
 
 const VARIANT_CLASSES = {
   display: 'font-extrabold text-[34px] leading-[40px] tracking-[-0.8px]',
@@ -13,6 +16,15 @@ const VARIANT_CLASSES = {
   mono: 'font-mono text-[12px] leading-[18px]',
 };
 
+type Variant = keyof typeof VARIANT_CLASSES;
+
+// Headings grow less than body text, as the system's own do.
+const MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
+  display: 1.3,
+  title: 1.3,
+  heading: 1.6,
+};
+
 const TONE_CLASSES = {
   ink: 'text-ink',
   soft: 'text-soft',
@@ -24,7 +36,7 @@ const TONE_CLASSES = {
 export type Tone = keyof typeof TONE_CLASSES;
 
 type Props = TextProps & {
-  variant?: keyof typeof VARIANT_CLASSES;
+  variant?: Variant;
   tone?: Tone;
 };
 
@@ -35,8 +47,14 @@ export default function AppText({
   className = '',
   ...textProps
 }: Props) {
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    MAX_FONT_SCALES[variant] ?? Infinity,
+  );
+
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
       {...textProps}
     />

@@ -17,7 +17,7 @@ export default function BarButton({label, icon, onPress, disabled}: Props) {
       role="button"
       disabled={disabled}
       onPress={() => onPress()}
-      className={`min-h-[52px] min-w-11 grow items-center justify-center gap-1 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
+      className={`min-h-[52px] min-w-11 grow items-center justify-center gap-1 px-0.5 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
       <Icon name={icon} />
       <AppText variant="badge">{label}</AppText>

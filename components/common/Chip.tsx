@@ -12,6 +12,7 @@ type Props = {
   icon?: IconName;
   trailingIcon?: IconName;
   accessibleName?: string;
+  numberOfLines?: number;
 };
 
 export default function Chip({
@@ -21,6 +22,7 @@ export default function Chip({
   icon,
   trailingIcon,
   accessibleName,
+  numberOfLines = 2,
 }: Props) {
   const tone = selected === true ? 'paper' : 'ink';
   const fill = selected === true ? 'bg-ink' : 'bg-stone';
@@ -37,13 +39,13 @@ export default function Chip({
       className="max-w-full shrink py-1 active:opacity-60"
     >
       <View
-        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${fill} ${border}`}
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-3xl border px-3.5 py-1 ${fill} ${border}`}
       >
         {leadingIcon && <Icon name={leadingIcon} size={15} tone={tone} />}
         <AppText
           variant="control"
           tone={tone}
-          numberOfLines={1}
+          numberOfLines={numberOfLines}
           className="shrink"
         >
           {label}

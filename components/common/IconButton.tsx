@@ -2,6 +2,7 @@ import {Pressable} from 'react-native';
 
 import type {Tone} from './AppText';
 import Icon, {type IconName} from './Icon';
+import {getToggleProps} from './toggleProps';
 
 type Props = {
   /** The accessible name. */
@@ -9,6 +10,8 @@ type Props = {
   icon: IconName;
   onPress: () => void;
   tone?: Tone;
+  /** Omit for a button that is not a toggle. */
+  selected?: boolean;
   disabled?: boolean;
   className?: string;
 };
@@ -18,6 +21,7 @@ export default function IconButton({
   icon,
   onPress,
   tone,
+  selected,
   disabled = false,
   className = '',
 }: Props) {
@@ -25,6 +29,7 @@ export default function IconButton({
     <Pressable
       role="button"
       aria-label={label}
+      {...getToggleProps(selected)}
       disabled={disabled}
       onPress={() => onPress()}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${disabled ? 'opacity-40' : ''} ${className}`}

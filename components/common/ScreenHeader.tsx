@@ -5,10 +5,13 @@ import {navigateBack} from '@/hooks/navigation';
 
 import AppText from './AppText';
 import IconButton from './IconButton';
+import BarTextScope from './BarTextScope';
 
 type Props = {
   title?: string;
   titleVariant?: 'heading' | 'title';
+  /** Shows Close in place of Back. */
+  onClose?: () => void;
   /** Buttons at the trailing edge. */
   children?: ReactNode;
 };
@@ -16,19 +19,26 @@ type Props = {
 export default function ScreenHeader({
   title,
   titleVariant = 'heading',
+  onClose,
   children,
 }: Props) {
   return (
-    <View className="min-h-[60px] flex-row items-center gap-1 pl-2 pr-5 pt-2">
-      <IconButton label="Back" icon="chevron-back" onPress={navigateBack} />
-      <View className="flex-1">
-        {title !== undefined && (
-          <AppText role="heading" variant={titleVariant} numberOfLines={1}>
-            {title}
-          </AppText>
+    <BarTextScope>
+      <View className="min-h-[60px] flex-row items-center gap-1 pb-1 pl-2 pr-5 pt-2">
+        {onClose ? (
+          <IconButton label="Close" icon="close" onPress={onClose} />
+        ) : (
+          <IconButton label="Back" icon="chevron-back" onPress={navigateBack} />
         )}
+        <View className="flex-1">
+          {title !== undefined && (
+            <AppText role="heading" variant={titleVariant} numberOfLines={2}>
+              {title}
+            </AppText>
+          )}
+        </View>
+        {children}
       </View>
-      {children}
-    </View>
+    </BarTextScope>
   );
 }

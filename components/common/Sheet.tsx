@@ -11,6 +11,7 @@ import AppText from './AppText';
 import Backdrop from './Backdrop';
 import Button from './Button';
 import Overlay from './Overlay';
+import BarTextScope from './BarTextScope';
 
 const MAX_WIDTH = 560;
 const TOP_MARGIN = 48;
@@ -65,19 +66,26 @@ export default function Sheet({
       >
         <BottomSheetScrollView stickyHeaderIndices={[0]}>
           <View className="bg-sheet px-5 pb-2">
-            {header ?? (
-              <View className="flex-row items-center gap-2">
-                <AppText role="heading" variant="heading" className="flex-1">
-                  {title}
-                </AppText>
-                <Button
-                  label={closeLabel}
-                  variant="link"
-                  onPress={onClose}
-                  className="-mr-2"
-                />
-              </View>
-            )}
+            <BarTextScope>
+              {header ?? (
+                <View className="flex-row items-center gap-2">
+                  <AppText
+                    role="heading"
+                    variant="heading"
+                    numberOfLines={2}
+                    className="flex-1"
+                  >
+                    {title}
+                  </AppText>
+                  <Button
+                    label={closeLabel}
+                    variant="link"
+                    onPress={onClose}
+                    className="-mr-2"
+                  />
+                </View>
+              )}
+            </BarTextScope>
           </View>
           <View
             className="gap-3 px-5"

@@ -1,7 +1,8 @@
-import type {Ref} from 'react';
+import {useContext, type Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 
 import {usePalette} from '@/hooks/usePalette';
+import {MaxFontScaleContext} from '@/hooks/useFontScale';
 
 type Props = TextInputProps & {
   /** The accessible name. */
@@ -16,12 +17,14 @@ export default function TextField({
   ...inputProps
 }: Props) {
   const palette = usePalette();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <TextInput
       aria-label={label}
       placeholderTextColor={palette.soft}
+      maxFontSizeMultiplier={maxFontScale}
       cursorColor={palette.accent}
-      className={`min-h-11 min-w-0 font-regular text-[15px] text-ink outline-none ${className}`}
+      className={`min-h-11 min-w-0 font-regular text-[15px] text-ink ${className}`}
       {...inputProps}
     />
   );

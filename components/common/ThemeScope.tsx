@@ -11,13 +11,13 @@ const CSS_VARIABLES = mapValues(PALETTES, palette =>
   vars(mapKeys(palette, (_, token) => `--${token}`)),
 );
 
-type Props = {scheme: ColorScheme; children: ReactNode};
+type Props = {scheme: ColorScheme; className?: string; children: ReactNode};
 
-/** Fills its parent and sets the colour tokens for everything inside. */
-export default function ThemeScope({scheme, children}: Props) {
+/** Sets the colour tokens for everything inside. */
+export default function ThemeScope({scheme, className, children}: Props) {
   return (
     <PaletteContext value={PALETTES[scheme]}>
-      <View className="flex-1" style={CSS_VARIABLES[scheme]}>
+      <View className={className} style={CSS_VARIABLES[scheme]}>
         {children}
       </View>
     </PaletteContext>

@@ -4,6 +4,7 @@ import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
 import LinkRow from '@/components/common/LinkRow';
 import Sheet from '@/components/common/Sheet';
+import RowList from '@/components/common/RowList';
 
 type Props = {
   title: string;
@@ -46,19 +47,18 @@ export default function DestinationSheet({
           {notice}
         </AppText>
       </View>
-      <View>
+      <RowList>
         <LinkRow
           label="ZIP"
           description="One file to send or save, up to 2 GB."
           onPress={() => chooseDestination(onZip)}
         />
-        <View className="h-px bg-rule" />
         <LinkRow
           label="Folder"
           description={directoryDescription}
           onPress={() => chooseDestination(onDirectory)}
         />
-      </View>
+      </RowList>
     </Sheet>
   );
 }

@@ -11,7 +11,7 @@ import ExportDialogs from './ExportDialogs';
 const LOCATION_KEPT_NOTICE =
   'Coordinates and place names are included, because “Keep location when sharing” is on in Settings.';
 const LOCATION_REMOVED_NOTICE =
-  'Coordinates and place names are left out. Titles go as you wrote them.';
+  'Coordinates and place names are left out, and so are keywords and titles that Spolia recognises as a place or address.';
 
 export default function ExportAction({itemIds, onDone}: SelectionActionProps) {
   const {job, includesLocation, shareSingleItem, shareZip, exportToDirectory} =

@@ -3,24 +3,32 @@ import {Pressable, View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import {listChildTerms, type ItemType} from '@/constants/vocabulary';
+import {useWindowShape} from '@/hooks/useWindowShape';
 
-const COLUMN_COUNT = 3;
+const MIN_THREE_COLUMN_WIDTH = 300;
 
 type Props = {type: ItemType; onSelect: (categoryId: string) => void};
 
 export default function CategoryButtons({type, onSelect}: Props) {
+  const {scaledWidth, isNarrow, isShort} = useWindowShape();
+  const columnCount = scaledWidth < MIN_THREE_COLUMN_WIDTH ? 2 : 3;
+
   return (
     <View className="gap-2">
-      {chunk(listChildTerms(type), COLUMN_COUNT).map((row, rowIndex) => (
+      {chunk(listChildTerms(type), columnCount).map((row, rowIndex) => (
         <View key={rowIndex} className="flex-row gap-2">
           {row.map(category => (
             <Pressable
               key={category.id}
               role="button"
               onPress={() => onSelect(category.id)}
-              className="min-h-[62px] flex-1 items-center justify-center rounded-card bg-stone active:opacity-60"
+              className={`flex-1 items-center justify-center rounded-card bg-stone px-0.5 active:opacity-60 ${isShort ? 'min-h-14' : 'min-h-[62px]'}`}
             >
-              <AppText variant="strong" numberOfLines={1} adjustsFontSizeToFit>
+              <AppText
+                variant={isNarrow ? 'control' : 'strong'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {category.label}
               </AppText>
             </Pressable>

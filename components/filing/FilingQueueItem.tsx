@@ -1,56 +1,40 @@
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
-import AppText from '@/components/common/AppText';
-import Button from '@/components/common/Button';
 import SafeView from '@/components/common/SafeView';
 import ItemMedia from '@/components/item/ItemMedia';
 import type {FilingQueue} from '@/hooks/filing/useFilingQueue';
-import {getTermLabel} from '@/constants/vocabulary';
 import type {Item} from '@/services/archive/records';
-import {formatDate} from '@/utils/dates';
+import {useWindowShape} from '@/hooks/useWindowShape';
 
 import FilingSteps from './FilingSteps';
+import FilingQueueBar from './FilingQueueBar';
 
 type Props = {item: Item; queue: FilingQueue};
 
-/** The buttons are under the picture, or beside it in a wide window. */
+/** The buttons are under the picture, or beside it in landscape. */
 export default function FilingQueueItem({item, queue}: Props) {
-  const {width, height} = useWindowDimensions();
-  const isWide = width > height;
+  const {isLandscape} = useWindowShape();
+  const bar = <FilingQueueBar item={item} queue={queue} />;
 
   return (
-    <View className={`flex-1 gap-3 ${isWide ? 'flex-row' : ''}`}>
-      <View className="flex-1">
-        <ItemMedia key={item.id} item={item} />
-      </View>
+    <View className={`flex-1 gap-3 ${isLandscape ? 'flex-row' : ''}`}>
+      <SafeView edges={isLandscape ? ['bottom'] : []} className="flex-1">
+        <View className="flex-1">
+          <ItemMedia key={item.id} item={item} />
+        </View>
+        {isLandscape && bar}
+      </SafeView>
       <SafeView
         edges={['bottom']}
-        className={`bg-sheet ${isWide ? 'w-[390px] max-w-[55%] rounded-tl-sheet' : 'max-h-[70%] rounded-t-sheet'}`}
+        className={`rounded-t-sheet bg-sheet ${isLandscape ? 'mr-3 w-[390px] max-w-[55%]' : 'max-h-[70%]'}`}
       >
         <ScrollView
           alwaysBounceVertical={false}
-          contentContainerClassName="grow justify-center px-5 pt-4"
+          contentContainerClassName={`grow justify-center px-5 ${isLandscape ? 'pt-2' : 'pb-1 pt-4'}`}
         >
           <FilingSteps key={item.id} item={item} onFiled={queue.showNext} />
         </ScrollView>
-        <View className="flex-row items-center px-3 py-2">
-          <Button
-            label="Previous"
-            variant="plain"
-            disabled={queue.index === 0}
-            onPress={queue.showPrevious}
-          />
-          <AppText variant="mono" tone="soft" className="flex-1 text-center">
-            {item.category
-              ? `Filed as ${getTermLabel(item.category)}`
-              : formatDate(item.capturedAt)}
-          </AppText>
-          <Button
-            label={item.category ? 'Next' : 'Skip'}
-            variant="link"
-            onPress={queue.showNext}
-          />
-        </View>
+        {!isLandscape && bar}
       </SafeView>
     </View>
   );

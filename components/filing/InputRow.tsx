@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {View, type TextInputProps} from 'react-native';
 
-import AppText from '@/components/common/AppText';
 import TextField from '@/components/common/TextField';
 import {
   getInputLabel,
   type SingleLineField,
 } from '@/services/editing/textInput';
+import FieldRow from '@/components/common/FieldRow';
 
 import CompletionChips from './CompletionChips';
 import FieldError from './FieldError';
@@ -31,7 +31,7 @@ type Props = {
   onBlur?: () => void;
 };
 
-/** A labelled single-line field, as a row of a `Card`. */
+/** A labelled field, as a row of a `Card`. Long text wraps, and Return ends it. */
 export default function InputRow({
   field,
   text,
@@ -47,15 +47,14 @@ export default function InputRow({
 
   return (
     <View>
-      <View className="min-h-12 flex-row items-center gap-3">
-        <AppText aria-hidden tone="soft" className="min-w-[70px]">
-          {label}
-        </AppText>
+      <FieldRow label={label}>
         <TextField
           {...INPUT_PROPS[field]}
           label={label}
           value={text}
-          placeholder={placeholder}
+          placeholder={placeholder ?? `Add ${label.toLowerCase()}`}
+          multiline
+          blurOnSubmit
           enterKeyHint="done"
           onChangeText={nextText => {
             setIsCompleting(true);
@@ -63,9 +62,9 @@ export default function InputRow({
           }}
           onSubmitEditing={() => setIsCompleting(false)}
           onBlur={onBlur}
-          className="flex-1 px-0"
+          className="max-h-80 px-0 py-3.5 leading-[21px]"
         />
-      </View>
+      </FieldRow>
       <FieldError message={error} />
       {field === 'author' && isCompleting && (
         <CompletionChips

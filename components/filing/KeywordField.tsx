@@ -34,7 +34,7 @@ export default function KeywordField({
             submitBehavior={text === '' ? 'blurAndSubmit' : 'submit'}
             autoCapitalize="none"
             enterKeyHint="done"
-            className="flex-1"
+            className="flex-1 px-0"
           />
           {text !== '' && (
             <IconButton

@@ -1,13 +1,12 @@
 import {FlashList} from '@shopify/flash-list';
+import {useWindowDimensions} from 'react-native';
 
-import {useIsTablet} from '@/hooks/useIsTablet';
 import type {LibraryAsset} from '@/services/capabilities/imports';
 
 import AssetCell from './AssetCell';
 import LibraryAccessNote from './LibraryAccessNote';
 
-const PHONE_COLUMN_COUNT = 3;
-const TABLET_COLUMN_COUNT = 6;
+const MAX_CELL_WIDTH = 150;
 
 type Props = {
   assets: LibraryAsset[];
@@ -16,12 +15,12 @@ type Props = {
 };
 
 export default function AssetGrid({assets, selectedIds, onToggle}: Props) {
-  const isTablet = useIsTablet();
+  const {width} = useWindowDimensions();
   return (
     <FlashList
       data={assets}
       extraData={selectedIds}
-      numColumns={isTablet ? TABLET_COLUMN_COUNT : PHONE_COLUMN_COUNT}
+      numColumns={Math.ceil(width / MAX_CELL_WIDTH)}
       keyExtractor={asset => asset.assetId}
       renderItem={({item: asset}) => (
         <AssetCell

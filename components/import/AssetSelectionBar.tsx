@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import {formatNumber} from '@/utils/format';
+import BarTextScope from '@/components/common/BarTextScope';
 
 type Props = {
   /** Undefined until the whole album has been listed. */
@@ -19,20 +20,22 @@ export default function AssetSelectionBar({
   const hasSelection = selectedCount > 0;
   const count = hasSelection ? selectedCount : assetCount;
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-3 border-t border-rule px-5 py-3">
-      <View>
-        <AppText variant="badge" tone="soft">
-          {hasSelection ? 'Selected' : 'Tap to choose, or take all'}
-        </AppText>
-        <AppText variant="heading">
-          {count === undefined ? 'Counting…' : formatNumber(count)}
-        </AppText>
+    <BarTextScope>
+      <View className="flex-row items-center gap-3 border-t border-rule px-5 py-3">
+        <View className="flex-1">
+          <AppText variant="badge" tone="soft">
+            {hasSelection ? 'Selected' : 'Tap to choose, or take all'}
+          </AppText>
+          <AppText variant="heading">
+            {count === undefined ? 'Counting…' : formatNumber(count)}
+          </AppText>
+        </View>
+        <Button
+          label={hasSelection ? 'Import selected' : 'Import all'}
+          disabled={count === undefined}
+          onPress={onImport}
+        />
       </View>
-      <Button
-        label={hasSelection ? 'Import selected' : 'Import all'}
-        disabled={count === undefined}
-        onPress={onImport}
-      />
-    </View>
+    </BarTextScope>
   );
 }

@@ -11,6 +11,7 @@ import {useAppColorScheme} from '@/hooks/usePalette';
 import {useImportStore} from '@/store/importStore';
 import type {Progress} from '@/utils/cancellation';
 import {formatNumber} from '@/utils/format';
+import BarTextScope from '@/components/common/BarTextScope';
 
 import {getSummaryTitle} from './summaryText';
 
@@ -29,23 +30,29 @@ export default function ImportStatusBar({isCameraOpen}: Props) {
 
   return (
     // The margin reclaims the space that the screen above left for the home bar.
-    <View className="flex-row" style={{marginTop: -insets.bottom}}>
+    <View style={{marginTop: -insets.bottom}}>
       <ThemeScope scheme={isCameraOpen ? 'dark' : appScheme}>
         <SafeView
           edges={['left', 'right', 'bottom']}
           className="border-t border-rule bg-paper"
         >
-          <View className="min-h-12 flex-row items-center gap-3 pl-5 pr-3">
-            {progress && <RunningStatus progress={progress} />}
-            {!progress && summary && (
-              <>
-                <AppText role="status" variant="control" className="flex-1">
-                  {getSummaryTitle(summary)}
-                </AppText>
-                <Button label="Summary" variant="link" onPress={openSummary} />
-              </>
-            )}
-          </View>
+          <BarTextScope>
+            <View className="min-h-12 flex-row items-center gap-3 pl-5 pr-3">
+              {progress && <RunningStatus progress={progress} />}
+              {!progress && summary && (
+                <>
+                  <AppText role="status" variant="control" className="flex-1">
+                    {getSummaryTitle(summary)}
+                  </AppText>
+                  <Button
+                    label="Summary"
+                    variant="link"
+                    onPress={openSummary}
+                  />
+                </>
+              )}
+            </View>
+          </BarTextScope>
         </SafeView>
       </ThemeScope>
     </View>

@@ -2,8 +2,7 @@ import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
-import {runAction} from '@/hooks/feedback';
-import {useServices} from '@/hooks/useServices';
+import {useOpenSettings} from '@/hooks/camera/useOpenSettings';
 
 const LIMITED_ACCESS_MESSAGE =
   'Missing some photos? Spolia sees only those you have allowed.';
@@ -13,19 +12,13 @@ type Props = {message?: string};
 export default function LibraryAccessNote({
   message = LIMITED_ACCESS_MESSAGE,
 }: Props) {
-  const {permissions} = useServices().device;
+  const openSettings = useOpenSettings();
   return (
     <View className="items-center px-5 pt-3">
       <AppText variant="note" tone="soft" className="text-center">
         {message}
       </AppText>
-      <Button
-        label="Open Settings"
-        variant="link"
-        onPress={() =>
-          runAction('Settings did not open', () => permissions.openSettings())
-        }
-      />
+      <Button label="Open Settings" variant="link" onPress={openSettings} />
     </View>
   );
 }

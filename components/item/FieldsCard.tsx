@@ -17,16 +17,16 @@ export default function FieldsCard({item}: Props) {
 
   return (
     <Card>
-      {isFieldEnabled('title') && <FieldRow item={item} field="title" />}
-      {isFieldEnabled('author') && <FieldRow item={item} field="author" />}
-      {isFieldEnabled('year') && <FieldRow item={item} field="year" />}
+      {isFieldEnabled('title') && <ItemInput item={item} field="title" />}
+      {isFieldEnabled('author') && <ItemInput item={item} field="author" />}
+      {isFieldEnabled('year') && <ItemInput item={item} field="year" />}
       {isFieldEnabled('project') && <ProjectRow item={item} />}
-      {isFieldEnabled('place') && <FieldRow item={item} field="placeName" />}
+      {isFieldEnabled('place') && <ItemInput item={item} field="placeName" />}
     </Card>
   );
 }
 
-function FieldRow({item, field}: Props & {field: SingleLineField}) {
+function ItemInput({item, field}: Props & {field: SingleLineField}) {
   const inputProps = useFieldInput(item, field);
   return <InputRow field={field} itemId={item.id} {...inputProps} />;
 }

@@ -16,10 +16,11 @@ const MAX_PICTURE_HEIGHT_FRACTION = 0.62;
 
 type Props = {pages: ItemPages; onDelete: () => void};
 
-/** One scrolling column on a phone, and two panes on a tablet. */
+/** One scrolling column on a phone, and two panes on a tablet, stacked in portrait. */
 export default function ItemDetail({pages, onDelete}: Props) {
   const isTablet = useIsTablet();
   const {width, height} = useWindowDimensions();
+  const isSideBySide = isTablet && width > height;
   const pager = <ItemPager pages={pages} />;
   const pictureHeight = clamp(
     width / getAspectRatio(pages.item),
@@ -30,14 +31,14 @@ export default function ItemDetail({pages, onDelete}: Props) {
   return (
     <SafeView
       edges={['top', 'left', 'right']}
-      className={`flex-1 bg-paper ${isTablet ? 'flex-row' : ''}`}
+      className={`flex-1 bg-paper ${isSideBySide ? 'flex-row' : ''}`}
     >
       <View className={isTablet ? 'flex-1' : ''}>
         <ItemHeader item={pages.item} onDelete={onDelete} />
         {isTablet && pager}
       </View>
       <FormScrollView
-        className={isTablet ? 'w-[392px] border-l border-rule' : 'flex-1'}
+        className={isSideBySide ? 'w-[392px] border-l border-rule' : 'flex-1'}
       >
         {!isTablet && <View style={{height: pictureHeight}}>{pager}</View>}
         <ItemForm item={pages.item} />

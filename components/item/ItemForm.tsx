@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import AdjustButton from '@/components/adjust/AdjustButton';
 import ConflictNotice from '@/components/sync/ConflictNotice';
-import {useIsNarrow} from '@/hooks/item/useIsNarrow';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import {useOptimisticItem} from '@/hooks/item/useItemEditor';
 import {useTagSections} from '@/hooks/item/useTagSections';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
@@ -18,17 +18,20 @@ import NoteSection from './NoteSection';
 import RelatedSection from './RelatedSection';
 import TermSection from './TermSection';
 
+// The rating stars and Read text, side by side.
+const RATING_ROW_WIDTH = 390;
+
 type Props = {item: Item};
 
 export default function ItemForm({item: storedItem}: Props) {
   const item = useOptimisticItem(storedItem);
   const {isFieldEnabled} = useEnabledFields();
   const {getSectionState, jumpToTerm, clearHighlight} = useTagSections();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useWindowShape().scaledWidth < RATING_ROW_WIDTH;
   const adjustButton = item.kind === 'photo' && <AdjustButton item={item} />;
 
   return (
-    <View className="gap-3 px-5 pb-6 pt-3">
+    <View className="w-full max-w-[680px] gap-3 self-center px-5 pb-6 pt-3">
       <ItemSummary item={item}>{isNarrow && adjustButton}</ItemSummary>
       <ConflictNotice recordId={item.id} />
       <JumpToTag onJump={jumpToTerm} onSearch={clearHighlight}>

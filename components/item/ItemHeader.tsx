@@ -8,6 +8,7 @@ import DeleteDialog from '@/components/trash/DeleteDialog';
 import {navigateBack} from '@/hooks/navigation';
 import type {Item} from '@/services/archive/records';
 import {formatDateTime} from '@/utils/dates';
+import BarTextScope from '@/components/common/BarTextScope';
 
 type Props = {item: Item; onDelete: () => void};
 
@@ -15,24 +16,26 @@ export default function ItemHeader({item, onDelete}: Props) {
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
-    <View className="min-h-[60px] flex-row items-center px-2 pt-2">
-      <IconButton label="Back" icon="chevron-back" onPress={navigateBack} />
-      <AppText variant="mono" tone="soft" className="flex-1 text-center">
-        {formatDateTime(item.capturedAt)}
-      </AppText>
-      <ShareButton item={item} />
-      <IconButton
-        label="Delete"
-        icon="trash-outline"
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <DeleteDialog
-          itemCount={1}
-          onConfirm={onDelete}
-          onClose={() => setIsConfirming(false)}
+    <BarTextScope>
+      <View className="min-h-[60px] flex-row items-center px-2 pb-1 pt-2">
+        <IconButton label="Back" icon="chevron-back" onPress={navigateBack} />
+        <AppText variant="mono" tone="soft" className="flex-1 text-center">
+          {formatDateTime(item.capturedAt)}
+        </AppText>
+        <ShareButton item={item} />
+        <IconButton
+          label="Delete"
+          icon="trash-outline"
+          onPress={() => setIsConfirming(true)}
         />
-      )}
-    </View>
+        {isConfirming && (
+          <DeleteDialog
+            itemCount={1}
+            onConfirm={onDelete}
+            onClose={() => setIsConfirming(false)}
+          />
+        )}
+      </View>
+    </BarTextScope>
   );
 }

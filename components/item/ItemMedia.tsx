@@ -18,7 +18,7 @@ export default function ItemMedia({item, isCurrent = true}: Props) {
   const {enabledFields} = useEnabledFields();
 
   if (item.kind === 'video' && isCurrent) {
-    return <ItemVideo item={item} isActive />;
+    return <ItemVideo item={item} />;
   }
   return (
     <View

@@ -31,7 +31,7 @@ export default function ItemSummary({item, children}: Props) {
 
   return (
     <View className="gap-2">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-start gap-2">
         <View className="flex-1">
           <AppText role="heading" variant="heading" numberOfLines={3}>
             {visibleItem.title ??

@@ -24,7 +24,7 @@ export default function NoteSection({item}: Props) {
             onChangeText={onChangeText}
             onBlur={onBlur}
             textAlignVertical="top"
-            className="max-h-56 min-h-24 py-3.5"
+            className="max-h-80 min-h-24 px-0 py-3.5 leading-[21px]"
           />
           <FieldError message={error} />
         </View>

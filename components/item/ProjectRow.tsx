@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Pressable} from 'react-native';
+import {Pressable, View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
@@ -8,6 +8,7 @@ import {FIELD_LABELS} from '@/constants/fields';
 import {useItemEditor} from '@/hooks/item/useItemEditor';
 import {useProjects} from '@/hooks/useProjects';
 import type {Item} from '@/services/archive/records';
+import FieldRow from '@/components/common/FieldRow';
 
 type Props = {item: Item};
 
@@ -23,13 +24,16 @@ export default function ProjectRow({item}: Props) {
         aria-label={FIELD_LABELS.project}
         accessibilityHint={project?.name}
         onPress={() => setIsSheetOpen(true)}
-        className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-60"
+        className="active:opacity-60"
       >
-        <AppText tone="soft" className="min-w-[70px]">
-          {FIELD_LABELS.project}
-        </AppText>
-        <AppText className="flex-1">{project?.name}</AppText>
-        <Icon name="chevron-forward" size={16} tone="soft" />
+        <FieldRow label={FIELD_LABELS.project}>
+          <View className="flex-row items-center gap-2 py-3.5">
+            <AppText tone={project ? 'ink' : 'soft'} className="flex-1">
+              {project?.name ?? 'None'}
+            </AppText>
+            <Icon name="chevron-forward" size={16} tone="soft" />
+          </View>
+        </FieldRow>
       </Pressable>
       {isSheetOpen && (
         <ProjectSheet

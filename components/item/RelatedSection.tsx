@@ -1,4 +1,4 @@
-import {router} from 'expo-router';
+import {router, useIsFocused} from 'expo-router';
 import {Pressable, View} from 'react-native';
 
 import SectionLabel from '@/components/common/SectionLabel';
@@ -16,6 +16,7 @@ function openItem(id: string) {
 }
 
 export default function RelatedSection({itemId}: Props) {
+  const isFocused = useIsFocused();
   const relatedItems = useRelatedItems(itemId);
   if (!relatedItems?.length) return null;
 
@@ -28,6 +29,8 @@ export default function RelatedSection({itemId}: Props) {
             key={item.id}
             role="button"
             aria-label={describeItem(item)}
+            // Or a double tap would push the screen twice.
+            disabled={!isFocused}
             onPress={() => openItem(item.id)}
             className="w-1/4 p-px active:opacity-60"
           >

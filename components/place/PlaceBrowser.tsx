@@ -1,18 +1,16 @@
 import {useRef, useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import LoadingRows from '@/components/browse/LoadingRows';
 import EmptyState from '@/components/common/EmptyState';
 import type {Size} from '@/services/capabilities/media';
 import type {MapOverview} from '@/services/places/mapCells';
 import type {PlaceCounts} from '@/services/places/placeCounts';
+import {useWindowShape} from '@/hooks/useWindowShape';
 
 import LocationHint from './LocationHint';
 import PlaceList from './PlaceList';
 import PlaceMap, {type PlaceMapHandle} from './PlaceMap';
-
-// A phone on its side has no room for the list below the map.
-const MIN_STACKED_HEIGHT = 500;
 
 type Props = {
   /** Both are undefined while they load. */
@@ -28,11 +26,11 @@ export default function PlaceBrowser({
 }: Props) {
   const mapRef = useRef<PlaceMapHandle>(null);
   const [mapSize, setMapSize] = useState<Size>();
-  const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT;
+  const {isLandscape, isShort} = useWindowShape();
   const hasMap = overview?.cells.length !== 0;
 
   return (
-    <View className={`flex-1 ${isStacked ? '' : 'flex-row'}`}>
+    <View className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}>
       {hasMap && (
         <View
           role="group"
@@ -40,7 +38,7 @@ export default function PlaceBrowser({
           onLayout={({nativeEvent: {layout}}) =>
             setMapSize({width: layout.width, height: layout.height})
           }
-          className={`flex-[1.3] overflow-hidden rounded-card bg-paper ${isStacked ? 'mx-5 mb-1 mt-5 min-h-[220px]' : 'my-2 ml-5'}`}
+          className={`ml-5 overflow-hidden rounded-card bg-paper ${isShort ? 'mt-2' : 'mt-4'} ${isLandscape ? 'mb-2 flex-[1.8]' : 'mb-1 mr-5 flex-[1.5]'}`}
         >
           {overview && mapSize && (
             <PlaceMap

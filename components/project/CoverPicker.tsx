@@ -1,11 +1,8 @@
-import {View} from 'react-native';
-
-import AppText from '@/components/common/AppText';
-import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import Overlay from '@/components/common/Overlay';
 import SafeView from '@/components/common/SafeView';
 import ItemGrid from '@/components/grid/ItemGrid';
+import ScreenHeader from '@/components/common/ScreenHeader';
 
 const TITLE = 'Choose a cover';
 
@@ -19,12 +16,7 @@ export default function CoverPicker({projectId, onPick, onClose}: Props) {
   return (
     <Overlay label={TITLE} onClose={onClose}>
       <SafeView edges={['top', 'left', 'right']} className="flex-1 bg-paper">
-        <View className="min-h-[60px] flex-row items-center pl-5 pr-3">
-          <AppText role="heading" variant="heading" className="flex-1">
-            {TITLE}
-          </AppText>
-          <Button label="Cancel" variant="link" onPress={onClose} />
-        </View>
+        <ScreenHeader title={TITLE} onClose={onClose} />
         <ItemGrid
           query={{projectId}}
           onToggleItem={onPick}

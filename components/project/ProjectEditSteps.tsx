@@ -1,5 +1,4 @@
-import {View} from 'react-native';
-
+import RowList from '@/components/common/RowList';
 import Dialog from '@/components/common/Dialog';
 import LinkRow from '@/components/common/LinkRow';
 import Sheet from '@/components/common/Sheet';
@@ -20,7 +19,7 @@ export default function ProjectEditSteps({project, editor}: Props) {
     case 'menu':
       return (
         <Sheet title={project.name} onClose={closeStep}>
-          <View>
+          <RowList>
             <LinkRow
               label="Rename"
               icon="pencil-outline"
@@ -36,7 +35,7 @@ export default function ProjectEditSteps({project, editor}: Props) {
               icon="trash-outline"
               onPress={() => setStep('delete')}
             />
-          </View>
+          </RowList>
         </Sheet>
       );
     case 'rename':

@@ -38,22 +38,28 @@ export default function BannerChips({
 
   return (
     <View className="gap-1 py-2">
-      <ChipGroup>
-        {chips.map(({field, value}) => (
-          <Chip
-            key={`${field}:${value}`}
-            label={String(value)}
-            icon={FIELD_ICONS[field]}
-            selected={hasValue(field, value)}
-            onPress={() => fillField(field, value)}
-          />
-        ))}
+      <View className="flex-row items-start">
+        <View className="flex-1">
+          <ChipGroup>
+            {chips.map(({field, value}) => (
+              <Chip
+                key={`${field}:${value}`}
+                label={String(value)}
+                icon={FIELD_ICONS[field]}
+                numberOfLines={1}
+                selected={hasValue(field, value)}
+                onPress={() => fillField(field, value)}
+              />
+            ))}
+          </ChipGroup>
+        </View>
         <IconButton
           label="Other suggestions"
           icon="ellipsis-horizontal"
           onPress={onShowOthers}
+          className="-mr-2.5"
         />
-      </ChipGroup>
+      </View>
       <UseAllRow values={pendingValues} onPress={fillEmptyFields} />
     </View>
   );

@@ -1,5 +1,4 @@
-import {View} from 'react-native';
-
+import RowList from '@/components/common/RowList';
 import LinkRow from '@/components/common/LinkRow';
 import Sheet from '@/components/common/Sheet';
 import {tidyPhrase} from '@/services/reading/phrases';
@@ -19,13 +18,16 @@ export default function LinePicker({title, lines, onPick, onClose}: Props) {
 
   return (
     <Sheet title={title} closeLabel="Cancel" onClose={onClose}>
-      <View>
+      <RowList>
         {lines.map(tidyPhrase).map((line, index) => (
-          <View key={index} className="border-t border-rule">
-            <LinkRow label={line} icon="add" onPress={() => pickLine(line)} />
-          </View>
+          <LinkRow
+            key={index}
+            label={line}
+            icon="add"
+            onPress={() => pickLine(line)}
+          />
         ))}
-      </View>
+      </RowList>
     </Sheet>
   );
 }

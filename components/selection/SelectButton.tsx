@@ -37,7 +37,7 @@ export default function SelectButton({
       <AppText
         variant="strong"
         tone={isSelecting ? 'paper' : idleTone}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.3}
       >
         {isSelecting ? 'Done' : 'Select'}
       </AppText>

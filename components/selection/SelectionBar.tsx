@@ -8,6 +8,7 @@ import ExportAction from '@/components/export/ExportAction';
 import {useSelectionBar} from '@/hooks/browse/useSelectionBar';
 import type {ItemQuery} from '@/services/archive/itemQuery';
 import {formatNumber} from '@/utils/format';
+import BarTextScope from '@/components/common/BarTextScope';
 
 import EditActions from './EditActions';
 
@@ -23,29 +24,31 @@ export default function SelectionBar({scope}: Props) {
   const actionProps = {itemIds, onDone: stopSelecting};
 
   return (
-    <SafeView
-      edges={['bottom']}
-      className="flex-row flex-wrap items-center border-t border-rule bg-paper"
-    >
-      <View className="shrink grow basis-[340px] flex-row flex-wrap items-center pl-5 pr-3">
-        <AppText
-          role="status"
-          aria-live="polite"
-          variant="strong"
-          className="grow"
-        >
-          {`${formatNumber(itemIds.length)} selected`}
-        </AppText>
-        {itemIds.length > 0 && (
-          <Button label="Clear" variant="plain" onPress={deselectAll} />
-        )}
-        <Button label="Select all" variant="link" onPress={selectAll} />
-      </View>
-      <View className="shrink grow basis-[380px] flex-row flex-wrap px-2 py-1">
-        <EditActions {...actionProps} />
-        <MakeBoardAction {...actionProps} />
-        <ExportAction {...actionProps} />
-      </View>
-    </SafeView>
+    <BarTextScope>
+      <SafeView
+        edges={['bottom']}
+        className="flex-row flex-wrap items-center border-t border-rule bg-paper"
+      >
+        <View className="shrink grow basis-[340px] flex-row flex-wrap items-center pl-5 pr-3">
+          <AppText
+            role="status"
+            aria-live="polite"
+            variant="strong"
+            className="grow"
+          >
+            {`${formatNumber(itemIds.length)} selected`}
+          </AppText>
+          {itemIds.length > 0 && (
+            <Button label="Clear" variant="plain" onPress={deselectAll} />
+          )}
+          <Button label="Select all" variant="link" onPress={selectAll} />
+        </View>
+        <View className="shrink grow basis-[380px] flex-row flex-wrap px-2 py-1">
+          <EditActions {...actionProps} />
+          <MakeBoardAction {...actionProps} />
+          <ExportAction {...actionProps} />
+        </View>
+      </SafeView>
+    </BarTextScope>
   );
 }

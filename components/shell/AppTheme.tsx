@@ -10,7 +10,7 @@ type Props = {children: ReactNode};
 export default function AppTheme({children}: Props) {
   const scheme = useAppColorScheme();
   return (
-    <ThemeScope scheme={scheme}>
+    <ThemeScope scheme={scheme} className="flex-1">
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View className="flex-1 overflow-hidden bg-paper">{children}</View>
     </ThemeScope>

@@ -8,6 +8,7 @@ import Button from '@/components/common/Button';
 import Icon from '@/components/common/Icon';
 import {FLOATING_SHADOW} from '@/constants/theme';
 import type {ToastAction} from '@/hooks/feedback';
+import ThemeScope from '@/components/common/ThemeScope';
 
 type ToastProps = ToastConfigParams<{action?: ToastAction}>;
 
@@ -17,31 +18,36 @@ function ToastCard({type, text1, text2, props: {action}, hide}: ToastProps) {
   }, [text1, text2]);
 
   return (
-    <View
-      role={type === 'error' ? 'alert' : 'status'}
-      className="mx-3 min-h-[52px] max-w-[420px] flex-row items-center gap-3 rounded-card border border-rule bg-sheet px-4"
-      style={{boxShadow: FLOATING_SHADOW}}
-    >
-      {type === 'error' && <Icon name="alert-circle-outline" tone="accent" />}
-      <View className="shrink py-2.5">
-        <AppText variant="strong">{text1}</AppText>
-        {Boolean(text2) && (
-          <AppText variant="note" tone="soft">
-            {text2}
+    <ThemeScope scheme="dark" className="w-full max-w-[444px] px-3">
+      <View
+        role={type === 'error' ? 'alert' : 'status'}
+        className="min-h-[52px] flex-row items-center gap-3 rounded-card border border-rule bg-stone px-4"
+        style={{boxShadow: FLOATING_SHADOW}}
+      >
+        {type === 'error' && <Icon name="alert-circle-outline" tone="accent" />}
+        <View className="flex-1 py-2.5">
+          <AppText variant="strong" numberOfLines={5}>
+            {text1}
           </AppText>
+          {Boolean(text2) && (
+            <AppText variant="note" tone="soft">
+              {text2}
+            </AppText>
+          )}
+        </View>
+        {action && (
+          <Button
+            label={action.label}
+            variant="link"
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+            className="-mr-2"
+          />
         )}
       </View>
-      {action && (
-        <Button
-          label={action.label}
-          variant="link"
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-        />
-      )}
-    </View>
+    </ThemeScope>
   );
 }
 
@@ -53,7 +59,7 @@ const TOAST_CONFIG = {info: renderToast, error: renderToast};
 
 // A toast stays clear of the buttons in the header and the footer.
 const HEADER_HEIGHT = 60;
-const FOOTER_HEIGHT = 92;
+const FOOTER_HEIGHT = 80;
 
 export default function ToastHost() {
   const insets = useSafeAreaInsets();

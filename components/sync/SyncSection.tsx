@@ -5,13 +5,17 @@ import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import Icon from '@/components/common/Icon';
 import {useSyncStatus} from '@/hooks/sync/useSyncStatus';
+import {useFontScale} from '@/hooks/useFontScale';
 
 import SyncStatusText from './SyncStatusText';
+
+const MIN_STATUS_WIDTH = 170;
 
 const openSyncScreen = () => router.navigate('/settings/sync');
 
 export default function SyncSection() {
   const {requestSync, ...status} = useSyncStatus();
+  const fontScale = useFontScale();
   const hasAction = status.state === 'paused' || status.state === 'notSetUp';
 
   return (
@@ -21,7 +25,8 @@ export default function SyncSection() {
           role="button"
           accessibilityHint="Opens the sync settings"
           onPress={openSyncScreen}
-          className="min-w-[170px] flex-1 flex-row items-center gap-2 active:opacity-60"
+          className="shrink grow flex-row items-center gap-2 active:opacity-60"
+          style={{flexBasis: MIN_STATUS_WIDTH * fontScale}}
         >
           <View className="flex-1">
             <SyncStatusText {...status} />

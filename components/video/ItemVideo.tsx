@@ -7,17 +7,17 @@ import {useOriginalUri} from '@/hooks/camera/useOriginalUri';
 import {useServices} from '@/hooks/useServices';
 import type {Item} from '@/services/archive/records';
 
-type Props = {item: Item; isActive: boolean};
+type Props = {item: Item};
 
 /** Fills its parent. */
-export default function ItemVideo({item, isActive}: Props) {
+export default function ItemVideo({item}: Props) {
   const {VideoPlayer} = useServices().device;
   const uri = useOriginalUri(item);
   const isScreenActive = useIsScreenActive();
 
   return (
     <View className="h-full w-full items-center justify-center gap-2 bg-black">
-      {uri && <VideoPlayer uri={uri} isActive={isActive && isScreenActive} />}
+      {uri && <VideoPlayer uri={uri} isActive={isScreenActive} />}
       {uri === null && (
         <>
           <Icon name="hourglass-outline" tone="white" />

@@ -29,6 +29,22 @@
       #root ::placeholder {
         color: var(--soft);
       }
+
+      /* As on a phone, text shrinks only if styled to, and then without limit. */
+      :where(#root [dir='auto']) {
+        min-width: 0;
+        flex-shrink: 0;
+      }
+
+      /* As on a phone, a multiline input grows with its text. */
+      #root textarea {
+        field-sizing: content;
+      }
+
+      /* As on a phone, the caret alone shows which input has the focus. */
+      #root :is(input, textarea)[dir] {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -22,6 +22,8 @@ export function useAdjustments(item: Item) {
   const {progress, startJob} = useJob();
   const [look, setLook] = useState(item.look);
   const [edits, setEdits] = useState(item.edits ?? NO_EDITS);
+  const draft = {look, edits: normalizeEdits(edits)};
+  const hasChanges = !isEqual(draft, {look: item.look, edits: item.edits});
 
   // A save carries on if the user leaves, and must not close another screen.
   function closeScreen() {
@@ -29,10 +31,8 @@ export function useAdjustments(item: Item) {
   }
 
   function saveAdjustments() {
-    const draft = {look, edits: normalizeEdits(edits)};
-    const isChanged = !isEqual(draft, {look: item.look, edits: item.edits});
     startJob('Your adjustments were not saved', async () => {
-      if (isChanged) await adjustItem(services, item, draft);
+      if (hasChanges) await adjustItem(services, item, draft);
       closeScreen();
     });
   }
@@ -56,6 +56,7 @@ export function useAdjustments(item: Item) {
     edits,
     setLook,
     setEdits,
+    hasChanges,
     isSaving: progress !== null,
     canRevert: hasAdjustments(item),
     saveAdjustments,

@@ -1,0 +1,36 @@
+import {View} from 'react-native';
+
+import AppText from '@/components/common/AppText';
+import Button from '@/components/common/Button';
+import type {FilingQueue} from '@/hooks/filing/useFilingQueue';
+import {getTermLabel} from '@/constants/vocabulary';
+import type {Item} from '@/services/archive/records';
+import {formatDate} from '@/utils/dates';
+import BarTextScope from '@/components/common/BarTextScope';
+
+type Props = {item: Item; queue: FilingQueue};
+
+export default function FilingQueueBar({item, queue}: Props) {
+  return (
+    <BarTextScope>
+      <View className="flex-row items-center px-3 py-1">
+        <Button
+          label="Previous"
+          variant="plain"
+          disabled={queue.index === 0}
+          onPress={queue.showPrevious}
+        />
+        <AppText variant="mono" tone="soft" className="flex-1 text-center">
+          {item.category
+            ? `Filed as ${getTermLabel(item.category)}`
+            : formatDate(item.capturedAt)}
+        </AppText>
+        <Button
+          label={item.category ? 'Next' : 'Skip'}
+          variant="link"
+          onPress={queue.showNext}
+        />
+      </View>
+    </BarTextScope>
+  );
+}

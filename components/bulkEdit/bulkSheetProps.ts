@@ -3,7 +3,6 @@ import type {Item} from '@/services/archive/records';
 
 export type BulkSheetProps = {
   itemIds: string[];
-  /** Also closes the sheet. */
   onApply: (patch: Patch<Item>) => void;
   onClose: () => void;
 };

@@ -46,7 +46,8 @@ export default function EditActions({itemIds, onDone}: SelectionActionProps) {
     itemIds,
     onClose: closeAction,
     onApply: patch => {
-      closeAction();
+      // The form stays until the edit succeeds, so a failure loses no input.
+      if (openAction !== 'Tag') closeAction();
       startBulkEdit(verb, ids => updateItems(archive, ids, patch));
     },
   });

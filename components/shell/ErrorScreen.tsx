@@ -16,6 +16,13 @@ function getAdvice(error: unknown): string {
   return 'Nothing has been changed or removed. Try again, or restart this device.';
 }
 
+/** A failed query reports its SQL, and only its cause says what went wrong. */
+function getRootCause(error: unknown): unknown {
+  return error instanceof Error && error.cause
+    ? getRootCause(error.cause)
+    : error;
+}
+
 export default function ErrorScreen({title, error, onRetry}: Props) {
   return (
     <SafeView className="flex-1 bg-paper">
@@ -33,7 +40,7 @@ export default function ErrorScreen({title, error, onRetry}: Props) {
             numberOfLines={4}
             className="text-center"
           >
-            {String(error)}
+            {String(getRootCause(error))}
           </AppText>
         )}
       </EmptyState>

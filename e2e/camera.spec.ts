@@ -10,6 +10,7 @@ import {
 import {openCamera} from './support/camera';
 import {readItemColumns} from './support/database';
 import {expect, test} from './support/test';
+import {dragElement} from './support/drag';
 
 const pollItems = (page, columns) =>
   expect.poll(() => readItemColumns(page, columns));
@@ -33,12 +34,11 @@ test('leaving Quick File gives untagged at step 1 and partial at step 2', async 
 }) => {
   await openCamera(page);
   await pressButtons(page, 'Shutter');
-  await getButton(page, 'Later').hover();
-  const {y} = await page.getByRole('heading', {name: 'File as'}).boundingBox();
-  await page.mouse.move(195, y - 20);
-  await page.mouse.down();
-  await page.mouse.move(195, 840, {steps: 5});
-  await page.mouse.up();
+  await dragElement(page.getByRole('heading', {name: 'File as'}), {
+    x: 0,
+    y: 160,
+  });
+  await expect(page.getByRole('dialog')).toBeHidden();
   await pressButtons(page, 'Shutter', 'Element', 'Later');
 
   await pollItems(page, 'status').toEqual([['partial'], ['untagged']]);

@@ -14,6 +14,8 @@ import {readItemColumns} from './support/database';
 import {getField} from './support/itemDetail';
 import {testStandInContract} from './support/standIns';
 import {expect, test} from './support/test';
+import {dragElement} from './support/drag';
+import {waitUntilStable} from './support/rendering';
 
 const getPins = (page: Page) => getButton(page, /^Pin,/);
 const openTab = (page: Page, name: string) =>
@@ -40,12 +42,11 @@ test('a pin opens a grid of as many references as it counts', async ({
 test('dragging the map moves its pins and opens none', async ({page}) => {
   await openApp(page, '/place?sample=1');
   await pressButtons(page, 'Zoom in');
-  const {x, y} = await getPins(page).boundingBox();
+  await waitUntilStable(page);
+  const {x} = await getPins(page).boundingBox();
 
-  await getPins(page).hover();
-  await page.mouse.down();
-  await page.mouse.move(x - 100, y, {steps: 10});
-  await page.mouse.up();
+  await dragElement(getPins(page), {x: -120, y: 0});
+  await waitUntilStable(page);
 
   await expect
     .poll(async () => (await getPins(page).boundingBox())?.x)

@@ -16,21 +16,27 @@ import {
 import {getField} from './support/itemDetail';
 import {SCREEN_TOURS} from './support/screenTours';
 import {expect, test} from './support/test';
+import {waitUntilStable} from './support/rendering';
 
 const {SCREENSHOTS_DIR} = process.env;
 
 const SMALL_VIEWPORT = {width: 320, height: 568};
-const PHONE_VIEWPORT = {width: 390, height: 844};
+const VIEWPORTS = [
+  SMALL_VIEWPORT,
+  {width: 390, height: 844},
+  {width: 844, height: 390},
+  {width: 820, height: 1180},
+  TABLET_VIEWPORT,
+];
 
 const VARIANTS = SCREENSHOTS_DIR
-  ? [SMALL_VIEWPORT, PHONE_VIEWPORT, TABLET_VIEWPORT].flatMap(viewport =>
+  ? VIEWPORTS.flatMap(viewport =>
       ['light', 'dark'].map(colorScheme => ({viewport, colorScheme})),
     )
   : [{viewport: SMALL_VIEWPORT, colorScheme: 'dark'}];
 
 const LONG_TEXT =
   'Donaudampfschifffahrtsgesellschaft headquarters and its later extensions';
-const ANIMATION_MS = 350;
 
 async function enterLongText(page: Page) {
   await getCells(page).first().click();
@@ -54,7 +60,7 @@ for (const variant of VARIANTS) {
   const variantName = `${variant.viewport.width}-${variant.colorScheme}`;
 
   async function checkScreen(page: Page, screenName: string) {
-    await page.waitForTimeout(ANIMATION_MS);
+    await waitUntilStable(page);
     expect.soft(await listSeriousViolations(page), screenName).toEqual([]);
     if (SCREENSHOTS_DIR) {
       await page.screenshot({

@@ -8,12 +8,16 @@ import {
 import {openCamera} from './support/camera';
 import {readItemColumns} from './support/database';
 import {expect, test} from './support/test';
+import {startDrag} from './support/drag';
+import {getCentre, pinchAt} from './support/gridGestures';
+import {waitUntilStable} from './support/rendering';
 
 test('choices are remembered after a restart', async ({page}) => {
   await openApp(page, '/capture');
-  await pressButtons(page, 'Grid', '4:3', 'Faded');
+  await pressButtons(page, 'Grid', '4:3', 'Faded', '1×');
   await page.reload();
   await expect(getButton(page, '3:2')).toBeVisible();
+  await expect(getButton(page, '2×')).toBeVisible();
   await expect(getButton(page, 'Grid')).toHaveAttribute(
     'aria-pressed',
     'false',
@@ -24,16 +28,32 @@ test('choices are remembered after a restart', async ({page}) => {
   );
 });
 
+test('a pinched zoom is remembered when the camera reopens', async ({page}) => {
+  await openApp(page, '/capture');
+  await expect(getButton(page, 'Shutter')).toBeEnabled();
+  await pressButtons(page, '1×', '2×');
+  await waitUntilStable(page);
+
+  await pinchAt(
+    page,
+    await getCentre(page.getByRole('img', {name: 'Viewfinder'})),
+    40,
+    360,
+  );
+  await expect(getButton(page, '8×')).toBeVisible();
+  await pressButtons(page, 'Close', /^Capture/);
+
+  await expect(getButton(page, '8×')).toBeVisible();
+});
+
 test('a tap focuses, and a drag exposes up to +2 EV', async ({page}) => {
   await openApp(page, '/capture');
   await expect(getButton(page, 'Shutter')).toBeEnabled();
-  await page.getByRole('img', {name: 'Viewfinder'}).click();
+  const viewfinder = page.getByRole('img', {name: 'Viewfinder'});
+  await viewfinder.click();
   await expect(page.getByRole('img', {name: 'Focus point'})).toBeVisible();
 
-  await page.mouse.move(200, 520);
-  await page.mouse.down();
-  await page.mouse.move(200, 120, {steps: 8});
-  await page.mouse.up();
+  await startDrag(viewfinder, {x: 0, y: -280});
   await expect(getButton(page, 'Exposure +2.0 EV')).toBeVisible();
 });
 

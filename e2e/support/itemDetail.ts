@@ -1,6 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
 
 import {getCells, openApp} from './app';
+import {dragElement} from './drag';
 
 export function getField(scope: Page | Locator, name: string) {
   return scope.getByRole('textbox', {name, exact: true});
@@ -20,9 +21,5 @@ export async function openFirstSampleItem(page: Page, itemCount = 1) {
 }
 
 export async function swipeToNextItem(page: Page) {
-  await getPicture(page).hover();
-  const box = await getPicture(page).boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(box.x + 20, box.y + box.height / 2, {steps: 6});
-  await page.mouse.up();
+  await dragElement(getPicture(page), {x: -170, y: 0});
 }

@@ -32,6 +32,8 @@ export const SCREEN_TOURS: Record<string, Step[]> = {
     ['projects'],
     ['project-new', 'New project'],
     ['project', 'Cancel', /^Helsinki/],
+    ['project-edit', 'Edit project'],
+    ['project-cover', 'Set cover'],
   ],
   '/place': [['place']],
   '/capture': [

@@ -34,13 +34,12 @@ async function downloadFile({archive, store}: SyncRun, row: MediaRow) {
   }
 }
 
-async function recordArrivals(
-  {archive, onMediaArrived}: SyncRun,
-  rows: MediaRow[],
-) {
+async function recordArrivals(run: SyncRun, rows: MediaRow[]) {
   if (rows.length === 0) return;
+  const {archive} = run;
   await setMediaState(archive.db, rows, 'synced');
-  onMediaArrived?.();
+  run.hasMediaArrived = true;
+  run.onMediaArrived?.();
   // An item may have been purged or adjusted while its file was on its way.
   const ids = rows.map(row => row.id);
   const currentCount = await archive.db.$count(

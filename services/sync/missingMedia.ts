@@ -12,7 +12,9 @@ import {getThumbnailFile} from '@/services/archive/mediaFiles';
 import {findRecords} from '@/services/archive/recordRows';
 import {revivedItems, syncMedia} from '@/services/archive/schema/sync';
 
-/** A file that is missing for fewer syncs is probably still on its way. */
+import type {SyncRun} from './syncRun';
+
+/** Until this many syncs in a row bring no media, a file may be on its way. */
 export const REDEVELOP_AFTER_SYNC_COUNT = 20;
 
 const IS_REVIVED_WITHOUT_ORIGINAL = sql`deletedAt IS NULL AND id IN (
@@ -25,7 +27,7 @@ const NEEDS_REDEVELOPING = sql`id IN (
     AND EXISTS (
       SELECT 1 FROM ${syncMedia} INDEXED BY syncMediaByItem
       WHERE itemId = derived.itemId AND directory = 'originals'
-        AND state IN ('synced', 'upload')))`;
+        AND state = 'synced'))`;
 
 /** An edit that beats a purge restores the item, so it waits like a restore. */
 function deferRevivals(archive: Archive) {
@@ -58,13 +60,16 @@ async function queueForDeveloping(archive: Archive) {
   await removeScheduledMedia(archive);
 }
 
-export async function handleMissingMedia(archive: Archive): Promise<void> {
+export async function handleMissingMedia({
+  archive,
+  hasMediaArrived,
+}: SyncRun): Promise<void> {
   const {db} = archive;
   const isMissing = eq(syncMedia.state, 'missing');
   if ((await db.$count(syncMedia, isMissing)) === 0) return;
   await db
     .update(syncMedia)
-    .set({missingCount: sql`missingCount + 1`})
+    .set({missingCount: hasMediaArrived ? 0 : sql`missingCount + 1`})
     .where(isMissing);
   await deferRevivals(archive);
   await queueForDeveloping(archive);

@@ -68,6 +68,7 @@ export async function syncOnce(
     ...options,
     unreadRecordIds: new Set(),
     downloadingHashes: new Set(),
+    hasMediaArrived: false,
     fileErrors: [],
     result: {
       isStoreFull: false,
@@ -87,7 +88,7 @@ export async function syncOnce(
   if (!run.result.hasMoreWork) await uploadRemainingMedia(run);
   await downloadPendingRestores(run);
   await downloadMedia(run);
-  await handleMissingMedia(archive);
+  await handleMissingMedia(run);
   await checkStoreStatus(run);
   if (run.fileErrors.length > 0) throw run.fileErrors[0];
   run.result.transferringCount += await archive.db.$count(pendingUploads);

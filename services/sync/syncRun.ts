@@ -44,6 +44,7 @@ export type SyncRun = {
   unreadRecordIds: Set<string>;
   /** Hashes of the record files that the cloud is still downloading. */
   downloadingHashes: Set<string>;
+  hasMediaArrived: boolean;
   /** Failures of single files, reported once everything else has synced. */
   fileErrors: unknown[];
   result: SyncResult;

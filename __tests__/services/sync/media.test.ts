@@ -63,7 +63,7 @@ describe('a thumbnail that is neither here nor in the store', () => {
   beforeEach(async () => {
     await phone.runSync();
     directory.delete(directory.findPaths('thumbnails')[0]);
-    await syncInOrder(...Array(REDEVELOP_AFTER_SYNC_COUNT - 1).fill(tablet));
+    await syncInOrder(...Array(REDEVELOP_AFTER_SYNC_COUNT).fill(tablet));
   });
 
   test('is waited for at first', async () => {

@@ -86,7 +86,7 @@ export const syncMedia = sqliteTable('syncMedia', {
   state: text().$type<MediaState>().notNull(),
   /** How many more syncs check the file, whatever its state. */
   recheckCount: integer().notNull(),
-  /** How many syncs have ended with the file `missing`. */
+  /** Syncs that ended with the file `missing` since any file last arrived. */
   missingCount: integer().notNull(),
 });
 

@@ -1,6 +1,6 @@
 import isEmpty from 'lodash/isEmpty';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import EmptyState from '@/components/common/EmptyState';
@@ -75,7 +75,9 @@ export default function CollectionScreen({
             />
           )}
         </ResultSummary>
-        {notice}
+        {notice !== undefined && (
+          <ScrollView className="max-h-[50%] grow-0">{notice}</ScrollView>
+        )}
         <View className="flex-1 bg-sheet">
           <SelectableGrid query={query} emptyState={emptyState} />
         </View>

@@ -8,6 +8,7 @@ import {
   pressButtons,
   setDevControl,
 } from './support/app';
+import {readItemColumns} from './support/database';
 import {getField} from './support/itemDetail';
 import {getBrowserDevice} from './support/standIns';
 import {
@@ -80,6 +81,31 @@ test('a second device restores the archive, and an edit that lost comes back', a
   await syncNow(phone);
   await syncNow(tablet);
   await expect(getCells(tablet)).toHaveAccessibleName(/Typed on the phone/);
+});
+
+test('a restore waits in Recently deleted until its original has arrived', async ({
+  page,
+  directoryName,
+}) => {
+  await openApp(page, '/?sample=1');
+  await pressButtons(page, 'Select', 'Select all', 'Delete');
+  await pressButtons(page.getByRole('dialog'), 'Delete');
+  await setUpSync(page, directoryName);
+  await expect(getSyncStatus(page)).toContainText('Up to date');
+
+  await setDevControl(page, 'Network', 'mobile');
+  const {files} = await getBrowserDevice(page);
+  const [[name]] = await readItemColumns(
+    page,
+    'ifnull(originalName, fileName)',
+  );
+  await files.remove(`${files.documentUri}/originals/${name}`);
+  await pressButtons(page, 'Recently deleted', 'Restore all');
+  await expect(page.getByText('Waiting for original')).toBeVisible();
+
+  await setDevControl(page, 'Network', 'wifi');
+  await expect(page.getByRole('heading', {name: 'Nothing here'})).toBeVisible();
+  expect(await readItemColumns(page, 'deletedAt')).toEqual([[null]]);
 });
 
 test('a full folder pauses sync until Retry', async ({page, directoryName}) => {

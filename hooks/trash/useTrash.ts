@@ -9,7 +9,10 @@ import {subscribeToChanges} from '@/services/archive/archive';
 import {runInBatches} from '@/services/archive/batches';
 import {filterChanges} from '@/services/archive/records';
 import {deleteItemsNow, listTrashedIds} from '@/services/archive/trash';
-import {requestRestore} from '@/services/sync/pendingRestores';
+import {
+  listDeletableIds,
+  requestRestore,
+} from '@/services/sync/pendingRestores';
 import {formatCount} from '@/utils/format';
 
 import {useTrashCount} from './useTrashCount';
@@ -46,12 +49,11 @@ export function useTrash() {
     [archive],
   );
 
-  const listTargetIds = async () =>
-    selectedIds.length > 0 ? selectedIds : listTrashedIds(archive);
+  const hasSelection = selectedIds.length > 0;
 
   function restoreTargets() {
     startJob('Not everything was restored', async options => {
-      const ids = await listTargetIds();
+      const ids = hasSelection ? selectedIds : await listTrashedIds(archive);
       let pendingCount = 0;
       await runInBatches(
         ids,
@@ -60,13 +62,16 @@ export function useTrash() {
         },
         options,
       );
+      setSelectedIds([]);
       showToast(describeRestore(ids.length - pendingCount, pendingCount));
     });
   }
 
   function requestDelete() {
     runAction('Nothing was deleted', async () =>
-      setIdsToDelete(await listTargetIds()),
+      setIdsToDelete(
+        hasSelection ? selectedIds : await listDeletableIds(archive),
+      ),
     );
   }
 

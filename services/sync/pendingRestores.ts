@@ -13,7 +13,7 @@ import {getItems, updateItems} from '@/services/archive/items';
 import {getMediaUri, getOriginalFile} from '@/services/archive/mediaFiles';
 import {items, trashEntries} from '@/services/archive/schema/records';
 import {syncMedia} from '@/services/archive/schema/sync';
-import {restoreItems} from '@/services/archive/trash';
+import {listTrashedIds, restoreItems} from '@/services/archive/trash';
 
 import {downloadMedia} from './downloadMedia';
 import type {SyncRun} from './syncRun';
@@ -53,6 +53,13 @@ async function listPendingIds({db}: Archive): Promise<string[]> {
     SELECT id FROM ${trashEntries} CROSS JOIN ${items} ON id = itemId
     WHERE unknownFields->>'isRestorePending'`);
   return rows.flat();
+}
+
+/** What Delete all deletes: pending restores only if nothing else is left. */
+export async function listDeletableIds(archive: Archive): Promise<string[]> {
+  const trashedIds = await listTrashedIds(archive);
+  const discardedIds = difference(trashedIds, await listPendingIds(archive));
+  return discardedIds.length > 0 ? discardedIds : trashedIds;
 }
 
 /** Includes the restores that other devices requested. */

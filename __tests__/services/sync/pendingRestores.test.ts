@@ -15,7 +15,10 @@ import {
   updateItems,
 } from '@/services/archive/items';
 import {purgeExpiredItems} from '@/services/archive/trash';
-import {requestRestore} from '@/services/sync/pendingRestores';
+import {
+  listDeletableIds,
+  requestRestore,
+} from '@/services/sync/pendingRestores';
 import {setSyncLocation} from '@/services/sync/syncSettings';
 
 const WITHOUT_WIFI = {canTransferFullSize: false};
@@ -93,6 +96,12 @@ describe('a restore on a device without the original', () => {
     clock.nowMs += 31 * DAY_MS;
     await purgeExpiredItems(tablet.archive);
     expect(await getItem(tablet.archive, item.id)).not.toBeNull();
+  });
+
+  test('is left out when the rest of the trash is deleted', async () => {
+    const {id} = await addDevelopedItem(tablet.archive);
+    await trashItems(tablet.archive, [id]);
+    expect(await listDeletableIds(tablet.archive)).toEqual([id]);
   });
 
   test('beats a later purge that has not reached the store', async () => {

@@ -2,7 +2,7 @@
 export class UserFacingError extends Error {}
 
 const DISK_FULL_PATTERN =
-  /ENOSPC|No space left|disk is full|out of space|enough space|quota/i;
+  /ENOSPC|No space left|disk is full|out of space|enough space|\bquota\b/i;
 
 export const NOT_ENOUGH_SPACE_ADVICE =
   'Free up some space on this device, then try again.';

@@ -1,6 +1,9 @@
 import {expect} from 'expect';
 
-import type {ReadingCapabilities} from '@/services/capabilities/reading';
+import type {
+  ReadingCapabilities,
+  TextLine,
+} from '@/services/capabilities/reading';
 import type {FileStore} from '@/services/capabilities/storage';
 
 import {layOutPage, renderPageJpeg, type PageRow} from '../support/pages';
@@ -9,7 +12,7 @@ import type {Contract} from './contract';
 type Subject = ReadingCapabilities & {
   files: FileStore;
   /** Tells a fake recogniser what the next picture shows. */
-  announcePage?: (rows: PageRow[]) => void;
+  announceLines?: (lines: TextLine[]) => void;
 };
 
 const ROWS: PageRow[] = [
@@ -17,29 +20,35 @@ const ROWS: PageRow[] = [
   ['', 200],
   ['Completed 1952', 40],
 ];
+const TILT_RADIANS = 0.1;
 const TOLERANCE_PIXELS = 25;
 
 async function recognizeRows(
-  {files, recognizeText, announcePage}: Subject,
+  {files, recognizeText, announceLines}: Subject,
   rows: PageRow[],
 ) {
   const uri = `${files.cacheUri}/page.jpg`;
-  await files.write(uri, new Uint8Array(await renderPageJpeg(rows)));
-  announcePage?.(rows);
+  await files.write(
+    uri,
+    new Uint8Array(await renderPageJpeg(rows, TILT_RADIANS)),
+  );
+  announceLines?.(layOutPage(rows, TILT_RADIANS));
   return recognizeText(uri);
 }
 
 export const recognizerContract: Contract<Subject> = {
-  async 'each line has its text and a box in pixels from the top left'(
+  async 'each line of a tilted page has its text, corner, height and angle'(
     subject,
   ) {
     const lines = await recognizeRows(subject, ROWS);
     expect(lines).toHaveLength(2);
-    for (const expected of layOutPage(ROWS)) {
-      const {box} = lines.find(line => line.text === expected.text);
+    for (const expected of layOutPage(ROWS, TILT_RADIANS)) {
+      const {box, angle} = lines.find(line => line.text === expected.text);
       expect(
         Math.hypot(box.x - expected.box.x, box.y - expected.box.y),
       ).toBeLessThan(TOLERANCE_PIXELS);
+      expect(box.height / expected.box.height).toBeCloseTo(1, 0);
+      expect(angle).toBeCloseTo(TILT_RADIANS, 1);
     }
   },
 

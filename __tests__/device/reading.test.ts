@@ -4,12 +4,11 @@ import {testContract} from '../contracts/contract';
 import {recognizerContract} from '../contracts/reading';
 import {sandboxFiles} from '../fakes/phoneState';
 import {printedText} from '../fakes/printedText';
-import {layOutPage} from '../support/pages';
 
 testContract(recognizerContract, () => ({
   ...readingCapabilities,
   files: sandboxFiles,
-  announcePage: rows => {
-    printedText.lines = layOutPage(rows);
+  announceLines: lines => {
+    printedText.lines = lines;
   },
 }));

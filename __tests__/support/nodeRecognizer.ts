@@ -12,13 +12,15 @@ import {toPath} from './nodeFiles';
 const LANGUAGE_FILE =
   require.resolve('@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz');
 
-async function resizeFile(filePath: string, edge: number) {
+async function openPageImage(filePath: string) {
   const {width, height} = await sharp(filePath).metadata();
-  const image = await sharp(filePath)
-    .resize(edge, edge, {fit: 'inside'})
-    .png()
-    .toBuffer();
-  return {image, scale: edge / Math.max(width, height)};
+  const render = (edge: number, isInverted: boolean) =>
+    sharp(filePath)
+      .resize(edge, edge, {fit: 'inside'})
+      .negate(isInverted)
+      .png({compressionLevel: 1})
+      .toBuffer();
+  return {width, height, render};
 }
 
 export async function openNodeRecognizer() {
@@ -27,8 +29,8 @@ export async function openNodeRecognizer() {
     cacheMethod: 'none',
   });
   return {
-    recognizeText: (uri: string) =>
-      recognizePage(worker, edge => resizeFile(toPath(uri), edge)),
+    recognizeText: async (uri: string) =>
+      recognizePage(worker, await openPageImage(toPath(uri))),
     close: () => worker.terminate(),
   };
 }

@@ -4,6 +4,7 @@ import escape from 'lodash/escape';
 import sharp from 'sharp';
 
 import type {TextLine} from '@/services/capabilities/reading';
+import {rotatePoint} from '@/services/reading/layout';
 
 const PAGE = {width: 1200, height: 1600, margin: 140};
 
@@ -27,26 +28,26 @@ export const WALL_LABEL: PageRow[] = [
   ['Brick, timber and copper', 40],
 ];
 
-export function layOutPage(rows: PageRow[]): TextLine[] {
+/** `angle` turns the page about its top left corner, in clockwise radians. */
+export function layOutPage(rows: PageRow[], angle = 0): TextLine[] {
   let nextY = PAGE.margin;
   return rows.flatMap(([text, size]) => {
     const box = {
-      x: PAGE.margin,
-      y: nextY,
+      ...rotatePoint({x: PAGE.margin, y: nextY}, angle),
       width: text.length * size * 0.55,
       height: size,
     };
     nextY += size * 1.4;
-    return text ? [{text, box}] : [];
+    return text ? [{text, box, angle}] : [];
   });
 }
 
-export function renderPageJpeg(rows: PageRow[]): Promise<Buffer> {
+export function renderPageJpeg(rows: PageRow[], angle = 0): Promise<Buffer> {
   const elements = layOutPage(rows).map(
     ({text, box}) =>
       `<text x="${box.x}" y="${box.y + box.height * 0.8}" font-size="${box.height}">${escape(text)}</text>`,
   );
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${PAGE.width}" height="${PAGE.height}" font-family="sans-serif">${elements.join('')}</svg>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${PAGE.width}" height="${PAGE.height}" font-family="sans-serif"><g transform="rotate(${(angle * 180) / Math.PI})">${elements.join('')}</g></svg>`;
   return sharp(Buffer.from(svg))
     .flatten({background: '#f4efe4'})
     .jpeg()

@@ -1,28 +1,36 @@
 import MlKitText from '@react-native-ml-kit/text-recognition';
 
 import VisionText from '@/modules/text-recognition';
+import type {Point} from '@/services/capabilities/capture';
 import type {
   ReadingCapabilities,
   TextLine,
 } from '@/services/capabilities/reading';
 
-const UNKNOWN_FRAME = {left: 0, top: 0, width: 0, height: 0};
+const ORIGIN = {x: 0, y: 0};
 
-async function recognizeWithMlKit(uri: string): Promise<TextLine[]> {
+/** `cornerPoints` run clockwise from the text's own top left. */
+type NativeLine = {text: string; cornerPoints?: readonly Point[]};
+
+const getDistance = (a: Point, b: Point) => Math.hypot(b.x - a.x, b.y - a.y);
+
+/** The upright bounding box of a tilted line would overstate its type size. */
+function toTextLine({text, cornerPoints = []}: NativeLine): TextLine {
+  const [topLeft = ORIGIN, topRight = ORIGIN, bottomRight = ORIGIN] =
+    cornerPoints;
+  const width = getDistance(topLeft, topRight);
+  const height = getDistance(topRight, bottomRight);
+  const angle = Math.atan2(topRight.y - topLeft.y, topRight.x - topLeft.x);
+  return {text, box: {...topLeft, width, height}, angle};
+}
+
+/** Each platform links exactly one recogniser: Vision on iOS, else ML Kit. */
+async function recognizeLines(uri: string): Promise<NativeLine[]> {
+  if (VisionText) return VisionText.recognizeLines(uri);
   const {blocks} = await MlKitText.recognize(uri);
-  return blocks
-    .flatMap(block => block.lines)
-    .map(({text, frame: {left, top, width, height} = UNKNOWN_FRAME}) => ({
-      text,
-      box: {x: left, y: top, width, height},
-    }));
+  return blocks.flatMap(block => block.lines);
 }
 
 export const readingCapabilities: ReadingCapabilities = {
-  // Each platform links exactly one recogniser: Vision on iOS, else ML Kit.
-  async recognizeText(uri) {
-    if (!VisionText) return recognizeWithMlKit(uri);
-    const lines = await VisionText.recognizeLines(uri);
-    return lines.map(({text, ...box}) => ({text, box}));
-  },
+  recognizeText: async uri => (await recognizeLines(uri)).map(toTextLine),
 };

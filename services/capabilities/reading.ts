@@ -1,7 +1,11 @@
 import type {Rect} from './media';
 
-/** `box` is in pixels of the image, from its top left corner. */
-export type TextLine = {text: string; box: Rect};
+/**
+ * `box` has the line's own top left corner, length and height, in pixels from
+ * the image's top left. It is turned about that corner by `angle`, in clockwise
+ * radians.
+ */
+export type TextLine = {text: string; box: Rect; angle: number};
 
 export type ReadingCapabilities = {
   /** Reads an upright JPEG on the device. Lines come in any order. */

@@ -14,11 +14,16 @@ const MAX_NAME_WORD_COUNT = 6;
 
 /** Imprints, rights and credit lines: neither a title nor an author. */
 export const BOILERPLATE =
-  /©|\b(?:copyright|all rights|(?:re-?)?printed|published|publish(?:ers?|ing)|press|verlag|company|ltd|inc|editions?|isbn|gift of|lent by|on loan|courtesy|bequest|purchased?|acquired|photo(?:graph)?(?::| by)|scale 1)\b/i;
+  /©|\b(?:copyright|all rights|(?:re-?)?printed|published|publish(?:ers?|ing)|press|verlag|company|ltd|inc|editions?|editor(?:[aei]|ial)|isbn|gift of|lent by|on loan|courtesy|bequest|purchased?|acquired|photo(?:graph)?(?::| by)|scale 1)\b/i;
 
-const BYLINE =
-  /(?:^(?:by|par|von(?=$))|\b(?:written|edited|designed|drawn|built|painted|text) by|^(?:architects?|architekte?n?|architecte|artist|author|designer) ?:)(?:[\s:]+|$)(.*)/i;
-const ROLE_SUFFIX = /^(.+), (?:architects?|artist|designer|engineer|editor)\b/i;
+// Architect, artist, author and designer, in western European languages.
+const ROLE =
+  'ar(?:ch|k|qu)ite[ckt]?t(?:[aeio]?s?|e[nr]|in)|artist[ae]?|künstler(?:in)?|auth?or[ae]?|auteur|designer';
+const BYLINE = new RegExp(
+  `(?:^(?:by|par|von(?=$))|\\b(?:written|edited|designed|drawn|built|painted|text) by|^(?:${ROLE}) ?:)(?:[\\s:]+|$)(.*)`,
+  'i',
+);
+const ROLE_SUFFIX = new RegExp(`^(.+), (?:${ROLE}|engineer|editor)\\b`, 'i');
 const PRACTICE =
   /\S.* (?:architects|architekten|architectes|arkitekter|arquitectos|architetti|associates|partners)\.?$|^(?:atelier|studio) \S/i;
 const HONORIFIC =

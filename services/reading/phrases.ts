@@ -14,7 +14,7 @@ export const NAME_PARTICLES = new Set(
 );
 
 export const CONNECTIVES = new Set(
-  'a an and as at by for from in into of on or the to with'.split(' '),
+  'a an and as at by et for from in into of on or the to und with'.split(' '),
 );
 
 export const CAPTION_SEPARATOR = /, | (?:by|[—–·|]) /;
@@ -27,12 +27,15 @@ const ROMAN_NUMERAL_OR_INITIALS = /^(?:[IVX]+\W*|(?:\p{Lu}\.)+)$/u;
 const CLASSICAL_U = /(?<=[BCDFGHMNPST])V(?=[BCDGLMNPRST])/g;
 const WORD_START = /(?:^\p{L}['’]|^[^\p{L}\d]*|[-–/.])\p{L}/gu;
 
+export function isMinorWord(word: string): boolean {
+  const lowerCaseWord = word.toLowerCase();
+  return CONNECTIVES.has(lowerCaseWord) || NAME_PARTICLES.has(lowerCaseWord);
+}
+
 function convertWordCase(word: string, previousWord: string | undefined) {
   if (ROMAN_NUMERAL_OR_INITIALS.test(word)) return word;
   const lowerCaseWord = word.replace(CLASSICAL_U, 'U').toLowerCase();
-  const isMinor =
-    CONNECTIVES.has(lowerCaseWord) || NAME_PARTICLES.has(lowerCaseWord);
-  if (isMinor && previousWord && !previousWord.endsWith(':')) {
+  if (isMinorWord(word) && previousWord && !previousWord.endsWith(':')) {
     return lowerCaseWord;
   }
   return lowerCaseWord.replace(WORD_START, match => match.toUpperCase());

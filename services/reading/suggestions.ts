@@ -7,7 +7,7 @@ import type {Item} from '@/services/archive/records';
 import type {TextLine} from '@/services/capabilities/reading';
 
 import {findCredits, findPossibleNames} from './authors';
-import {sortIntoReadingOrder} from './layout';
+import {levelLines, sortIntoReadingOrder, type LevelLine} from './layout';
 import {tidyPhrases} from './phrases';
 import {listTitleLines} from './titleLines';
 import {rankTitles} from './titles';
@@ -33,12 +33,12 @@ export type Suggestions = {
   best: FieldValues;
 };
 
-function removeFigureNumber(line: TextLine): TextLine {
+function removeFigureNumber(line: LevelLine): LevelLine {
   return {...line, text: line.text.replace(FIGURE_NUMBER, '')};
 }
 
 /** `lines` is in reading order. */
-function findTitlesAndAuthors(lines: TextLine[]) {
+function findTitlesAndAuthors(lines: LevelLine[]) {
   const texts = lines.map(line => line.text);
   const credits = findCredits(texts);
   const creditedNames = credits.map(credit => credit.name);
@@ -62,7 +62,7 @@ export function suggestFields(
   recognizedLines: TextLine[],
   currentYear: number,
 ): Suggestions {
-  const lines = sortIntoReadingOrder(recognizedLines)
+  const lines = sortIntoReadingOrder(levelLines(recognizedLines))
     .map(({text, box}) => ({text: text.replace(/\s+/g, ' ').trim(), box}))
     .filter(({text}) => /[\p{L}\p{N}]/u.test(text));
   const texts = lines.map(line => line.text);

@@ -1,9 +1,7 @@
 /** Reduces a page to the lines that could be part of a title. */
 
-import type {TextLine} from '@/services/capabilities/reading';
-
 import {BOILERPLATE, isNameShaped, type Credit} from './authors';
-import {estimateTypeSize} from './layout';
+import {estimateTypeSize, type LevelLine} from './layout';
 import {CAPTION_SEPARATOR, tidyPhrase} from './phrases';
 import {findLifeDates} from './years';
 
@@ -17,7 +15,7 @@ const TRAILING_DATE =
 const DATE_LINE =
   /^(?:built|completed|designed|opened|circa|ca?\.)(?: in)? \d/i;
 
-export type TitleLine = TextLine & {
+export type TitleLine = LevelLine & {
   typeSize: number;
   /** A date followed `text`, as in a label's "Town Hall, 1952". */
   isDated: boolean;
@@ -55,7 +53,7 @@ function excludeDisplayType(lines: TitleLine[]): TitleLine[] {
 
 /** `lines` is in reading order, and `credits` index into it. */
 export function listTitleLines(
-  lines: TextLine[],
+  lines: LevelLine[],
   credits: Credit[],
   likelyAuthor: string | undefined,
 ): TitleLine[] {

@@ -3,7 +3,7 @@
 import sortBy from 'lodash/sortBy';
 
 import {groupConsecutive, isDirectlyBelow} from './layout';
-import {CONNECTIVES, isAllCapitals, tidyPhrase} from './phrases';
+import {CONNECTIVES, isAllCapitals, isMinorWord, tidyPhrase} from './phrases';
 import type {TitleLine} from './titleLines';
 
 const MIN_TITLE_LENGTH = 4;
@@ -25,6 +25,7 @@ function isRunOn(upper: TitleLine, lower: TitleLine): boolean {
   const lastWord = upper.text.toLowerCase().split(' ').at(-1) ?? '';
   return (
     CONNECTIVES.has(lastWord) ||
+    [upper.text, lower.text].some(isMinorWord) ||
     /[&:-]$/.test(lastWord) ||
     /^(?:&|(?:and|for|in|of|or|to)\b)/i.test(lower.text)
   );
@@ -84,7 +85,7 @@ function listWordings(phrase: TitleLine[]): string[] {
   return isDated ? [...text.split(', ', 1), text] : [text];
 }
 
-/** The best phrase, its whole heading, its first line, then the other phrases. */
+/** The best phrase, its whole heading, its first clause, then the other phrases. */
 export function rankTitles(lines: TitleLine[]): string[] {
   const candidates = groupConsecutive(lines, isSameHeading)
     .map(heading => groupConsecutive(heading, isSamePhrase))
@@ -100,7 +101,7 @@ export function rankTitles(lines: TitleLine[]): string[] {
   return [
     ...listWordings(best.phrase),
     joinHeading(best.heading),
-    joinLines(firstClause),
+    ...joinLines(firstClause).split(': ', 1),
     ...others.flatMap(({phrase}) => listWordings(phrase)),
   ].filter(title => title.length <= MAX_TITLE_LENGTH);
 }

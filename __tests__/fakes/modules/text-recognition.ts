@@ -2,9 +2,6 @@ import {Platform} from 'react-native';
 
 import {readPrintedLines} from '../printedText';
 
-const visionText = {
-  recognizeLines: async (uri: string) =>
-    (await readPrintedLines(uri)).map(({text, box}) => ({text, ...box})),
-};
+const visionText = {recognizeLines: readPrintedLines};
 
 export default Platform.OS === 'ios' ? visionText : null;

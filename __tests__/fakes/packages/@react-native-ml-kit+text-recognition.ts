@@ -4,11 +4,10 @@ import {readPrintedLines} from '../printedText';
 
 async function recognize(uri: string) {
   if (Platform.OS === 'ios') throw new Error('ML Kit is not linked on iOS');
-  const blocks = (await readPrintedLines(uri)).map(({text, box}) => {
-    const {x: left, y: top, width, height} = box;
-    const frame = {left, top, width, height};
-    return {text, frame, lines: [{text, frame, elements: []}]};
-  });
+  const blocks = (await readPrintedLines(uri)).map(line => ({
+    ...line,
+    lines: [{...line, elements: []}],
+  }));
   return {text: blocks.map(block => block.text).join('\n'), blocks};
 }
 

@@ -22,6 +22,10 @@ const LABELS = {
     'Farnsworth House | Ludwig Mies van der Rohe | 1951',
   'Oslo Opera House / Architect: Snøhetta / 2008':
     'Oslo Opera House | Snøhetta | 2008',
+  'Casa Gilardi / Arquitecto: Luis Barragán / 1976':
+    'Casa Gilardi | Luis Barragán | 1976',
+  'Skogskapellet / Gunnar Asplund, arkitekt / 1920':
+    'Skogskapellet | Gunnar Asplund | 1920',
   'Herzog & de Meuron / Signal Box, Basel, 1994':
     'Signal Box | Herzog & de Meuron | 1994',
   'ROBIE HOUSE / Designed by Frank Lloyd Wright in 1909':
@@ -100,6 +104,27 @@ test('offers a title both with and without its subtitle', () => {
   ]);
 });
 
+test('offers the title before a printed colon', () => {
+  const {options} = suggestForRows([['Atmospheres: Surrounding Objects', 60]]);
+  expect(options.title).toContain('Atmospheres');
+});
+
+test.each(['FROM', 'UND', 'DELLA'])('a lone "%s" joins two lines', word => {
+  const {best} = suggestForRows([
+    ['SPACE', 80],
+    [word, 40],
+    ['FORM', 80],
+  ]);
+  expect(best.title).toBe(`Space ${word.toLowerCase()} Form`);
+});
+
+test.each([-10, 90, 180])('reads a page turned by %d degrees', degrees => {
+  const lines = layOutPage(TITLE_PAGE, (degrees * Math.PI) / 180);
+  expect(suggestFields(lines, CURRENT_YEAR)).toEqual(
+    suggestForRows(TITLE_PAGE),
+  );
+});
+
 test('keeps a year that belongs to the title', () => {
   const {best} = suggestForRows([['Modern Architecture since 1900', 60]]);
   expect(best.title).toBe('Modern Architecture since 1900');
@@ -158,6 +183,7 @@ test('for any lines, options are distinct and "Use all" takes only options', () 
       width: fc.nat(900),
       height: fc.nat(90),
     }),
+    angle: fc.double({min: -Math.PI, max: Math.PI, noNaN: true}),
   });
   fc.assert(
     fc.property(fc.array(line), lines => {

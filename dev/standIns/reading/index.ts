@@ -4,6 +4,7 @@ import {createWorker, OEM} from 'tesseract.js';
 
 import type {ReadingCapabilities} from '@/services/capabilities/reading';
 
+import {createCanvasContext} from '../media/drawJpeg';
 import {readBlob} from '../storage/blobs';
 import {recognizePage} from './recognizePage';
 
@@ -21,23 +22,25 @@ const getWorker = once(() =>
   }),
 );
 
-async function resizeBitmap(bitmap: ImageBitmap, edge: number) {
+function renderBitmap(bitmap: ImageBitmap, edge: number, isInverted: boolean) {
   const scale = edge / Math.max(bitmap.width, bitmap.height);
-  const resized = await createImageBitmap(bitmap, {
-    resizeWidth: Math.ceil(bitmap.width * scale),
-    resizeQuality: 'high',
-  });
-  const canvas = new OffscreenCanvas(resized.width, resized.height);
-  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(resized);
-  return {image: await canvas.convertToBlob(), scale};
+  const width = Math.ceil(bitmap.width * scale);
+  const height = Math.ceil(bitmap.height * scale);
+  const context = createCanvasContext({width, height});
+  context.imageSmoothingQuality = 'high';
+  if (isInverted) context.filter = 'invert(1)';
+  context.drawImage(bitmap, 0, 0, width, height);
+  return context.canvas.convertToBlob();
 }
 
 async function recognizeFile(uri: string) {
   const bitmap = await createImageBitmap(await readBlob(uri));
   try {
-    return await recognizePage(await getWorker(), edge =>
-      resizeBitmap(bitmap, edge),
-    );
+    return await recognizePage(await getWorker(), {
+      width: bitmap.width,
+      height: bitmap.height,
+      render: (edge, isInverted) => renderBitmap(bitmap, edge, isInverted),
+    });
   } finally {
     bitmap.close();
   }

@@ -1,119 +1,129 @@
 /**
- * Tesseract is built for flat scans, and the phones' recognisers for photos.
- * Several passes and a confidence filter bring its results closer to theirs.
+ * Tesseract is built for level scans of dark text, and the phones' recognisers
+ * for photos. Levelling, inverting and several passes bring it closer to them.
  */
 
-import dropRightWhile from 'lodash/dropRightWhile';
-import dropWhile from 'lodash/dropWhile';
-import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
-import type {ImageLike, Line, Word, Worker} from 'tesseract.js';
+import type {ImageLike, Worker} from 'tesseract.js';
 
-import type {Rect} from '@/services/capabilities/media';
+import type {Size} from '@/services/capabilities/media';
 import type {TextLine} from '@/services/capabilities/reading';
+import {estimatePageAngle, rotatePoint} from '@/services/reading/layout';
+
+import {
+  CLEAN_CONFIDENCE,
+  isLegible,
+  joinFragments,
+  scoreLine,
+  selectBestLines,
+  type ScoredLine,
+} from './scoreLines';
 
 const SPARSE_TEXT = '11';
 const PAGE_LAYOUT = '3';
 const GLOBAL_THRESHOLD = '0';
 const LOCAL_THRESHOLD = '2';
 
-const PASSES = [
+const PROBE_PASS = {
+  edge: 800,
+  layout: SPARSE_TEXT,
+  threshold: LOCAL_THRESHOLD,
+  factor: 0.2,
+};
+
+const MAIN_PASS = {...PROBE_PASS, edge: 1400};
+const EXTRA_PASSES = [
   {edge: 1400, layout: SPARSE_TEXT, threshold: GLOBAL_THRESHOLD, factor: 0.34},
-  {edge: 1400, layout: SPARSE_TEXT, threshold: LOCAL_THRESHOLD, factor: 0.34},
   {edge: 1400, layout: PAGE_LAYOUT, threshold: LOCAL_THRESHOLD, factor: 0.34},
   {edge: 800, layout: SPARSE_TEXT, threshold: GLOBAL_THRESHOLD, factor: 0.2},
-  {edge: 800, layout: SPARSE_TEXT, threshold: LOCAL_THRESHOLD, factor: 0.2},
+  PROBE_PASS,
 ];
 
-const CLEAN_CONFIDENCE = 80;
-const MIN_CONFIDENCE = 40;
-const MIN_LONG_WORD_LENGTH = 5;
+// In radians. Rotating blurs, and Tesseract follows a slighter tilt itself.
+const MIN_CORRECTED_ANGLE = 0.015;
 
-/** Returns the image resized to a longer edge of `edge`, and the scale used. */
-export type ImageResizer = (
-  edge: number,
-) => Promise<{image: ImageLike; scale: number}>;
+export type PageImage = Size & {
+  /** The image with a longer edge of `edge`. */
+  render: (edge: number, isInverted: boolean) => Promise<ImageLike>;
+};
 
-type ScoredLine = TextLine & {confidence: number; score: number};
+type Correction = {angle: number; isInverted: boolean};
 
-const countCharacters = (text: string) =>
-  text.replace(/[^\p{L}\d]/gu, '').length;
+async function runPass(
+  worker: Worker,
+  page: PageImage,
+  {edge, layout, threshold, factor}: typeof PROBE_PASS,
+  {angle, isInverted}: Correction,
+): Promise<ScoredLine[]> {
+  const parameters: Record<string, string> = {
+    tessedit_pageseg_mode: layout,
+    thresholding_method: threshold,
+    thresholding_kfactor: String(factor),
+    user_defined_dpi: '200',
+    // Otherwise its diagnostics go to the console as errors.
+    debug_file: '/dev/null',
+  };
+  await worker.setParameters(parameters);
+  const {data} = await worker.recognize(
+    await page.render(edge, isInverted),
+    {rotateRadians: -angle},
+    {blocks: true},
+  );
+  const scale = edge / Math.max(page.width, page.height);
+  const lines = (data.blocks ?? [])
+    .flatMap(block => block.paragraphs)
+    .flatMap(paragraph => paragraph.lines)
+    .flatMap(line => scoreLine(line, scale));
+  return joinFragments(lines);
+}
 
-/** Borders and page edges are read as single characters beside a line. */
-function isStrayMark({text, confidence}: Word): boolean {
-  if (/^[|.]+$/.test(text)) return true;
-  const isInitial = /^[A-Z]\.$/.test(text);
+function isClean(lines: ScoredLine[]): boolean {
   return (
-    countCharacters(text) < 2 && !isInitial && confidence < CLEAN_CONFIDENCE
+    lines.length > 0 && lines.every(line => line.confidence >= CLEAN_CONFIDENCE)
   );
 }
 
-function scoreLine(line: Line, scale: number): ScoredLine[] {
-  const words = dropRightWhile(dropWhile(line.words, isStrayMark), isStrayMark);
-  const text = words.map(word => word.text).join(' ');
-  if (countCharacters(text) === 0) return [];
-  const score = sumBy(
-    words,
-    word => countCharacters(word.text) * word.confidence,
-  );
-  const x = Math.min(...words.map(word => word.bbox.x0)) / scale;
-  const y = Math.min(...words.map(word => word.bbox.y0)) / scale;
-  const width = Math.max(...words.map(word => word.bbox.x1)) / scale - x;
-  const height = Math.max(...words.map(word => word.bbox.y1)) / scale - y;
-  const confidence = score / countCharacters(text);
-  return [{text, box: {x, y, width, height}, confidence, score}];
+/** Reads a small copy and its negative, and follows the more legible one. */
+async function findCorrection(
+  worker: Worker,
+  page: PageImage,
+): Promise<Correction> {
+  const runProbe = async (isInverted: boolean) =>
+    (await runPass(worker, page, PROBE_PASS, {angle: 0, isInverted})).filter(
+      isLegible,
+    );
+  const positiveLines = await runProbe(false);
+  const negativeLines = await runProbe(true);
+  const isInverted =
+    sumBy(negativeLines, 'score') > sumBy(positiveLines, 'score');
+  const angle = estimatePageAngle(isInverted ? negativeLines : positiveLines);
+  return {angle: Math.abs(angle) < MIN_CORRECTED_ANGLE ? 0 : angle, isInverted};
 }
 
-/** Textures and ornaments are read as short words with a middling confidence. */
-function isNoise({text, confidence}: ScoredLine): boolean {
-  const longestWordLength = Math.max(...text.split(' ').map(countCharacters));
-  if (longestWordLength < 2) return true;
-  return longestWordLength < MIN_LONG_WORD_LENGTH
-    ? confidence < CLEAN_CONFIDENCE
-    : confidence < MIN_CONFIDENCE;
-}
-
-function isSameLine(a: Rect, b: Rect): boolean {
-  const sharedWidth =
-    Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
-  const sharedHeight =
-    Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
-  return sharedWidth > 0 && sharedHeight > Math.min(a.height, b.height) / 2;
-}
-
-function selectBestLines(candidates: ScoredLine[]): TextLine[] {
-  const selected: TextLine[] = [];
-  for (const {text, box} of sortBy(candidates, line => -line.score)) {
-    if (!selected.some(line => isSameLine(line.box, box))) {
-      selected.push({text, box});
-    }
-  }
-  return selected;
+/** Tesseract rotated the image about its centre. */
+function toSourceLine(
+  {text, box}: ScoredLine,
+  page: Size,
+  angle: number,
+): TextLine {
+  const centerX = page.width / 2;
+  const centerY = page.height / 2;
+  const {x, y} = rotatePoint({x: box.x - centerX, y: box.y - centerY}, angle);
+  return {text, box: {...box, x: x + centerX, y: y + centerY}, angle};
 }
 
 export async function recognizePage(
   worker: Worker,
-  resizeImage: ImageResizer,
+  page: PageImage,
 ): Promise<TextLine[]> {
-  const candidates: ScoredLine[] = [];
-  for (const {edge, layout, threshold, factor} of PASSES) {
-    const {image, scale} = await resizeImage(edge);
-    const parameters: Record<string, string> = {
-      tessedit_pageseg_mode: layout,
-      thresholding_method: threshold,
-      thresholding_kfactor: String(factor),
-      user_defined_dpi: '200',
-      // Otherwise its diagnostics go to the console as errors.
-      debug_file: '/dev/null',
-    };
-    await worker.setParameters(parameters);
-    const {data} = await worker.recognize(image, {}, {blocks: true});
-    const lines = (data.blocks ?? [])
-      .flatMap(block => block.paragraphs)
-      .flatMap(paragraph => paragraph.lines);
-    candidates.push(...lines.flatMap(line => scoreLine(line, scale)));
-    const isClean = lines.every(line => line.confidence >= CLEAN_CONFIDENCE);
-    if (lines.length > 0 && isClean) break;
+  const correction = await findCorrection(worker, page);
+  const candidates = await runPass(worker, page, MAIN_PASS, correction);
+  if (!isClean(candidates)) {
+    for (const pass of EXTRA_PASSES) {
+      candidates.push(...(await runPass(worker, page, pass, correction)));
+    }
   }
-  return selectBestLines(candidates.filter(line => !isNoise(line)));
+  return selectBestLines(candidates).map(line =>
+    toSourceLine(line, page, correction.angle),
+  );
 }

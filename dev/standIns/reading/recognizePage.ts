@@ -40,7 +40,7 @@ const EXTRA_PASSES = [
 ];
 
 // In radians. Rotating blurs, and Tesseract follows a slighter tilt itself.
-const MIN_CORRECTED_ANGLE = 0.015;
+const MIN_CORRECTED_ANGLE = 0.02;
 
 export type PageImage = Size & {
   /** The image with a longer edge of `edge`. */
@@ -83,21 +83,27 @@ function isClean(lines: ScoredLine[]): boolean {
   );
 }
 
+function estimateTilt(lines: ScoredLine[]): number {
+  const angle = estimatePageAngle(lines.filter(isLegible));
+  return Math.abs(angle) < MIN_CORRECTED_ANGLE ? 0 : angle;
+}
+
 /** Reads a small copy and its negative, and follows the more legible one. */
 async function findCorrection(
   worker: Worker,
   page: PageImage,
 ): Promise<Correction> {
-  const runProbe = async (isInverted: boolean) =>
-    (await runPass(worker, page, PROBE_PASS, {angle: 0, isInverted})).filter(
-      isLegible,
-    );
+  const runProbe = (isInverted: boolean) =>
+    runPass(worker, page, PROBE_PASS, {angle: 0, isInverted});
+  const sumScores = (lines: ScoredLine[]) =>
+    sumBy(lines.filter(isLegible), 'score');
   const positiveLines = await runProbe(false);
   const negativeLines = await runProbe(true);
-  const isInverted =
-    sumBy(negativeLines, 'score') > sumBy(positiveLines, 'score');
-  const angle = estimatePageAngle(isInverted ? negativeLines : positiveLines);
-  return {angle: Math.abs(angle) < MIN_CORRECTED_ANGLE ? 0 : angle, isInverted};
+  const isInverted = sumScores(negativeLines) > sumScores(positiveLines);
+  return {
+    angle: estimateTilt(isInverted ? negativeLines : positiveLines),
+    isInverted,
+  };
 }
 
 /** Tesseract rotated the image about its centre. */
@@ -117,7 +123,13 @@ export async function recognizePage(
   page: PageImage,
 ): Promise<TextLine[]> {
   const correction = await findCorrection(worker, page);
-  const candidates = await runPass(worker, page, MAIN_PASS, correction);
+  let candidates = await runPass(worker, page, MAIN_PASS, correction);
+  // The probe misses the tilt of text that is too small for it to read.
+  const remainingTilt = estimateTilt(candidates);
+  if (remainingTilt !== 0) {
+    correction.angle += remainingTilt;
+    candidates = await runPass(worker, page, MAIN_PASS, correction);
+  }
   if (!isClean(candidates)) {
     for (const pass of EXTRA_PASSES) {
       candidates.push(...(await runPass(worker, page, pass, correction)));

@@ -32,6 +32,19 @@ function isStrayMark({text, confidence}: Word): boolean {
   );
 }
 
+/**
+ * The median slope between letters half a line apart. Tesseract's own baseline
+ * stays level on a page of few lines.
+ */
+function estimateAngle(words: Word[]): number {
+  const boxes = words.flatMap(word => word.symbols).map(({bbox}) => bbox);
+  const angles = boxes.flatMap((left, index) => {
+    const right = boxes[index + Math.ceil(boxes.length / 2)];
+    return right ? Math.atan2(right.y1 - left.y1, right.x0 - left.x0) : [];
+  });
+  return sortBy(angles)[Math.floor(angles.length / 2)] ?? 0;
+}
+
 /** `scale` is the size of the recognised image relative to the source. */
 export function scoreLine(line: Line, scale: number): ScoredLine[] {
   const words = dropRightWhile(dropWhile(line.words, isStrayMark), isStrayMark);
@@ -45,8 +58,7 @@ export function scoreLine(line: Line, scale: number): ScoredLine[] {
   const y = Math.min(...words.map(word => word.bbox.y0)) / scale;
   const width = Math.max(...words.map(word => word.bbox.x1)) / scale - x;
   const height = Math.max(...words.map(word => word.bbox.y1)) / scale - y;
-  const {x0, y0, x1, y1} = line.baseline;
-  const angle = Math.atan2(y1 - y0, x1 - x0);
+  const angle = estimateAngle(words);
   const confidence = score / countCharacters(text);
   return [{text, box: {x, y, width, height}, angle, confidence, score}];
 }

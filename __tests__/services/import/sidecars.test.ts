@@ -54,6 +54,25 @@ test.each([
   ]);
 });
 
+test.each([
+  ['two sidecars', {'b/1.xmp': SIDECAR}],
+  ['one sidecar', {}],
+])(
+  'two photos of one name with %s are not guessed at',
+  async (_name, extraFiles) => {
+    const paths = writeTestFiles({
+      'a/1.jpg': await createMarkerJpeg(1),
+      'a/1.xmp': EMBEDDED_XMP,
+      'b/1.jpg': await createMarkerJpeg(2),
+      ...extraFiles,
+    });
+    const {outcomes} = await runTestImport(await openTestServices(), paths);
+    const reason = expect.stringContaining('same name');
+    const expected = {name: '1.jpg', status: 'failed', reason};
+    expect(outcomes).toEqual([expected, expected]);
+  },
+);
+
 test('a sidecar without its photo is skipped by name', async () => {
   const paths = writeTestFiles({'b.xmp': SIDECAR});
   const {outcomes} = await runTestImport(await openTestServices(), paths);

@@ -29,6 +29,9 @@ export async function prepareEntry(
   if (isSidecar(entry.source)) {
     return {name, status: 'skipped', reason: REASONS.unpairedSidecar};
   }
+  if (entry.isAmbiguous) {
+    return {name, status: 'failed', reason: REASONS.ambiguousSidecar};
+  }
   try {
     const file = await inspectFile(services, entry, staging);
     const fields = {

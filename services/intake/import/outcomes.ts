@@ -10,6 +10,8 @@ export const REASONS = {
   unpairedSidecar: 'A sidecar without its photo. Choose both together',
   malformedSidecar:
     'Its .xmp sidecar is not readable XMP in UTF-8. Save it again, or import the photo without it',
+  ambiguousSidecar:
+    'Files from several folders have the same name, so its sidecar is not known. Import one folder at a time',
   empty: 'The file is empty',
   unsupported: 'Not a JPEG, HEIC, PNG, WebP, AVIF, GIF, TIFF, MOV or MP4',
   malformed: 'The file is damaged or incomplete',

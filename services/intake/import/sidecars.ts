@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 
 import type {ImportSource, IncomingFile} from '@/services/capabilities/imports';
@@ -5,11 +6,17 @@ import type {FileStore} from '@/services/capabilities/storage';
 import type {MetadataFields} from '@/services/metadata/read/fields';
 import {MAX_XMP_BYTES, parseXmp} from '@/services/metadata/read/xmp';
 import {UserFacingError} from '@/utils/errors';
+import {removeExtension} from '@/utils/fileNames';
 import {getExtension} from '@/utils/uri';
 
 import {REASONS} from './outcomes';
 
-export type ImportEntry = {source: ImportSource; sidecar?: IncomingFile};
+export type ImportEntry = {
+  source: ImportSource;
+  sidecar?: IncomingFile;
+  /** Files of one name came from several directories, so the pairing is unknown. */
+  isAmbiguous?: boolean;
+};
 
 export function isSidecar(source: ImportSource): source is IncomingFile {
   return 'uri' in source && getExtension(source.name) === 'xmp';
@@ -26,17 +33,20 @@ function toNameKey(name: string): string {
  */
 export function pairSidecars(sources: ImportSource[]): ImportEntry[] {
   const [sidecars, mediaSources] = partition(sources, isSidecar);
-  const sidecarsByName = new Map(
-    sidecars.map(sidecar => [toNameKey(sidecar.name), sidecar]),
-  );
+  const getKey = (source: ImportSource) => toNameKey(source.name);
+  const sidecarsByName = new Map(Object.entries(groupBy(sidecars, getKey)));
+  const mediaByName = groupBy(mediaSources, getKey);
+  const pairedSidecars = new Set<IncomingFile>();
   const entries = mediaSources.map((source): ImportEntry => {
-    const name = toNameKey(source.name);
-    const sidecar =
+    const name = getKey(source);
+    const matches =
       sidecarsByName.get(`${name}.xmp`) ??
-      sidecarsByName.get(name.replace(/\.\w+$/, '.xmp'));
-    return {source, sidecar};
+      sidecarsByName.get(`${removeExtension(name)}.xmp`);
+    if (!matches) return {source};
+    matches.forEach(sidecar => pairedSidecars.add(sidecar));
+    const isAmbiguous = matches.length > 1 || mediaByName[name]?.length !== 1;
+    return {source, sidecar: matches[0], isAmbiguous};
   });
-  const pairedSidecars = new Set(entries.map(entry => entry.sidecar));
   const unpairedSidecars = sidecars.filter(file => !pairedSidecars.has(file));
   return [...entries, ...unpairedSidecars.map(source => ({source}))];
 }

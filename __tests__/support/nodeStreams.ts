@@ -8,8 +8,8 @@ import {toPath} from './nodeFiles';
 
 const CHUNK_BYTES = 1024 * 1024;
 
-// Only chunks are copied off the thread: Node pays a hand-over for each call,
-// where the native module pays one for the whole plan.
+// Every write is off the thread, as the native module's are. A synchronous one
+// would wait for the other writes to the same file.
 const read = promisify(fs.read);
 const write = promisify(fs.write);
 
@@ -47,11 +47,8 @@ export const nodeStreams: FileStreams = {
     try {
       let end = position;
       for (const part of parts) {
-        if ('buffer' in part) {
-          end += fs.writeSync(output, part, 0, part.length, end);
-          continue;
-        }
-        for await (const chunk of readChunks(sourceUri, part)) {
+        const chunks = 'buffer' in part ? [part] : readChunks(sourceUri, part);
+        for await (const chunk of chunks) {
           await write(output, chunk, 0, chunk.length, end);
           end += chunk.length;
         }

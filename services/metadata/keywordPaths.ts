@@ -62,8 +62,11 @@ export function formatKeywordPaths(
           [ROOM_ROOT, getTermLabel(item.room)],
         ]
       : [listFilingLabels(item)];
+  // Other tools nest places, so under that root a separator starts a new level.
+  const isPlace = (tag: Tag) =>
+    placeTags.includes(tag) && !tag.value.includes(PATH_SEPARATOR);
   const tagPaths = item.tags.map(tag => [
-    placeTags.includes(tag) ? PLACE_ROOT : TAG_ROOTS[tag.facet],
+    isPlace(tag) ? PLACE_ROOT : TAG_ROOTS[tag.facet],
     getTagLabel(tag),
   ]);
   return [...filingPaths, ...tagPaths]
@@ -95,8 +98,7 @@ function parseFilingPath(labels: string[]): Partial<Filing> | null {
 /** A label that is not in the vocabulary is kept as a keyword. */
 function parseTagPath(labels: string[]): Tag {
   const facet = TAG_FACETS.find(name => TAG_ROOTS[name] === labels[0]);
-  const hasRoot = facet !== undefined || labels[0] === PLACE_ROOT;
-  const label = labels.slice(hasRoot ? 1 : -1).join(PATH_SEPARATOR);
+  const label = labels.slice(facet ? 1 : -1).join(PATH_SEPARATOR);
   if (facet && facet !== 'keyword') {
     const value = findTermId(listTerms(facet), label);
     if (value !== null) return {facet, value};

@@ -1,6 +1,8 @@
 import path from 'node:path';
 
 import {updateItems} from '@/services/archive/items';
+import {insertRecord} from '@/services/archive/recordEdits';
+import {getSettings} from '@/services/archive/settingsRecord';
 import {fetchPlaceName} from '@/services/places/placeNames';
 
 import {
@@ -94,6 +96,14 @@ describe('with location off, a keyword is withheld', () => {
       expect((await shareAndRead(item)).keywords).toEqual(['dusk']);
     },
   );
+
+  test('if the Place field that holds it is switched off', async () => {
+    const {archive} = services;
+    const settings = await getSettings(archive.db);
+    await insertRecord(archive, {...settings, enabledFields: ['keywords']});
+    const item = await addTestItem({}, ['Porto bridges', 'dusk']);
+    expect((await shareAndRead(item)).keywords).toEqual(['dusk']);
+  });
 
   test('if it is the place name of another item', async () => {
     await addTestItem({placeName: 'Bath, United Kingdom'});

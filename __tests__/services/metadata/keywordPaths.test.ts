@@ -40,7 +40,10 @@ test('parsing inverts formatting for any filing and tags', () => {
     fc.array(arbitraryTag),
     (termId, room, tags) => {
       const item = {...toFiling(termId, room), tags};
-      expect(parseKeywordPaths(formatKeywordPaths(item))).toEqual(item);
+      const placeTags = tags.filter(({facet}) => facet === 'keyword').slice(1);
+      expect(parseKeywordPaths(formatKeywordPaths(item, placeTags))).toEqual(
+        item,
+      );
     },
   );
   fc.assert(property, {seed: 5, numRuns: 500});
@@ -53,6 +56,11 @@ test.each([
 ])('formats %s with room %s as %j', (termId, room, expected) => {
   const item = {...toFiling(termId, room), tags: []};
   expect(formatKeywordPaths(item)).toEqual(expected);
+});
+
+test('a place hierarchy that another tool added gives its last label', () => {
+  const {tags} = parseKeywordPaths(['Places|Portugal|Porto']);
+  expect(tags).toEqual([{facet: 'keyword', value: 'Porto'}]);
 });
 
 test('keeps a label from a newer vocabulary as a keyword', () => {

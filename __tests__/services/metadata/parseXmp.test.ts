@@ -45,6 +45,16 @@ test('a property is found under any namespace prefix', () => {
   expect(parseXmp(xmp).rating).toBe(4);
 });
 
+test('develop settings beside a property do not hide it', () => {
+  const {rating} = parseProperties({
+    'xmlns:crs': 'http://ns.adobe.com/camera-raw-settings/1.0/',
+    'crs:Exposure2012': '+0.30',
+    'xmp:Rating': '4',
+    'crs:Contrast2012': '',
+  });
+  expect(rating).toBe(4);
+});
+
 test('a translated title gives its default language', () => {
   const {title} = parseElements(`<dc:title><rdf:Alt>
     <rdf:li xml:lang="fi">Kunnantalo</rdf:li>
@@ -63,6 +73,10 @@ test.each([
   ['AOCircaDateCreated', '447 BC', -447],
   ['AOCircaDateCreated', 'circa 126', 126],
   ['AOCircaDateCreated', '12th century', undefined],
+  ['AOCircaDateCreated', '19. Jahrhundert', undefined],
+  ['AOCircaDateCreated', '12 May 1952', 1952],
+  ['AOCircaDateCreated', 'c. 2560 BCE', -2560],
+  ['AODateCreated', '0000:00:00', undefined],
 ])('the artwork’s %s %s is the year %s', (name, text, expected) => {
   const {artworkYear} = parseElements(`<Iptc4xmpExt:ArtworkOrObject>
     <rdf:Bag><rdf:li Iptc4xmpExt:${name}="${text}"/></rdf:Bag>

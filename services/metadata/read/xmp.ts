@@ -39,10 +39,12 @@ function parseDegrees(text: string | undefined): number {
     : Number(text);
 }
 
-/** "1952", "1952-06-01", "c. 1952" or "447 BC". "12th century" is no year. */
+/** "1952-06-01", "12 May 1952", "c. 126" or "447 BC". A century is no year. */
 function parseYear(text = ''): number | undefined {
   const [, digits, era] =
-    /^(?:c\w{0,4}\.? ?)?(\d{1,5})\b( BC)?/i.exec(text) ?? [];
+    /\b([1-9]\d{3,4})\b( BC)?/i.exec(text) ??
+    /^(?:c\w{0,4}\.? ?)?([1-9]\d{0,2})(?:( BC)|$|-| AD| CE\b)/i.exec(text) ??
+    [];
   if (!digits) return undefined;
   return era ? -Number(digits) : Number(digits);
 }

@@ -28,6 +28,9 @@ const PREFIXES = new Map<string | null, string>(
 const ARTWORK: XmpName = 'Iptc4xmpExt:ArtworkOrObject';
 const LOCATION = /^Iptc4xmpExt:Location(?:Created|Shown)$/;
 
+// Lightroom writes about a hundred, which take a quarter of the parser's time.
+const DEVELOP_SETTINGS = /\scrs:\w+="[^"<]*"/g;
+
 function getName(node: Element | Attr): string | undefined {
   const prefix = PREFIXES.get(node.namespaceURI);
   return prefix && `${prefix}:${node.localName}`;
@@ -85,7 +88,9 @@ function collectProperties(
 /** Throws unless `text` is XML with an `rdf:RDF` element. */
 export function parseXmpProperties(text: string): XmpProperties {
   // Writers pad a packet with spaces or null bytes.
-  const xml = text.slice(text.indexOf('<'), text.lastIndexOf('>') + 1);
+  const xml = text
+    .slice(text.indexOf('<'), text.lastIndexOf('>') + 1)
+    .replace(DEVELOP_SETTINGS, '');
   // The parser recovers from a bare "&", and still throws on a fatal error.
   const parser = new DOMParser({locator: false, onError: () => undefined});
   const root = parser

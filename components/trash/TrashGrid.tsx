@@ -7,13 +7,14 @@ import AppText from '@/components/common/AppText';
 import {TRASH_RETENTION_DAYS} from '@/constants/limits';
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import {useIsTablet} from '@/hooks/useIsTablet';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import {listTrashedItems} from '@/services/archive/trash';
 import {formatCount} from '@/utils/format';
 
 import TrashCell from './TrashCell';
 
-const PHONE_COLUMN_COUNT = 3;
-const TABLET_COLUMN_COUNT = 6;
+const NARROW_COLUMN_COUNT = 3;
+const WIDE_COLUMN_COUNT = 6;
 // A multiple of both column counts, so that no row spans two pages.
 const PAGE_SIZE = 60;
 
@@ -22,7 +23,10 @@ type RowProps = SelectionProps & {firstIndex: number; columnCount: number};
 type Props = SelectionProps & {itemCount: number};
 
 export default function TrashGrid({itemCount, ...selection}: Props) {
-  const columnCount = useIsTablet() ? TABLET_COLUMN_COUNT : PHONE_COLUMN_COUNT;
+  const isTablet = useIsTablet();
+  const {isLandscape} = useWindowShape();
+  const columnCount =
+    isTablet || isLandscape ? WIDE_COLUMN_COUNT : NARROW_COLUMN_COUNT;
   const firstIndexes = useMemo(
     () => range(0, itemCount, columnCount),
     [itemCount, columnCount],

@@ -10,12 +10,18 @@ import {recognizePage} from './recognizePage';
 
 const VENDOR_URL = `${location.origin}/__dev/vendor`;
 
+// Leptonica prints harmless diagnostics as errors. A real failure rejects instead.
+const WORKER_SCRIPT = `console.error = console.debug; importScripts("${VENDOR_URL}/worker.min.js");`;
+
 // The worker's parameters are shared, so it reads one image at a time.
 const enqueueRecognition = pLimit(1);
 
 const getWorker = once(() =>
   createWorker('eng', OEM.LSTM_ONLY, {
-    workerPath: `${VENDOR_URL}/worker.min.js`,
+    workerPath: URL.createObjectURL(
+      new Blob([WORKER_SCRIPT], {type: 'text/javascript'}),
+    ),
+    workerBlobURL: false,
     corePath: `${VENDOR_URL}/tesseract-core-simd-lstm.wasm.js`,
     langPath: VENDOR_URL,
     cacheMethod: 'none',

@@ -19,7 +19,6 @@ import {
   pauseNextPhoto,
   setAppState,
   startRecording,
-  waitUntilDeveloped,
 } from '../support/cameraScreen';
 import {pressButton, renderPhoneApp} from '../support/renderPhoneApp';
 
@@ -94,7 +93,6 @@ test('Adjust draws its preview, with the camera stopped beneath it', async () =>
     await pressButton(name);
   expect(await screen.findByLabelText('Preview')).toBeOnTheScreen();
   await expectRunningHardware(0);
-  await waitUntilDeveloped();
 });
 
 test('a tap just after a run ends takes a shot, while the last one is still saving', async () => {
@@ -110,7 +108,6 @@ test('a tap just after a run ends takes a shot, while the last one is still savi
   await closeCamera();
 
   expect(await listMediaNames('originals')).toHaveLength(initialCount + 2);
-  await waitUntilDeveloped();
 });
 
 test.each([

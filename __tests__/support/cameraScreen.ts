@@ -7,7 +7,6 @@ import {mountedCameras} from '../fakes/packages/expo-camera';
 import {countWatchers} from '../fakes/packages/expo-location';
 import {motionListeners} from '../fakes/packages/expo-sensors';
 import {permissionStatuses, sandboxFiles} from '../fakes/phoneState';
-
 import {pressButton, renderPhoneApp} from './renderPhoneApp';
 
 const appStateListeners = new Set<(state: string) => void>();
@@ -60,14 +59,6 @@ export async function startRecording() {
 
 export const listMediaNames = directory =>
   sandboxFiles.listNames(`${sandboxFiles.documentUri}/${directory}`);
-
-/** Otherwise the queue may still be writing when the sandbox is removed. */
-export async function waitUntilDeveloped() {
-  const {length} = await listMediaNames('originals');
-  await waitFor(async () =>
-    expect(await listMediaNames('thumbnails')).toHaveLength(length),
-  );
-}
 
 export const findButton = name => screen.findByRole('button', {name});
 

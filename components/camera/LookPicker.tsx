@@ -1,9 +1,9 @@
 import {ScrollView} from 'react-native';
 
 import {getLook, LOOKS} from '@/constants/looks';
+import {useFontScale} from '@/hooks/useFontScale';
 
 import TextOption from './TextOption';
-import {useFontScale} from '@/hooks/useFontScale';
 
 type Props = {
   look: string | null;
@@ -13,7 +13,7 @@ type Props = {
 
 export default function LookPicker({look, onChange, isVertical}: Props) {
   // Larger text overflows the row, which leaves no spare width between looks.
-  const gap = useFontScale() > 1 ? 'gap-x-3' : '';
+  const spacing = useFontScale() > 1 ? 'gap-x-3 px-3.5' : '';
 
   return (
     <ScrollView
@@ -22,7 +22,7 @@ export default function LookPicker({look, onChange, isVertical}: Props) {
       horizontal={!isVertical}
       showsHorizontalScrollIndicator={false}
       className="grow-0"
-      contentContainerClassName={`grow justify-between min-[360px]:px-3.5 ${gap}`}
+      contentContainerClassName={`grow justify-between min-[360px]:px-3.5 ${spacing}`}
     >
       {LOOKS.map(option => (
         <TextOption

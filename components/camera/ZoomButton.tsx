@@ -13,7 +13,7 @@ export default function ZoomButton() {
       onPress={cycleZoom}
       className="h-12 w-12 items-center justify-center rounded-full bg-stone active:opacity-60"
     >
-      <AppText variant="mono" tone="white" maxFontSizeMultiplier={1.4}>
+      <AppText variant="mono" tone="white">
         {`${round(zoom, 1)}×`}
       </AppText>
     </Pressable>

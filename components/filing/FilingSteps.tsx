@@ -7,6 +7,7 @@ import ChipGroup from '@/components/common/ChipGroup';
 import {getTermLabel, ITEM_TYPES, type ItemType} from '@/constants/vocabulary';
 import {useItemEditor} from '@/hooks/item/useItemEditor';
 import type {Item} from '@/services/archive/records';
+import BarTextScope from '@/components/common/BarTextScope';
 
 import CategoryButtons from './CategoryButtons';
 import DoubleTapGuard from './DoubleTapGuard';
@@ -42,16 +43,18 @@ export default function FilingSteps({item, onFiled}: Props) {
         </View>
       ) : (
         <View className="gap-2">
-          <ChipGroup>
-            {ITEM_TYPES.map(option => (
-              <Chip
-                key={option}
-                label={getTermLabel(option)}
-                selected={option === type}
-                onPress={() => selectType(option)}
-              />
-            ))}
-          </ChipGroup>
+          <BarTextScope>
+            <ChipGroup>
+              {ITEM_TYPES.map(option => (
+                <Chip
+                  key={option}
+                  label={getTermLabel(option)}
+                  selected={option === type}
+                  onPress={() => selectType(option)}
+                />
+              ))}
+            </ChipGroup>
+          </BarTextScope>
           <CategoryButtons type={type} onSelect={selectCategory} />
         </View>
       )}

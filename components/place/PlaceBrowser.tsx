@@ -38,7 +38,7 @@ export default function PlaceBrowser({
           onLayout={({nativeEvent: {layout}}) =>
             setMapSize({width: layout.width, height: layout.height})
           }
-          className={`ml-5 overflow-hidden rounded-card bg-paper ${isShort ? 'mt-2' : 'mt-4'} ${isLandscape ? 'mb-2 flex-[1.8]' : 'mb-1 mr-5 flex-[1.5]'}`}
+          className={`ml-5 overflow-hidden rounded-card bg-paper ${isShort ? 'mt-2' : 'mt-4'} ${isLandscape ? 'mb-5 flex-[1.8]' : 'mb-1 mr-5 flex-[1.5]'}`}
         >
           {overview && mapSize && (
             <PlaceMap

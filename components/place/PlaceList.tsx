@@ -7,6 +7,7 @@ import {openCollection} from '@/hooks/browse/openCollection';
 import type {GeoBounds} from '@/services/archive/itemQuery';
 import type {PlaceCounts} from '@/services/places/placeCounts';
 import {formatCount} from '@/utils/format';
+import SafeView from '@/components/common/SafeView';
 
 import PlaceRow from './PlaceRow';
 
@@ -50,13 +51,15 @@ export default function PlaceList({counts, header, onShowOnMap}: Props) {
         </View>
       }
       ListFooterComponent={
-        unnamedCount > 0 ? (
-          <AppText variant="note" tone="soft" className="px-5 py-4">
-            No place name yet for {formatCount(unnamedCount, 'reference')} on
-            the map. Names are looked up when this device is online, or you can
-            type your own.
-          </AppText>
-        ) : null
+        <SafeView edges={['bottom']}>
+          {unnamedCount > 0 && (
+            <AppText variant="note" tone="soft" className="px-5 py-4">
+              No place name yet for {formatCount(unnamedCount, 'reference')} on
+              the map. Names are looked up when this device is online, or you
+              can type your own.
+            </AppText>
+          )}
+        </SafeView>
       }
     />
   );

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {Keyboard, useWindowDimensions, View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 
 import NoMatches from '@/components/browse/NoMatches';
 import AppText from '@/components/common/AppText';
@@ -7,6 +7,7 @@ import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import SafeView from '@/components/common/SafeView';
 import type {ProjectSummary} from '@/services/browse/projectSummaries';
+import {useWindowShape} from '@/hooks/useWindowShape';
 
 import ProjectCard from './ProjectCard';
 
@@ -26,7 +27,7 @@ export default function ProjectList({
   isFiltered,
   onNewProject,
 }: Props) {
-  const {width, fontScale} = useWindowDimensions();
+  const {scaledWidth} = useWindowShape();
   const buttonProps = {
     label: 'New project',
     icon: 'add',
@@ -48,12 +49,12 @@ export default function ProjectList({
   return (
     <FlashList
       data={projects}
-      numColumns={Math.ceil(width / fontScale / WINDOW_WIDTH_PER_COLUMN)}
+      numColumns={Math.ceil(scaledWidth / WINDOW_WIDTH_PER_COLUMN)}
       renderItem={({item}) => <ProjectCard project={item} />}
       keyExtractor={project => project.id}
       contentContainerStyle={CONTENT_STYLE}
       ListHeaderComponent={
-        <View className="min-h-[52px] flex-row flex-wrap items-center justify-between pl-1.5">
+        <View className="min-h-[52px] flex-row flex-wrap items-center justify-between py-1 pl-1.5">
           <AppText role="heading" variant="heading">
             Projects
           </AppText>

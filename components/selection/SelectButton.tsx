@@ -34,11 +34,7 @@ export default function SelectButton({
       onPress={isSelecting ? stopSelecting : startSelecting}
       className={`min-h-11 min-w-[70px] items-center justify-center rounded-full px-3 active:opacity-60 ${isSelecting ? 'bg-ink' : fillClassName}`}
     >
-      <AppText
-        variant="strong"
-        tone={isSelecting ? 'paper' : idleTone}
-        maxFontSizeMultiplier={1.3}
-      >
+      <AppText variant="strong" tone={isSelecting ? 'paper' : idleTone}>
         {isSelecting ? 'Done' : 'Select'}
       </AppText>
     </Pressable>

@@ -57,3 +57,15 @@ test('a tablet shows the fields beside the picture', async ({page}) => {
   const field = await getField(page, 'Jump to tag').boundingBox();
   expect(field.x).toBeGreaterThan(picture.x + picture.width);
 });
+
+test('Adjust reopens with the crop that Undo brought back', async ({page}) => {
+  await openFirstSampleItem(page);
+  await pressButtons(page, 'Adjust', '1:1', 'Save', 'Adjust', 'Revert', 'Undo');
+  await expect
+    .poll(() => readItemColumns(page, 'edits IS NOT NULL'))
+    .toEqual([[1]]);
+
+  await pressButtons(page, 'Adjust');
+
+  await expect(getButton(page, '1:1')).toHaveAttribute('aria-pressed', 'true');
+});

@@ -64,7 +64,7 @@ export default function AdjustEditor({item}: Props) {
               <StraightenSlider
                 value={edits.perspective}
                 onChange={value =>
-                  setEdits(current => setPerspective(source, current, value))
+                  setEdits(setPerspective(source, edits, value))
                 }
               />
               <CropControls source={source} edits={edits} onChange={setEdits} />

@@ -6,7 +6,7 @@ import {runAction, showToast} from '@/hooks/feedback';
 import {navigateBack} from '@/hooks/navigation';
 import {useJob} from '@/hooks/useJob';
 import {useServices} from '@/hooks/useServices';
-import type {Item} from '@/services/archive/records';
+import type {Edits, Item} from '@/services/archive/records';
 import {adjustItem} from '@/services/pictures/develop';
 import {
   hasAdjustments,
@@ -20,8 +20,11 @@ export function useAdjustments(item: Item) {
   const services = useServices();
   const navigation = useNavigation();
   const {progress, startJob} = useJob();
-  const [look, setLook] = useState(item.look);
-  const [edits, setEdits] = useState(item.edits ?? NO_EDITS);
+  // Not copied from `item`, which can be a stale cached one on the first render.
+  const [chosenLook, setLook] = useState<Item['look']>();
+  const [chosenEdits, setEdits] = useState<Edits>();
+  const look = chosenLook === undefined ? item.look : chosenLook;
+  const edits = chosenEdits ?? item.edits ?? NO_EDITS;
   const draft = {look, edits: normalizeEdits(edits)};
   const hasChanges = !isEqual(draft, {look: item.look, edits: item.edits});
 

@@ -9,8 +9,8 @@ import {
 } from './support/app';
 import {openCamera} from './support/camera';
 import {readItemColumns} from './support/database';
-import {expect, test} from './support/test';
 import {dragElement} from './support/drag';
+import {expect, test} from './support/test';
 
 const pollItems = (page, columns) =>
   expect.poll(() => readItemColumns(page, columns));

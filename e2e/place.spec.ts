@@ -11,11 +11,11 @@ import {
   setDevControl,
 } from './support/app';
 import {readItemColumns} from './support/database';
+import {dragElement} from './support/drag';
 import {getField} from './support/itemDetail';
+import {waitUntilStable} from './support/rendering';
 import {testStandInContract} from './support/standIns';
 import {expect, test} from './support/test';
-import {dragElement} from './support/drag';
-import {waitUntilStable} from './support/rendering';
 
 const getPins = (page: Page) => getButton(page, /^Pin,/);
 const openTab = (page: Page, name: string) =>

@@ -14,9 +14,9 @@ import {
   TABLET_VIEWPORT,
 } from './support/app';
 import {getField} from './support/itemDetail';
+import {waitUntilStable} from './support/rendering';
 import {SCREEN_TOURS} from './support/screenTours';
 import {expect, test} from './support/test';
-import {waitUntilStable} from './support/rendering';
 
 const {SCREENSHOTS_DIR} = process.env;
 

@@ -7,10 +7,10 @@ import {
 } from './support/app';
 import {openCamera} from './support/camera';
 import {readItemColumns} from './support/database';
-import {expect, test} from './support/test';
 import {startDrag} from './support/drag';
 import {getCentre, pinchAt} from './support/gridGestures';
 import {waitUntilStable} from './support/rendering';
+import {expect, test} from './support/test';
 
 test('choices are remembered after a restart', async ({page}) => {
   await openApp(page, '/capture');

@@ -1,7 +1,7 @@
 import Button from '@/components/common/Button';
-import {navigateBack} from '@/hooks/navigation';
-import ScreenHeader from '@/components/common/ScreenHeader';
 import DiscardDialog from '@/components/common/DiscardDialog';
+import ScreenHeader from '@/components/common/ScreenHeader';
+import {navigateBack} from '@/hooks/navigation';
 import {useDiscardPrompt} from '@/hooks/useDiscardPrompt';
 
 type Props = {

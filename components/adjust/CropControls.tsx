@@ -2,7 +2,9 @@ import {View} from 'react-native';
 
 import TextOption from '@/components/camera/TextOption';
 import Chip from '@/components/common/Chip';
+import IconButton from '@/components/common/IconButton';
 import {ASPECTS} from '@/constants/aspects';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import type {Edits} from '@/services/archive/records';
 import type {Size} from '@/services/capabilities/media';
 import {
@@ -10,8 +12,6 @@ import {
   rotateClockwise,
   setCropAspect,
 } from '@/services/pictures/edits';
-import {useWindowShape} from '@/hooks/useWindowShape';
-import IconButton from '@/components/common/IconButton';
 
 type Props = {source: Size; edits: Edits; onChange: (edits: Edits) => void};
 

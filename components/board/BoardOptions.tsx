@@ -1,10 +1,10 @@
 import {memo, useState} from 'react';
 import {View} from 'react-native';
 
-import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
 import Chip from '@/components/common/Chip';
 import ChipGroup from '@/components/common/ChipGroup';
+import FieldRow from '@/components/common/FieldRow';
 import SwitchRow from '@/components/common/SwitchRow';
 import TextField from '@/components/common/TextField';
 import {
@@ -12,8 +12,8 @@ import {
   BOARD_FORMATS,
   MAX_BOARD_TITLE_LENGTH,
 } from '@/constants/boardFormats';
-import type {BoardDesign} from '@/services/boards/boardDesign';
 import {DEFAULT_BOARD_TITLE} from '@/services/boards/boardDescription';
+import type {BoardDesign} from '@/services/boards/boardDesign';
 
 const COMMON_SWITCHES = [
   {field: 'showCaptions', label: 'Captions'},
@@ -37,10 +37,7 @@ function TitleRow({board, onChange}: Props) {
   // While typing, the saved title is a moment behind and would move the cursor.
   const [draft, setDraft] = useState<string | null>(null);
   return (
-    <View className="min-h-12 flex-row items-center gap-4">
-      <AppText tone="soft" className="min-w-16">
-        Title
-      </AppText>
+    <FieldRow label="Title">
       <TextField
         label="Title"
         placeholder={DEFAULT_BOARD_TITLE}
@@ -49,12 +46,14 @@ function TitleRow({board, onChange}: Props) {
         enterKeyHint="done"
         onChangeText={title => {
           setDraft(title);
-          onChange({title});
+          onChange({title: title.replace(/\s/g, ' ')});
         }}
         onBlur={() => setDraft(null)}
-        className="flex-1"
+        multiline
+        blurOnSubmit
+        className="px-0 py-3.5 leading-[21px]"
       />
-    </View>
+    </FieldRow>
   );
 }
 

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 
 import BarButton from '@/components/common/BarButton';
+import BarTextScope from '@/components/common/BarTextScope';
 import SafeView from '@/components/common/SafeView';
 import type {BoardEditor} from '@/hooks/board/useBoardEditor';
 import {useBackButton} from '@/hooks/useBackButton';
@@ -26,33 +27,35 @@ export default function PlateActions({items, itemId, editor, onClose}: Props) {
   }
 
   return (
-    <SafeView edges={['bottom']} className="border-t border-rule bg-paper">
-      <View
-        role="toolbar"
-        aria-label={`Plate ${index + 1}`}
-        className="flex-row flex-wrap px-2 py-1"
-      >
-        <BarButton
-          label="Move earlier"
-          icon="arrow-back-outline"
-          disabled={!previousItem}
-          onPress={() =>
-            previousItem && editor.moveItem(itemId, previousItem.id)
-          }
-        />
-        <BarButton
-          label="Move later"
-          icon="arrow-forward-outline"
-          disabled={!nextItem}
-          onPress={() => nextItem && editor.moveItem(itemId, nextItem.id)}
-        />
-        <BarButton
-          label="Remove"
-          icon="remove-circle-outline"
-          onPress={removePlate}
-        />
-        <BarButton label="Done" icon="checkmark-outline" onPress={onClose} />
-      </View>
-    </SafeView>
+    <BarTextScope>
+      <SafeView edges={['bottom']} className="border-t border-rule bg-paper">
+        <View
+          role="toolbar"
+          aria-label={`Plate ${index + 1}`}
+          className="flex-row flex-wrap px-2 py-1"
+        >
+          <BarButton
+            label="Move earlier"
+            icon="arrow-back-outline"
+            disabled={!previousItem}
+            onPress={() =>
+              previousItem && editor.moveItem(itemId, previousItem.id)
+            }
+          />
+          <BarButton
+            label="Move later"
+            icon="arrow-forward-outline"
+            disabled={!nextItem}
+            onPress={() => nextItem && editor.moveItem(itemId, nextItem.id)}
+          />
+          <BarButton
+            label="Remove"
+            icon="remove-circle-outline"
+            onPress={removePlate}
+          />
+          <BarButton label="Done" icon="checkmark-outline" onPress={onClose} />
+        </View>
+      </SafeView>
+    </BarTextScope>
   );
 }

@@ -11,17 +11,22 @@ type Props = {itemCount: number};
 export default function BrowseFooter({itemCount}: Props) {
   return (
     <SafeView edges={['bottom']} className="border-t border-rule bg-paper">
-      <View className="flex-row flex-wrap items-center justify-end gap-1 px-2.5 py-3 min-[350px]:gap-2 min-[350px]:px-5">
+      <View className="flex-row items-center gap-2 px-5 py-3">
         <View
           accessible
           role="group"
           aria-label={formatCount(itemCount, 'reference')}
-          className="grow"
+          className="flex-1"
         >
-          <AppText variant="badge" tone="soft">
+          <AppText
+            variant="badge"
+            tone="soft"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             References
           </AppText>
-          <AppText variant="heading" maxFontSizeMultiplier={1.3}>
+          <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
             {formatNumber(itemCount)}
           </AppText>
         </View>

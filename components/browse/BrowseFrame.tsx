@@ -2,14 +2,17 @@ import {Redirect} from 'expo-router';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import BarTextScope from '@/components/common/BarTextScope';
 import SafeView from '@/components/common/SafeView';
 import SelectionBar from '@/components/selection/SelectionBar';
 import SyncReminder from '@/components/sync/SyncReminder';
 import {useBrowseModes} from '@/hooks/browse/useBrowseModes';
 import {useArchiveItemCount} from '@/hooks/browse/useGridResults';
 import {useIsTablet} from '@/hooks/useIsTablet';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import {useSelectionStore} from '@/store/selectionStore';
 
+import AddButtons from './AddButtons';
 import BrowseFooter from './BrowseFooter';
 import BrowseTopBar from './BrowseTopBar';
 import FolderTabs from './FolderTabs';
@@ -28,18 +31,35 @@ export default function BrowseFrame({children}: Props) {
   const itemCount = useArchiveItemCount() ?? 0;
   // The first-launch screen has its own Capture and Import.
   const showsAddButtons = itemCount > 0 || !isTimeActive;
+  const {isLandscape, isShort} = useWindowShape();
+  // A phone on its side has no height for a footer.
+  const hasButtonsInTabs = isLandscape && isShort;
 
   return (
     <SafeView edges={['left', 'right']} className="flex-1 flex-row bg-paper">
       {isActiveModeDisabled && <Redirect href="/" />}
-      {isTablet && <Sidebar {...tabs} showsAddButtons={showsAddButtons} />}
+      {isTablet && (
+        <BarTextScope>
+          <Sidebar {...tabs} showsAddButtons={showsAddButtons} />
+        </BarTextScope>
+      )}
       <View className="flex-1 bg-sheet">
-        <BrowseTopBar onStartSelecting={showTime} />
-        {!isTablet && <FolderTabs {...tabs} />}
+        <BarTextScope>
+          <BrowseTopBar onStartSelecting={showTime} />
+          {!isTablet && (
+            <FolderTabs {...tabs}>
+              {hasButtonsInTabs && !isSelecting && showsAddButtons && (
+                <AddButtons />
+              )}
+            </FolderTabs>
+          )}
+        </BarTextScope>
         <View className="flex-1">{children}</View>
         {isSelecting ? <SelectionBar /> : <SyncReminder />}
-        {!isSelecting && !isTablet && showsAddButtons && (
-          <BrowseFooter itemCount={itemCount} />
+        {!isSelecting && !isTablet && !hasButtonsInTabs && showsAddButtons && (
+          <BarTextScope>
+            <BrowseFooter itemCount={itemCount} />
+          </BarTextScope>
         )}
       </View>
     </SafeView>

@@ -19,9 +19,7 @@ export default function BrowseHeader() {
         className="min-h-11 flex-row items-center gap-2 px-2 active:opacity-60"
       >
         <Icon name="albums-outline" size={20} />
-        <AppText variant="strong" maxFontSizeMultiplier={1.4}>
-          Boards
-        </AppText>
+        <AppText variant="strong">Boards</AppText>
       </Pressable>
       <IconButton
         label="Settings"

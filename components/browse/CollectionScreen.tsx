@@ -62,7 +62,6 @@ export default function CollectionScreen({
           role="heading"
           variant="title"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
           className="px-5"
         >
           {title}

@@ -5,10 +5,13 @@ import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import SafeView from '@/components/common/SafeView';
 import BlankTiles from '@/components/grid/BlankTiles';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import {useImportStore} from '@/store/importStore';
 
 export default function FirstLaunch() {
   const openSourceSheet = useImportStore(state => state.openSourceSheet);
+  const {isNarrow} = useWindowShape();
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -17,7 +20,7 @@ export default function FirstLaunch() {
     >
       {/* The tiles take only spare height, so the buttons stay on screen. */}
       <View className="max-h-[360px] grow">
-        <BlankTiles className="absolute inset-0 pt-4" />
+        {!isNarrow && <BlankTiles className="absolute inset-0 pt-4" />}
       </View>
       <View className="w-full max-w-[440px] gap-3 self-center px-6 pb-3 pt-5">
         <AppText role="heading" variant="title">

@@ -1,8 +1,8 @@
+import DiscardDialog from '@/components/common/DiscardDialog';
 import {useTagDraft} from '@/hooks/bulkEdit/useTagDraft';
 import {showToast} from '@/hooks/feedback';
-import type {SelectionSummary} from '@/services/editing/selectionSummary';
-import DiscardDialog from '@/components/common/DiscardDialog';
 import {useDiscardPrompt} from '@/hooks/useDiscardPrompt';
+import type {SelectionSummary} from '@/services/editing/selectionSummary';
 
 import type {BulkSheetProps} from './bulkSheetProps';
 import BulkTagFields from './BulkTagFields';

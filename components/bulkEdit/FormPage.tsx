@@ -3,8 +3,8 @@ import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
 import SafeView from '@/components/common/SafeView';
-import FormScrollView from '@/components/filing/FormScrollView';
 import ScreenHeader from '@/components/common/ScreenHeader';
+import FormScrollView from '@/components/filing/FormScrollView';
 
 const COLUMN_CLASSES = 'w-full max-w-[680px] self-center';
 

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 
-import {useWindowShape} from '@/hooks/useWindowShape';
 import type {Shutter} from '@/hooks/camera/useShutter';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import {useCameraStore} from '@/store/cameraStore';
 import {useViewfinderStore} from '@/store/viewfinderStore';
 

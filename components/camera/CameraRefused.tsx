@@ -1,8 +1,8 @@
 import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
+import ScreenHeader from '@/components/common/ScreenHeader';
 import {useOpenSettings} from '@/hooks/camera/useOpenSettings';
 import {useImportStore} from '@/store/importStore';
-import ScreenHeader from '@/components/common/ScreenHeader';
 
 import DarkScreen from './DarkScreen';
 

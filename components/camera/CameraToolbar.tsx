@@ -3,8 +3,8 @@ import {Pressable, View} from 'react-native';
 import AppText from '@/components/common/AppText';
 import IconButton from '@/components/common/IconButton';
 import {ASPECTS, SENSOR_ASPECT} from '@/constants/aspects';
-import {useWindowShape} from '@/hooks/useWindowShape';
 import {useTorch} from '@/hooks/camera/useTorch';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import {useCameraStore} from '@/store/cameraStore';
 import {useViewfinderStore} from '@/store/viewfinderStore';
 

@@ -2,9 +2,9 @@ import {useIsFocused} from 'expo-router';
 import {StatusBar} from 'expo-status-bar';
 import type {ReactNode} from 'react';
 
+import BarTextScope from '@/components/common/BarTextScope';
 import SafeView from '@/components/common/SafeView';
 import ThemeScope from '@/components/common/ThemeScope';
-import BarTextScope from '@/components/common/BarTextScope';
 
 type Props = {className?: string; children: ReactNode};
 

@@ -1,5 +1,5 @@
-import {Text, type TextProps} from 'react-native';
 import {useContext} from 'react';
+import {Text, type TextProps} from 'react-native';
 
 import {MaxFontScaleContext} from '@/hooks/useFontScale';
 

@@ -3,8 +3,8 @@ import {View} from 'react-native';
 
 import {CARD_SHADOW} from '@/constants/theme';
 
-import SectionLabel from './SectionLabel';
 import RowList from './RowList';
+import SectionLabel from './SectionLabel';
 
 type Props = {label?: string; children: ReactNode};
 

@@ -4,8 +4,8 @@ import {View} from 'react-native';
 import {navigateBack} from '@/hooks/navigation';
 
 import AppText from './AppText';
-import IconButton from './IconButton';
 import BarTextScope from './BarTextScope';
+import IconButton from './IconButton';
 
 type Props = {
   title?: string;

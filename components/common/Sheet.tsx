@@ -9,9 +9,9 @@ import {useAppColorScheme} from '@/hooks/usePalette';
 
 import AppText from './AppText';
 import Backdrop from './Backdrop';
+import BarTextScope from './BarTextScope';
 import Button from './Button';
 import Overlay from './Overlay';
-import BarTextScope from './BarTextScope';
 
 const MAX_WIDTH = 560;
 const TOP_MARGIN = 48;

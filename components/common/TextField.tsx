@@ -1,8 +1,8 @@
 import {useContext, type Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 
-import {usePalette} from '@/hooks/usePalette';
 import {MaxFontScaleContext} from '@/hooks/useFontScale';
+import {usePalette} from '@/hooks/usePalette';
 
 type Props = TextInputProps & {
   /** The accessible name. */

@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
 import LinkRow from '@/components/common/LinkRow';
-import Sheet from '@/components/common/Sheet';
 import RowList from '@/components/common/RowList';
+import Sheet from '@/components/common/Sheet';
 
 type Props = {
   title: string;

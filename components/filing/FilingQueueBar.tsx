@@ -1,12 +1,12 @@
 import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
+import BarTextScope from '@/components/common/BarTextScope';
 import Button from '@/components/common/Button';
-import type {FilingQueue} from '@/hooks/filing/useFilingQueue';
 import {getTermLabel} from '@/constants/vocabulary';
+import type {FilingQueue} from '@/hooks/filing/useFilingQueue';
 import type {Item} from '@/services/archive/records';
 import {formatDate} from '@/utils/dates';
-import BarTextScope from '@/components/common/BarTextScope';
 
 type Props = {item: Item; queue: FilingQueue};
 

@@ -3,11 +3,11 @@ import {ScrollView, View} from 'react-native';
 import SafeView from '@/components/common/SafeView';
 import ItemMedia from '@/components/item/ItemMedia';
 import type {FilingQueue} from '@/hooks/filing/useFilingQueue';
-import type {Item} from '@/services/archive/records';
 import {useWindowShape} from '@/hooks/useWindowShape';
+import type {Item} from '@/services/archive/records';
 
-import FilingSteps from './FilingSteps';
 import FilingQueueBar from './FilingQueueBar';
+import FilingSteps from './FilingSteps';
 
 type Props = {item: Item; queue: FilingQueue};
 

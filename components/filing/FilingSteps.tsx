@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
+import BarTextScope from '@/components/common/BarTextScope';
 import Chip from '@/components/common/Chip';
 import ChipGroup from '@/components/common/ChipGroup';
 import {getTermLabel, ITEM_TYPES, type ItemType} from '@/constants/vocabulary';
 import {useItemEditor} from '@/hooks/item/useItemEditor';
 import type {Item} from '@/services/archive/records';
-import BarTextScope from '@/components/common/BarTextScope';
 
 import CategoryButtons from './CategoryButtons';
 import DoubleTapGuard from './DoubleTapGuard';

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {View, type TextInputProps} from 'react-native';
 
+import FieldRow from '@/components/common/FieldRow';
 import TextField from '@/components/common/TextField';
 import {
   getInputLabel,
   type SingleLineField,
 } from '@/services/editing/textInput';
-import FieldRow from '@/components/common/FieldRow';
 
 import CompletionChips from './CompletionChips';
 import FieldError from './FieldError';

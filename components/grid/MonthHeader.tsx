@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
+import BarTextScope from '@/components/common/BarTextScope';
 import type {GridRow} from '@/services/browse/gridRows';
 import {formatMonth} from '@/utils/dates';
 import {formatNumber} from '@/utils/format';
@@ -16,23 +17,26 @@ type Props = {
 
 export default function MonthHeader({row, isCovered, children}: Props) {
   return (
-    <View
-      aria-hidden={isCovered}
-      className="min-h-[52px] flex-row items-center gap-1 bg-sheet px-5"
-    >
-      <AppText
-        role="heading"
-        variant="heading"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        className="flex-1"
+    <BarTextScope>
+      <View
+        aria-hidden={isCovered}
+        className="min-h-[52px] flex-row items-center gap-1 bg-sheet px-5"
       >
-        {formatMonth(row.month)}
-      </AppText>
-      {!isCovered && children}
-      <AppText variant="mono" tone="soft">
-        {formatNumber(row.itemCount)}
-      </AppText>
-    </View>
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+
+          className="flex-1"
+        >
+          {formatMonth(row.month)}
+        </AppText>
+        {!isCovered && children}
+        <AppText variant="mono" tone="soft">
+          {formatNumber(row.itemCount)}
+        </AppText>
+      </View>
+    </BarTextScope>
   );
 }

@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
+import BarTextScope from '@/components/common/BarTextScope';
 import Button from '@/components/common/Button';
 import {formatNumber} from '@/utils/format';
-import BarTextScope from '@/components/common/BarTextScope';
 
 type Props = {
   /** Undefined until the whole album has been listed. */

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import AppText from '@/components/common/AppText';
+import BarTextScope from '@/components/common/BarTextScope';
 import Button from '@/components/common/Button';
 import ProgressBar from '@/components/common/ProgressBar';
 import SafeView from '@/components/common/SafeView';
@@ -11,7 +12,6 @@ import {useAppColorScheme} from '@/hooks/usePalette';
 import {useImportStore} from '@/store/importStore';
 import type {Progress} from '@/utils/cancellation';
 import {formatNumber} from '@/utils/format';
-import BarTextScope from '@/components/common/BarTextScope';
 
 import {getSummaryTitle} from './summaryText';
 

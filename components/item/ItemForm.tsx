@@ -3,10 +3,10 @@ import {View} from 'react-native';
 
 import AdjustButton from '@/components/adjust/AdjustButton';
 import ConflictNotice from '@/components/sync/ConflictNotice';
-import {useWindowShape} from '@/hooks/useWindowShape';
 import {useOptimisticItem} from '@/hooks/item/useItemEditor';
 import {useTagSections} from '@/hooks/item/useTagSections';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import type {Item} from '@/services/archive/records';
 
 import FieldsCard from './FieldsCard';

@@ -2,13 +2,13 @@ import {useState} from 'react';
 import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
+import BarTextScope from '@/components/common/BarTextScope';
 import IconButton from '@/components/common/IconButton';
 import ShareButton from '@/components/export/ShareButton';
 import DeleteDialog from '@/components/trash/DeleteDialog';
 import {navigateBack} from '@/hooks/navigation';
 import type {Item} from '@/services/archive/records';
 import {formatDateTime} from '@/utils/dates';
-import BarTextScope from '@/components/common/BarTextScope';
 
 type Props = {item: Item; onDelete: () => void};
 

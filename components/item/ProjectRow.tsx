@@ -2,13 +2,13 @@ import {useState} from 'react';
 import {Pressable, View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
+import FieldRow from '@/components/common/FieldRow';
 import Icon from '@/components/common/Icon';
 import ProjectSheet from '@/components/filing/ProjectSheet';
 import {FIELD_LABELS} from '@/constants/fields';
 import {useItemEditor} from '@/hooks/item/useItemEditor';
 import {useProjects} from '@/hooks/useProjects';
 import type {Item} from '@/services/archive/records';
-import FieldRow from '@/components/common/FieldRow';
 
 type Props = {item: Item};
 

@@ -3,10 +3,10 @@ import {View} from 'react-native';
 
 import LoadingRows from '@/components/browse/LoadingRows';
 import EmptyState from '@/components/common/EmptyState';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import type {Size} from '@/services/capabilities/media';
 import type {MapOverview} from '@/services/places/mapCells';
 import type {PlaceCounts} from '@/services/places/placeCounts';
-import {useWindowShape} from '@/hooks/useWindowShape';
 
 import LocationHint from './LocationHint';
 import PlaceList from './PlaceList';

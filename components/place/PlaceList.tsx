@@ -3,11 +3,11 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
+import SafeView from '@/components/common/SafeView';
 import {openCollection} from '@/hooks/browse/openCollection';
 import type {GeoBounds} from '@/services/archive/itemQuery';
 import type {PlaceCounts} from '@/services/places/placeCounts';
 import {formatCount} from '@/utils/format';
-import SafeView from '@/components/common/SafeView';
 
 import PlaceRow from './PlaceRow';
 

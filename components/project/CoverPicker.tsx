@@ -1,8 +1,8 @@
 import EmptyState from '@/components/common/EmptyState';
 import Overlay from '@/components/common/Overlay';
 import SafeView from '@/components/common/SafeView';
-import ItemGrid from '@/components/grid/ItemGrid';
 import ScreenHeader from '@/components/common/ScreenHeader';
+import ItemGrid from '@/components/grid/ItemGrid';
 
 const TITLE = 'Choose a cover';
 

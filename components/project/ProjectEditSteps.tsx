@@ -1,6 +1,6 @@
-import RowList from '@/components/common/RowList';
 import Dialog from '@/components/common/Dialog';
 import LinkRow from '@/components/common/LinkRow';
+import RowList from '@/components/common/RowList';
 import Sheet from '@/components/common/Sheet';
 import type {ProjectEditor} from '@/hooks/browse/useProjectScreen';
 import type {Project} from '@/services/archive/records';

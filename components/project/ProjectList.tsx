@@ -6,8 +6,8 @@ import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import SafeView from '@/components/common/SafeView';
-import type {ProjectSummary} from '@/services/browse/projectSummaries';
 import {useWindowShape} from '@/hooks/useWindowShape';
+import type {ProjectSummary} from '@/services/browse/projectSummaries';
 
 import ProjectCard from './ProjectCard';
 

@@ -1,5 +1,5 @@
-import RowList from '@/components/common/RowList';
 import LinkRow from '@/components/common/LinkRow';
+import RowList from '@/components/common/RowList';
 import Sheet from '@/components/common/Sheet';
 import {tidyPhrase} from '@/services/reading/phrases';
 

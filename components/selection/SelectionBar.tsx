@@ -2,13 +2,13 @@ import {View} from 'react-native';
 
 import MakeBoardAction from '@/components/board/MakeBoardAction';
 import AppText from '@/components/common/AppText';
+import BarTextScope from '@/components/common/BarTextScope';
 import Button from '@/components/common/Button';
 import SafeView from '@/components/common/SafeView';
 import ExportAction from '@/components/export/ExportAction';
 import {useSelectionBar} from '@/hooks/browse/useSelectionBar';
 import type {ItemQuery} from '@/services/archive/itemQuery';
 import {formatNumber} from '@/utils/format';
-import BarTextScope from '@/components/common/BarTextScope';
 
 import EditActions from './EditActions';
 

@@ -6,9 +6,9 @@ import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import Icon from '@/components/common/Icon';
+import ThemeScope from '@/components/common/ThemeScope';
 import {FLOATING_SHADOW} from '@/constants/theme';
 import type {ToastAction} from '@/hooks/feedback';
-import ThemeScope from '@/components/common/ThemeScope';
 
 type ToastProps = ToastConfigParams<{action?: ToastAction}>;
 

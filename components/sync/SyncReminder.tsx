@@ -2,10 +2,10 @@ import {router} from 'expo-router';
 import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
+import BarTextScope from '@/components/common/BarTextScope';
 import Button from '@/components/common/Button';
 import IconButton from '@/components/common/IconButton';
 import {useSyncReminder} from '@/hooks/sync/useSyncReminder';
-import BarTextScope from '@/components/common/BarTextScope';
 import {useWindowShape} from '@/hooks/useWindowShape';
 
 export default function SyncReminder() {

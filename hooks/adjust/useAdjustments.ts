@@ -1,5 +1,5 @@
-import isEqual from 'lodash/isEqual';
 import {useNavigation} from 'expo-router';
+import isEqual from 'lodash/isEqual';
 import {useState} from 'react';
 
 import {runAction, showToast} from '@/hooks/feedback';

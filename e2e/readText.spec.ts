@@ -23,10 +23,16 @@ async function createPageFile(rows: PageRow[]) {
   };
 }
 
+/** Recognition is CPU-bound, so only the test's own timeout limits it. */
+function waitForSuggestions(page: Page) {
+  return getButton(page, 'Use all').waitFor({timeout: 0});
+}
+
 async function readImportedPage(page: Page, rows: PageRow[]) {
   await openApp(page);
   await importFiles(page, await createPageFile(rows));
   await pressButtons(page, /^Photo,/, 'Read text');
+  await waitForSuggestions(page);
 }
 
 const readFields = (page: Page) => readItemColumns(page, 'title, author, year');
@@ -76,6 +82,7 @@ test('a label fills in the previous shot, and its text finds that shot', async (
     .setInputFiles(await createPageFile(WALL_LABEL));
 
   await pressButtons(page, 'Dev panel', 'Shutter', /^Label for previous/);
+  await waitForSuggestions(page);
   await expect(
     page.getByText('Fills in Town Hall · Alvar Aalto · 1952'),
   ).toBeVisible();

@@ -32,8 +32,9 @@ const PROBE_PASS = {
 };
 
 const MAIN_PASS = {...PROBE_PASS, edge: 1400};
+const SCAN_PASS = {...MAIN_PASS, threshold: GLOBAL_THRESHOLD};
 const EXTRA_PASSES = [
-  {edge: 1400, layout: SPARSE_TEXT, threshold: GLOBAL_THRESHOLD, factor: 0.34},
+  SCAN_PASS,
   {edge: 1400, layout: PAGE_LAYOUT, threshold: LOCAL_THRESHOLD, factor: 0.34},
   {edge: 800, layout: SPARSE_TEXT, threshold: GLOBAL_THRESHOLD, factor: 0.2},
   PROBE_PASS,
@@ -48,6 +49,8 @@ export type PageImage = Size & {
 };
 
 type Correction = {angle: number; isInverted: boolean};
+
+const NO_CORRECTION: Correction = {angle: 0, isInverted: false};
 
 async function runPass(
   worker: Worker,
@@ -118,10 +121,12 @@ function toSourceLine(
   return {text, box: {...box, x: x + centerX, y: y + centerY}, angle};
 }
 
-export async function recognizePage(
-  worker: Worker,
-  page: PageImage,
-): Promise<TextLine[]> {
+async function collectCandidates(worker: Worker, page: PageImage) {
+  const scanLines = await runPass(worker, page, SCAN_PASS, NO_CORRECTION);
+  if (isClean(scanLines) && estimateTilt(scanLines) === 0) {
+    return {candidates: scanLines, angle: 0};
+  }
+
   const correction = await findCorrection(worker, page);
   let candidates = await runPass(worker, page, MAIN_PASS, correction);
   // The probe misses the tilt of text that is too small for it to read.
@@ -135,7 +140,15 @@ export async function recognizePage(
       candidates.push(...(await runPass(worker, page, pass, correction)));
     }
   }
+  return {candidates, angle: correction.angle};
+}
+
+export async function recognizePage(
+  worker: Worker,
+  page: PageImage,
+): Promise<TextLine[]> {
+  const {candidates, angle} = await collectCandidates(worker, page);
   return selectBestLines(candidates).map(line =>
-    toSourceLine(line, page, correction.angle),
+    toSourceLine(line, page, angle),
   );
 }

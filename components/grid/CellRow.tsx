@@ -14,8 +14,6 @@ type Props = {
   results: GridResults;
   row: GridRow;
   columnCount: number;
-  /** Loads nothing, for a row that is only being scrolled past. */
-  isBlank: boolean;
   selectedIds?: Selection;
   onPressItem: (itemId: string) => void;
   onLongPressItem?: (itemId: string) => void;
@@ -25,12 +23,11 @@ export default function CellRow({
   results,
   row,
   columnCount,
-  isBlank,
   selectedIds,
   onPressItem,
   onLongPressItem,
 }: Props) {
-  const items = useRowItems(results, row, isBlank);
+  const items = useRowItems(results, row);
   const cellWidth = useWindowDimensions().width / columnCount;
 
   // Keyed by column, so that a recycled row reuses its image views.

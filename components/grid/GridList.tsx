@@ -26,13 +26,17 @@ function GridList(props: Props) {
   const {list, setList, layout, scrubberRef, ...grid} = useGridList(props);
 
   function renderRow({item: row, index, target}: ListRenderItemInfo<GridRow>) {
+    if (row.kind === 'cells' && grid.isResizing) {
+      // These rows are only scrolled past, so they load and mount no cells.
+      const style = {aspectRatio: layout.columnCount};
+      return <View className="w-full bg-stone" style={style} />;
+    }
     if (row.kind === 'cells') {
       return (
         <CellRow
           results={results}
           row={row}
           columnCount={layout.columnCount}
-          isBlank={grid.isResizing}
           selectedIds={selectedIds}
           onPressItem={grid.pressItem}
           onLongPressItem={onLongPressItem}

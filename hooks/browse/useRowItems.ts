@@ -12,16 +12,14 @@ import {useBrowseQuery} from './useBrowseQuery';
 export function useRowItems(
   {query, leadingItems}: GridResults,
   {month, monthOffset, itemIndex, itemCount}: GridRow,
-  isBlank: boolean,
 ): GridItem[] {
   const isLeading = itemIndex + itemCount <= leadingItems.length;
   const pageIndex = Math.floor(monthOffset / PAGE_SIZE);
   const {data: pageItems = []} = useBrowseQuery(
     ['monthPage', query, month, pageIndex],
     archive => listMonthPage(archive, query, month, pageIndex),
-    {enabled: !isLeading && !isBlank},
+    {enabled: !isLeading},
   );
-  if (isBlank) return [];
   const startIndex = isLeading ? itemIndex : monthOffset % PAGE_SIZE;
   const items = isLeading ? leadingItems : pageItems;
   return items.slice(startIndex, startIndex + itemCount);

@@ -12,7 +12,15 @@ async function checkPageIsStable(frameCount: number) {
   const isAnimating = document
     .getAnimations()
     .some(animation => animation.playState === 'running');
-  return !isAnimating && document.body.innerHTML === initialHtml;
+  // A sheet stays below the window for some frames while it is measured.
+  const isSheetPending = [...document.querySelectorAll('[role=dialog]')].some(
+    dialog =>
+      dialog.querySelector('button')?.getBoundingClientRect().top >=
+      innerHeight,
+  );
+  return (
+    !isAnimating && !isSheetPending && document.body.innerHTML === initialHtml
+  );
 }
 
 /** Waits until no query, layout or animation is changing the page. */

@@ -120,3 +120,12 @@ export const BOARD_FORMATS = {
 export const BOARD_FORMAT_IDS = Object.keys(
   BOARD_FORMATS,
 ) as (keyof typeof BOARD_FORMATS)[];
+
+export const BOARD_SWITCH_LABELS = {
+  showCaptions: 'Captions',
+  showPlaces: 'Place names',
+  showMark: 'App mark',
+  showNotes: 'Notes',
+  landscape: 'Landscape',
+  cropToFill: 'Crop to fill',
+};

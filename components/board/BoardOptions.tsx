@@ -10,21 +10,22 @@ import TextField from '@/components/common/TextField';
 import {
   BOARD_FORMAT_IDS,
   BOARD_FORMATS,
+  BOARD_SWITCH_LABELS,
   MAX_BOARD_TITLE_LENGTH,
 } from '@/constants/boardFormats';
 import {DEFAULT_BOARD_TITLE} from '@/services/boards/boardDescription';
 import type {BoardDesign} from '@/services/boards/boardDesign';
 
 const COMMON_SWITCHES = [
-  {field: 'showCaptions', label: 'Captions'},
-  {field: 'showPlaces', label: 'Place names'},
-  {field: 'showMark', label: 'App mark'},
-  {field: 'cropToFill', label: 'Crop to fill'},
+  'showCaptions',
+  'showPlaces',
+  'showMark',
+  'cropToFill',
 ] as const;
 
 const SWITCHES_BY_KIND = {
-  poster: [...COMMON_SWITCHES, {field: 'landscape', label: 'Landscape'}],
-  journal: [...COMMON_SWITCHES, {field: 'showNotes', label: 'Notes'}],
+  poster: [...COMMON_SWITCHES, 'landscape'],
+  journal: [...COMMON_SWITCHES, 'showNotes'],
   feed: COMMON_SWITCHES,
 } as const;
 
@@ -72,16 +73,14 @@ function BoardOptions({board, onChange}: Props) {
       </ChipGroup>
       <Card>
         <TitleRow board={board} onChange={onChange} />
-        {SWITCHES_BY_KIND[BOARD_FORMATS[board.format].kind].map(
-          ({field, label}) => (
-            <SwitchRow
-              key={field}
-              label={label}
-              value={board[field]}
-              onChange={value => onChange({[field]: value})}
-            />
-          ),
-        )}
+        {SWITCHES_BY_KIND[BOARD_FORMATS[board.format].kind].map(field => (
+          <SwitchRow
+            key={field}
+            label={BOARD_SWITCH_LABELS[field]}
+            value={board[field]}
+            onChange={value => onChange({[field]: value})}
+          />
+        ))}
       </Card>
     </View>
   );

@@ -1,6 +1,6 @@
 import partition from 'lodash/partition';
 
-import {BOARD_FORMATS} from '@/constants/boardFormats';
+import {BOARD_FORMATS, BOARD_SWITCH_LABELS} from '@/constants/boardFormats';
 import {
   FIELD_BY_TAG_FACET,
   FIELD_LABELS,
@@ -91,8 +91,14 @@ function describePhotos(label: string, count: number): LostValue[] {
   return count === 0 ? [] : [{label, value: formatCount(count, 'photo')}];
 }
 
-function describeSwitch(label: string, isOn: boolean): LostValue {
-  return {label, value: isOn ? 'On' : 'Off'};
+function describeSwitch(
+  board: Board,
+  field: keyof typeof BOARD_SWITCH_LABELS,
+): LostValue {
+  return {
+    label: BOARD_SWITCH_LABELS[field],
+    value: board[field] ? 'On' : 'Off',
+  };
 }
 
 function describeBoardFields(fields: EditableField[], board: Board) {
@@ -100,12 +106,12 @@ function describeBoardFields(fields: EditableField[], board: Board) {
     title: {label: 'Title', value: board.title || 'None'},
     format: {label: 'Format', value: BOARD_FORMATS[board.format].label},
     order: {label: 'Order', value: 'As arranged on this device'},
-    showCaptions: describeSwitch('Captions', board.showCaptions),
-    showPlaces: describeSwitch('Place names', board.showPlaces),
-    showMark: describeSwitch('App mark', board.showMark),
-    showNotes: describeSwitch('Notes', board.showNotes),
-    landscape: describeSwitch('Landscape', board.landscape),
-    cropToFill: describeSwitch('Crop to fill', board.cropToFill),
+    showCaptions: describeSwitch(board, 'showCaptions'),
+    showPlaces: describeSwitch(board, 'showPlaces'),
+    showMark: describeSwitch(board, 'showMark'),
+    showNotes: describeSwitch(board, 'showNotes'),
+    landscape: describeSwitch(board, 'landscape'),
+    cropToFill: describeSwitch(board, 'cropToFill'),
   };
   const [addedIds, removedIds] = partition(
     fields.flatMap(field => getPhotoId(field) ?? []),

@@ -1,3 +1,4 @@
+import {ocrCapabilities} from '@/device/ocr';
 import type {Device} from '@/services/capabilities/device';
 
 import {boardCapabilities} from './boards';
@@ -6,7 +7,6 @@ import {exportCapabilities} from './exports';
 import {importCapabilities} from './imports';
 import {mediaCapabilities} from './media';
 import {placeCapabilities} from './places';
-import {readingCapabilities} from './reading';
 import {storageCapabilities} from './storage';
 import {syncCapabilities} from './sync';
 import {systemCapabilities} from './system';
@@ -18,7 +18,7 @@ export const phoneDevice: Device = {
   ...importCapabilities,
   ...mediaCapabilities,
   ...placeCapabilities,
-  ...readingCapabilities,
+  ...ocrCapabilities,
   ...storageCapabilities,
   ...syncCapabilities,
   ...systemCapabilities,

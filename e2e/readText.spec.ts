@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-import {recognizerContract} from '@/__tests__/contracts/reading';
+import {recognizerContract} from '@/__tests__/contracts/ocr';
 import {
   renderPageJpeg,
   TITLE_PAGE,

@@ -1,5 +1,5 @@
 import type {OptionalField} from '@/constants/fields';
-import {getSettings} from '@/services/archive/settingsRecord';
+import {getSettings} from '@/services/database/settingsRecord';
 
 import {useArchiveQuery} from './useArchiveQuery';
 

@@ -1,5 +1,5 @@
 import {getItem} from '@/services/archive/items';
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 
 import {useArchiveQuery} from './useArchiveQuery';
 

@@ -1,5 +1,5 @@
 import {listProjects} from '@/services/archive/projects';
-import type {Project} from '@/services/archive/records';
+import type {Project} from '@/services/records/records';
 
 import {useArchiveQuery} from './useArchiveQuery';
 

@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 
-import type {ItemQuery} from '@/services/archive/itemQuery';
+import type {ItemQuery} from '@/services/search/itemQuery';
 
 type FilterState = {
   filters: ItemQuery;

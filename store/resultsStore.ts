@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 
-import type {ItemQuery} from '@/services/archive/itemQuery';
+import type {ItemQuery} from '@/services/search/itemQuery';
 
 type ResultsState = {
   /** The results that item detail swipes through, set by the grid that opens it. */

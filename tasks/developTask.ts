@@ -4,14 +4,14 @@ import {and, desc, eq, isNull, not} from 'drizzle-orm';
 import throttle from 'lodash/throttle';
 
 import {subscribeToChanges, type Archive} from '@/services/archive/archive';
-import {isOneOf} from '@/services/archive/bulkSql';
-import {getLocalValue, setLocalValue} from '@/services/archive/localValues';
-import {getMediaUri, getOriginalFile} from '@/services/archive/mediaFiles';
-import {toRecord} from '@/services/archive/recordRows';
-import type {Item} from '@/services/archive/records';
-import {items} from '@/services/archive/schema/records';
 import type {Unsubscribe} from '@/services/capabilities/system';
+import {isOneOf} from '@/services/database/bulkSql';
+import {getLocalValue, setLocalValue} from '@/services/database/localValues';
+import {toRecord} from '@/services/database/recordRows';
+import {items} from '@/services/database/schema/records';
+import {getMediaUri, getOriginalFile} from '@/services/media/mediaFiles';
 import {developItem, type DevelopServices} from '@/services/pictures/develop';
+import type {Item} from '@/services/records/records';
 import {logError} from '@/utils/errors';
 
 import {createSerialRunner} from './serialRunner';

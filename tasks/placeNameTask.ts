@@ -1,15 +1,15 @@
 /** Items with coordinates and no name are the queue, so it survives a restart. */
 
 import {subscribeToChanges} from '@/services/archive/archive';
-import {filterChanges, type RecordChange} from '@/services/archive/records';
-import {getSettings} from '@/services/archive/settingsRecord';
 import type {Unsubscribe} from '@/services/capabilities/system';
+import {getSettings} from '@/services/database/settingsRecord';
 import {
   applyPlaceName,
   fetchPlaceName,
   listUnnamedPoints,
   needsPlaceName,
 } from '@/services/places/placeNames';
+import {filterChanges, type RecordChange} from '@/services/records/records';
 import type {Services} from '@/services/services';
 
 import {createSerialRunner} from './serialRunner';

@@ -1,6 +1,6 @@
 import type {Archive} from '@/services/archive/archive';
-import {removeScheduledMedia} from '@/services/archive/mediaCleanup';
 import {purgeExpiredItems} from '@/services/archive/trash';
+import {removeScheduledMedia} from '@/services/media/mediaCleanup';
 import type {SyncStatus} from '@/services/sync/syncStatus';
 
 /** False while a restore made on another device may not have been read. */

@@ -2,8 +2,8 @@
 
 import sharp from 'sharp';
 
-import type {TextLine} from '@/services/capabilities/reading';
-import {rotatePoint} from '@/services/reading/layout';
+import type {TextLine} from '@/services/capabilities/ocr';
+import {rotatePoint} from '@/services/ocr/layout';
 
 import {toPath} from '../support/nodeFiles';
 

@@ -4,10 +4,13 @@ import path from 'node:path';
 
 import times from 'lodash/times';
 
-import {shareArchiveAsZip} from '@/services/export/exportEverything';
-import {restoreFromZip} from '@/services/export/restore/restoreArchive';
+import {
+  openFilledServices,
+  takeSnapshot,
+} from '@/__tests__/services/backup/testArchive';
+import {shareArchiveAsZip} from '@/services/backup/exportEverything';
+import {restoreFromZip} from '@/services/backup/restore/restoreArchive';
 
-import {openFilledServices, takeSnapshot} from '../services/export/testArchive';
 import {
   addItemWithContent,
   openExportServices,

@@ -7,8 +7,8 @@ import path from 'node:path';
 import pick from 'lodash/pick';
 import sharp from 'sharp';
 
-import {getTagLabel} from '@/services/archive/filing';
 import {updateItems} from '@/services/archive/items';
+import {getTagLabel} from '@/services/records/filing';
 
 import {openExportServices, shareTestItem} from '../support/exportServices';
 import {importTestFiles} from '../support/importTestFiles';

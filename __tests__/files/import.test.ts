@@ -6,8 +6,8 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import {getTagLabel} from '@/services/archive/filing';
-import {getMediaUri, getThumbnailFile} from '@/services/archive/mediaFiles';
+import {getMediaUri, getThumbnailFile} from '@/services/media/mediaFiles';
+import {getTagLabel} from '@/services/records/filing';
 import {toLocalTimestamp} from '@/utils/dates';
 
 import {drawMarker} from '../support/importFixtures';

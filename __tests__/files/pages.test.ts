@@ -6,9 +6,9 @@ import path from 'node:path';
 import intersection from 'lodash/intersection';
 import union from 'lodash/union';
 
-import {createTemporaryUri} from '@/services/archive/mediaFiles';
 import {addItem} from '@/services/intake/addItem';
-import {readItemText} from '@/services/reading/readItemText';
+import {createTemporaryUri} from '@/services/media/mediaFiles';
+import {readItemText} from '@/services/ocr/readItemText';
 import {foldText} from '@/utils/foldText';
 
 import {openNodeRecognizer} from '../support/nodeRecognizer';

@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {shareAsync} from 'expo-sharing';
 
-import {shareArchiveAsZip} from '@/services/export/exportEverything';
+import {shareArchiveAsZip} from '@/services/backup/exportEverything';
 
 import {pickerSelection} from '../fakes/pickerState';
 import {

@@ -5,12 +5,12 @@ import {readFileSync} from 'node:fs';
 
 import {createBlankItem} from '@/services/archive/items';
 import {insertRecord} from '@/services/archive/recordEdits';
-import type {Board, Item} from '@/services/archive/records';
 import {createBlankBoard} from '@/services/boards/boardRecords';
 import type {BoardPage} from '@/services/boards/layout/page';
 import {exportBoard} from '@/services/boards/output/exportBoard';
 import {addItem} from '@/services/intake/addItem';
 import {createThumbnail} from '@/services/pictures/thumbnail';
+import type {Board, Item} from '@/services/records/records';
 
 import {createTestPhoto} from './nodeImages';
 import {openTestServices} from './testServices';

@@ -3,13 +3,13 @@
 import sharp from 'sharp';
 
 import {getItem} from '@/services/archive/items';
+import {capturePhoto} from '@/services/intake/capture/capturePhoto';
 import {
   createTemporaryUri,
   getDisplayFile,
   getMediaDirectoryUri,
   getMediaUri,
-} from '@/services/archive/mediaFiles';
-import {capturePhoto} from '@/services/intake/capturePhoto';
+} from '@/services/media/mediaFiles';
 import {developQueuedItems} from '@/tasks/developTask';
 
 import {toImportServices} from './importTestFiles';

@@ -5,13 +5,13 @@ import {copyFile} from 'node:fs/promises';
 import path from 'node:path';
 
 import {openPlainDirectory} from '@/dev/server/plainDirectory';
-import {createTemporaryUri} from '@/services/archive/mediaFiles';
-import type {Item} from '@/services/archive/records';
 import type {ExternalFiles} from '@/services/capabilities/exports';
 import {shareItem} from '@/services/export/exportSelection';
 import {addItem} from '@/services/intake/addItem';
+import {createTemporaryUri} from '@/services/media/mediaFiles';
 import {openByteReader} from '@/services/metadata/containers/byteReader';
 import {readMetadata} from '@/services/metadata/readMetadata';
+import type {Item} from '@/services/records/records';
 
 import {toPath, toUri} from './nodeFiles';
 import {nodeStreams} from './nodeStreams';

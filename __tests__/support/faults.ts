@@ -2,8 +2,8 @@
 
 import mapValues from 'lodash/mapValues';
 
-import {getMediaUri, listMediaFiles} from '@/services/archive/mediaFiles';
-import {findRecords} from '@/services/archive/recordRows';
+import {findRecords} from '@/services/database/recordRows';
+import {getMediaUri, listMediaFiles} from '@/services/media/mediaFiles';
 
 import {
   createTestDevice,

@@ -5,7 +5,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import {createWorker, OEM} from 'tesseract.js';
 
-import {recognizePage} from '@/dev/standIns/reading/recognizePage';
+import {recognizePage} from '@/dev/standIns/ocr/recognizePage';
 
 import {toPath} from './nodeFiles';
 

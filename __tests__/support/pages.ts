@@ -3,8 +3,8 @@
 import escape from 'lodash/escape';
 import sharp from 'sharp';
 
-import type {TextLine} from '@/services/capabilities/reading';
-import {rotatePoint} from '@/services/reading/layout';
+import type {TextLine} from '@/services/capabilities/ocr';
+import {rotatePoint} from '@/services/ocr/layout';
 
 const PAGE = {width: 1200, height: 1600, margin: 140};
 

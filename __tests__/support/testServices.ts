@@ -5,10 +5,10 @@ import path from 'node:path';
 
 import {fillSampleArchive} from '@/dev/sample/sampleArchive';
 import type {Archive} from '@/services/archive/archive';
-import {createTemporaryUri} from '@/services/archive/mediaFiles';
 import {openArchive} from '@/services/archive/openArchive';
-import type {Item} from '@/services/archive/records';
 import {addItem} from '@/services/intake/addItem';
+import {createTemporaryUri} from '@/services/media/mediaFiles';
+import type {Item} from '@/services/records/records';
 
 import {openNodeDatabase} from './nodeDatabase';
 import {createNodeFiles} from './nodeFiles';

@@ -1,7 +1,7 @@
 import {Stack, useLocalSearchParams} from 'expo-router';
 
 import AdjustEditor from '@/components/adjust/AdjustEditor';
-import DarkScreen from '@/components/camera/DarkScreen';
+import DarkScreen from '@/components/capture/DarkScreen';
 import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import {navigateBack} from '@/hooks/navigation';

@@ -1,10 +1,10 @@
 import {router} from 'expo-router';
 
-import BoardList from '@/components/board/BoardList';
+import BoardList from '@/components/boards/BoardList';
 import Button from '@/components/common/Button';
 import SafeView from '@/components/common/SafeView';
 import ScreenHeader from '@/components/common/ScreenHeader';
-import {useBoards} from '@/hooks/board/useBoards';
+import {useBoards} from '@/hooks/boards/useBoards';
 
 export default function BoardsRoute() {
   const boards = useBoards();

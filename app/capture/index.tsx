@@ -1,13 +1,13 @@
 import {Stack} from 'expo-router';
 
-import CameraControls from '@/components/camera/CameraControls';
-import CameraRefused from '@/components/camera/CameraRefused';
-import CameraToolbar from '@/components/camera/CameraToolbar';
-import DarkScreen from '@/components/camera/DarkScreen';
-import ProjectLinkDialog from '@/components/camera/ProjectLinkDialog';
-import ShotSheets from '@/components/camera/ShotSheets';
-import Viewfinder from '@/components/camera/Viewfinder';
-import {useCapture} from '@/hooks/camera/useCapture';
+import CameraControls from '@/components/capture/CameraControls';
+import CameraRefused from '@/components/capture/CameraRefused';
+import CameraToolbar from '@/components/capture/CameraToolbar';
+import DarkScreen from '@/components/capture/DarkScreen';
+import ProjectLinkDialog from '@/components/capture/ProjectLinkDialog';
+import ShotSheets from '@/components/capture/ShotSheets';
+import Viewfinder from '@/components/capture/Viewfinder';
+import {useCapture} from '@/hooks/capture/useCapture';
 import {useWindowShape} from '@/hooks/useWindowShape';
 
 // A swipe back would unmount the preview under a recording.

@@ -1,10 +1,10 @@
+import RestoreDialogs from '@/components/backup/RestoreDialogs';
 import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
 import LinkRow from '@/components/common/LinkRow';
 import ScrollScreen from '@/components/common/ScrollScreen';
-import RestoreDialogs from '@/components/export/RestoreDialogs';
 import RestoreFromSyncRow from '@/components/sync/RestoreFromSyncRow';
-import {useRestore} from '@/hooks/export/useRestore';
+import {useRestore} from '@/hooks/backup/useRestore';
 
 export default function RestoreScreen() {
   const restore = useRestore();

@@ -1,7 +1,7 @@
 import {router} from 'expo-router';
 
 import Button from '@/components/common/Button';
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 
 type Props = {item: Item};
 

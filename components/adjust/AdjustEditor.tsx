@@ -1,13 +1,13 @@
 import {ScrollView, View} from 'react-native';
 
-import LookPicker from '@/components/camera/LookPicker';
+import LookPicker from '@/components/capture/LookPicker';
 import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import {useAdjustments} from '@/hooks/adjust/useAdjustments';
 import {usePreviewSource} from '@/hooks/adjust/usePreviewSource';
 import {useWindowShape} from '@/hooks/useWindowShape';
-import type {Item} from '@/services/archive/records';
 import {setPerspective} from '@/services/pictures/edits';
+import type {Item} from '@/services/records/records';
 import {describeError} from '@/utils/errors';
 
 import AdjustHeader from './AdjustHeader';

@@ -1,13 +1,13 @@
 import {Image} from 'expo-image';
 import {View} from 'react-native';
 
-import CropMask from '@/components/camera/CropMask';
-import ThirdsGrid from '@/components/camera/ThirdsGrid';
+import CropMask from '@/components/capture/CropMask';
+import ThirdsGrid from '@/components/capture/ThirdsGrid';
 import {useRenderedPreview} from '@/hooks/adjust/useRenderedPreview';
-import {useFittedSize} from '@/hooks/camera/useFittedSize';
-import type {Edits} from '@/services/archive/records';
+import {useFittedSize} from '@/hooks/capture/useFittedSize';
 import type {ImageFile, Rect} from '@/services/capabilities/media';
 import {FULL_CROP} from '@/services/pictures/crop';
+import type {Edits} from '@/services/records/records';
 
 import BusyCover from './BusyCover';
 import CropHandles from './CropHandles';

@@ -1,17 +1,17 @@
 import {View} from 'react-native';
 
-import TextOption from '@/components/camera/TextOption';
+import TextOption from '@/components/capture/TextOption';
 import Chip from '@/components/common/Chip';
 import IconButton from '@/components/common/IconButton';
 import {ASPECTS} from '@/constants/aspects';
 import {useWindowShape} from '@/hooks/useWindowShape';
-import type {Edits} from '@/services/archive/records';
 import type {Size} from '@/services/capabilities/media';
 import {
   getCropAspect,
   rotateClockwise,
   setCropAspect,
 } from '@/services/pictures/edits';
+import type {Edits} from '@/services/records/records';
 
 type Props = {source: Size; edits: Edits; onChange: (edits: Edits) => void};
 

@@ -10,7 +10,7 @@ import SelectableGrid from '@/components/selection/SelectableGrid';
 import SelectButton from '@/components/selection/SelectButton';
 import SelectionBar from '@/components/selection/SelectionBar';
 import {useActiveQuery} from '@/hooks/browse/useActiveQuery';
-import type {ItemQuery} from '@/services/archive/itemQuery';
+import type {ItemQuery} from '@/services/search/itemQuery';
 import {useFilterStore} from '@/store/filterStore';
 import {useSelectionStore} from '@/store/selectionStore';
 

@@ -4,8 +4,8 @@ import {View} from 'react-native';
 import Thumbnail from '@/components/common/Thumbnail';
 import {useBrowseQuery} from '@/hooks/browse/useBrowseQuery';
 import {useIsTablet} from '@/hooks/useIsTablet';
-import type {ItemQuery} from '@/services/archive/itemQuery';
 import {listPreviews} from '@/services/browse/previews';
+import type {ItemQuery} from '@/services/search/itemQuery';
 
 type Props = {query: ItemQuery; previewCount: number};
 

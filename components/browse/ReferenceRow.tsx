@@ -4,8 +4,8 @@ import {Pressable, useWindowDimensions, View} from 'react-native';
 import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
 import {openCollection} from '@/hooks/browse/openCollection';
-import type {ItemQuery} from '@/services/archive/itemQuery';
 import type {TreeRow} from '@/services/browse/referenceTree';
+import type {ItemQuery} from '@/services/search/itemQuery';
 import {useTreeStore} from '@/store/treeStore';
 import {formatCount, formatNumber} from '@/utils/format';
 

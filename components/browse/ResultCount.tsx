@@ -1,6 +1,6 @@
 import AppText from '@/components/common/AppText';
 import {useGridResults} from '@/hooks/browse/useGridResults';
-import type {ItemQuery} from '@/services/archive/itemQuery';
+import type {ItemQuery} from '@/services/search/itemQuery';
 import {formatCount} from '@/utils/format';
 
 type Props = {query: ItemQuery};

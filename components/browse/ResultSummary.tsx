@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 
 import {useFilterChips} from '@/hooks/browse/useFilterChips';
-import type {ItemQuery} from '@/services/archive/itemQuery';
+import type {ItemQuery} from '@/services/search/itemQuery';
 
 import RemovableChip from './RemovableChip';
 import ResultCount from './ResultCount';

@@ -1,5 +1,5 @@
 import ProgressDialog from '@/components/common/ProgressDialog';
-import {BATCH_SIZE} from '@/services/archive/batches';
+import {BATCH_SIZE} from '@/services/database/batches';
 import type {Progress} from '@/utils/cancellation';
 
 type Props = {title: string; progress: Progress | null; onCancel: () => void};

@@ -1,5 +1,5 @@
 import type {Patch} from '@/services/archive/recordEdits';
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 
 export type BulkSheetProps = {
   itemIds: string[];

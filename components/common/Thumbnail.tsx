@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 
 import {useServices} from '@/hooks/useServices';
-import {getMediaUri, getThumbnailFile} from '@/services/archive/mediaFiles';
+import {getMediaUri, getThumbnailFile} from '@/services/media/mediaFiles';
 import {useMediaStore} from '@/store/mediaStore';
 
 import Icon from './Icon';

@@ -1,6 +1,6 @@
 import IconButton from '@/components/common/IconButton';
 import {useSelectionExport} from '@/hooks/export/useSelectionExport';
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 
 import ExportDialogs from './ExportDialogs';
 

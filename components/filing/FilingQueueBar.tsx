@@ -5,7 +5,7 @@ import BarTextScope from '@/components/common/BarTextScope';
 import Button from '@/components/common/Button';
 import {getTermLabel} from '@/constants/vocabulary';
 import type {FilingQueue} from '@/hooks/filing/useFilingQueue';
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 import {formatDate} from '@/utils/dates';
 
 type Props = {item: Item; queue: FilingQueue};

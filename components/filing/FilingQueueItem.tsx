@@ -4,7 +4,7 @@ import SafeView from '@/components/common/SafeView';
 import ItemMedia from '@/components/item/ItemMedia';
 import type {FilingQueue} from '@/hooks/filing/useFilingQueue';
 import {useWindowShape} from '@/hooks/useWindowShape';
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 
 import FilingQueueBar from './FilingQueueBar';
 import FilingSteps from './FilingSteps';

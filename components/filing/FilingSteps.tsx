@@ -7,7 +7,7 @@ import Chip from '@/components/common/Chip';
 import ChipGroup from '@/components/common/ChipGroup';
 import {getTermLabel, ITEM_TYPES, type ItemType} from '@/constants/vocabulary';
 import {useItemEditor} from '@/hooks/item/useItemEditor';
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 
 import CategoryButtons from './CategoryButtons';
 import DoubleTapGuard from './DoubleTapGuard';

@@ -5,7 +5,7 @@ import {FIELD_LABELS} from '@/constants/fields';
 import {useItemEditor, useOptimisticItem} from '@/hooks/item/useItemEditor';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {useProjects} from '@/hooks/useProjects';
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 
 import FavouriteButton from './FavouriteButton';
 import RoomOrValueChips from './RoomOrValueChips';

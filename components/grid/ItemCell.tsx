@@ -4,8 +4,8 @@ import {Pressable, View} from 'react-native';
 import Icon from '@/components/common/Icon';
 import Thumbnail from '@/components/common/Thumbnail';
 import {getToggleProps} from '@/components/common/toggleProps';
-import {describeItem} from '@/services/archive/itemDescription';
 import type {GridItem} from '@/services/browse/gridItems';
+import {describeItem} from '@/services/records/itemDescription';
 
 import CellBadge from './CellBadge';
 

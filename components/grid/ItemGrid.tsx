@@ -3,8 +3,8 @@ import {useCallback, type ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 
 import {useGridResults} from '@/hooks/browse/useGridResults';
-import type {ItemQuery} from '@/services/archive/itemQuery';
 import type {Selection} from '@/services/browse/selection';
+import type {ItemQuery} from '@/services/search/itemQuery';
 import {useResultsStore} from '@/store/resultsStore';
 
 import BlankTiles from './BlankTiles';

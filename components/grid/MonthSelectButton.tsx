@@ -1,8 +1,8 @@
 import IconButton from '@/components/common/IconButton';
 import {useBrowseQuery} from '@/hooks/browse/useBrowseQuery';
-import type {ItemQuery} from '@/services/archive/itemQuery';
-import {listItemIds} from '@/services/archive/timeline';
 import {setSelected, type Selection} from '@/services/browse/selection';
+import type {ItemQuery} from '@/services/search/itemQuery';
+import {listItemIds} from '@/services/search/timeline';
 import {formatMonth} from '@/utils/dates';
 
 type Props = {

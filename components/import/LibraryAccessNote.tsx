@@ -2,7 +2,7 @@ import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
-import {useOpenSettings} from '@/hooks/camera/useOpenSettings';
+import {useOpenSettings} from '@/hooks/capture/useOpenSettings';
 
 const LIMITED_ACCESS_MESSAGE =
   'Missing some photos? Spolia sees only those you have allowed.';

@@ -2,8 +2,8 @@ import Card from '@/components/common/Card';
 import InputRow from '@/components/filing/InputRow';
 import {useFieldInput} from '@/hooks/item/useFieldInput';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
-import type {Item} from '@/services/archive/records';
 import type {SingleLineField} from '@/services/editing/textInput';
+import type {Item} from '@/services/records/records';
 
 import ProjectRow from './ProjectRow';
 

@@ -6,13 +6,13 @@ import {getTermLabel} from '@/constants/vocabulary';
 import {useItemEditor} from '@/hooks/item/useItemEditor';
 import type {TagSectionState} from '@/hooks/item/useTagSections';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
-import {listFilingIds} from '@/services/archive/filing';
-import type {Item} from '@/services/archive/records';
-import {hideDisabledFields} from '@/services/archive/visibleFields';
 import {
   getTermGroupLabel,
   listSiblingTerms,
 } from '@/services/editing/termGroups';
+import {listFilingIds} from '@/services/records/filing';
+import type {Item} from '@/services/records/records';
+import {hideDisabledFields} from '@/services/records/visibleFields';
 
 type Props = TagSectionState & {item: Item};
 

@@ -7,7 +7,7 @@ import {useOptimisticItem} from '@/hooks/item/useItemEditor';
 import {useTagSections} from '@/hooks/item/useTagSections';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {useWindowShape} from '@/hooks/useWindowShape';
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 
 import FieldsCard from './FieldsCard';
 import FilingSection from './FilingSection';

@@ -7,7 +7,7 @@ import IconButton from '@/components/common/IconButton';
 import ShareButton from '@/components/export/ShareButton';
 import DeleteDialog from '@/components/trash/DeleteDialog';
 import {navigateBack} from '@/hooks/navigation';
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 import {formatDateTime} from '@/utils/dates';
 
 type Props = {item: Item; onDelete: () => void};

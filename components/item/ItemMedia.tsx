@@ -2,9 +2,9 @@ import {View} from 'react-native';
 
 import ItemVideo from '@/components/video/ItemVideo';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
-import {describeItem} from '@/services/archive/itemDescription';
-import type {Item} from '@/services/archive/records';
-import {hideDisabledFields} from '@/services/archive/visibleFields';
+import {describeItem} from '@/services/records/itemDescription';
+import type {Item} from '@/services/records/records';
+import {hideDisabledFields} from '@/services/records/visibleFields';
 
 import ItemPicture from './ItemPicture';
 

@@ -5,8 +5,8 @@ import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
 import {useFullPicture} from '@/hooks/item/useFullPicture';
 import {useServices} from '@/hooks/useServices';
-import {getMediaUri, getThumbnailFile} from '@/services/archive/mediaFiles';
-import type {Item} from '@/services/archive/records';
+import {getMediaUri, getThumbnailFile} from '@/services/media/mediaFiles';
+import type {Item} from '@/services/records/records';
 
 const FILL_PARENT = {
   position: 'absolute',

@@ -4,14 +4,14 @@ import {View} from 'react-native';
 import AppText from '@/components/common/AppText';
 import RatingStars from '@/components/common/RatingStars';
 import FavouriteButton from '@/components/filing/FavouriteButton';
-import ReadTextButton from '@/components/reading/ReadTextButton';
+import ReadTextButton from '@/components/ocr/ReadTextButton';
 import {getTermLabel} from '@/constants/vocabulary';
 import {useItemEditor} from '@/hooks/item/useItemEditor';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
-import {formatCaption} from '@/services/archive/caption';
-import {STATUS_LABELS} from '@/services/archive/filing';
-import type {Item} from '@/services/archive/records';
-import {hideDisabledFields} from '@/services/archive/visibleFields';
+import {formatCaption} from '@/services/records/caption';
+import {STATUS_LABELS} from '@/services/records/filing';
+import type {Item} from '@/services/records/records';
+import {hideDisabledFields} from '@/services/records/visibleFields';
 
 type Props = {
   item: Item;

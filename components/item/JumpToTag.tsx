@@ -8,8 +8,8 @@ import SearchField from '@/components/common/SearchField';
 import ScrollTarget from '@/components/filing/ScrollTarget';
 import type {Term} from '@/constants/vocabulary';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
-import {findTerms} from '@/services/archive/termSearch';
 import {getTermGroupLabel, isTermEnabled} from '@/services/editing/termGroups';
+import {findTerms} from '@/services/search/termSearch';
 
 const MAX_MATCH_COUNT = 6;
 

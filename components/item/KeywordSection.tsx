@@ -6,8 +6,8 @@ import KeywordField from '@/components/filing/KeywordField';
 import {FIELD_LABELS} from '@/constants/fields';
 import {useItemEditor} from '@/hooks/item/useItemEditor';
 import {useKeywordInput} from '@/hooks/item/useKeywordInput';
-import type {Item} from '@/services/archive/records';
 import {setTag} from '@/services/editing/termEdits';
+import type {Item} from '@/services/records/records';
 
 type Props = {item: Item};
 

@@ -5,7 +5,7 @@ import TextField from '@/components/common/TextField';
 import FieldError from '@/components/filing/FieldError';
 import {FIELD_LABELS} from '@/constants/fields';
 import {useFieldInput} from '@/hooks/item/useFieldInput';
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 
 type Props = {item: Item};
 

@@ -8,7 +8,7 @@ import ProjectSheet from '@/components/filing/ProjectSheet';
 import {FIELD_LABELS} from '@/constants/fields';
 import {useItemEditor} from '@/hooks/item/useItemEditor';
 import {useProjects} from '@/hooks/useProjects';
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 
 type Props = {item: Item};
 

@@ -4,7 +4,7 @@ import {Pressable, View} from 'react-native';
 import SectionLabel from '@/components/common/SectionLabel';
 import Thumbnail from '@/components/common/Thumbnail';
 import {useRelatedItems} from '@/hooks/item/useRelatedItems';
-import {describeItem} from '@/services/archive/itemDescription';
+import {describeItem} from '@/services/records/itemDescription';
 import {useResultsStore} from '@/store/resultsStore';
 
 type Props = {itemId: string};

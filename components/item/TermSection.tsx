@@ -5,7 +5,7 @@ import {FIELD_BY_TAG_FACET, FIELD_LABELS} from '@/constants/fields';
 import {listTerms} from '@/constants/vocabulary';
 import {useItemEditor} from '@/hooks/item/useItemEditor';
 import type {TagSectionState} from '@/hooks/item/useTagSections';
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 
 type Props = TagSectionState & {item: Item; facet: 'material' | 'concept'};
 

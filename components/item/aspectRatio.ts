@@ -1,4 +1,4 @@
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 
 const DEFAULT_ASPECT_RATIO = 4 / 3;
 

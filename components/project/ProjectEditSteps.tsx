@@ -3,7 +3,7 @@ import LinkRow from '@/components/common/LinkRow';
 import RowList from '@/components/common/RowList';
 import Sheet from '@/components/common/Sheet';
 import type {ProjectEditor} from '@/hooks/browse/useProjectScreen';
-import type {Project} from '@/services/archive/records';
+import type {Project} from '@/services/records/records';
 
 import CoverPicker from './CoverPicker';
 import ProjectNameDialog from './ProjectNameDialog';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 
 import ItemGrid from '@/components/grid/ItemGrid';
-import type {ItemQuery} from '@/services/archive/itemQuery';
+import type {ItemQuery} from '@/services/search/itemQuery';
 import {useSelectionStore} from '@/store/selectionStore';
 
 type Props = {

@@ -1,13 +1,13 @@
 import {View} from 'react-native';
 
-import MakeBoardAction from '@/components/board/MakeBoardAction';
+import MakeBoardAction from '@/components/boards/MakeBoardAction';
 import AppText from '@/components/common/AppText';
 import BarTextScope from '@/components/common/BarTextScope';
 import Button from '@/components/common/Button';
 import SafeView from '@/components/common/SafeView';
 import ExportAction from '@/components/export/ExportAction';
 import {useSelectionBar} from '@/hooks/browse/useSelectionBar';
-import type {ItemQuery} from '@/services/archive/itemQuery';
+import type {ItemQuery} from '@/services/search/itemQuery';
 import {formatNumber} from '@/utils/format';
 
 import EditActions from './EditActions';

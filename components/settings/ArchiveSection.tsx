@@ -1,8 +1,8 @@
 import {router} from 'expo-router';
 
+import ExportEverythingRow from '@/components/backup/ExportEverythingRow';
 import Card from '@/components/common/Card';
 import LinkRow from '@/components/common/LinkRow';
-import ExportEverythingRow from '@/components/export/ExportEverythingRow';
 import {useTrashCount} from '@/hooks/trash/useTrashCount';
 import {formatNumber} from '@/utils/format';
 

@@ -1,6 +1,6 @@
-import {useDevelopTask} from '@/hooks/camera/useDevelopTask';
+import {useDevelopTask} from '@/hooks/capture/useDevelopTask';
 import {useShareIntake} from '@/hooks/import/useShareIntake';
-import {usePlaceNameTask} from '@/hooks/place/usePlaceNameTask';
+import {usePlaceNameTask} from '@/hooks/places/usePlaceNameTask';
 import {useSyncTask} from '@/hooks/sync/useSyncTask';
 import {useTrashTask} from '@/hooks/trash/useTrashTask';
 

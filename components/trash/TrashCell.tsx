@@ -4,7 +4,7 @@ import AppText from '@/components/common/AppText';
 import ItemCell from '@/components/grid/ItemCell';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import type {TrashedItem} from '@/services/archive/trash';
-import {hideDisabledFields} from '@/services/archive/visibleFields';
+import {hideDisabledFields} from '@/services/records/visibleFields';
 import {formatCount} from '@/utils/format';
 
 type Props = TrashedItem & {isSelected: boolean; onPress: () => void};

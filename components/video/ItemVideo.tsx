@@ -2,10 +2,10 @@ import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
-import {useIsScreenActive} from '@/hooks/camera/useIsScreenActive';
-import {useOriginalUri} from '@/hooks/camera/useOriginalUri';
+import {useIsScreenActive} from '@/hooks/capture/useIsScreenActive';
+import {useOriginalUri} from '@/hooks/capture/useOriginalUri';
 import {useServices} from '@/hooks/useServices';
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 
 type Props = {item: Item};
 

@@ -3,12 +3,12 @@ import range from 'lodash/range';
 
 import type {Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
+import {items} from '@/services/database/schema/records';
 import {
   createRecordHeader,
   type ArchiveRecord,
   type Project,
-} from '@/services/archive/records';
-import {items} from '@/services/archive/schema/records';
+} from '@/services/records/records';
 import type {Services} from '@/services/services';
 
 import {createRandom} from './random';

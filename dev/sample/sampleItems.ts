@@ -3,9 +3,9 @@
 import times from 'lodash/times';
 
 import {listTerms, type ItemType} from '@/constants/vocabulary';
-import {normalizeItem} from '@/services/archive/filing';
 import {createBlankItem} from '@/services/archive/items';
-import type {Item, Tag} from '@/services/archive/records';
+import {normalizeItem} from '@/services/records/filing';
+import type {Item, Tag} from '@/services/records/records';
 import {toLocalTimestamp} from '@/utils/dates';
 
 import type {Random} from './random';

@@ -1,7 +1,7 @@
-import {getMediaUri} from '@/services/archive/mediaFiles';
-import type {Item} from '@/services/archive/records';
 import type {ImageFile} from '@/services/capabilities/media';
+import {getMediaUri} from '@/services/media/mediaFiles';
 import {createThumbnail} from '@/services/pictures/thumbnail';
+import type {Item} from '@/services/records/records';
 import type {Services} from '@/services/services';
 
 import {createRandom} from './random';

@@ -5,8 +5,8 @@ import {captureCapabilities} from './capture';
 import {exportCapabilities} from './exports';
 import {importCapabilities} from './imports';
 import {mediaCapabilities} from './media';
+import {ocrCapabilities} from './ocr';
 import {placeCapabilities} from './places';
-import {readingCapabilities} from './reading';
 import {storageCapabilities} from './storage';
 import {syncCapabilities} from './sync';
 import {systemCapabilities} from './system';
@@ -18,7 +18,7 @@ export const browserDevice: Device = {
   ...importCapabilities,
   ...mediaCapabilities,
   ...placeCapabilities,
-  ...readingCapabilities,
+  ...ocrCapabilities,
   ...storageCapabilities,
   ...syncCapabilities,
   ...systemCapabilities,

@@ -2,8 +2,8 @@ import {useEffect, useMemo, useRef, useState} from 'react';
 import type MapView from 'react-native-maps';
 import type {Region} from 'react-native-maps';
 
-import type {GeoBounds} from '@/services/archive/itemQuery';
 import type {SystemMapProps} from '@/services/capabilities/places';
+import type {GeoBounds} from '@/services/search/itemQuery';
 
 import CellMarker from './CellMarker';
 import {

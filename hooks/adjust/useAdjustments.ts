@@ -6,7 +6,6 @@ import {runAction, showToast} from '@/hooks/feedback';
 import {navigateBack} from '@/hooks/navigation';
 import {useJob} from '@/hooks/useJob';
 import {useServices} from '@/hooks/useServices';
-import type {Edits, Item} from '@/services/archive/records';
 import {adjustItem} from '@/services/pictures/develop';
 import {
   hasAdjustments,
@@ -14,6 +13,7 @@ import {
   NO_EDITS,
   normalizeEdits,
 } from '@/services/pictures/edits';
+import type {Edits, Item} from '@/services/records/records';
 
 /** The unsaved look and edits of `item`. */
 export function useAdjustments(item: Item) {

@@ -1,9 +1,9 @@
 import {skipToken, useQuery} from '@tanstack/react-query';
 
-import {useOriginalUri} from '@/hooks/camera/useOriginalUri';
+import {useOriginalUri} from '@/hooks/capture/useOriginalUri';
 import {useServices} from '@/hooks/useServices';
-import type {Item} from '@/services/archive/records';
 import {createPreviewSource} from '@/services/pictures/previewSource';
+import type {Item} from '@/services/records/records';
 
 export function usePreviewSource(item: Item) {
   const services = useServices();

@@ -3,9 +3,9 @@ import {useEffect, useState} from 'react';
 
 import {runAction} from '@/hooks/feedback';
 import {useServices} from '@/hooks/useServices';
-import type {Edits} from '@/services/archive/records';
 import type {ImageFile} from '@/services/capabilities/media';
 import {renderWithSkia} from '@/services/pictures/renderAdjustments';
+import type {Edits} from '@/services/records/records';
 import {logError} from '@/utils/errors';
 
 const enqueuePreview = pLimit(1);

@@ -1,6 +1,6 @@
 import {router} from 'expo-router';
 
-import type {ItemQuery} from '@/services/archive/itemQuery';
+import type {ItemQuery} from '@/services/search/itemQuery';
 
 /** Opens a grid of the items in `scope`, under the active search and filters. */
 export function openCollection(title: string, scope: ItemQuery): void {

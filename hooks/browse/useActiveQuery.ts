@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {useProjects} from '@/hooks/useProjects';
-import type {ItemQuery} from '@/services/archive/itemQuery';
+import type {ItemQuery} from '@/services/search/itemQuery';
 import {useFilterStore} from '@/store/filterStore';
 
 /**

@@ -3,7 +3,7 @@ import {useState} from 'react';
 
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import {useBackButton} from '@/hooks/useBackButton';
-import {getSettings} from '@/services/archive/settingsRecord';
+import {getSettings} from '@/services/database/settingsRecord';
 import {useSelectionStore} from '@/store/selectionStore';
 
 const BROWSE_MODES = [

@@ -3,10 +3,10 @@ import {Gesture} from 'react-native-gesture-handler';
 
 import {runAction} from '@/hooks/feedback';
 import {useServices} from '@/hooks/useServices';
-import type {ItemQuery} from '@/services/archive/itemQuery';
-import {listItemIds} from '@/services/archive/timeline';
 import type {GridLayout} from '@/services/browse/gridRows';
 import type {Selection} from '@/services/browse/selection';
+import type {ItemQuery} from '@/services/search/itemQuery';
+import {listItemIds} from '@/services/search/timeline';
 
 import {createDragSelector} from './dragSelection';
 import type {GridListHandle, Point} from './gridGeometry';

@@ -1,5 +1,5 @@
-import type {ItemQuery} from '@/services/archive/itemQuery';
 import {loadGridResults, type GridResults} from '@/services/browse/gridItems';
+import type {ItemQuery} from '@/services/search/itemQuery';
 
 import {useBrowseQuery} from './useBrowseQuery';
 

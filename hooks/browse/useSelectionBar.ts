@@ -4,11 +4,11 @@ import {runAction} from '@/hooks/feedback';
 import {useBackButton} from '@/hooks/useBackButton';
 import {useServices} from '@/hooks/useServices';
 import {subscribeToChanges} from '@/services/archive/archive';
-import type {ItemQuery} from '@/services/archive/itemQuery';
 import {isActiveItem} from '@/services/archive/items';
-import {filterChanges, type RecordChange} from '@/services/archive/records';
-import {listItemIds} from '@/services/archive/timeline';
 import {setSelected} from '@/services/browse/selection';
+import {filterChanges, type RecordChange} from '@/services/records/records';
+import type {ItemQuery} from '@/services/search/itemQuery';
+import {listItemIds} from '@/services/search/timeline';
 import {useSelectionStore} from '@/store/selectionStore';
 
 import {useActiveQuery} from './useActiveQuery';

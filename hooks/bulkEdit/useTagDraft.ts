@@ -2,7 +2,6 @@ import isEmpty from 'lodash/isEmpty';
 import {useState} from 'react';
 
 import type {Patch} from '@/services/archive/recordEdits';
-import type {Item, Tag} from '@/services/archive/records';
 import {parseBulkInputs, type BulkInputs} from '@/services/editing/bulkInputs';
 import type {SelectionSummary} from '@/services/editing/selectionSummary';
 import {
@@ -19,6 +18,7 @@ import {
   setInputValues,
   type SingleLineField,
 } from '@/services/editing/textInput';
+import type {Item, Tag} from '@/services/records/records';
 
 export type TagDraftState = ReturnType<typeof useTagDraft>;
 

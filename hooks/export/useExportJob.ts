@@ -1,11 +1,11 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 
+import {runWithScreenAwake} from '@/hooks/screenAwake';
 import type {ExternalDirectory} from '@/services/capabilities/exports';
 import type {ShareOptions} from '@/services/export/shareTemporaryFile';
 import type {ExportSummary} from '@/services/export/writeItems';
 import {CancelledError} from '@/utils/cancellation';
 
-import {runWithScreenAwake} from '../import/screenAwake';
 import {useJob} from '../useJob';
 import {useServices} from '../useServices';
 

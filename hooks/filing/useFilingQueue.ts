@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useActiveQuery} from '@/hooks/browse/useActiveQuery';
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import {getItem, isActiveItem} from '@/services/archive/items';
-import {listItemIds} from '@/services/archive/timeline';
+import {listItemIds} from '@/services/search/timeline';
 
 import {useSnapshotQuery} from './useSnapshotQuery';
 

@@ -3,12 +3,11 @@
 import pLimit from 'p-limit';
 
 import {runAction} from '@/hooks/feedback';
+import {runWithScreenAwake} from '@/hooks/screenAwake';
 import type {ImportSource} from '@/services/capabilities/imports';
 import {importFiles} from '@/services/intake/import/importFiles';
 import type {Services} from '@/services/services';
 import {useImportStore} from '@/store/importStore';
-
-import {runWithScreenAwake} from './screenAwake';
 
 const enqueueImport = pLimit(1);
 let controller = new AbortController();

@@ -1,6 +1,5 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 
-import type {Item} from '@/services/archive/records';
 import {
   formatInput,
   getInputLabel,
@@ -9,6 +8,7 @@ import {
   type InputField,
   type InputValue,
 } from '@/services/editing/textInput';
+import type {Item} from '@/services/records/records';
 
 import {useInputSaver} from './useInputSaver';
 import {useOnLeave} from './useOnLeave';

@@ -2,9 +2,9 @@ import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 
 import {useServices} from '@/hooks/useServices';
-import {getDisplayFile, getMediaUri} from '@/services/archive/mediaFiles';
-import type {Item} from '@/services/archive/records';
+import {getDisplayFile, getMediaUri} from '@/services/media/mediaFiles';
 import {createDisplayCopy} from '@/services/pictures/displayCopy';
+import type {Item} from '@/services/records/records';
 import {useMediaStore} from '@/store/mediaStore';
 
 /**

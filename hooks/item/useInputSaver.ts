@@ -2,7 +2,7 @@ import {showError, showToast} from '@/hooks/feedback';
 import {useServices} from '@/hooks/useServices';
 import {updateItems} from '@/services/archive/items';
 import type {Patch} from '@/services/archive/recordEdits';
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 import {useUnsavedInputStore} from '@/store/unsavedInputStore';
 import {describeError} from '@/utils/errors';
 

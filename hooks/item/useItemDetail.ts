@@ -6,9 +6,9 @@ import {navigateBack} from '@/hooks/navigation';
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import {useServices} from '@/hooks/useServices';
 import {getItems, isActiveItem, trashItems} from '@/services/archive/items';
-import type {Item} from '@/services/archive/records';
-import {listItemIdsAround} from '@/services/archive/timeline';
-import {restoreItems} from '@/services/archive/trash';
+import {untrashItems} from '@/services/archive/trash';
+import type {Item} from '@/services/records/records';
+import {listItemIdsAround} from '@/services/search/timeline';
 import {useResultsStore} from '@/store/resultsStore';
 
 // Quick swipes are served from the loaded window while the next one loads.
@@ -59,7 +59,7 @@ export function useItemDetail() {
 
   function undoDelete() {
     runAction('The reference was not restored', () =>
-      restoreItems(archive, [id]),
+      untrashItems(archive, [id]),
     );
   }
 

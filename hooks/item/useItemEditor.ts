@@ -6,11 +6,11 @@ import {
 
 import {showError} from '@/hooks/feedback';
 import {useServices} from '@/hooks/useServices';
-import {normalizeItem} from '@/services/archive/filing';
 import {updateItems} from '@/services/archive/items';
 import type {Patch} from '@/services/archive/recordEdits';
-import type {Item, RecordChange} from '@/services/archive/records';
 import {hasTerm, setTerm} from '@/services/editing/termEdits';
+import {normalizeItem} from '@/services/records/filing';
+import type {Item, RecordChange} from '@/services/records/records';
 
 const MUTATION_KEY = ['itemEdit'];
 const MUTATION_GC_TIME_MS = 10_000;

@@ -2,8 +2,8 @@ import {useIsFocused} from 'expo-router';
 import {useEffect, useState} from 'react';
 
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
-import type {Item} from '@/services/archive/records';
-import {listRelatedItems} from '@/services/archive/relatedItems';
+import {listRelatedItems} from '@/services/browse/relatedItems';
+import type {Item} from '@/services/records/records';
 
 // Ranking scans the archive, so it waits until swiping has stopped.
 const LOAD_DELAY_MS = 400;

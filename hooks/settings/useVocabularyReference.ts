@@ -3,8 +3,8 @@ import {useState} from 'react';
 
 import {FIELD_LABELS} from '@/constants/fields';
 import {listTerms, TERMS} from '@/constants/vocabulary';
-import {findTerms} from '@/services/archive/termSearch';
 import {getTermGroupLabel} from '@/services/editing/termGroups';
+import {findTerms} from '@/services/search/termSearch';
 
 /** Each id is the first segment of the ids of its terms. */
 const SECTIONS = [

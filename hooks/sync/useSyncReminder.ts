@@ -1,5 +1,5 @@
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
-import {countGroups} from '@/services/archive/groupCounts';
+import {countGroups} from '@/services/search/groupCounts';
 import {describeLocalOnly} from '@/services/sync/statusText';
 import {useSyncStore} from '@/store/syncStore';
 

@@ -6,13 +6,10 @@ import {runAction, showToast} from '@/hooks/feedback';
 import {useJob} from '@/hooks/useJob';
 import {useServices} from '@/hooks/useServices';
 import {subscribeToChanges} from '@/services/archive/archive';
-import {runInBatches} from '@/services/archive/batches';
-import {filterChanges} from '@/services/archive/records';
 import {deleteItemsNow, listTrashedIds} from '@/services/archive/trash';
-import {
-  listDeletableIds,
-  requestRestore,
-} from '@/services/sync/pendingRestores';
+import {runInBatches} from '@/services/database/batches';
+import {filterChanges} from '@/services/records/records';
+import {listDeletableIds, requestUntrash} from '@/services/sync/pendingUntrash';
 import {formatCount} from '@/utils/format';
 
 import {useTrashCount} from './useTrashCount';
@@ -58,7 +55,7 @@ export function useTrash() {
       await runInBatches(
         ids,
         async batch => {
-          pendingCount += await requestRestore(archive, batch);
+          pendingCount += await requestUntrash(archive, batch);
         },
         options,
       );

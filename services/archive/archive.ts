@@ -1,8 +1,7 @@
 import type {FileStore} from '@/services/capabilities/storage';
 import type {Unsubscribe} from '@/services/capabilities/system';
-
-import type {QueuedDatabase} from './database';
-import type {RecordChange} from './records';
+import type {QueuedDatabase} from '@/services/database/database';
+import type {RecordChange} from '@/services/records/records';
 
 /** Decides how a change is stamped and whether it is queued for sync. */
 export type ChangeOrigin = 'user' | 'background' | 'sync' | 'restore';

@@ -3,22 +3,23 @@
 import {and} from 'drizzle-orm';
 import isEqual from 'lodash/isEqual';
 
-import {getTimestamp, type Archive, type ChangeOrigin} from './archive';
-import {updateBrowseIndex} from './browseIndex';
-import {insertRows, isOneOf} from './bulkSql';
-import type {Database} from './database';
-import {normalizeItem} from './filing';
-import {forgetPurgedEdits, trackLocalEdits} from './localEdits';
-import {trackMediaChanges} from './mediaTracking';
-import {RECORD_TYPES, storeRecords} from './recordRows';
+import {insertRows, isOneOf} from '@/services/database/bulkSql';
+import type {Database} from '@/services/database/database';
+import {RECORD_TYPES, storeRecords} from '@/services/database/recordRows';
+import {changeQueue, trashEntries} from '@/services/database/schema/records';
+import {trackMediaChanges} from '@/services/media/mediaTracking';
+import {normalizeItem} from '@/services/records/filing';
 import {
   filterChanges,
   parseRecord,
   type ArchiveRecord,
   type Item,
   type RecordChange,
-} from './records';
-import {changeQueue, trashEntries} from './schema/records';
+} from '@/services/records/records';
+import {updateIndex} from '@/services/search/updateIndex';
+
+import {getTimestamp, type Archive, type ChangeOrigin} from './archive';
+import {forgetPurgedEdits, trackLocalEdits} from './localEdits';
 
 function normalizeChange({previous, next}: RecordChange): RecordChange {
   return {previous, next: next.record === 'item' ? normalizeItem(next) : next};
@@ -119,7 +120,7 @@ export async function commitChanges<Value extends ArchiveRecord>(
     const records = changes.map(({next}) => next);
     const itemChanges = filterChanges(changes, 'item');
     await storeRecords(tx, records);
-    await updateBrowseIndex(tx, changes);
+    await updateIndex(tx, changes);
     await updateTrashEntries(tx, itemChanges, getTimestamp(archive));
     await trackMediaChanges(tx, itemChanges);
     await forgetPurgedEdits(tx, changes);

@@ -1,10 +1,18 @@
+import {getRecords} from '@/services/database/recordRows';
+import {
+  removeScheduledMedia,
+  scheduleMediaRemoval,
+} from '@/services/media/mediaCleanup';
+import {listMediaFiles} from '@/services/media/mediaFiles';
+import {
+  createRecordHeader,
+  type Item,
+  type RecordChange,
+} from '@/services/records/records';
+
 import {getTimestamp, type Archive} from './archive';
 import {commitChanges} from './commitChanges';
-import {removeScheduledMedia, scheduleMediaRemoval} from './mediaCleanup';
-import {listMediaFiles} from './mediaFiles';
 import {updateRecords, type EditOrigin, type Patch} from './recordEdits';
-import {getRecords} from './recordRows';
-import {createRecordHeader, type Item, type RecordChange} from './records';
 
 /** An item with no content: the base of a new item and of a tombstone. */
 export function createBlankItem(id: string): Item {

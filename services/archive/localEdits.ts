@@ -5,13 +5,13 @@ import groupBy from 'lodash/groupBy';
 import intersection from 'lodash/intersection';
 import takeRightWhile from 'lodash/takeRightWhile';
 
-import {insertRows, isOneOf} from './bulkSql';
-import type {Database} from './database';
-import {listChangedFields} from './editableFields';
-import {scheduleMediaRemoval} from './mediaCleanup';
-import {listMediaFiles, type MediaFile} from './mediaFiles';
-import type {ArchiveRecord, RecordChange} from './records';
-import {editConflicts, localEdits} from './schema/sync';
+import {insertRows, isOneOf} from '@/services/database/bulkSql';
+import type {Database} from '@/services/database/database';
+import {editConflicts, localEdits} from '@/services/database/schema/sync';
+import {scheduleMediaRemoval} from '@/services/media/mediaCleanup';
+import {listMediaFiles, type MediaFile} from '@/services/media/mediaFiles';
+import {listChangedFields} from '@/services/merge/editableFields';
+import type {ArchiveRecord, RecordChange} from '@/services/records/records';
 
 type LocalEdit = typeof localEdits.$inferSelect;
 type NewConflict = typeof editConflicts.$inferInsert;

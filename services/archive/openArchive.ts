@@ -1,10 +1,13 @@
 import type {StorageCapabilities} from '@/services/capabilities/storage';
+import {
+  createQueuedDatabase,
+  type Database,
+} from '@/services/database/database';
+import {getLocalValue, setLocalValue} from '@/services/database/localValues';
+import {migrateDatabase} from '@/services/database/migrations';
+import {prepareDirectories} from '@/services/media/mediaFiles';
 
 import type {Archive} from './archive';
-import {createQueuedDatabase, type Database} from './database';
-import {getLocalValue, setLocalValue} from './localValues';
-import {prepareDirectories} from './mediaFiles';
-import {migrateDatabase} from './migrations';
 
 export const DATABASE_NAME = 'spolia.db';
 

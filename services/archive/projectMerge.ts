@@ -7,15 +7,16 @@ import {and, eq, ne, or} from 'drizzle-orm';
 import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 
+import {insertRows, isOneOf} from '@/services/database/bulkSql';
+import type {Database} from '@/services/database/database';
+import {findRecords} from '@/services/database/recordRows';
+import {items} from '@/services/database/schema/records';
+import {projectMoves} from '@/services/database/schema/sync';
+import type {Item, Project, RecordChange} from '@/services/records/records';
+
 import type {Archive} from './archive';
-import {insertRows, isOneOf} from './bulkSql';
 import {commitChanges} from './commitChanges';
-import type {Database} from './database';
 import {getProjectNameKey} from './projects';
-import {findRecords} from './recordRows';
-import type {Item, Project, RecordChange} from './records';
-import {items} from './schema/records';
-import {projectMoves} from './schema/sync';
 
 type ProjectsById = Map<string, Project>;
 

@@ -2,16 +2,16 @@ import {eq} from 'drizzle-orm';
 import sortBy from 'lodash/sortBy';
 
 import {MAX_PROJECT_NAME_LENGTH} from '@/constants/limits';
+import type {Database} from '@/services/database/database';
+import {findRecords, getRecords} from '@/services/database/recordRows';
+import {projects} from '@/services/database/schema/records';
+import {createRecordHeader, type Project} from '@/services/records/records';
 import {UserFacingError} from '@/utils/errors';
 import {foldText} from '@/utils/foldText';
 
 import {getTimestamp, type Archive} from './archive';
 import {commitChanges} from './commitChanges';
-import type {Database} from './database';
 import {updateRecords} from './recordEdits';
-import {findRecords, getRecords} from './recordRows';
-import {createRecordHeader, type Project} from './records';
-import {projects} from './schema/records';
 
 export function normalizeProjectName(name: string): string {
   return name

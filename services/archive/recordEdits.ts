@@ -1,14 +1,15 @@
 /** Creating and updating records of any type, on top of the write path. */
 
-import type {Archive} from './archive';
-import {commitChanges} from './commitChanges';
-import {getRecords} from './recordRows';
+import {getRecords} from '@/services/database/recordRows';
 import type {
   ArchiveRecord,
   RecordChange,
   RecordOf,
   RecordType,
-} from './records';
+} from '@/services/records/records';
+
+import type {Archive} from './archive';
+import {commitChanges} from './commitChanges';
 
 export type EditOrigin = 'user' | 'background';
 

@@ -4,15 +4,15 @@ import {desc, lte, type SQL} from 'drizzle-orm';
 import clamp from 'lodash/clamp';
 
 import {TRASH_RETENTION_DAYS} from '@/constants/limits';
+import {runInBatches} from '@/services/database/batches';
+import {trashEntries} from '@/services/database/schema/records';
+import {removeScheduledMedia} from '@/services/media/mediaCleanup';
+import type {Item, RecordChange} from '@/services/records/records';
 import type {JobOptions} from '@/utils/cancellation';
 
 import type {Archive} from './archive';
-import {runInBatches} from './batches';
 import {getItems, purgeItems, updateItems} from './items';
-import {removeScheduledMedia} from './mediaCleanup';
 import type {EditOrigin} from './recordEdits';
-import type {Item, RecordChange} from './records';
-import {trashEntries} from './schema/records';
 
 const MS_PER_DAY = 86_400_000;
 const RETENTION_MS = TRASH_RETENTION_DAYS * MS_PER_DAY;
@@ -60,8 +60,8 @@ export async function listTrashedItems(
   });
 }
 
-/** At once, as for Undo. Recently deleted goes through `requestRestore`. */
-export function restoreItems(
+/** At once, as for Undo. Recently deleted goes through `requestUntrash`. */
+export function untrashItems(
   archive: Archive,
   ids: readonly string[],
   origin?: EditOrigin,

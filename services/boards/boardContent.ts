@@ -1,10 +1,10 @@
 import type {Archive} from '@/services/archive/archive';
-import type {Database} from '@/services/archive/database';
 import {isActiveItem} from '@/services/archive/items';
-import {getRecords} from '@/services/archive/recordRows';
-import type {Item} from '@/services/archive/records';
-import {getSettings} from '@/services/archive/settingsRecord';
-import {hideDisabledFields} from '@/services/archive/visibleFields';
+import type {Database} from '@/services/database/database';
+import {getRecords} from '@/services/database/recordRows';
+import {getSettings} from '@/services/database/settingsRecord';
+import type {Item} from '@/services/records/records';
+import {hideDisabledFields} from '@/services/records/visibleFields';
 
 import {getBoardDesign, type BoardDesign} from './boardDesign';
 

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
 
-import type {Board} from '@/services/archive/records';
+import type {Board} from '@/services/records/records';
 
 const DESIGN_FIELDS = [
   'format',

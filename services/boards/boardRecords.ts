@@ -7,9 +7,9 @@ import {MAX_BOARD_ITEMS} from '@/constants/boardFormats';
 import {getTimestamp, type Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
 import {insertRecord, updateRecords} from '@/services/archive/recordEdits';
-import {findRecords, getRecords} from '@/services/archive/recordRows';
-import {createRecordHeader, type Board} from '@/services/archive/records';
-import {boards} from '@/services/archive/schema/records';
+import {findRecords, getRecords} from '@/services/database/recordRows';
+import {boards} from '@/services/database/schema/records';
+import {createRecordHeader, type Board} from '@/services/records/records';
 
 import {getActiveItems} from './boardContent';
 import {createPlates} from './layout/plates';

@@ -3,7 +3,7 @@
 import attempt from 'lodash/attempt';
 import {z} from 'zod';
 
-import {itemQuerySchema} from '@/services/archive/itemQuery';
+import {itemQuerySchema} from '@/services/search/itemQuery';
 
 const jsonText = z
   .string()

@@ -4,18 +4,18 @@ import {and, desc, eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import sumBy from 'lodash/sumBy';
 
 import type {Archive} from '@/services/archive/archive';
-import {isOneOf} from '@/services/archive/bulkSql';
-import type {DescriptionFields} from '@/services/archive/itemDescription';
-import {buildItemCondition, type ItemQuery} from '@/services/archive/itemQuery';
-import type {Item} from '@/services/archive/records';
-import {disabledFields, itemIndex} from '@/services/archive/schema/browse';
-import {items} from '@/services/archive/schema/records';
-import type {SearchableField} from '@/services/archive/searchText';
+import {isOneOf} from '@/services/database/bulkSql';
+import {items} from '@/services/database/schema/records';
+import {disabledFields, itemIndex} from '@/services/database/schema/search';
+import type {DescriptionFields} from '@/services/records/itemDescription';
+import type {Item} from '@/services/records/records';
+import {buildItemCondition, type ItemQuery} from '@/services/search/itemQuery';
+import type {SearchableField} from '@/services/search/searchText';
 import {
   countItemsByMonth,
   NEWEST_FIRST,
   type MonthCount,
-} from '@/services/archive/timeline';
+} from '@/services/search/timeline';
 
 /** A multiple of every column count, so that no row spans two pages. */
 export const PAGE_SIZE = 72;

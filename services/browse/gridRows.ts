@@ -2,7 +2,7 @@
 
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 
-import type {MonthCount} from '@/services/archive/timeline';
+import type {MonthCount} from '@/services/search/timeline';
 
 export type GridRow = {
   kind: 'header' | 'cells';

@@ -1,11 +1,11 @@
 import {eq} from 'drizzle-orm';
 
 import type {Archive} from '@/services/archive/archive';
-import {buildItemCondition, type ItemQuery} from '@/services/archive/itemQuery';
-import type {Item} from '@/services/archive/records';
-import {itemIndex} from '@/services/archive/schema/browse';
-import {items} from '@/services/archive/schema/records';
-import {NEWEST_FIRST} from '@/services/archive/timeline';
+import {items} from '@/services/database/schema/records';
+import {itemIndex} from '@/services/database/schema/search';
+import type {Item} from '@/services/records/records';
+import {buildItemCondition, type ItemQuery} from '@/services/search/itemQuery';
+import {NEWEST_FIRST} from '@/services/search/timeline';
 
 /** The thumbnails of the newest `limit` matches. */
 export async function listPreviews(

@@ -1,13 +1,13 @@
 import {sql} from 'drizzle-orm';
 
 import type {Archive} from '@/services/archive/archive';
-import type {Database} from '@/services/archive/database';
-import {countGroups} from '@/services/archive/groupCounts';
-import {buildItemCondition, type ItemQuery} from '@/services/archive/itemQuery';
 import {listProjects} from '@/services/archive/projects';
-import {itemIndex} from '@/services/archive/schema/browse';
-import {items, projects} from '@/services/archive/schema/records';
-import {NEWEST_FIRST} from '@/services/archive/timeline';
+import type {Database} from '@/services/database/database';
+import {items, projects} from '@/services/database/schema/records';
+import {itemIndex} from '@/services/database/schema/search';
+import {countGroups} from '@/services/search/groupCounts';
+import {buildItemCondition, type ItemQuery} from '@/services/search/itemQuery';
+import {NEWEST_FIRST} from '@/services/search/timeline';
 
 export type ProjectSummary = {
   id: string;

@@ -12,9 +12,9 @@ import {
   TERMS,
   type ItemType,
 } from '@/constants/vocabulary';
-import {STATUS_LABELS} from '@/services/archive/filing';
-import type {GroupCount, Grouping} from '@/services/archive/groupCounts';
-import type {ItemQuery} from '@/services/archive/itemQuery';
+import {STATUS_LABELS} from '@/services/records/filing';
+import type {GroupCount, Grouping} from '@/services/search/groupCounts';
+import type {ItemQuery} from '@/services/search/itemQuery';
 import {foldText} from '@/utils/foldText';
 
 import {locateTerm} from './termLocation';

@@ -4,9 +4,9 @@ import groupBy from 'lodash/groupBy';
 
 import {ITEM_TYPES} from '@/constants/vocabulary';
 import type {Archive} from '@/services/archive/archive';
-import {countGroups, type Grouping} from '@/services/archive/groupCounts';
-import type {ItemQuery} from '@/services/archive/itemQuery';
-import {getSettings} from '@/services/archive/settingsRecord';
+import {getSettings} from '@/services/database/settingsRecord';
+import {countGroups, type Grouping} from '@/services/search/groupCounts';
+import type {ItemQuery} from '@/services/search/itemQuery';
 
 import {
   createRootNodes,

@@ -2,8 +2,8 @@
 
 import type {OptionalField} from '@/constants/fields';
 import {getTermLabel, type ItemType} from '@/constants/vocabulary';
-import type {ItemQuery} from '@/services/archive/itemQuery';
-import {findTerms} from '@/services/archive/termSearch';
+import type {ItemQuery} from '@/services/search/itemQuery';
+import {findTerms} from '@/services/search/termSearch';
 
 const MAX_SUGGESTION_COUNT = 4;
 

@@ -3,8 +3,8 @@ import type {CaptureCapabilities} from './capture';
 import type {ExportCapabilities} from './exports';
 import type {ImportCapabilities} from './imports';
 import type {MediaCapabilities} from './media';
+import type {OcrCapabilities} from './ocr';
 import type {PlaceCapabilities} from './places';
-import type {ReadingCapabilities} from './reading';
 import type {StorageCapabilities} from './storage';
 import type {SyncCapabilities} from './sync';
 import type {SystemCapabilities} from './system';
@@ -16,7 +16,7 @@ export type Device = BoardCapabilities &
   ImportCapabilities &
   MediaCapabilities &
   PlaceCapabilities &
-  ReadingCapabilities &
+  OcrCapabilities &
   StorageCapabilities &
   SyncCapabilities &
   SystemCapabilities;

@@ -1,7 +1,7 @@
 import type {ComponentType, ReactNode} from 'react';
 
 import type {ColorScheme} from '@/constants/theme';
-import type {GeoBounds} from '@/services/archive/itemQuery';
+import type {GeoBounds} from '@/services/search/itemQuery';
 
 export type GeoPoint = {lat: number; lng: number};
 

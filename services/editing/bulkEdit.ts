@@ -1,5 +1,5 @@
-import {runInBatches} from '@/services/archive/batches';
-import type {Item, RecordChange} from '@/services/archive/records';
+import {runInBatches} from '@/services/database/batches';
+import type {Item, RecordChange} from '@/services/records/records';
 import type {JobOptions} from '@/utils/cancellation';
 
 import {createUndoEntry, type UndoEntry} from './undo';

@@ -1,4 +1,4 @@
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 
 import type {SelectionSummary} from './selectionSummary';
 import {

@@ -4,8 +4,8 @@ import {and, count, desc, eq, isNotNull, ne} from 'drizzle-orm';
 import uniqBy from 'lodash/uniqBy';
 
 import type {Archive} from '@/services/archive/archive';
-import {itemIndex, itemTags} from '@/services/archive/schema/browse';
-import {toWordSearchText} from '@/services/archive/termSearch';
+import {itemIndex, itemTags} from '@/services/database/schema/search';
+import {toWordSearchText} from '@/services/search/termSearch';
 
 const MAX_COMPLETION_COUNT = 5;
 

@@ -4,7 +4,7 @@ import without from 'lodash/without';
 import type {OptionalField} from '@/constants/fields';
 import type {Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
-import {getSettings} from '@/services/archive/settingsRecord';
+import {getSettings} from '@/services/database/settingsRecord';
 
 /** Items keep their values for a field that is switched off. */
 export async function setFieldEnabled(

@@ -4,11 +4,11 @@ import {count, sql} from 'drizzle-orm';
 
 import type {TagFacet} from '@/constants/fields';
 import type {Archive} from '@/services/archive/archive';
-import {isOneOf} from '@/services/archive/bulkSql';
-import {getTagKey, type Filing} from '@/services/archive/filing';
-import type {Item, Tag} from '@/services/archive/records';
-import {itemTags} from '@/services/archive/schema/browse';
-import {items} from '@/services/archive/schema/records';
+import {isOneOf} from '@/services/database/bulkSql';
+import {items} from '@/services/database/schema/records';
+import {itemTags} from '@/services/database/schema/search';
+import {getTagKey, type Filing} from '@/services/records/filing';
+import type {Item, Tag} from '@/services/records/records';
 
 import {
   SINGLE_LINE_FIELDS,

@@ -8,8 +8,8 @@ import {
   getTagKey,
   normalizeFiling,
   type Filing,
-} from '@/services/archive/filing';
-import type {Item, Tag} from '@/services/archive/records';
+} from '@/services/records/filing';
+import type {Item, Tag} from '@/services/records/records';
 
 import {
   getCoverage,

@@ -1,8 +1,8 @@
 /** Reads and sets any vocabulary term on an item, whichever field holds it. */
 
 import {getTerm, ITEM_TYPES} from '@/constants/vocabulary';
-import {getTagKey, toggleTag, type Filing} from '@/services/archive/filing';
-import type {Item, Tag} from '@/services/archive/records';
+import {getTagKey, toggleTag, type Filing} from '@/services/records/filing';
+import type {Item, Tag} from '@/services/records/records';
 
 export type TermField =
   'type' | 'category' | 'value' | 'room' | 'material' | 'concept';

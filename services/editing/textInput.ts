@@ -2,8 +2,8 @@
 
 import {FIELD_LABELS, type OptionalField} from '@/constants/fields';
 import {MAX_KEYWORDS_PER_ENTRY, MAX_TEXT_LENGTHS} from '@/constants/limits';
-import {formatYear} from '@/services/archive/caption';
-import type {Item, Tag} from '@/services/archive/records';
+import {formatYear} from '@/services/records/caption';
+import type {Item, Tag} from '@/services/records/records';
 import {formatNumber} from '@/utils/format';
 
 import type {ParseResult} from './parseResult';

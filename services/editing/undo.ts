@@ -6,10 +6,10 @@ import keyBy from 'lodash/keyBy';
 import pick from 'lodash/pick';
 
 import type {Archive} from '@/services/archive/archive';
-import {runInBatches} from '@/services/archive/batches';
-import {getTagKey} from '@/services/archive/filing';
 import {updateItems} from '@/services/archive/items';
-import type {Item, Tag} from '@/services/archive/records';
+import {runInBatches} from '@/services/database/batches';
+import {getTagKey} from '@/services/records/filing';
+import type {Item, Tag} from '@/services/records/records';
 import type {JobOptions} from '@/utils/cancellation';
 
 // The filing fields depend on each other, so they revert together or not at all.

@@ -1,5 +1,5 @@
 import {MAX_YEAR, MIN_YEAR} from '@/constants/limits';
-import {formatYear} from '@/services/archive/caption';
+import {formatYear} from '@/services/records/caption';
 import {foldText} from '@/utils/foldText';
 
 import type {ParseResult} from './parseResult';

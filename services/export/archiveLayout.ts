@@ -1,6 +1,6 @@
 /** The names in an exported archive. Every later release must read them. */
 
-import {getMediaPath, type MediaFile} from '@/services/archive/mediaFiles';
+import {getMediaPath, type MediaFile} from '@/services/media/mediaFiles';
 import {toLocalTimestamp} from '@/utils/dates';
 import {removeExtension} from '@/utils/fileNames';
 

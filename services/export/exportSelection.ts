@@ -1,8 +1,8 @@
 import chunk from 'lodash/chunk';
 
-import {assertFreeSpace} from '@/services/archive/freeSpace';
 import {getItems} from '@/services/archive/items';
-import {getDisplayFile} from '@/services/archive/mediaFiles';
+import {assertFreeSpace} from '@/services/media/freeSpace';
+import {getDisplayFile} from '@/services/media/mediaFiles';
 import {getTotalLength} from '@/services/metadata/write/encoding';
 import type {Services} from '@/services/services';
 import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';

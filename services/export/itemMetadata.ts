@@ -2,12 +2,12 @@
 
 import uniq from 'lodash/uniq';
 
-import {formatCaption} from '@/services/archive/caption';
-import {getTagLabel, listFilingLabels} from '@/services/archive/filing';
-import type {Item, Tag} from '@/services/archive/records';
-import {hideDisabledFields} from '@/services/archive/visibleFields';
 import {formatKeywordPaths} from '@/services/metadata/keywordPaths';
 import type {ItemMetadata} from '@/services/metadata/write/outputMetadata';
+import {formatCaption} from '@/services/records/caption';
+import {getTagLabel, listFilingLabels} from '@/services/records/filing';
+import type {Item, Tag} from '@/services/records/records';
+import {hideDisabledFields} from '@/services/records/visibleFields';
 import {slugifyFileName} from '@/utils/fileNames';
 
 import type {KnownPlaces} from './location/knownPlaces';

@@ -1,11 +1,10 @@
+import type {BytePlan} from '@/services/capabilities/exports';
+import type {FileStore} from '@/services/capabilities/storage';
 import {
   getDisplayFile,
   getMediaUri,
   getOriginalFile,
-} from '@/services/archive/mediaFiles';
-import type {Item} from '@/services/archive/records';
-import type {BytePlan} from '@/services/capabilities/exports';
-import type {FileStore} from '@/services/capabilities/storage';
+} from '@/services/media/mediaFiles';
 import {
   MalformedFileError,
   openByteReader,
@@ -18,6 +17,7 @@ import {
 } from '@/services/metadata/write/outputMetadata';
 import {isWritableFormat, planFile} from '@/services/metadata/write/planFile';
 import {enqueueDecode} from '@/services/pictures/decodeQueue';
+import type {Item} from '@/services/records/records';
 import type {Services} from '@/services/services';
 import {isDiskFullError} from '@/utils/errors';
 

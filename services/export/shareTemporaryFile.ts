@@ -1,6 +1,6 @@
 import remove from 'lodash/remove';
 
-import {createTemporaryUri} from '@/services/archive/mediaFiles';
+import {createTemporaryUri} from '@/services/media/mediaFiles';
 import type {Services} from '@/services/services';
 import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';
 import {joinUri} from '@/utils/uri';

@@ -1,4 +1,4 @@
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 import {formatDateTime} from '@/utils/dates';
 
 const REASONS = {

@@ -1,5 +1,5 @@
 import type {Archive} from '@/services/archive/archive';
-import {createTemporaryUri} from '@/services/archive/mediaFiles';
+import {createTemporaryUri} from '@/services/media/mediaFiles';
 
 /** Gives `work` an unused URI, and removes whatever it leaves there. */
 export async function runWithTemporaryUri<Result>(

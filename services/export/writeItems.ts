@@ -5,15 +5,15 @@ import mapValues from 'lodash/mapValues';
 import pLimit from 'p-limit';
 
 import {getItems} from '@/services/archive/items';
+import type {FileStore} from '@/services/capabilities/storage';
+import {getSettings} from '@/services/database/settingsRecord';
 import {
   getDisplayFile,
   getMediaUri,
   getOriginalFile,
-} from '@/services/archive/mediaFiles';
-import type {Item} from '@/services/archive/records';
-import {getSettings} from '@/services/archive/settingsRecord';
-import type {FileStore} from '@/services/capabilities/storage';
+} from '@/services/media/mediaFiles';
 import {hasAdjustments} from '@/services/pictures/edits';
+import type {Item} from '@/services/records/records';
 import type {Services} from '@/services/services';
 import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';
 import {logError} from '@/utils/errors';

@@ -1,6 +1,6 @@
-import {assertFreeSpace} from '@/services/archive/freeSpace';
-import {getMediaUri, type MediaFile} from '@/services/archive/mediaFiles';
 import type {FileStore} from '@/services/capabilities/storage';
+import {assertFreeSpace} from '@/services/media/freeSpace';
+import {getMediaUri, type MediaFile} from '@/services/media/mediaFiles';
 
 import {assertFitsInZip} from './zip/zipWriter';
 

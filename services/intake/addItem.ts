@@ -3,8 +3,8 @@
 import {getTimestamp, type Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
 import {createBlankItem} from '@/services/archive/items';
-import {getMediaUri, getOriginalFile} from '@/services/archive/mediaFiles';
-import type {Item} from '@/services/archive/records';
+import {getMediaUri, getOriginalFile} from '@/services/media/mediaFiles';
+import type {Item} from '@/services/records/records';
 
 export type NewItemFields = Pick<Item, 'kind' | 'source' | 'capturedAt'> &
   Partial<Item>;
@@ -32,7 +32,7 @@ export function createPendingItem(
 
 /**
  * Moves the files into the archive, then inserts their rows in one transaction.
- * An interruption between the two leaves originals that the next launch adopts.
+ * An interruption between the two leaves originals that the next launch recovers.
  */
 export async function addItems(
   archive: Archive,

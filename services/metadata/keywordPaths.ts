@@ -16,8 +16,8 @@ import {
   getTagLabel,
   listFilingLabels,
   type Filing,
-} from '@/services/archive/filing';
-import type {Tag} from '@/services/archive/records';
+} from '@/services/records/filing';
+import type {Tag} from '@/services/records/records';
 
 /** The `xmp:CreatorTool` of our exports, whose paths are taken literally. */
 export const CREATOR_TOOL = 'Spolia';

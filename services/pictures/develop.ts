@@ -3,17 +3,17 @@
 import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 
-import {assertFreeSpace} from '@/services/archive/freeSpace';
 import {updateItems} from '@/services/archive/items';
-import {removeUnreferencedMedia} from '@/services/archive/mediaCleanup';
+import {assertFreeSpace} from '@/services/media/freeSpace';
+import {removeUnreferencedMedia} from '@/services/media/mediaCleanup';
 import {
   getMediaUri,
   getOriginalFile,
   listMediaFiles,
   storeDerivedFile,
   type MediaNames,
-} from '@/services/archive/mediaFiles';
-import type {Item, RecordChange} from '@/services/archive/records';
+} from '@/services/media/mediaFiles';
+import type {Item, RecordChange} from '@/services/records/records';
 import type {Services} from '@/services/services';
 
 import {hasAdjustments, type Adjustments} from './edits';

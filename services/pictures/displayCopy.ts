@@ -1,5 +1,5 @@
 import {MAX_DISPLAY_EDGE} from '@/constants/limits';
-import {createTemporaryUri} from '@/services/archive/mediaFiles';
+import {createTemporaryUri} from '@/services/media/mediaFiles';
 import {enqueueDecode} from '@/services/pictures/decodeQueue';
 import type {Services} from '@/services/services';
 

@@ -3,8 +3,8 @@
 import isEqual from 'lodash/isEqual';
 
 import type {Aspect} from '@/constants/aspects';
-import type {Edits, Item} from '@/services/archive/records';
 import type {Rect, Size} from '@/services/capabilities/media';
+import type {Edits, Item} from '@/services/records/records';
 
 import {findCropAspect, FULL_CROP, getAspectCrop, isSameCrop} from './crop';
 import {getCorrectedSize} from './geometry';

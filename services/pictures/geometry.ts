@@ -2,8 +2,8 @@
 
 import unzip from 'lodash/unzip';
 
-import type {Edits} from '@/services/archive/records';
 import type {Rect, Size} from '@/services/capabilities/media';
+import type {Edits} from '@/services/records/records';
 
 import {FULL_CROP, toPixelRect} from './crop';
 

@@ -1,5 +1,5 @@
-import {createTemporaryUri} from '@/services/archive/mediaFiles';
 import type {ImageFile} from '@/services/capabilities/media';
+import {createTemporaryUri} from '@/services/media/mediaFiles';
 import type {Services} from '@/services/services';
 
 import {enqueueDecode} from './decodeQueue';

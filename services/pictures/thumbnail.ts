@@ -1,5 +1,5 @@
-import {storeDerivedFile} from '@/services/archive/mediaFiles';
 import type {ImageFile, ImageProcessor} from '@/services/capabilities/media';
+import {storeDerivedFile} from '@/services/media/mediaFiles';
 import type {Services} from '@/services/services';
 
 import {enqueueDecode} from './decodeQueue';

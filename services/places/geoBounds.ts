@@ -1,5 +1,5 @@
-import type {GeoBounds} from '@/services/archive/itemQuery';
 import type {GeoPoint} from '@/services/capabilities/places';
+import type {GeoBounds} from '@/services/search/itemQuery';
 
 export function getBoundsCenter({
   south,

@@ -5,9 +5,9 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
 import type {Archive} from '@/services/archive/archive';
-import {buildItemCondition, type ItemQuery} from '@/services/archive/itemQuery';
-import {itemIndex} from '@/services/archive/schema/browse';
 import type {MapCell} from '@/services/capabilities/places';
+import {itemIndex} from '@/services/database/schema/search';
+import {buildItemCondition, type ItemQuery} from '@/services/search/itemQuery';
 
 import {getBoundsCenter, mergeBounds, wrapBounds} from './geoBounds';
 import {getViewportBounds, type Viewport} from './viewport';

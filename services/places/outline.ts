@@ -12,7 +12,7 @@ import {feature} from 'topojson-client';
 import coarseAtlas from 'world-atlas/countries-110m.json';
 import fineAtlas from 'world-atlas/countries-50m.json';
 
-import type {GeoBounds} from '@/services/archive/itemQuery';
+import type {GeoBounds} from '@/services/search/itemQuery';
 
 import {hasOverlap} from './geoBounds';
 import {

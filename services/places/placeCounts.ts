@@ -4,12 +4,12 @@ import {count, desc} from 'drizzle-orm';
 import sumBy from 'lodash/sumBy';
 
 import type {Archive} from '@/services/archive/archive';
+import {itemIndex} from '@/services/database/schema/search';
 import {
   buildItemCondition,
   type GeoBounds,
   type ItemQuery,
-} from '@/services/archive/itemQuery';
-import {itemIndex} from '@/services/archive/schema/browse';
+} from '@/services/search/itemQuery';
 import {formatCount} from '@/utils/format';
 
 import {BOUNDS_COLUMNS} from './mapCells';

@@ -10,10 +10,10 @@ import uniq from 'lodash/uniq';
 
 import {getTimestamp, type Archive} from '@/services/archive/archive';
 import {isActiveItem, updateItems} from '@/services/archive/items';
-import type {Item} from '@/services/archive/records';
-import {geocodeResults} from '@/services/archive/schema/places';
-import {items} from '@/services/archive/schema/records';
 import type {GeoPoint} from '@/services/capabilities/places';
+import {geocodeResults} from '@/services/database/schema/places';
+import {items} from '@/services/database/schema/records';
+import type {Item} from '@/services/records/records';
 import type {Services} from '@/services/services';
 
 // Android's geocoder also answers "nothing" when it has no backend to ask.

@@ -2,9 +2,9 @@
 
 import clamp from 'lodash/clamp';
 
-import type {GeoBounds} from '@/services/archive/itemQuery';
 import type {Size} from '@/services/capabilities/media';
 import type {GeoPoint} from '@/services/capabilities/places';
+import type {GeoBounds} from '@/services/search/itemQuery';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 export const MAX_LATITUDE = 85;

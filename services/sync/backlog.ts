@@ -2,13 +2,13 @@
 
 import {sql, type SQL} from 'drizzle-orm';
 
-import type {Database} from '@/services/archive/database';
-import {changeQueue, items} from '@/services/archive/schema/records';
+import type {Database} from '@/services/database/database';
+import {changeQueue, items} from '@/services/database/schema/records';
 import {
   pendingUploads,
   syncFiles,
   syncMedia,
-} from '@/services/archive/schema/sync';
+} from '@/services/database/schema/sync';
 
 export type SyncBacklog = {
   /** References that would be lost with this device. */

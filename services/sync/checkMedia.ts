@@ -3,16 +3,16 @@
 import {and, eq, gt, min, ne, sql, type SQL} from 'drizzle-orm';
 import groupBy from 'lodash/groupBy';
 
-import type {Database} from '@/services/archive/database';
-import {getLocalValue, setLocalValue} from '@/services/archive/localValues';
-import {getMediaUri} from '@/services/archive/mediaFiles';
-import {changeQueue} from '@/services/archive/schema/records';
+import type {StoreEntry} from '@/services/capabilities/sync';
+import type {Database} from '@/services/database/database';
+import {getLocalValue, setLocalValue} from '@/services/database/localValues';
+import {changeQueue} from '@/services/database/schema/records';
 import {
   syncFiles,
   syncMedia,
   type MediaState,
-} from '@/services/archive/schema/sync';
-import type {StoreEntry} from '@/services/capabilities/sync';
+} from '@/services/database/schema/sync';
+import {getMediaUri} from '@/services/media/mediaFiles';
 
 import {hasExpectedHash, setMediaState, type MediaRow} from './mediaRows';
 import {getShardPath} from './storePaths';

@@ -12,10 +12,10 @@ import {
   listFacetTags,
   type EditableField,
   type ItemField,
-} from '@/services/archive/editableFields';
-import {formatYear} from '@/services/archive/caption';
-import {getTagLabel, listFilingLabels} from '@/services/archive/filing';
-import type {Board, Item, Project} from '@/services/archive/records';
+} from '@/services/merge/editableFields';
+import {formatYear} from '@/services/records/caption';
+import {getTagLabel, listFilingLabels} from '@/services/records/filing';
+import type {Board, Item, Project} from '@/services/records/records';
 import {formatCount} from '@/utils/format';
 
 import type {EditConflict} from './conflicts';

@@ -5,17 +5,17 @@ import intersection from 'lodash/intersection';
 
 import type {Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
-import type {Database} from '@/services/archive/database';
-import {copyFields, listChangedFields} from '@/services/archive/editableFields';
 import {listConflictFiles} from '@/services/archive/localEdits';
+import {assertNameAvailable} from '@/services/archive/projects';
+import type {Database} from '@/services/database/database';
+import {getRecords} from '@/services/database/recordRows';
+import {editConflicts} from '@/services/database/schema/sync';
 import {
   removeScheduledMedia,
   scheduleMediaRemoval,
-} from '@/services/archive/mediaCleanup';
-import {listMediaFiles} from '@/services/archive/mediaFiles';
-import {assertNameAvailable} from '@/services/archive/projects';
-import {getRecords} from '@/services/archive/recordRows';
-import {editConflicts} from '@/services/archive/schema/sync';
+} from '@/services/media/mediaCleanup';
+import {listMediaFiles} from '@/services/media/mediaFiles';
+import {copyFields, listChangedFields} from '@/services/merge/editableFields';
 
 export type EditConflict = typeof editConflicts.$inferSelect;
 

@@ -1,9 +1,9 @@
 import {and, inArray, ne, type SQL} from 'drizzle-orm';
 
-import {assertFreeSpace} from '@/services/archive/freeSpace';
-import {removeUnreferencedMedia} from '@/services/archive/mediaCleanup';
-import {createTemporaryUri, getMediaUri} from '@/services/archive/mediaFiles';
-import {syncMedia} from '@/services/archive/schema/sync';
+import {syncMedia} from '@/services/database/schema/sync';
+import {assertFreeSpace} from '@/services/media/freeSpace';
+import {removeUnreferencedMedia} from '@/services/media/mediaCleanup';
+import {createTemporaryUri, getMediaUri} from '@/services/media/mediaFiles';
 
 import {
   hasExpectedHash,

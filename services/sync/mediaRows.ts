@@ -4,11 +4,11 @@ import {and, eq, gt, ne, sql, type SQL} from 'drizzle-orm';
 import uniqBy from 'lodash/uniqBy';
 
 import type {Archive} from '@/services/archive/archive';
-import type {Database} from '@/services/archive/database';
-import type {MediaDirectory} from '@/services/archive/mediaFiles';
-import {verifyMediaFile} from '@/services/archive/mediaIntegrity';
-import {items} from '@/services/archive/schema/records';
-import {syncMedia, type MediaState} from '@/services/archive/schema/sync';
+import type {Database} from '@/services/database/database';
+import {items} from '@/services/database/schema/records';
+import {syncMedia, type MediaState} from '@/services/database/schema/sync';
+import type {MediaDirectory} from '@/services/media/mediaFiles';
+import {verifyMediaFile} from '@/services/media/mediaIntegrity';
 
 import {runTimeSlice, type SyncRun} from './syncRun';
 

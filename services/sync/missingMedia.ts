@@ -4,13 +4,13 @@ import {eq, sql} from 'drizzle-orm';
 
 import type {Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
+import {findRecords} from '@/services/database/recordRows';
+import {revivedItems, syncMedia} from '@/services/database/schema/sync';
 import {
   removeScheduledMedia,
   scheduleMediaRemoval,
-} from '@/services/archive/mediaCleanup';
-import {getThumbnailFile} from '@/services/archive/mediaFiles';
-import {findRecords} from '@/services/archive/recordRows';
-import {revivedItems, syncMedia} from '@/services/archive/schema/sync';
+} from '@/services/media/mediaCleanup';
+import {getThumbnailFile} from '@/services/media/mediaFiles';
 
 import type {SyncRun} from './syncRun';
 

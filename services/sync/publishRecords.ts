@@ -3,13 +3,13 @@
 import {and, eq, gt, sql, type SQL} from 'drizzle-orm';
 import uniqBy from 'lodash/uniqBy';
 
-import {isOneOf} from '@/services/archive/bulkSql';
-import type {Database} from '@/services/archive/database';
-import {getRecords} from '@/services/archive/recordRows';
-import type {ArchiveRecord, RecordType} from '@/services/archive/records';
-import {hashText, serializeRecord} from '@/services/archive/recordVersions';
-import {changeQueue} from '@/services/archive/schema/records';
-import {syncMedia} from '@/services/archive/schema/sync';
+import {isOneOf} from '@/services/database/bulkSql';
+import type {Database} from '@/services/database/database';
+import {getRecords} from '@/services/database/recordRows';
+import {changeQueue} from '@/services/database/schema/records';
+import {syncMedia} from '@/services/database/schema/sync';
+import type {ArchiveRecord, RecordType} from '@/services/records/records';
+import {hashText, serializeRecord} from '@/services/records/recordText';
 
 import {getPublishedHashes} from './recordQueries';
 import {createRecordWriter, type SerializedRecord} from './recordWriter';

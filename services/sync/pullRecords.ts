@@ -1,16 +1,16 @@
 /** Brings the archive up to date with the store's record files. */
 
 import type {Archive} from '@/services/archive/archive';
-import {insertRows} from '@/services/archive/bulkSql';
-import {setLocalValue} from '@/services/archive/localValues';
 import {mergeSameNamedProjects} from '@/services/archive/projectMerge';
-import {syncBuckets} from '@/services/archive/schema/sync';
+import {insertRows} from '@/services/database/bulkSql';
+import {setLocalValue} from '@/services/database/localValues';
+import {syncBuckets} from '@/services/database/schema/sync';
 
 import {
   listLostRecordIds,
   requestFullListing,
-  requeueGoneFiles,
-} from './goneFiles';
+  requeueMissingFiles,
+} from './missingFiles';
 import {readRecordFiles, type UnreadFile} from './readRecords';
 import {scanBuckets, type BucketScan} from './scanBuckets';
 import {isDeviceBucket} from './storePaths';
@@ -52,8 +52,8 @@ function markCompleteBuckets(
 export async function pullRecords(run: SyncRun): Promise<void> {
   const {archive} = run;
   const scans = await scanBuckets(run);
-  const goneFiles = scans.flatMap(scan => scan.goneFiles);
-  await requeueGoneFiles(archive, goneFiles);
+  const missingFiles = scans.flatMap(scan => scan.missingFiles);
+  await requeueMissingFiles(archive, missingFiles);
 
   const {unreadFiles, winningBucketPaths} = await readRecordFiles(
     run,
@@ -62,7 +62,7 @@ export async function pullRecords(run: SyncRun): Promise<void> {
   await replaceSharedDeviceId(archive, winningBucketPaths);
   const retriedFiles = await filterRetriedFiles(run, unreadFiles);
 
-  const lostIds = await listLostRecordIds(archive.db, goneFiles);
+  const lostIds = await listLostRecordIds(archive.db, missingFiles);
   if (lostIds.length > 0) {
     await requestFullListing(archive, lostIds);
     return pullRecords(run);

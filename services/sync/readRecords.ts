@@ -3,15 +3,15 @@
 import chunk from 'lodash/chunk';
 import orderBy from 'lodash/orderBy';
 
-import {insertRows} from '@/services/archive/bulkSql';
-import {mergeRecords} from '@/services/archive/merge';
+import {mergeRecords} from '@/services/archive/mergeRecords';
+import {insertRows} from '@/services/database/bulkSql';
+import {syncFiles, type SyncFileState} from '@/services/database/schema/sync';
 import {
   parseRecord,
   RECORD_VERSION,
   type ArchiveRecord,
-} from '@/services/archive/records';
-import {getSupersededMs, hashText} from '@/services/archive/recordVersions';
-import {syncFiles, type SyncFileState} from '@/services/archive/schema/sync';
+} from '@/services/records/records';
+import {getSupersededMs, hashText} from '@/services/records/recordText';
 
 import type {RecordFile} from './scanBuckets';
 import {getRecordPath} from './storePaths';

@@ -2,16 +2,16 @@
 
 import {and, eq, sql} from 'drizzle-orm';
 
-import {isOneOf} from '@/services/archive/bulkSql';
-import type {Database} from '@/services/archive/database';
+import {isOneOf} from '@/services/database/bulkSql';
+import type {Database} from '@/services/database/database';
 import {
   getRecords,
   RECORD_TABLES,
   RECORD_TYPES,
-} from '@/services/archive/recordRows';
-import type {ArchiveRecord} from '@/services/archive/records';
-import {changeQueue} from '@/services/archive/schema/records';
-import {syncFiles} from '@/services/archive/schema/sync';
+} from '@/services/database/recordRows';
+import {changeQueue} from '@/services/database/schema/records';
+import {syncFiles} from '@/services/database/schema/sync';
+import type {ArchiveRecord} from '@/services/records/records';
 
 export async function getRecordsById(
   db: Database,

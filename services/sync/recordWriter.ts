@@ -2,9 +2,9 @@
 
 import range from 'lodash/range';
 
-import {insertRows} from '@/services/archive/bulkSql';
-import type {ArchiveRecord} from '@/services/archive/records';
-import {pendingUploads, syncFiles} from '@/services/archive/schema/sync';
+import {insertRows} from '@/services/database/bulkSql';
+import {pendingUploads, syncFiles} from '@/services/database/schema/sync';
+import type {ArchiveRecord} from '@/services/records/records';
 
 import {openBuckets, type KnownFile} from './scanBuckets';
 import {

@@ -6,19 +6,19 @@ import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 
-import {insertRows, isOneOf} from '@/services/archive/bulkSql';
-import type {Database} from '@/services/archive/database';
-import {filterUnreferencedMedia} from '@/services/archive/mediaCleanup';
-import {getMediaShard, getMediaStem} from '@/services/archive/mediaTracking';
-import {hashRecord} from '@/services/archive/recordVersions';
+import {insertRows, isOneOf} from '@/services/database/bulkSql';
+import type {Database} from '@/services/database/database';
 import {
   revivedItems,
   syncFiles,
   syncMedia,
-} from '@/services/archive/schema/sync';
+} from '@/services/database/schema/sync';
+import {filterUnreferencedMedia} from '@/services/media/mediaCleanup';
+import {getMediaShard, getMediaStem} from '@/services/media/mediaTracking';
+import {hashRecord} from '@/services/records/recordText';
 
-import {deleteFileRows} from './goneFiles';
 import {TRANSFER_ORDER} from './mediaRows';
+import {deleteFileRows} from './missingFiles';
 import {getRecordsById} from './recordQueries';
 import type {KnownFile} from './scanBuckets';
 import {

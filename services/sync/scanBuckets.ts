@@ -3,11 +3,11 @@
 import groupBy from 'lodash/groupBy';
 import union from 'lodash/union';
 
-import {insertRows, isOneOf} from '@/services/archive/bulkSql';
-import type {Database} from '@/services/archive/database';
-import {getLocalValue, setLocalValue} from '@/services/archive/localValues';
-import {syncBuckets, syncFiles} from '@/services/archive/schema/sync';
 import type {StoreEntry, SyncStore} from '@/services/capabilities/sync';
+import {insertRows, isOneOf} from '@/services/database/bulkSql';
+import type {Database} from '@/services/database/database';
+import {getLocalValue, setLocalValue} from '@/services/database/localValues';
+import {syncBuckets, syncFiles} from '@/services/database/schema/sync';
 
 import {
   getMarkerName,
@@ -29,7 +29,7 @@ export type BucketScan = {
   usedNumberCount: number;
   newFiles: RecordFile[];
   /** A file whose size has changed is both gone and new. */
-  goneFiles: KnownFile[];
+  missingFiles: KnownFile[];
 };
 
 async function listSubdirectories(store: SyncStore, path: string) {
@@ -80,7 +80,7 @@ function compareBucket(
         : parseRecordFileName(name);
       return fields ? {...fields, bucketPath: path, name, size} : [];
     }),
-    goneFiles: knownFiles.filter(({name}) => !unchangedNames.has(name)),
+    missingFiles: knownFiles.filter(({name}) => !unchangedNames.has(name)),
   };
 }
 

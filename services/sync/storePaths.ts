@@ -1,7 +1,7 @@
 /** The layout of the sync store. docs/sync.md describes it in full. */
 
-import {NAME_HASH_LENGTH, type MediaFile} from '@/services/archive/mediaFiles';
-import {getMediaShard} from '@/services/archive/mediaTracking';
+import {NAME_HASH_LENGTH, type MediaFile} from '@/services/media/mediaFiles';
+import {getMediaShard} from '@/services/media/mediaTracking';
 
 export const RECORDS_PATH = 'records';
 export const MEDIA_PATH = 'media';

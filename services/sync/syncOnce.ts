@@ -3,17 +3,14 @@
 import difference from 'lodash/difference';
 
 import type {Archive} from '@/services/archive/archive';
-import {isOneOf} from '@/services/archive/bulkSql';
-import {pendingUploads} from '@/services/archive/schema/sync';
 import {SyncPausedError, type SyncStore} from '@/services/capabilities/sync';
+import {isOneOf} from '@/services/database/bulkSql';
+import {pendingUploads} from '@/services/database/schema/sync';
 
 import {checkMedia} from './checkMedia';
 import {downloadMedia} from './downloadMedia';
 import {handleMissingMedia} from './missingMedia';
-import {
-  completePendingRestores,
-  downloadPendingRestores,
-} from './pendingRestores';
+import {completePendingUntrash, downloadPendingUntrash} from './pendingUntrash';
 import {publishRecords} from './publishRecords';
 import {pullRecords} from './pullRecords';
 import {removeDeletedFiles} from './removeDeleted';
@@ -80,13 +77,13 @@ export async function syncOnce(
 
   await checkStoreStatus(run);
   await pullRecords(run);
-  await completePendingRestores(archive);
+  await completePendingUntrash(archive);
   await checkMedia(run);
   await runUntilFull(run, () => publishRecords(run));
   await removeDeletedFiles(run);
   // While records are queued, their own media have the connection.
   if (!run.result.hasMoreWork) await uploadRemainingMedia(run);
-  await downloadPendingRestores(run);
+  await downloadPendingUntrash(run);
   await downloadMedia(run);
   await handleMissingMedia(run);
   await checkStoreStatus(run);

@@ -1,14 +1,14 @@
 /** Kept in the database, so they change atomically with what is known of the store. */
 
 import type {Archive} from '@/services/archive/archive';
-import type {Database} from '@/services/archive/database';
-import {getLocalValue, setLocalValue} from '@/services/archive/localValues';
+import type {SyncLocation} from '@/services/capabilities/sync';
+import type {Database} from '@/services/database/database';
+import {getLocalValue, setLocalValue} from '@/services/database/localValues';
 import {
   pendingUploads,
   syncBuckets,
   syncFiles,
-} from '@/services/archive/schema/sync';
-import type {SyncLocation} from '@/services/capabilities/sync';
+} from '@/services/database/schema/sync';
 
 import {requestFullMediaCheck} from './checkMedia';
 import {requeueRecords} from './recordQueries';

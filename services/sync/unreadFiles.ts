@@ -2,10 +2,10 @@
 
 import chunk from 'lodash/chunk';
 
-import {insertRows} from '@/services/archive/bulkSql';
-import type {ArchiveRecord} from '@/services/archive/records';
-import {getSupersededMs} from '@/services/archive/recordVersions';
-import {syncFiles} from '@/services/archive/schema/sync';
+import {insertRows} from '@/services/database/bulkSql';
+import {syncFiles} from '@/services/database/schema/sync';
+import type {ArchiveRecord} from '@/services/records/records';
+import {getSupersededMs} from '@/services/records/recordText';
 
 import type {UnreadFile} from './readRecords';
 import {getPublishedHashes, getRecordsById} from './recordQueries';

@@ -1,6 +1,6 @@
-import {insertRows} from '@/services/archive/bulkSql';
-import {getMediaUri} from '@/services/archive/mediaFiles';
-import {pendingUploads} from '@/services/archive/schema/sync';
+import {insertRows} from '@/services/database/bulkSql';
+import {pendingUploads} from '@/services/database/schema/sync';
+import {getMediaUri} from '@/services/media/mediaFiles';
 
 import {setMediaState, transferMedia, type MediaRow} from './mediaRows';
 import {getMediaPath} from './storePaths';

@@ -9,12 +9,12 @@ import {
   openTestServices,
   restartServices,
 } from '@/__tests__/support/testServices';
-import {createTemporaryUri} from '@/services/archive/mediaFiles';
 import {DATABASE_NAME} from '@/services/archive/openArchive';
+import {createTemporaryUri} from '@/services/media/mediaFiles';
 
 const SCHEMA_DIRECTORY = path.resolve(
   __dirname,
-  '../../../services/archive/schema',
+  '../../../services/database/schema',
 );
 
 test('a damaged database is reported and left untouched', async () => {

@@ -11,10 +11,10 @@ import {
   trashItems,
   updateItems,
 } from '@/services/archive/items';
-import {getMediaUri, getOriginalFile} from '@/services/archive/mediaFiles';
-import {getRecords} from '@/services/archive/recordRows';
-import {changeQueue} from '@/services/archive/schema/records';
-import {listItemIds} from '@/services/archive/timeline';
+import {getRecords} from '@/services/database/recordRows';
+import {changeQueue} from '@/services/database/schema/records';
+import {getMediaUri, getOriginalFile} from '@/services/media/mediaFiles';
+import {listItemIds} from '@/services/search/timeline';
 
 const START_MS = Date.parse('2026-05-14T10:00:00.000Z');
 

@@ -2,8 +2,6 @@ import range from 'lodash/range';
 
 import {trashItems, updateItems} from '@/services/archive/items';
 import {insertRecord} from '@/services/archive/recordEdits';
-import {getRecords} from '@/services/archive/recordRows';
-import {getSettings} from '@/services/archive/settingsRecord';
 import {getBoardContent} from '@/services/boards/boardContent';
 import {
   createBoard,
@@ -13,6 +11,8 @@ import {
   updateBoard,
 } from '@/services/boards/boardRecords';
 import {moveItemId, splitIntoBoards} from '@/services/boards/itemOrder';
+import {getRecords} from '@/services/database/recordRows';
+import {getSettings} from '@/services/database/settingsRecord';
 
 import {addTestItem, openTestServices} from '../../support/testServices';
 

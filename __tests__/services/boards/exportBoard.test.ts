@@ -2,11 +2,11 @@ import {readFileSync} from 'node:fs';
 
 import sharp from 'sharp';
 
-import {getDisplayFile, getMediaUri} from '@/services/archive/mediaFiles';
 import {layOutBoard} from '@/services/boards/layout/layOutBoard';
 import {listPictures} from '@/services/boards/layout/page';
 import {PAINT_TIMEOUT_MS} from '@/services/boards/output/exportBoard';
 import {encodePrintPictures} from '@/services/boards/output/printPictures';
+import {getDisplayFile, getMediaUri} from '@/services/media/mediaFiles';
 import {CancelledError} from '@/utils/cancellation';
 
 import {

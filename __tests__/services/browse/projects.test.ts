@@ -6,8 +6,8 @@ import {
   renameProject,
   setProjectCover,
 } from '@/services/archive/projects';
-import {listItemIds} from '@/services/archive/timeline';
 import {listProjectSummaries} from '@/services/browse/projectSummaries';
+import {listItemIds} from '@/services/search/timeline';
 
 let archive;
 let projectId;

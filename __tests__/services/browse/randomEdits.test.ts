@@ -13,11 +13,11 @@ import {
   listProjects,
   renameProject,
 } from '@/services/archive/projects';
-import {findRecords, RECORD_TYPES} from '@/services/archive/recordRows';
-import {countItemsByMonth, listItemIds} from '@/services/archive/timeline';
 import {loadGridResults} from '@/services/browse/gridItems';
 import {listProjectSummaries} from '@/services/browse/projectSummaries';
 import {loadReferenceTree} from '@/services/browse/referenceTree';
+import {findRecords, RECORD_TYPES} from '@/services/database/recordRows';
+import {countItemsByMonth, listItemIds} from '@/services/search/timeline';
 
 import {loadReferenceModel} from './referenceModel';
 import {ALL_NODE_IDS, setDisabledFields} from './support';

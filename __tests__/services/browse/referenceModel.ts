@@ -1,11 +1,11 @@
 /** Search and filters computed from the records alone, with no index. */
 
-import {getTagLabel, listFilingLabels} from '@/services/archive/filing';
 import {isActiveItem} from '@/services/archive/items';
 import {listProjects} from '@/services/archive/projects';
-import {findRecords} from '@/services/archive/recordRows';
-import {getSettings} from '@/services/archive/settingsRecord';
-import {hideDisabledFields} from '@/services/archive/visibleFields';
+import {findRecords} from '@/services/database/recordRows';
+import {getSettings} from '@/services/database/settingsRecord';
+import {getTagLabel, listFilingLabels} from '@/services/records/filing';
+import {hideDisabledFields} from '@/services/records/visibleFields';
 import {foldText} from '@/utils/foldText';
 
 const splitWords = text => foldText(text).match(/\w+/g) ?? [];

@@ -1,9 +1,9 @@
 import {addTestItem, openTestServices} from '@/__tests__/support/testServices';
 import {OPTIONAL_FIELDS} from '@/constants/fields';
-import {listItemIds} from '@/services/archive/timeline';
 import {listPreviews} from '@/services/browse/previews';
 import {loadReferenceTree} from '@/services/browse/referenceTree';
 import {suggestTerms} from '@/services/browse/termLocation';
+import {listItemIds} from '@/services/search/timeline';
 
 import {ALL_NODE_IDS, setDisabledFields} from './support';
 

@@ -4,8 +4,8 @@ import {addTestItem, openTestServices} from '@/__tests__/support/testServices';
 import {OPTIONAL_FIELDS} from '@/constants/fields';
 import {updateItems} from '@/services/archive/items';
 import {createProject} from '@/services/archive/projects';
-import {listItemIds} from '@/services/archive/timeline';
 import {loadGridResults} from '@/services/browse/gridItems';
+import {listItemIds} from '@/services/search/timeline';
 
 import {setDisabledFields} from './support';
 

@@ -2,12 +2,12 @@ import range from 'lodash/range';
 
 import {openSampleServices} from '@/__tests__/support/testServices';
 import {getItems, updateItems} from '@/services/archive/items';
-import {listItemIds, listItemIdsAround} from '@/services/archive/timeline';
 import {
   listMonthPage,
   loadGridResults,
   PAGE_SIZE,
 } from '@/services/browse/gridItems';
+import {listItemIds, listItemIdsAround} from '@/services/search/timeline';
 
 let archive;
 let allIds;

@@ -7,12 +7,12 @@ import {
   openTestServices,
 } from '@/__tests__/support/testServices';
 import {TERMS} from '@/constants/vocabulary';
-import {BATCH_SIZE} from '@/services/archive/batches';
 import {getItem, getItems, updateItems} from '@/services/archive/items';
-import {listItemIds} from '@/services/archive/timeline';
+import {BATCH_SIZE} from '@/services/database/batches';
 import {applyBulkEdit} from '@/services/editing/bulkEdit';
 import {setTerm} from '@/services/editing/termEdits';
 import {undoEdits} from '@/services/editing/undo';
+import {listItemIds} from '@/services/search/timeline';
 import {CancelledError} from '@/utils/cancellation';
 
 function editItems(archive, ids, patch, options?) {

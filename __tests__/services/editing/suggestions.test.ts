@@ -1,6 +1,6 @@
 import {addTestItem, openTestServices} from '@/__tests__/support/testServices';
 import {trashItems} from '@/services/archive/items';
-import {listRelatedItems} from '@/services/archive/relatedItems';
+import {listRelatedItems} from '@/services/browse/relatedItems';
 import {findCompletions, listCandidates} from '@/services/editing/completion';
 import {setFieldEnabled} from '@/services/editing/fieldSwitches';
 

@@ -1,5 +1,4 @@
 import {addTestItem, openTestServices} from '@/__tests__/support/testServices';
-import {normalizeItem} from '@/services/archive/filing';
 import {parseBulkInputs} from '@/services/editing/bulkInputs';
 import {summarizeSelection} from '@/services/editing/selectionSummary';
 import {
@@ -10,6 +9,7 @@ import {
   listDraftKeywords,
   toggleDraftTerm,
 } from '@/services/editing/tagDraft';
+import {normalizeItem} from '@/services/records/filing';
 
 const BRICK = {facet: 'material', value: 'material.brick'} as const;
 const GLASS = {facet: 'material', value: 'material.glass'} as const;

@@ -1,8 +1,8 @@
 import {TERMS} from '@/constants/vocabulary';
-import {normalizeItem} from '@/services/archive/filing';
 import {createBlankItem} from '@/services/archive/items';
-import {findTerms} from '@/services/archive/termSearch';
 import {hasTerm, setTerm} from '@/services/editing/termEdits';
+import {normalizeItem} from '@/services/records/filing';
+import {findTerms} from '@/services/search/termSearch';
 
 function applyTerm(fields, termId, isSelected) {
   const item = {...createBlankItem('a'), ...fields};

@@ -2,17 +2,17 @@ import {FAULT_MODES, runWithEachFault} from '@/__tests__/support/faults';
 import {addTestItem, openTestServices} from '@/__tests__/support/testServices';
 import {commitChanges} from '@/services/archive/commitChanges';
 import {getItem, getItems, trashItems} from '@/services/archive/items';
-import {getMediaDirectoryUri} from '@/services/archive/mediaFiles';
 import {insertRecord} from '@/services/archive/recordEdits';
-import {listItemIds} from '@/services/archive/timeline';
 import {
   countTrashedItems,
   deleteItemsNow,
   listTrashedItems,
   purgeExpiredItems,
-  restoreItems,
+  untrashItems,
 } from '@/services/archive/trash';
-import {listUnknownOriginals} from '@/services/intake/capture/adoption';
+import {listOrphanedFiles} from '@/services/intake/orphanedFiles';
+import {getMediaDirectoryUri} from '@/services/media/mediaFiles';
+import {listItemIds} from '@/services/search/timeline';
 
 const DAY_MS = 86_400_000;
 const FIRST_PAGE = {offset: 0, limit: 10};
@@ -42,7 +42,7 @@ describe('a deleted item', () => {
   });
 
   test('returns to the results when restored', async () => {
-    await restoreItems(archive, [item.id]);
+    await untrashItems(archive, [item.id]);
     expect(await listItemIds(archive, {})).toEqual([item.id]);
     expect(await countTrashedItems(archive)).toBe(0);
   });
@@ -75,7 +75,7 @@ describe('a deleted item', () => {
   });
 
   test('survives Delete now if it was restored first', async () => {
-    await restoreItems(archive, [item.id]);
+    await untrashItems(archive, [item.id]);
     await deleteItemsNow(archive, [item.id]);
     expect(await listItemIds(archive, {})).toEqual([item.id]);
   });
@@ -102,8 +102,8 @@ test.each(FAULT_MODES)(
       },
       act: ({archive}, {trashedIds}) => deleteItemsNow(archive, trashedIds),
       assert: async ({archive}, {keptId, trashedIds}, outcome) => {
-        // Launch adopts unknown originals, perhaps before the purge has run.
-        expect(await listUnknownOriginals(archive)).toEqual([]);
+        // Launch recovers unknown originals, perhaps before the purge has run.
+        expect(await listOrphanedFiles(archive)).toEqual([]);
         await purgeExpiredItems(archive);
 
         const remainingItems = await getItems(archive, [keptId, ...trashedIds]);

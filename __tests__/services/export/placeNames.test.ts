@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import {updateItems} from '@/services/archive/items';
 import {insertRecord} from '@/services/archive/recordEdits';
-import {getSettings} from '@/services/archive/settingsRecord';
+import {getSettings} from '@/services/database/settingsRecord';
 import {fetchPlaceName} from '@/services/places/placeNames';
 
 import {

@@ -7,7 +7,7 @@ import sharp from 'sharp';
 
 import {createProject} from '@/services/archive/projects';
 import {insertRecord} from '@/services/archive/recordEdits';
-import {getSettings} from '@/services/archive/settingsRecord';
+import {getSettings} from '@/services/database/settingsRecord';
 
 import {
   addItemWithContent,

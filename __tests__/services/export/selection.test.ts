@@ -3,12 +3,12 @@ import path from 'node:path';
 
 import {unzipSync} from 'fflate';
 
-import {getMediaUri, getOriginalFile} from '@/services/archive/mediaFiles';
 import {
   exportSelectionToDirectory,
   shareSelectionAsZip,
 } from '@/services/export/exportSelection';
 import {planCopy, writePlan} from '@/services/export/writePlan';
+import {getMediaUri, getOriginalFile} from '@/services/media/mediaFiles';
 import {CancelledError} from '@/utils/cancellation';
 
 import {

@@ -2,7 +2,7 @@ import {truncateSync} from 'node:fs';
 
 import fc from 'fast-check';
 
-import {findRecords} from '@/services/archive/recordRows';
+import {findRecords} from '@/services/database/recordRows';
 import {REASONS} from '@/services/intake/import/outcomes';
 
 import {expectConsistentArchive} from '../../support/faults';

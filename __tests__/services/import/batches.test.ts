@@ -65,15 +65,18 @@ test('a duplicate in the trash is restored', async () => {
 test.each([
   ['takes the metadata that it lacks', {}, 'graphic'],
   ['keeps the filing that the user gave it', {type: 'element'}, 'element'],
-])('an original adopted after a crash %s', async (_name, fields, expected) => {
-  const {archive} = services;
-  const contentHash = await archive.files.computeHash(toUri(paths[0]));
-  const {id} = await addTestItem(archive, {contentHash, ...fields});
+])(
+  'an original recovered after a crash %s',
+  async (_name, fields, expected) => {
+    const {archive} = services;
+    const contentHash = await archive.files.computeHash(toUri(paths[0]));
+    const {id} = await addTestItem(archive, {contentHash, ...fields});
 
-  await runTestImport(services, [paths[0]]);
+    await runTestImport(services, [paths[0]]);
 
-  expect((await getItem(archive, id)).type).toBe(expected);
-});
+    expect((await getItem(archive, id)).type).toBe(expected);
+  },
+);
 
 test('cancelling stops after the current file', async () => {
   const controller = new AbortController();

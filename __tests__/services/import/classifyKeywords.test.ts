@@ -1,5 +1,5 @@
-import {listFilingLabels} from '@/services/archive/filing';
 import {classifyKeywords} from '@/services/intake/import/classifyKeywords';
+import {listFilingLabels} from '@/services/records/filing';
 
 const getFiling = metadata =>
   listFilingLabels(classifyKeywords(metadata)).join(' › ');

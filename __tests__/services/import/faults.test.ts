@@ -1,4 +1,4 @@
-import {findRecords} from '@/services/archive/recordRows';
+import {findRecords} from '@/services/database/recordRows';
 import {listImportedItemIds} from '@/services/intake/import/outcomes';
 
 import {runWithEachFault} from '../../support/faults';

@@ -2,8 +2,8 @@ import {createHash} from 'node:crypto';
 import {existsSync, readFileSync, utimesSync} from 'node:fs';
 
 import {getItem} from '@/services/archive/items';
-import {getMediaUri, getOriginalFile} from '@/services/archive/mediaFiles';
 import {importFiles} from '@/services/intake/import/importFiles';
+import {getMediaUri, getOriginalFile} from '@/services/media/mediaFiles';
 
 import {
   createMarkerJpeg,

@@ -2,8 +2,6 @@ import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 
 import type {Archive} from '@/services/archive/archive';
-import {itemQuerySchema, type ItemQuery} from '@/services/archive/itemQuery';
-import {listItemIds} from '@/services/archive/timeline';
 import {mergeBounds} from '@/services/places/geoBounds';
 import {
   listDetailCells,
@@ -18,6 +16,8 @@ import {
   fitViewport,
   type Viewport,
 } from '@/services/places/viewport';
+import {itemQuerySchema, type ItemQuery} from '@/services/search/itemQuery';
+import {listItemIds} from '@/services/search/timeline';
 
 import {addTestItem, openSampleServices} from '../../support/testServices';
 

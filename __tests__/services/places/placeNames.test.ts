@@ -3,7 +3,7 @@ import {setTimeout as delay} from 'node:timers/promises';
 import {subscribeToChanges, type Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
 import {getItem, trashItems, updateItems} from '@/services/archive/items';
-import {getSettings} from '@/services/archive/settingsRecord';
+import {getSettings} from '@/services/database/settingsRecord';
 import {namePendingPlaces, startPlaceNameTask} from '@/tasks/placeNameTask';
 
 import {addTestItem, openTestServices} from '../../support/testServices';

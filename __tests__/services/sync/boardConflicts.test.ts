@@ -1,11 +1,11 @@
 import {openDevicePair, syncInOrder} from '@/__tests__/support/sync/syncDevice';
-import {editConflicts} from '@/services/archive/schema/sync';
 import {
   createBoard,
   deleteBoard,
   listBoards,
   updateBoard,
 } from '@/services/boards/boardRecords';
+import {editConflicts} from '@/services/database/schema/sync';
 import {getConflict, restoreConflict} from '@/services/sync/conflicts';
 import {describeConflict} from '@/services/sync/conflictText';
 

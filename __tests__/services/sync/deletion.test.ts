@@ -16,8 +16,8 @@ import {
   updateItems,
 } from '@/services/archive/items';
 import {insertRecord} from '@/services/archive/recordEdits';
-import {syncBuckets} from '@/services/archive/schema/sync';
-import {restoreItems} from '@/services/archive/trash';
+import {untrashItems} from '@/services/archive/trash';
+import {syncBuckets} from '@/services/database/schema/sync';
 import {runTrashTask} from '@/tasks/trashTask';
 
 let directory, clock, openDevice, phone, tablet, item;
@@ -71,7 +71,7 @@ test('files that another item names stay in the store', async () => {
 });
 
 test('a restore made elsewhere beats a later purge, media and all', async () => {
-  await restoreItems(tablet.archive, [item.id]);
+  await untrashItems(tablet.archive, [item.id]);
   clock.nowMs += DAY_MS;
   await purgeOnPhone();
   await syncInOrder(tablet, phone);
@@ -83,7 +83,7 @@ test('a restore made elsewhere beats a later purge, media and all', async () => 
 });
 
 test('nothing is removed while a file of the item is unread', async () => {
-  await restoreItems(tablet.archive, [item.id]);
+  await untrashItems(tablet.archive, [item.id]);
   await tablet.runSync();
   directory.placeholderPaths.add(
     directory.findPaths(tablet.archive.deviceId)[0],

@@ -9,7 +9,7 @@ import {
   listAllRecords,
 } from '@/__tests__/support/sync/testItems';
 import {purgeItems} from '@/services/archive/items';
-import {serializeRecord} from '@/services/archive/recordVersions';
+import {serializeRecord} from '@/services/records/recordText';
 import {setSyncLocation} from '@/services/sync/syncSettings';
 import {attemptSync} from '@/services/sync/syncStatus';
 

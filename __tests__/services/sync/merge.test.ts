@@ -2,13 +2,13 @@ import fc from 'fast-check';
 
 import {openDevicePair, START_MS} from '@/__tests__/support/sync/syncDevice';
 import {createBlankItem} from '@/services/archive/items';
-import {mergeRecords} from '@/services/archive/merge';
-import {getRecords} from '@/services/archive/recordRows';
+import {mergeRecords} from '@/services/archive/mergeRecords';
+import {getRecords} from '@/services/database/recordRows';
 import {
   compareVersions,
   getSupersededMs,
   serializeRecord,
-} from '@/services/archive/recordVersions';
+} from '@/services/records/recordText';
 import {
   formatRecordFileName,
   parseRecordFileName,

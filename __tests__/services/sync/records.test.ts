@@ -8,7 +8,7 @@ import {
   listAllRecords,
 } from '@/__tests__/support/sync/testItems';
 import {getItem, updateItems} from '@/services/archive/items';
-import {hashText} from '@/services/archive/recordVersions';
+import {hashText} from '@/services/records/recordText';
 import {getSyncBacklog} from '@/services/sync/backlog';
 import {setSyncLocation} from '@/services/sync/syncSettings';
 

@@ -2,7 +2,7 @@
 
 import assert from 'node:assert';
 
-import {editConflicts} from '@/services/archive/schema/sync';
+import {editConflicts} from '@/services/database/schema/sync';
 
 import {listAllRecords} from './testItems';
 

@@ -4,8 +4,8 @@ import assert from 'node:assert';
 
 import {createRandom} from '@/dev/sample/random';
 import {subscribeToChanges} from '@/services/archive/archive';
-import {setLocalValue} from '@/services/archive/localValues';
 import {createBoard} from '@/services/boards/boardRecords';
+import {setLocalValue} from '@/services/database/localValues';
 
 import {assertNoTitleLost} from './lostEditChecks';
 import {createSimulatedCloud} from './simulatedCloud';

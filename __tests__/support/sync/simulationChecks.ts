@@ -9,8 +9,8 @@ import {
   getMediaUri,
   getOriginalFile,
   listMediaFiles,
-} from '@/services/archive/mediaFiles';
-import {serializeRecord} from '@/services/archive/recordVersions';
+} from '@/services/media/mediaFiles';
+import {serializeRecord} from '@/services/records/recordText';
 import {getMediaPath} from '@/services/sync/storePaths';
 
 import {listAllRecords} from './testItems';

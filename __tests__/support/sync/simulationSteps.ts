@@ -19,10 +19,10 @@ import {
   listProjects,
   renameProject,
 } from '@/services/archive/projects';
-import {listTrashedIds, restoreItems} from '@/services/archive/trash';
+import {listTrashedIds, untrashItems} from '@/services/archive/trash';
 import {listBoards, updateBoard} from '@/services/boards/boardRecords';
 import {getConflict, restoreConflict} from '@/services/sync/conflicts';
-import {requestRestore} from '@/services/sync/pendingRestores';
+import {requestUntrash} from '@/services/sync/pendingUntrash';
 
 import {DAY_MS} from './syncDevice';
 import {addDevelopedItem, applyLook, listAbsentMedia} from './testItems';
@@ -73,7 +73,7 @@ async function editBoard(simulation, device, itemId) {
 
 async function restoreAll(_simulation, {archive}) {
   const ids = await listTrashedIds(archive);
-  await requestRestore(archive, ids);
+  await requestUntrash(archive, ids);
   for (const item of (await getItems(archive, ids)).filter(isActiveItem)) {
     assert(
       !(await listAbsentMedia(archive, item)).includes('originals'),
@@ -95,7 +95,7 @@ async function restoreDuringPurge(simulation, device, itemId) {
 
 async function trashAndUndo(_simulation, {archive}, itemId) {
   await trashItems(archive, [itemId]);
-  await restoreItems(archive, [itemId]);
+  await untrashItems(archive, [itemId]);
 }
 
 const WEIGHTED_STEPS = [

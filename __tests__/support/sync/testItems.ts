@@ -5,16 +5,16 @@ import sortBy from 'lodash/sortBy';
 
 import type {Archive} from '@/services/archive/archive';
 import {createBlankItem, getItem, updateItems} from '@/services/archive/items';
-import {removeUnreferencedMedia} from '@/services/archive/mediaCleanup';
+import {insertRecord} from '@/services/archive/recordEdits';
+import {findRecords, RECORD_TYPES} from '@/services/database/recordRows';
+import {items} from '@/services/database/schema/records';
+import {removeUnreferencedMedia} from '@/services/media/mediaCleanup';
 import {
   getMediaUri,
   listMediaFiles,
   NAME_HASH_LENGTH,
-} from '@/services/archive/mediaFiles';
-import {insertRecord} from '@/services/archive/recordEdits';
-import {findRecords, RECORD_TYPES} from '@/services/archive/recordRows';
-import type {Item} from '@/services/archive/records';
-import {items} from '@/services/archive/schema/records';
+} from '@/services/media/mediaFiles';
+import type {Item} from '@/services/records/records';
 
 import {computeSha256} from './memoryStorage';
 

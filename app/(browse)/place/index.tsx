@@ -1,6 +1,6 @@
 import NoMatches from '@/components/browse/NoMatches';
-import PlaceBrowser from '@/components/place/PlaceBrowser';
-import {usePlaces} from '@/hooks/place/usePlaces';
+import PlaceBrowser from '@/components/places/PlaceBrowser';
+import {usePlaces} from '@/hooks/places/usePlaces';
 
 export default function PlaceRoute() {
   const {hasNoMatches, ...places} = usePlaces();

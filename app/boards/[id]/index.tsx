@@ -1,8 +1,8 @@
 import {useLocalSearchParams} from 'expo-router';
 
-import BoardComposer from '@/components/board/BoardComposer';
-import BoardUnavailable from '@/components/board/BoardUnavailable';
-import {useBoardContent} from '@/hooks/board/useBoardContent';
+import BoardComposer from '@/components/boards/BoardComposer';
+import BoardUnavailable from '@/components/boards/BoardUnavailable';
+import {useBoardContent} from '@/hooks/boards/useBoardContent';
 
 export default function BoardRoute() {
   const {id} = useLocalSearchParams<{id: string}>();

@@ -1,7 +1,7 @@
 import {router} from 'expo-router';
 
-import PhotoPicker from '@/components/board/PhotoPicker';
-import {useCreateBoards} from '@/hooks/board/useCreateBoards';
+import PhotoPicker from '@/components/boards/PhotoPicker';
+import {useCreateBoards} from '@/hooks/boards/useCreateBoards';
 
 export default function NewBoardRoute() {
   const createBoards = useCreateBoards(href => router.replace(href));

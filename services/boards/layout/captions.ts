@@ -1,7 +1,7 @@
 /** The text under a plate. It starts on the plate's left edge and is never wider. */
 
-import type {Item} from '@/services/archive/records';
 import type {Rect} from '@/services/capabilities/media';
+import type {Item} from '@/services/records/records';
 
 import {fitCaption} from '../text/fitCaption';
 import {normalizeLine, truncateText} from '../text/fitText';

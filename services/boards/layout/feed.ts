@@ -1,7 +1,7 @@
-import {formatCaption} from '@/services/archive/caption';
+import {formatCaption} from '@/services/records/caption';
 
-import type {BoardDesign} from '../boardDesign';
 import {getBoardFormat} from '../boardDescription';
+import type {BoardDesign} from '../boardDesign';
 import {arrangePlates, type FramedPlate} from './arrangePlates';
 import {fitInlineCaption} from './captions';
 import {placeFeedFooter} from './footers';

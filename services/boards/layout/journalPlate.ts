@@ -4,8 +4,8 @@ import clamp from 'lodash/clamp';
 
 import {BOARD_FORMATS} from '@/constants/boardFormats';
 import {getTermLabel} from '@/constants/vocabulary';
-import type {Item} from '@/services/archive/records';
 import type {Rect} from '@/services/capabilities/media';
+import type {Item} from '@/services/records/records';
 
 import type {BoardDesign} from '../boardDesign';
 import {wrapText} from '../text/fitText';

@@ -1,7 +1,7 @@
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 
-import type {BoardDesign} from '../boardDesign';
 import {getBoardFormat} from '../boardDescription';
+import type {BoardDesign} from '../boardDesign';
 import {layOutFeed} from './feed';
 import {layOutJournal} from './journal';
 import type {BoardLayout} from './page';

@@ -1,8 +1,8 @@
 /** What the layout gives the painters. Lengths are in the format's unit. */
 
 import type {BoardFontWeight, BoardFormat} from '@/constants/boardFormats';
-import type {Item} from '@/services/archive/records';
 import type {Rect} from '@/services/capabilities/media';
+import type {Item} from '@/services/records/records';
 
 export type Plate = {
   /** Counted from 1. */

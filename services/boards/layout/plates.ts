@@ -1,8 +1,8 @@
 /** Turns items into plates, and plates into pictures on a page. */
 
 import {BOARD_COLORS, MAX_BOARD_ITEMS} from '@/constants/boardFormats';
-import type {Item} from '@/services/archive/records';
 import type {Rect} from '@/services/capabilities/media';
+import type {Item} from '@/services/records/records';
 
 import type {BoardDesign} from '../boardDesign';
 import type {BoardPage, PlacedRule, Plate} from './page';

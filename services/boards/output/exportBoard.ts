@@ -1,9 +1,9 @@
 /** Turns a Board into a PDF or a feed image, ready for the share sheet. */
 
-import {assertFreeSpace} from '@/services/archive/freeSpace';
-import {createTemporaryUri} from '@/services/archive/mediaFiles';
 import type {ImageFile, Size} from '@/services/capabilities/media';
 import type {OutgoingFile} from '@/services/export/shareTemporaryFile';
+import {assertFreeSpace} from '@/services/media/freeSpace';
+import {createTemporaryUri} from '@/services/media/mediaFiles';
 import type {Services} from '@/services/services';
 import {
   CancelledError,
@@ -14,8 +14,8 @@ import {UserFacingError} from '@/utils/errors';
 import {slugifyFileName} from '@/utils/fileNames';
 
 import {getBoardContent} from '../boardContent';
-import type {BoardDesign} from '../boardDesign';
 import {getBoardTitle} from '../boardDescription';
+import type {BoardDesign} from '../boardDesign';
 import {layOutBoard} from '../layout/layOutBoard';
 import {listPictures, type BoardLayout, type BoardPage} from '../layout/page';
 import {getPrintSize, paintHtml} from './paintHtml';

@@ -1,11 +1,11 @@
 /** Resamples a plate from its full file. A thumbnail is never a source. */
 
 import type {Archive} from '@/services/archive/archive';
-import {formatCaption} from '@/services/archive/caption';
-import {getDisplayFile, getMediaUri} from '@/services/archive/mediaFiles';
 import type {ImageFile} from '@/services/capabilities/media';
+import {getDisplayFile, getMediaUri} from '@/services/media/mediaFiles';
 import {toPixelRect} from '@/services/pictures/crop';
 import {enqueueDecode} from '@/services/pictures/decodeQueue';
+import {formatCaption} from '@/services/records/caption';
 import type {Services} from '@/services/services';
 import {isDiskFullError, UserFacingError} from '@/utils/errors';
 

@@ -1,4 +1,4 @@
-import {formatCaption, type CaptionFields} from '@/services/archive/caption';
+import {formatCaption, type CaptionFields} from '@/services/records/caption';
 
 import {normalizeLine, truncateText} from './fitText';
 import {measureText, type Font} from './measureText';

@@ -4,10 +4,10 @@ import {isNotNull} from 'drizzle-orm';
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
-import type {Database} from '@/services/archive/database';
-import {itemIndex} from '@/services/archive/schema/browse';
-import {geocodeResults} from '@/services/archive/schema/places';
-import {items} from '@/services/archive/schema/records';
+import type {Database} from '@/services/database/database';
+import {geocodeResults} from '@/services/database/schema/places';
+import {items} from '@/services/database/schema/records';
+import {itemIndex} from '@/services/database/schema/search';
 import {splitWords} from '@/utils/fileNames';
 
 const NAME_SEPARATOR = /[,;·、，|/()]| [-–—] /;

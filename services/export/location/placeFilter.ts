@@ -4,7 +4,7 @@ import compact from 'lodash/compact';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
-import type {Item} from '@/services/archive/records';
+import type {Item} from '@/services/records/records';
 import {removeExtension, splitWords} from '@/utils/fileNames';
 
 import {containsAddress} from './addresses';

@@ -1,16 +1,16 @@
 /** The project that new shots go into, and how a capture link names it. */
 
 import type {Archive} from '@/services/archive/archive';
-import type {Database} from '@/services/archive/database';
 import {
   getProjectNameKey,
   listProjects,
   normalizeProjectName,
   validateProjectName,
 } from '@/services/archive/projects';
-import {getRecords} from '@/services/archive/recordRows';
-import type {Project} from '@/services/archive/records';
-import {getSettings} from '@/services/archive/settingsRecord';
+import type {Database} from '@/services/database/database';
+import {getRecords} from '@/services/database/recordRows';
+import {getSettings} from '@/services/database/settingsRecord';
+import type {Project} from '@/services/records/records';
 import {UserFacingError} from '@/utils/errors';
 import {foldText} from '@/utils/foldText';
 

@@ -1,7 +1,7 @@
 import type {Archive} from '@/services/archive/archive';
-import {assertFreeSpace} from '@/services/archive/freeSpace';
-import type {Item} from '@/services/archive/records';
 import type {Camera} from '@/services/capabilities/capture';
+import {assertFreeSpace} from '@/services/media/freeSpace';
+import type {Item} from '@/services/records/records';
 import {throwIfCancelled} from '@/utils/cancellation';
 import {toLocalTimestamp} from '@/utils/dates';
 import {isDiskFullError, logError} from '@/utils/errors';

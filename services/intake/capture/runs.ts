@@ -3,10 +3,10 @@
 import pick from 'lodash/pick';
 
 import type {Archive} from '@/services/archive/archive';
-import {listFilingLabels} from '@/services/archive/filing';
 import {updateItems} from '@/services/archive/items';
-import type {Item} from '@/services/archive/records';
 import type {LocationFix} from '@/services/capabilities/capture';
+import {listFilingLabels} from '@/services/records/filing';
+import type {Item} from '@/services/records/records';
 
 const IDLE_TIMEOUT_MS = 20 * 60_000;
 const MAX_DISTANCE_METERS = 250;

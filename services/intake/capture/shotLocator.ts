@@ -2,8 +2,8 @@
 
 import type {Archive} from '@/services/archive/archive';
 import {updateItems} from '@/services/archive/items';
-import type {Item} from '@/services/archive/records';
 import type {LocationFix} from '@/services/capabilities/capture';
+import type {Item} from '@/services/records/records';
 
 const MAX_FIX_AGE_MS = 2 * 60_000;
 const MAX_FIX_DELAY_MS = 30_000;

@@ -5,12 +5,6 @@ import uniqBy from 'lodash/uniqBy';
 
 import type {Term} from '@/constants/vocabulary';
 import {
-  getTagLabel,
-  listFilingLabels,
-  type Filing,
-} from '@/services/archive/filing';
-import type {Tag} from '@/services/archive/records';
-import {
   CREATOR_TOOL,
   GROUP_ROOTS,
   parseKeywordPaths,
@@ -19,6 +13,12 @@ import {
   type Classification,
 } from '@/services/metadata/keywordPaths';
 import type {MetadataFields} from '@/services/metadata/read/fields';
+import {
+  getTagLabel,
+  listFilingLabels,
+  type Filing,
+} from '@/services/records/filing';
+import type {Tag} from '@/services/records/records';
 import {foldText} from '@/utils/foldText';
 
 import {getTypeId, matchPathTerms} from './termMatching';

@@ -9,8 +9,8 @@ import {
   isActiveItem,
   updateItems,
 } from '@/services/archive/items';
-import type {Item} from '@/services/archive/records';
-import {items} from '@/services/archive/schema/records';
+import {items} from '@/services/database/schema/records';
+import type {Item} from '@/services/records/records';
 
 import {REASONS, type ImportOutcome} from './outcomes';
 
@@ -55,7 +55,7 @@ export async function resolveDuplicate(
   const item = matches.find(isActiveItem) ?? matches[0];
   if (!item) return null;
 
-  // A crash inside `addItem` leaves an original that is adopted with no metadata.
+  // A crash inside `addItem` leaves an original that is recovered with no metadata.
   if (hasNoMetadata(item)) {
     await updateItems(archive, [item.id], pick(fields, DESCRIPTIVE_FIELDS));
   }

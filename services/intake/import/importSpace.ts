@@ -1,9 +1,9 @@
 import sumBy from 'lodash/sumBy';
 
 import type {Archive} from '@/services/archive/archive';
-import {isOneOf} from '@/services/archive/bulkSql';
-import {items} from '@/services/archive/schema/records';
 import type {ImportSource} from '@/services/capabilities/imports';
+import {isOneOf} from '@/services/database/bulkSql';
+import {items} from '@/services/database/schema/records';
 
 import {getAvailableBytes} from './stagingArea';
 

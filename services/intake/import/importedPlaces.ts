@@ -3,9 +3,9 @@
 import union from 'lodash/union';
 import atlas from 'world-atlas/countries-110m.json';
 
-import type {Item} from '@/services/archive/records';
 import {CREATOR_TOOL, splitKeywordPath} from '@/services/metadata/keywordPaths';
 import type {MetadataFields} from '@/services/metadata/read/fields';
+import type {Item} from '@/services/records/records';
 import {foldText} from '@/utils/foldText';
 
 /** What people call the branch of a keyword list that holds places. Folded. */

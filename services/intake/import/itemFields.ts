@@ -1,6 +1,6 @@
-import type {Item} from '@/services/archive/records';
 import {CREATOR_TOOL} from '@/services/metadata/keywordPaths';
 import type {MetadataFields} from '@/services/metadata/read/fields';
+import type {Item} from '@/services/records/records';
 
 import {classifyKeywords, removeFiling} from './classifyKeywords';
 import {findImportedPlaces} from './importedPlaces';

@@ -1,10 +1,10 @@
 /** Stages an inspected file and renders its thumbnail, before any row exists. */
 
-import {parseRecord, type Item} from '@/services/archive/records';
 import type {MediaCapabilities} from '@/services/capabilities/media';
 import {FORMATS} from '@/services/metadata/formats';
 import {enqueueDecode} from '@/services/pictures/decodeQueue';
 import {renderThumbnail} from '@/services/pictures/thumbnail';
+import {parseRecord, type Item} from '@/services/records/records';
 import type {Services} from '@/services/services';
 import {UserFacingError} from '@/utils/errors';
 

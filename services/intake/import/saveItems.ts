@@ -2,10 +2,10 @@ import uniqBy from 'lodash/uniqBy';
 import pLimit from 'p-limit';
 
 import type {Archive} from '@/services/archive/archive';
-import {isOneOf} from '@/services/archive/bulkSql';
-import {removeUnreferencedMedia} from '@/services/archive/mediaCleanup';
-import {listMediaFiles, storeDerivedFile} from '@/services/archive/mediaFiles';
-import {items} from '@/services/archive/schema/records';
+import {isOneOf} from '@/services/database/bulkSql';
+import {items} from '@/services/database/schema/records';
+import {removeUnreferencedMedia} from '@/services/media/mediaCleanup';
+import {listMediaFiles, storeDerivedFile} from '@/services/media/mediaFiles';
 
 import {addItems} from '../addItem';
 import type {PreparedItem} from './prepareItem';

@@ -1,7 +1,7 @@
 import {FREE_SPACE_MARGIN_BYTES} from '@/constants/limits';
 import type {Archive} from '@/services/archive/archive';
-import {createTemporaryUri} from '@/services/archive/mediaFiles';
 import type {IncomingFile} from '@/services/capabilities/imports';
+import {createTemporaryUri} from '@/services/media/mediaFiles';
 import {NotEnoughSpaceError} from '@/utils/errors';
 
 /** Holds the files of one batch until it is committed. */

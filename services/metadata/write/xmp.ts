@@ -1,6 +1,6 @@
 import escape from 'lodash/escape';
 
-import {formatYear} from '@/services/archive/caption';
+import {formatYear} from '@/services/records/caption';
 
 import {CREATOR_TOOL} from '../keywordPaths';
 import type {Position} from '../read/fields';

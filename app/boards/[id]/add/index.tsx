@@ -1,9 +1,9 @@
 import {router, useLocalSearchParams} from 'expo-router';
 
-import BoardUnavailable from '@/components/board/BoardUnavailable';
-import PhotoPicker from '@/components/board/PhotoPicker';
-import {useBoardContent} from '@/hooks/board/useBoardContent';
-import {useBoardEditor} from '@/hooks/board/useBoardEditor';
+import BoardUnavailable from '@/components/boards/BoardUnavailable';
+import PhotoPicker from '@/components/boards/PhotoPicker';
+import {useBoardContent} from '@/hooks/boards/useBoardContent';
+import {useBoardEditor} from '@/hooks/boards/useBoardEditor';
 
 export default function AddPhotosRoute() {
   const {id} = useLocalSearchParams<{id: string}>();

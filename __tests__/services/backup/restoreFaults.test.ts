@@ -1,0 +1,87 @@
+import {
+  openExportServices,
+  toExportServices,
+} from '@/__tests__/support/exportServices';
+import {
+  expectConsistentArchive,
+  FAULT_MODES,
+  runWithEachFault,
+} from '@/__tests__/support/faults';
+import {toUri} from '@/__tests__/support/nodeFiles';
+import {shareArchiveAsZip} from '@/services/backup/exportEverything';
+import {
+  restoreFromDirectory,
+  restoreFromZip,
+} from '@/services/backup/restore/restoreArchive';
+import {recoverOrphanedFiles} from '@/services/intake/orphanedFiles';
+
+import {
+  addDevelopedItem,
+  createExportedDirectory,
+  takeSnapshot,
+} from './testArchive';
+
+test.each(FAULT_MODES)(
+  'after any call fails %s, restoring again completes the archive',
+  async mode => {
+    const source = await openExportServices();
+    await addDevelopedItem(source, source.archive.createId());
+    await shareArchiveAsZip(source);
+    const zipUri = toUri(source.sharedPaths[0]);
+    const expected = await takeSnapshot(source);
+
+    await runWithEachFault(mode, {
+      async arrange(services, injectInto) {
+        const {archive, device} = toExportServices(services);
+        return {archive, device: {streams: injectInto(device.streams)}};
+      },
+      act: (_services, faultyServices) =>
+        restoreFromZip(faultyServices, zipUri),
+      async assert(services, _faultyServices, outcome) {
+        await expectConsistentArchive(services);
+        if (outcome.status === 'rejected') {
+          await restoreFromZip(toExportServices(services), zipUri);
+        }
+        expect(await takeSnapshot(services)).toEqual(expected);
+      },
+    });
+  },
+);
+
+test('a directory that cannot be read gets a clear message', async () => {
+  const {root} = await createExportedDirectory();
+  const target = await openExportServices();
+  jest
+    .spyOn(target.device.externalFiles, 'readFile')
+    .mockRejectedValue(new Error('EIO'));
+  await expect(restoreFromDirectory(target, root.uri)).rejects.toThrow(
+    /could not read from that folder/,
+  );
+});
+
+test('an original recovered after a crash gets its record from the next restore', async () => {
+  const {source, root, directory} = await createExportedDirectory();
+  const target = await openExportServices();
+  const {files} = target.archive;
+  await files.copy(
+    toUri(`${directory}/originals/plain.jpg`),
+    `${files.documentUri}/originals/plain.jpg`,
+  );
+  await recoverOrphanedFiles(target.archive, ['plain.jpg'], Infinity);
+  await restoreFromDirectory(target, root.uri);
+  expect(await takeSnapshot(target)).toEqual(await takeSnapshot(source));
+});
+
+test('Cancel leaves no file without its record', async () => {
+  const {root} = await createExportedDirectory();
+  const target = await openExportServices();
+  const controller = new AbortController();
+  const options = {
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  };
+  await expect(restoreFromDirectory(target, root.uri, options)).rejects.toThrow(
+    /cancelled/,
+  );
+  expect(await takeSnapshot(target)).toEqual({records: [], hashes: {}});
+});

@@ -1,0 +1,198 @@
+import fc from 'fast-check';
+
+import {layOutPage, TITLE_PAGE, type PageRow} from '@/__tests__/support/pages';
+import {suggestFields} from '@/services/ocr/suggestions';
+
+const CURRENT_YEAR = 2026;
+
+/** Lines of one size, separated by " / ", and the "title | author | year". */
+const LABELS = {
+  'Alvar Aalto (1898–1976), Town Hall, 1952': 'Town Hall | Alvar Aalto | 1952',
+  'Alvar Aalto / Villa Mairea / 1939': 'Villa Mairea | Alvar Aalto | 1939',
+  'Eileen Gray / Irish, 1878–1976 / Adjustable Table / 1927 / Gift of the designer':
+    'Adjustable Table | Eileen Gray | 1927',
+  'Barbara Hepworth 1903–1975 / Pelagos 1946 / Elm and strings on oak base':
+    'Pelagos | Barbara Hepworth | 1946',
+  'Church of the Light, 1989 / Tadao Ando (Japanese, born 1941) / Concrete':
+    'Church of the Light | Tadao Ando | 1989',
+  'Fig. 12. Jørn Utzon, Bagsværd Church, Copenhagen, 1968–76.':
+    'Bagsværd Church | Jørn Utzon | 1968',
+  'Ludwig Mies van der Rohe / Farnsworth House, c. 1951':
+    'Farnsworth House | Ludwig Mies van der Rohe | 1951',
+  'Oslo Opera House / Architect: Snøhetta / 2008':
+    'Oslo Opera House | Snøhetta | 2008',
+  'Casa Gilardi / Arquitecto: Luis Barragán / 1976':
+    'Casa Gilardi | Luis Barragán | 1976',
+  'Skogskapellet / Gunnar Asplund, arkitekt / 1920':
+    'Skogskapellet | Gunnar Asplund | 1920',
+  'Herzog & de Meuron / Signal Box, Basel, 1994':
+    'Signal Box | Herzog & de Meuron | 1994',
+  'ROBIE HOUSE / Designed by Frank Lloyd Wright in 1909':
+    'Robie House | Frank Lloyd Wright | 1909',
+  'Le Corbusier (Charles-Édouard Jeanneret) / French, 1887–1965 / Villa Savoye, Poissy 1929–31':
+    'Villa Savoye | Le Corbusier | 1929',
+  'Title: Kimbell Art Museum / Architect: Louis I. Kahn / Date: 1972':
+    'Kimbell Art Museum | Louis I. Kahn | 1972',
+  'Barcelona Pavilion by Mies van der Rohe / Built 1929':
+    'Barcelona Pavilion | Mies van der Rohe | 1929',
+  '安藤忠雄 (1941–) / 光の教会 / 1989': '光の教会 | 安藤忠雄 | 1989',
+  'Neues Museum / David Chipperfield Architects / 2009':
+    'Neues Museum | David Chipperfield Architects | 2009',
+};
+
+function suggestForRows(rows: PageRow[]) {
+  return suggestFields(layOutPage(rows), CURRENT_YEAR);
+}
+
+test.each(Object.entries(LABELS))('reads the label "%s"', (text, expected) => {
+  const {best} = suggestForRows(text.split(' / ').map(line => [line, 30]));
+  expect(Object.values(best).join(' | ')).toBe(expected);
+});
+
+test('joins the lines of a title and converts its capitals', () => {
+  expect(suggestForRows(TITLE_PAGE).best).toEqual({
+    title: 'Experiencing Architecture',
+    author: 'Steen Eiler Rasmussen',
+    year: 1962,
+  });
+});
+
+test('takes the name below a lone "by"', () => {
+  const {best} = suggestForRows([
+    ['THE', 30],
+    ['SEVEN LAMPS', 70],
+    ['OF', 30],
+    ['ARCHITECTURE', 70],
+    ['BY', 20],
+    ['JOHN RUSKIN, LL.D.', 40],
+  ]);
+  expect(best).toEqual({
+    title: 'The Seven Lamps of Architecture',
+    author: 'John Ruskin',
+  });
+});
+
+test('does not take a larger author for the title', () => {
+  const {best} = suggestForRows([
+    ['Peter Zumthor', 70],
+    ['Atmospheres', 60],
+  ]);
+  expect(best).toEqual({title: 'Atmospheres', author: 'Peter Zumthor'});
+});
+
+test('keeps a title line that looks like a name', () => {
+  const {best} = suggestForRows([
+    ['THE DEATH AND LIFE OF GREAT', 60],
+    ['AMERICAN CITIES', 60],
+    ['JANE JACOBS', 40],
+  ]);
+  expect(best).toEqual({
+    title: 'The Death and Life of Great American Cities',
+    author: 'Jane Jacobs',
+  });
+});
+
+test('offers a title both with and without its subtitle', () => {
+  const {options} = suggestForRows([
+    ['Modern Architecture', 70],
+    ['A Critical History', 40],
+  ]);
+  expect(options.title.slice(0, 2)).toEqual([
+    'Modern Architecture',
+    'Modern Architecture: A Critical History',
+  ]);
+});
+
+test('offers the title before a printed colon', () => {
+  const {options} = suggestForRows([['Atmospheres: Surrounding Objects', 60]]);
+  expect(options.title).toContain('Atmospheres');
+});
+
+test.each(['FROM', 'UND', 'DELLA'])('a lone "%s" joins two lines', word => {
+  const {best} = suggestForRows([
+    ['SPACE', 80],
+    [word, 40],
+    ['FORM', 80],
+  ]);
+  expect(best.title).toBe(`Space ${word.toLowerCase()} Form`);
+});
+
+test.each([-10, 90, 180])('reads a page turned by %d degrees', degrees => {
+  const lines = layOutPage(TITLE_PAGE, (degrees * Math.PI) / 180);
+  expect(suggestFields(lines, CURRENT_YEAR)).toEqual(
+    suggestForRows(TITLE_PAGE),
+  );
+});
+
+test('keeps a year that belongs to the title', () => {
+  const {best} = suggestForRows([['Modern Architecture since 1900', 60]]);
+  expect(best.title).toBe('Modern Architecture since 1900');
+});
+
+test('reads a V between consonants as U', () => {
+  const {best} = suggestForRows([['CIVIC ARCHITECTVRE', 60]]);
+  expect(best.title).toBe('Civic Architecture');
+});
+
+test('offers no printer or publisher as the author', () => {
+  const {options} = suggestForRows([
+    ['Printed by William Clowes', 30],
+    ['The Architectural Press', 30],
+  ]);
+  expect(options.author).toEqual([]);
+});
+
+test('the order in which lines are recognised does not matter', () => {
+  const lines = layOutPage(TITLE_PAGE);
+  fc.assert(
+    fc.property(
+      fc.shuffledSubarray(lines, {minLength: lines.length}),
+      shuffled => {
+        expect(suggestFields(shuffled, CURRENT_YEAR)).toEqual(
+          suggestForRows(TITLE_PAGE),
+        );
+      },
+    ),
+    {seed: 5},
+  );
+});
+
+test('for any lines, options are distinct and "Use all" takes only options', () => {
+  const word = fc.oneof(
+    fc.constantFrom(
+      'by',
+      'BY',
+      'The',
+      'Alvar',
+      'AALTO,',
+      '(1898–1976)',
+      'ISBN',
+      '1:',
+      '&',
+      'b.',
+    ),
+    fc.integer({min: 1300, max: 2100}).map(String),
+    fc.string({unit: 'grapheme', maxLength: 6}),
+  );
+  const line = fc.record({
+    text: fc.array(word, {maxLength: 8}).map(words => words.join(' ')),
+    box: fc.record({
+      x: fc.nat(900),
+      y: fc.nat(900),
+      width: fc.nat(900),
+      height: fc.nat(90),
+    }),
+    angle: fc.double({min: -Math.PI, max: Math.PI, noNaN: true}),
+  });
+  fc.assert(
+    fc.property(fc.array(line), lines => {
+      const {options, best} = suggestFields(lines, CURRENT_YEAR);
+      for (const [field, values] of Object.entries(options)) {
+        expect(new Set<unknown>(values).size).toBe(values.length);
+        expect(values).not.toContain('');
+        expect([...values, undefined]).toContain(best[field]);
+      }
+    }),
+    {seed: 5, numRuns: 300},
+  );
+});

@@ -1,0 +1,70 @@
+import {useCallback} from 'react';
+import {View} from 'react-native';
+import type Animated from 'react-native-reanimated';
+import type {AnimatedRef} from 'react-native-reanimated';
+import Sortable, {type SortableGridRenderItem} from 'react-native-sortables';
+
+import AppText from '@/components/common/AppText';
+import type {Item} from '@/services/records/records';
+
+import PlateCell from './PlateCell';
+
+const COLUMN_COUNT = 4;
+const CELL_GAP = 2;
+
+type Props = {
+  items: Item[];
+  selectedId: string | null;
+  /** Scrolls while a plate is dragged near its edge. */
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  onSelect: (itemId: string) => void;
+  onMove: (itemId: string, targetId: string) => void;
+};
+
+export default function PlateGrid({
+  items,
+  selectedId,
+  scrollRef,
+  onSelect,
+  onMove,
+}: Props) {
+  // Stable, so that the grid renders only the plates that have moved.
+  const renderPlate = useCallback<SortableGridRenderItem<Item>>(
+    ({item, index}) => (
+      <PlateCell
+        item={item}
+        plateNumber={index + 1}
+        isSelected={item.id === selectedId}
+        onPress={onSelect}
+      />
+    ),
+    [selectedId, onSelect],
+  );
+
+  if (items.length === 0) {
+    return (
+      <View className="gap-1 rounded-card bg-stone p-5">
+        <AppText variant="strong">This Board is empty</AppText>
+        <AppText variant="note" tone="soft">
+          Add photos to export it. A photo that you restore from Recently
+          deleted returns to its place.
+        </AppText>
+      </View>
+    );
+  }
+
+  return (
+    <View className="overflow-hidden rounded-card">
+      <Sortable.Grid
+        data={items}
+        columns={COLUMN_COUNT}
+        columnGap={CELL_GAP}
+        rowGap={CELL_GAP}
+        overDrag="none"
+        scrollableRef={scrollRef}
+        renderItem={renderPlate}
+        onDragEnd={({key, toIndex}) => onMove(key, items[toIndex]?.id ?? key)}
+      />
+    </View>
+  );
+}

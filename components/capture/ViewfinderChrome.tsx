@@ -1,0 +1,64 @@
+import {View} from 'react-native';
+
+import {useActiveItem} from '@/hooks/capture/useActiveItem';
+import {useOpenSettings} from '@/hooks/capture/useOpenSettings';
+import {useRun} from '@/hooks/capture/useRun';
+import {formatRepeatedFiling} from '@/services/intake/capture/runs';
+import {useCameraStore} from '@/store/cameraStore';
+import {useQuickFileStore} from '@/store/quickFileStore';
+
+import ExposureControl from './ExposureControl';
+import ProjectChip from './ProjectChip';
+import ShotBanner from './ShotBanner';
+import ViewfinderChip from './ViewfinderChip';
+
+type Props = {frameHeight: number; isSilent: boolean};
+
+/** The chips and the banner that float over the viewfinder. */
+export default function ViewfinderChrome({frameHeight, isSilent}: Props) {
+  const {keptItem, endRun} = useRun();
+  const openSettings = useOpenSettings();
+  const lastShot = useActiveItem(useCameraStore(state => state.lastShotId));
+  const hasBanner = useQuickFileStore(
+    ({stage}) => stage === 'banner' || stage === 'addMore',
+  );
+
+  return (
+    <View
+      pointerEvents="box-none"
+      className="flex-1 px-3 pt-1.5"
+      style={{maxHeight: frameHeight}}
+    >
+      <View pointerEvents="box-none" className="flex-row items-start gap-2">
+        <View pointerEvents="box-none" className="flex-1 items-start">
+          <ProjectChip renderChip={props => <ViewfinderChip {...props} />} />
+          {keptItem && (
+            <ViewfinderChip
+              label={`Keeping ${formatRepeatedFiling(keptItem)}`}
+              icon="repeat-outline"
+              trailingIcon="close"
+              onPress={endRun}
+            />
+          )}
+          {isSilent && (
+            <ViewfinderChip
+              label="No sound: microphone is off"
+              icon="mic-off-outline"
+              trailingIcon="chevron-forward"
+              onPress={openSettings}
+            />
+          )}
+        </View>
+        <ExposureControl />
+      </View>
+      {hasBanner && lastShot && (
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-3 items-center"
+        >
+          <ShotBanner item={lastShot} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+/** Keeps `syncMedia` in step with the files that items name. */
+
+import isEqual from 'lodash/isEqual';
+
+import {insertRows, isOneOf} from '@/services/database/bulkSql';
+import type {Database} from '@/services/database/database';
+import {syncMedia} from '@/services/database/schema/sync';
+import type {Item, RecordChange} from '@/services/records/records';
+
+import {listMediaFiles, type MediaFile} from './mediaFiles';
+
+const SHARD_PREFIX_LENGTH = 2;
+
+/** The id that a media file's name starts with, also in a conflict copy. */
+export function getMediaStem(name: string): string {
+  return /^[\w-]*/.exec(name)?.[0] ?? '';
+}
+
+/** "originals/3f": the store splits media so that listings stay short. */
+export function getMediaShard({directory, name}: MediaFile): string {
+  const prefix = getMediaStem(name).slice(0, SHARD_PREFIX_LENGTH);
+  return `${directory}/${prefix.toLowerCase()}`;
+}
+
+function listDevelopedFiles(item: Item | null): MediaFile[] {
+  return item?.thumbName ? listMediaFiles(item) : [];
+}
+
+async function replaceMediaRows(tx: Database, changedItems: Item[]) {
+  if (changedItems.length === 0) return;
+  const ids = changedItems.map(item => item.id);
+  await tx.delete(syncMedia).where(isOneOf(syncMedia.itemId, ids));
+  const rows = changedItems.flatMap(item =>
+    listDevelopedFiles(item).map(file => ({
+      ...file,
+      itemId: item.id,
+      shard: getMediaShard(file),
+      state: 'unchecked' as const,
+      recheckCount: 0,
+      missingCount: 0,
+    })),
+  );
+  await insertRows(tx, syncMedia, rows);
+}
+
+/** Runs in the write transaction. */
+export async function trackMediaChanges(
+  tx: Database,
+  changes: RecordChange<Item>[],
+): Promise<void> {
+  const changedItems = changes
+    .filter(
+      ({previous, next}) =>
+        !isEqual(listDevelopedFiles(previous), listDevelopedFiles(next)),
+    )
+    .map(({next}) => next);
+  await replaceMediaRows(
+    tx,
+    changedItems.filter(item => !item.deleted),
+  );
+
+  const purgedIds = changedItems.filter(item => item.deleted).map(({id}) => id);
+  if (purgedIds.length === 0) return;
+  await tx
+    .update(syncMedia)
+    .set({state: 'remove', recheckCount: 0})
+    .where(isOneOf(syncMedia.itemId, purgedIds));
+}

@@ -10,6 +10,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import AppProviders from '@/components/shell/AppProviders';
 import AppTheme from '@/components/shell/AppTheme';
 import ErrorScreen from '@/components/shell/ErrorScreen';
+import UpgradeScreen from '@/components/shell/UpgradeScreen';
 import {useStartup} from '@/hooks/useStartup';
 import {routeContext} from '@/routeContext';
 import type {ServicesLoader} from '@/services/services';
@@ -25,6 +26,9 @@ export default function Root({loadServices}: Props) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <AppTheme>
+          {startup.status === 'loading' && startup.progress && (
+            <UpgradeScreen progress={startup.progress} />
+          )}
           {startup.status === 'failed' && (
             <ErrorScreen
               title="Your archive could not be opened"

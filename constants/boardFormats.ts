@@ -117,9 +117,14 @@ export const BOARD_FORMATS = {
   },
 } satisfies Record<string, BoardFormat>;
 
-export const BOARD_FORMAT_IDS = Object.keys(
-  BOARD_FORMATS,
-) as (keyof typeof BOARD_FORMATS)[];
+export type BoardFormatId = keyof typeof BOARD_FORMATS;
+
+export const BOARD_FORMAT_IDS = Object.keys(BOARD_FORMATS) as BoardFormatId[];
+
+/** A format of a newer release is laid out as a B1 poster. */
+export function toBoardFormatId(format: string): BoardFormatId {
+  return BOARD_FORMAT_IDS.find(id => id === format) ?? 'b1';
+}
 
 export const BOARD_SWITCH_LABELS = {
   showCaptions: 'Captions',

@@ -1,6 +1,7 @@
 /** The item fields that can be switched off, with their labels. */
 
 export const FIELD_LABELS = {
+  typology: 'Typology',
   room: 'Room',
   materials: 'Materials',
   concepts: 'Concepts',
@@ -12,6 +13,8 @@ export const FIELD_LABELS = {
   year: 'Year',
   project: 'Project',
   place: 'Place',
+  source: 'Source',
+  credit: 'Credit',
   note: 'Note',
 } as const;
 

@@ -1,14 +1,7 @@
 export const MAX_PROJECT_NAME_LENGTH = 60;
 
 /** In Unicode code points. */
-export const MAX_TEXT_LENGTHS = {
-  title: 200,
-  author: 200,
-  placeName: 200,
-  keyword: 64,
-  note: 10_000,
-} as const;
-
+export const MAX_KEYWORD_LENGTH = 64;
 export const MAX_KEYWORDS_PER_ENTRY = 50;
 
 /** Negative years are before the common era. There is no year 0. */

@@ -5,7 +5,7 @@ import '@expo/metro-runtime';
 import {registerRootComponent} from 'expo';
 
 import Root from '@/Root';
-import {createServicesLoader, type Services} from '@/services/services';
+import {createServicesLoader, type ServicesLoader} from '@/services/services';
 
 import DevPanel from './panel/DevPanel';
 import {runRequestedReset} from './reset';
@@ -17,9 +17,9 @@ import {startFileServiceWorker} from './standIns/storage/opfs';
 const parameters = new URLSearchParams(location.search);
 const openServices = createServicesLoader(browserDevice);
 
-async function loadServices(): Promise<Services> {
+const loadServices: ServicesLoader = async onProgress => {
   await Promise.all([startFileServiceWorker(), runRequestedReset()]);
-  const services = await openServices();
+  const services = await openServices(onProgress);
   const itemCount = Number(parameters.get('sample'));
   if (itemCount > 0) {
     const seed = Number(parameters.get('seed') ?? 1);
@@ -28,7 +28,7 @@ async function loadServices(): Promise<Services> {
   // Contract tests call the stand-ins through this global.
   Object.assign(window, {spolia: services});
   return services;
-}
+};
 
 function DevRoot() {
   return (

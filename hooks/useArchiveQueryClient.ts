@@ -3,8 +3,8 @@ import throttle from 'lodash/throttle';
 import {useEffect, useState} from 'react';
 
 import {subscribeToChanges, type Archive} from '@/services/archive/archive';
-import {createSerialRunner} from '@/tasks/serialRunner';
 import {logError} from '@/utils/errors';
+import {createSerialRunner} from '@/utils/serialRunner';
 
 const BACKGROUND_REFETCH_INTERVAL_MS = 400;
 

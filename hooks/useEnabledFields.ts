@@ -1,5 +1,5 @@
 import type {OptionalField} from '@/constants/fields';
-import {getSettings} from '@/services/database/settingsRecord';
+import {listEnabledFields} from '@/services/database/settingsRecord';
 
 import {useArchiveQuery} from './useArchiveQuery';
 
@@ -7,8 +7,8 @@ const NO_FIELDS: string[] = [];
 
 /** The field switches. Every field counts as off until they have loaded. */
 export function useEnabledFields() {
-  const {data} = useArchiveQuery(['settings'], ({db}) => getSettings(db));
-  const enabledFields = data?.enabledFields ?? NO_FIELDS;
+  const {data} = useArchiveQuery(['settings'], ({db}) => listEnabledFields(db));
+  const enabledFields = data ?? NO_FIELDS;
   return {
     enabledFields,
     isFieldEnabled: (field: OptionalField) => enabledFields.includes(field),

@@ -1,13 +1,23 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
 import type {JobOptions, Progress} from '@/utils/cancellation';
 
 import {runAction} from './feedback';
+import {runWithScreenAwake} from './screenAwake';
+import {useServices} from './useServices';
 
-/** Runs one cancellable job at a time. `progress` is null while idle. */
-export function useJob() {
+/**
+ * Runs one cancellable job at a time, with the screen kept awake. `progress` is
+ * null while idle.
+ */
+export function useJob({cancelsOnUnmount = false} = {}) {
+  const {device} = useServices();
   const [progress, setProgress] = useState<Progress | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
+
+  useEffect(() => {
+    if (cancelsOnUnmount) return () => controllerRef.current?.abort();
+  }, [cancelsOnUnmount]);
 
   function startJob(
     errorTitle: string,
@@ -19,7 +29,9 @@ export function useJob() {
     controllerRef.current = controller;
     setProgress({completed: 0, total: 0});
     runAction(errorTitle, () =>
-      job({signal: controller.signal, onProgress: setProgress}).finally(() => {
+      runWithScreenAwake(device, () =>
+        job({signal: controller.signal, onProgress: setProgress}),
+      ).finally(() => {
         controllerRef.current = null;
         setProgress(null);
       }),

@@ -8,8 +8,14 @@ import {loadAsync as loadFonts} from 'expo-font';
 import {hide as hideSplashScreen} from 'expo-splash-screen';
 import {useEffect, useState} from 'react';
 
+import type {OpenProgress} from '@/services/archive/openArchive';
+import type {KeyValueStore} from '@/services/capabilities/storage';
 import type {Services, ServicesLoader} from '@/services/services';
-import {persistStores} from '@/store/persistence';
+import {useAppearanceStore} from '@/store/appearanceStore';
+import {useCameraStore} from '@/store/cameraStore';
+import {useGridStore} from '@/store/gridStore';
+import {setPreferenceStorage} from '@/store/persistence';
+import {useSharingStore} from '@/store/sharingStore';
 
 import {showError} from './feedback';
 
@@ -22,18 +28,44 @@ const FONTS = {
   ...Ionicons.font,
 };
 
+// Fewer records are upgraded before the splash screen is noticed.
+const MIN_COUNT_FOR_PROGRESS = 1000;
+
 type Startup =
-  | {status: 'loading'}
+  | {status: 'loading'; progress?: OpenProgress}
   | {status: 'ready'; services: Services}
   | {status: 'failed'; error: unknown; retry: () => void};
 
-async function prepareApp(loadServices: ServicesLoader): Promise<Services> {
+const PERSISTED_STORES = [
+  useAppearanceStore,
+  useCameraStore,
+  useGridStore,
+  useSharingStore,
+];
+
+async function loadPreferences(preferences: KeyValueStore) {
+  setPreferenceStorage({
+    getItem: key => preferences.getItem(key),
+    setItem: (key, value) =>
+      preferences
+        .setItem(key, value)
+        .catch((error: unknown) =>
+          showError('That setting was not saved', error),
+        ),
+  });
+  await Promise.all(
+    PERSISTED_STORES.map(async store => store.persist.rehydrate()),
+  );
+}
+
+async function prepareApp(
+  loadServices: ServicesLoader,
+  onProgress: (progress: OpenProgress) => void,
+): Promise<Services> {
   const fontsLoaded = loadFonts(FONTS);
   // The error screen needs the fonts too.
-  const services = await loadServices().finally(() => fontsLoaded);
-  await persistStores(services.device.preferences, error =>
-    showError('That setting was not saved', error),
-  );
+  const services = await loadServices(onProgress).finally(() => fontsLoaded);
+  await loadPreferences(services.device.preferences);
   return services;
 }
 
@@ -48,7 +80,12 @@ export function useStartup(loadServices: ServicesLoader): Startup {
       return;
     }
     const retry = () => setStartup({status: 'loading'});
-    prepareApp(loadServices).then(
+    function showProgress(progress: OpenProgress) {
+      if (progress.total < MIN_COUNT_FOR_PROGRESS) return;
+      setStartup({status: 'loading', progress});
+      hideSplashScreen();
+    }
+    prepareApp(loadServices, showProgress).then(
       services => setStartup({status: 'ready', services}),
       (error: unknown) => setStartup({status: 'failed', error, retry}),
     );

@@ -1,5 +1,5 @@
 import type {Archive} from './archive/archive';
-import {openArchive} from './archive/openArchive';
+import {openArchive, type OpenProgress} from './archive/openArchive';
 import type {Device} from './capabilities/device';
 
 /** A service lists the capabilities it uses: `Services<'images'>`. */
@@ -8,13 +8,15 @@ export type Services<Capability extends keyof Device = keyof Device> = {
   device: Pick<Device, Capability>;
 };
 
-export type ServicesLoader = () => Promise<Services>;
+export type ServicesLoader = (
+  onProgress?: (progress: OpenProgress) => void,
+) => Promise<Services>;
 
 /** Opens the archive once for all callers. A failed attempt can be retried. */
 export function createServicesLoader(device: Device): ServicesLoader {
   let services: Promise<Services> | null = null;
-  return () => {
-    services ??= openArchive(device).then(
+  return onProgress => {
+    services ??= openArchive(device, () => Date.now(), onProgress).then(
       archive => ({archive, device}),
       (error: unknown) => {
         services = null;

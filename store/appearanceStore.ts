@@ -1,6 +1,9 @@
 import {create} from 'zustand';
+import {persist} from 'zustand/middleware';
 
 import type {ColorScheme} from '@/constants/theme';
+
+import {getPersistOptions} from './persistence';
 
 export type Appearance = ColorScheme | 'system';
 
@@ -9,7 +12,12 @@ type AppearanceState = {
   setAppearance: (appearance: Appearance) => void;
 };
 
-export const useAppearanceStore = create<AppearanceState>(set => ({
-  appearance: 'system',
-  setAppearance: appearance => set({appearance}),
-}));
+export const useAppearanceStore = create<AppearanceState>()(
+  persist(
+    set => ({
+      appearance: 'system',
+      setAppearance: appearance => set({appearance}),
+    }),
+    getPersistOptions('appearance'),
+  ),
+);

@@ -1,8 +1,11 @@
 /** What the camera remembers between launches. */
 
 import {create} from 'zustand';
+import {persist} from 'zustand/middleware';
 
 import {SENSOR_ASPECT, type Aspect} from '@/constants/aspects';
+
+import {getPersistOptions} from './persistence';
 
 type CameraOptions = {
   isGridOn: boolean;
@@ -23,15 +26,20 @@ type CameraState = CameraOptions & {
   updateOptions: (options: Partial<CameraOptions>) => void;
 };
 
-export const useCameraStore = create<CameraState>(set => ({
-  isGridOn: true,
-  isLevelOn: true,
-  aspect: SENSOR_ASPECT,
-  look: null,
-  zoom: 1,
-  torchLitAtMs: null,
-  projectId: null,
-  lastShotId: null,
-  lastFiledId: null,
-  updateOptions: options => set(options),
-}));
+export const useCameraStore = create<CameraState>()(
+  persist(
+    set => ({
+      isGridOn: true,
+      isLevelOn: true,
+      aspect: SENSOR_ASPECT,
+      look: null,
+      zoom: 1,
+      torchLitAtMs: null,
+      projectId: null,
+      lastShotId: null,
+      lastFiledId: null,
+      updateOptions: options => set(options),
+    }),
+    getPersistOptions('camera'),
+  ),
+);

@@ -1,4 +1,7 @@
 import {create} from 'zustand';
+import {persist} from 'zustand/middleware';
+
+import {getPersistOptions} from './persistence';
 
 type GridState = {
   /** An index into the column counts of the layout. Null until chosen. */
@@ -6,7 +9,12 @@ type GridState = {
   setDensityIndex: (densityIndex: number) => void;
 };
 
-export const useGridStore = create<GridState>(set => ({
-  densityIndex: null,
-  setDensityIndex: densityIndex => set({densityIndex}),
-}));
+export const useGridStore = create<GridState>()(
+  persist(
+    set => ({
+      densityIndex: null,
+      setDensityIndex: densityIndex => set({densityIndex}),
+    }),
+    getPersistOptions('grid'),
+  ),
+);

@@ -1,34 +1,33 @@
-/** The stores whose state stays on this device between launches. */
+/** Connects the stores that use zustand's `persist` to the device's preferences. */
+
+import type {PersistOptions} from 'zustand/middleware';
 
 import type {KeyValueStore} from '@/services/capabilities/storage';
+import {logError} from '@/utils/errors';
 
-import {useAppearanceStore} from './appearanceStore';
-import {useCameraStore} from './cameraStore';
-import {useGridStore} from './gridStore';
-import {useSharingStore} from './sharingStore';
+let preferences: KeyValueStore | undefined;
 
-type PersistedStore = {
-  setState(state: object): void;
-  subscribe(listener: (state: object) => void): unknown;
-};
+/** Call before `rehydrate`. */
+export function setPreferenceStorage(storage: KeyValueStore): void {
+  preferences = storage;
+}
 
-const PERSISTED_STORES: Record<string, PersistedStore> = {
-  appearance: useAppearanceStore,
-  camera: useCameraStore,
-  grid: useGridStore,
-  sharing: useSharingStore,
-};
-
-/** Restores each store from `storage`, then saves every later change. */
-export async function persistStores(
-  storage: KeyValueStore,
-  onSaveError: (error: unknown) => void,
-): Promise<void> {
-  for (const [key, store] of Object.entries(PERSISTED_STORES)) {
-    const savedState = await storage.getItem(key);
-    if (savedState !== null) store.setState(JSON.parse(savedState) as object);
-    store.subscribe(state => {
-      storage.setItem(key, JSON.stringify(state)).catch(onSaveError);
-    });
-  }
+/** The value of the preference `name` is the store's state as JSON. */
+export function getPersistOptions<State>(name: string): PersistOptions<State> {
+  return {
+    name,
+    skipHydration: true,
+    storage: {
+      async getItem() {
+        const text = await preferences?.getItem(name);
+        return text ? {state: JSON.parse(text) as State} : null;
+      },
+      setItem: (_, {state}) =>
+        preferences?.setItem(name, JSON.stringify(state)),
+      removeItem: () => preferences?.setItem(name, ''),
+    },
+    onRehydrateStorage: () => (_, error) => {
+      if (error) logError(`Preference ${name} was reset`, error);
+    },
+  };
 }

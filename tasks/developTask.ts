@@ -1,113 +1,53 @@
-/** Items without a thumbnail are the queue, so it survives a restart. */
+/** Develops each item that has no thumbnail. */
 
-import {and, desc, eq, isNull, not} from 'drizzle-orm';
-import throttle from 'lodash/throttle';
-
-import {subscribeToChanges, type Archive} from '@/services/archive/archive';
-import type {Unsubscribe} from '@/services/capabilities/system';
-import {isOneOf} from '@/services/database/bulkSql';
+import {getItem, listUndevelopedIds} from '@/services/archive/items';
 import {getLocalValue, setLocalValue} from '@/services/database/localValues';
-import {toRecord} from '@/services/database/recordRows';
-import {items} from '@/services/database/schema/records';
 import {getMediaUri, getOriginalFile} from '@/services/media/mediaFiles';
-import {developItem, type DevelopServices} from '@/services/pictures/develop';
-import type {Item} from '@/services/records/records';
-import {logError} from '@/utils/errors';
+import {developItem} from '@/services/pictures/develop';
+import {filterChanges} from '@/services/records/records';
+import {isDiskFullError, logError, UserFacingError} from '@/utils/errors';
 
-import {createSerialRunner} from './serialRunner';
+import type {BackgroundTask} from './taskRunner';
 
-// Quick File opens before the work on its shot begins.
-const START_DELAY_MS = 250;
-const RETRY_INTERVAL_MS = 5 * 60_000;
+const ADVICE =
+  'Its original is kept, and Spolia will try again. If it never appears, the file is damaged.';
 
-type DevelopOptions = {
-  /** Called for an item's first failure only, also across launches. */
-  onFailure: (error: unknown) => void;
-  /** Gains the items that failed or whose original has not arrived. */
-  skippedIds?: Set<string>;
-  signal?: AbortSignal;
-};
+export const developTask: BackgroundTask = {
+  name: 'develop',
+  // Quick File opens before the work on its shot begins.
+  startDelayMs: 250,
+  retryDelayMs: 5 * 60_000,
+  isTriggeredBy: changes =>
+    filterChanges(changes, 'item').some(({next}) => next.thumbName === null),
 
-/** Newest first, so that a fresh shot does not wait behind a backlog. */
-async function findNextItem({db}: Archive, skippedIds: Set<string>) {
-  const [row] = await db
-    .select()
-    .from(items)
-    .where(
-      and(
-        isNull(items.thumbName),
-        eq(items.deleted, false),
-        not(isOneOf(items.id, [...skippedIds])),
-      ),
+  // One at a time, so that a fresh shot does not wait behind a backlog.
+  listPendingKeys: ({archive}, skippedIds) =>
+    listUndevelopedIds(archive, skippedIds, 1),
+
+  async runStep(context, itemId) {
+    const {files} = context.archive;
+    const item = await getItem(context.archive, itemId);
+    if (
+      !item ||
+      !(await files.getInfo(getMediaUri(files, getOriginalFile(item))))
     )
-    .orderBy(desc(items.importedAt))
-    .limit(1);
-  return row ? toRecord('item', row) : null;
-}
+      return false;
+    await developItem(context, item);
+    return true;
+  },
 
-async function hasOriginal({files}: Archive, item: Item) {
-  const uri = getMediaUri(files, getOriginalFile(item));
-  return (await files.getInfo(uri)) !== null;
-}
-
-async function reportFailure(
-  {db}: Archive,
-  item: Item,
-  error: unknown,
-  onFailure: DevelopOptions['onFailure'],
-) {
-  const key = `developFailure.${item.id}`;
-  if ((await getLocalValue(db, key)) === null) {
-    onFailure(error);
-    await setLocalValue(db, key, String(error));
-  } else {
-    logError(`Item ${item.id} failed to develop again`, error);
-  }
-}
-
-export async function developQueuedItems(
-  services: DevelopServices,
-  {onFailure, skippedIds = new Set(), signal}: DevelopOptions,
-): Promise<void> {
-  const {archive} = services;
-  while (!signal?.aborted) {
-    const item = await findNextItem(archive, skippedIds);
-    if (!item) return;
-    try {
-      if (await hasOriginal(archive, item)) await developItem(services, item);
-      else skippedIds.add(item.id);
-    } catch (error) {
-      skippedIds.add(item.id);
-      await reportFailure(archive, item, error, onFailure);
+  // Only an item's first failure is shown, also across launches.
+  async reportFailure({archive, showError}, itemId, error) {
+    const key = `developFailure.${itemId}`;
+    if ((await getLocalValue(archive.db, key)) !== null) {
+      return logError(`Item ${itemId} failed to develop again`, error);
     }
-  }
-}
-
-export function startDevelopTask(
-  services: DevelopServices,
-  onFailure: DevelopOptions['onFailure'],
-): Unsubscribe {
-  const skippedIds = new Set<string>();
-  const controller = new AbortController();
-  const options = {onFailure, skippedIds, signal: controller.signal};
-  const requestRun = createSerialRunner(
-    () => developQueuedItems(services, options),
-    error => logError('The develop queue stopped until its next run', error),
-  );
-  const retryTimer = setInterval(() => {
-    skippedIds.clear();
-    requestRun();
-  }, RETRY_INTERVAL_MS);
-  const requestDelayedRun = throttle(requestRun, START_DELAY_MS, {
-    leading: false,
-  });
-  const unsubscribe = subscribeToChanges(services.archive, requestDelayedRun);
-  requestRun();
-
-  return () => {
-    controller.abort();
-    clearInterval(retryTimer);
-    requestDelayedRun.cancel();
-    unsubscribe();
-  };
-}
+    showError(
+      'A picture could not be developed',
+      isDiskFullError(error)
+        ? error
+        : new UserFacingError(ADVICE, {cause: error}),
+    );
+    await setLocalValue(archive.db, key, String(error));
+  },
+};

@@ -1,42 +1,29 @@
-/** Once per launch, gives a row to each original that a crash left without. */
+/** Gives a row to each original that a crash left without one. */
 
-import type {Archive} from '@/services/archive/archive';
-import type {Unsubscribe} from '@/services/capabilities/system';
 import {
-  recoverOrphanedFiles,
   listOrphanedFiles,
+  recoverOrphanedFiles,
 } from '@/services/intake/orphanedFiles';
-import {logError} from '@/utils/errors';
 
-// The first screen's queries go first.
-const START_DELAY_MS = 1500;
+import type {BackgroundTask} from './taskRunner';
+
 // A file that is being added during the listing has its row by then.
 const GRACE_PERIOD_MS = 1500;
 
-export function startAdoptionTask(archive: Archive): Unsubscribe {
-  const launchedAtMs = archive.getTime();
-  let isStopped = false;
-  let timer: ReturnType<typeof setTimeout>;
-
-  function scheduleStep(step: () => Promise<void>, delayMs: number) {
-    if (isStopped) return;
-    timer = setTimeout(() => {
-      step().catch((error: unknown) =>
-        logError('Adoption stopped until the next launch', error),
-      );
-    }, delayMs);
-  }
-
-  scheduleStep(async () => {
+export const orphanedFilesTask: BackgroundTask = {
+  name: 'orphanedFiles',
+  startDelayMs: 1500,
+  retryDelayMs: 24 * 60 * 60_000,
+  async listPendingKeys({archive}, skippedNames) {
+    if (skippedNames.length > 0) return [];
     const names = await listOrphanedFiles(archive);
-    scheduleStep(
-      () => recoverOrphanedFiles(archive, names, launchedAtMs),
-      GRACE_PERIOD_MS,
-    );
-  }, START_DELAY_MS);
-
-  return () => {
-    isStopped = true;
-    clearTimeout(timer);
-  };
-}
+    if (names.length > 0)
+      await new Promise(resolve => setTimeout(resolve, GRACE_PERIOD_MS));
+    return names;
+  },
+  async runStep({archive, launchedAtMs}, name) {
+    await recoverOrphanedFiles(archive, [name], launchedAtMs);
+    // A file that is no picture, or is still being added, stays without a row.
+    return false;
+  },
+};

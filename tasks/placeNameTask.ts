@@ -1,85 +1,66 @@
-/** Items with coordinates and no name are the queue, so it survives a restart. */
+/** Names the items that have coordinates and no place name. */
 
-import {subscribeToChanges} from '@/services/archive/archive';
-import type {Unsubscribe} from '@/services/capabilities/system';
-import {getSettings} from '@/services/database/settingsRecord';
+import type {GeoPoint} from '@/services/capabilities/places';
+import {listEnabledFields} from '@/services/database/settingsRecord';
 import {
   applyPlaceName,
   fetchPlaceName,
   listUnnamedPoints,
   needsPlaceName,
 } from '@/services/places/placeNames';
-import {filterChanges, type RecordChange} from '@/services/records/records';
-import type {Services} from '@/services/services';
+import {filterChanges} from '@/services/records/records';
+import {waitUnlessAborted} from '@/utils/cancellation';
 
-import {createSerialRunner} from './serialRunner';
+import type {BackgroundTask, TaskContext} from './taskRunner';
 
 // Apple throttles its geocoder at about 50 requests a minute.
-const DEFAULT_TIMING = {requestIntervalMs: 1500, retryDelayMs: 120_000};
+const REQUEST_INTERVAL_MS = 1500;
 
-function isRelevant(changes: RecordChange[]): boolean {
-  return (
+async function isPlaceEnabled({archive}: TaskContext) {
+  return (await listEnabledFields(archive.db)).includes('place');
+}
+
+async function requestPlaceName(
+  context: TaskContext,
+  point: GeoPoint,
+  signal: AbortSignal,
+) {
+  if ((await context.device.network.getType()) === 'none') return null;
+  // Waiting before each request keeps the rate limit across restarts too.
+  await waitUnlessAborted(REQUEST_INTERVAL_MS, signal);
+  const isAllowed = !signal.aborted && (await isPlaceEnabled(context));
+  return isAllowed ? fetchPlaceName(context, point) : null;
+}
+
+export const placeNameTask: BackgroundTask = {
+  name: 'placeName',
+  startDelayMs: 0,
+  retryDelayMs: 120_000,
+  // On Android a lookup blocks the thread that the camera needs.
+  pausesForCamera: true,
+  isTriggeredBy: changes =>
     filterChanges(changes, 'settings').length > 0 ||
     filterChanges(changes, 'item').some(
       ({previous, next}) =>
-        needsPlaceName(next) && !(previous && needsPlaceName(previous)),
-    )
-  );
-}
+        needsPlaceName(next) &&
+        !(previous && needsPlaceName(previous) && previous.lat === next.lat),
+    ),
 
-export async function namePendingPlaces(
-  services: Services<'reverseGeocode'>,
-  signal: AbortSignal,
-  requestIntervalMs: number,
-): Promise<void> {
-  const {archive} = services;
-  async function isAllowed() {
-    const {enabledFields} = await getSettings(archive.db);
-    return enabledFields.includes('place') && !signal.aborted;
-  }
+  async listPendingKeys(context) {
+    if (!(await isPlaceEnabled(context))) return [];
+    return (await listUnnamedPoints(context.archive)).map(point =>
+      JSON.stringify(point),
+    );
+  },
 
-  if (!(await isAllowed())) return;
-  for (const {cachedName, ...point} of await listUnnamedPoints(archive)) {
-    if (cachedName === null) {
-      // Waiting before each request keeps the rate limit across restarts too.
-      await new Promise(resolve => setTimeout(resolve, requestIntervalMs));
-    }
-    if (signal.aborted || !(await isAllowed())) return;
-    const placeName = cachedName ?? (await fetchPlaceName(services, point));
-    if (placeName) await applyPlaceName(archive, point, placeName, signal);
-  }
-}
-
-/** After a failure, which is normal offline, nothing runs until the retry. */
-export function startPlaceNameTask(
-  services: Services<'reverseGeocode'>,
-  onError: (error: unknown) => void,
-  {requestIntervalMs, retryDelayMs} = DEFAULT_TIMING,
-): Unsubscribe {
-  const controller = new AbortController();
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-
-  const requestRun = createSerialRunner(async () => {
-    if (retryTimer !== undefined || controller.signal.aborted) return;
-    await namePendingPlaces(services, controller.signal, requestIntervalMs);
-  }, scheduleRetry);
-
-  function scheduleRetry(error: unknown) {
-    onError(error);
-    if (controller.signal.aborted) return;
-    retryTimer = setTimeout(() => {
-      retryTimer = undefined;
-      requestRun();
-    }, retryDelayMs);
-  }
-
-  requestRun();
-  const unsubscribe = subscribeToChanges(services.archive, changes => {
-    if (isRelevant(changes)) requestRun();
-  });
-  return () => {
-    controller.abort();
-    clearTimeout(retryTimer);
-    unsubscribe();
-  };
-}
+  async runStep(context, key, signal) {
+    const {cachedName, ...point} = JSON.parse(key) as GeoPoint & {
+      cachedName: string | null;
+    };
+    const placeName =
+      cachedName ?? (await requestPlaceName(context, point, signal));
+    if (placeName)
+      await applyPlaceName(context.archive, point, placeName, signal);
+    return placeName !== null;
+  },
+};

@@ -1,14 +1,14 @@
 import {attemptSync, type SyncServices} from '@/services/sync/syncStatus';
 import {CancelledError} from '@/utils/cancellation';
 
-import {getSyncLock} from './syncLock';
+import {getSyncQueue} from './syncQueue';
 
 /** Syncs until no work is left or the system takes its time back. */
 export async function syncInBackground(
   services: SyncServices,
   expirySignal: AbortSignal,
 ): Promise<void> {
-  const {runExclusively, cancelJobs} = getSyncLock(services.archive);
+  const {runExclusively, cancelJobs} = getSyncQueue(services.archive);
   expirySignal.addEventListener('abort', cancelJobs);
   try {
     while (!expirySignal.aborted) {

@@ -13,9 +13,9 @@ import {
   type SyncStatus,
 } from '@/services/sync/syncStatus';
 import {CancelledError} from '@/utils/cancellation';
+import {createSerialRunner} from '@/utils/serialRunner';
 
-import {createSerialRunner} from './serialRunner';
-import {getSyncLock} from './syncLock';
+import {getSyncQueue} from './syncQueue';
 
 const CHANGE_DEBOUNCE_MS = 1500;
 const MAX_CHANGE_DELAY_MS = 15_000;
@@ -43,7 +43,7 @@ export function startSyncTask(
   {onStatus, onMediaArrived}: SyncListeners,
 ): SyncTask {
   const {archive, device} = services;
-  const {runExclusively, cancelJobs} = getSyncLock(archive);
+  const {runExclusively, cancelJobs} = getSyncQueue(archive);
   let lastStatus: SyncStatus | undefined;
   let networkType: NetworkType | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -121,7 +121,7 @@ export function changeSyncLocation(
   archive: Archive,
   location: SyncLocation | null,
 ): Promise<SyncSettings> {
-  const {runExclusively, cancelJobs} = getSyncLock(archive);
+  const {runExclusively, cancelJobs} = getSyncQueue(archive);
   cancelJobs();
   return runExclusively(() => setSyncLocation(archive, location));
 }

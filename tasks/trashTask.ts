@@ -1,7 +1,8 @@
-import type {Archive} from '@/services/archive/archive';
 import {purgeExpiredItems} from '@/services/archive/trash';
 import {removeScheduledMedia} from '@/services/media/mediaCleanup';
 import type {SyncStatus} from '@/services/sync/syncStatus';
+
+import type {BackgroundTask} from './taskRunner';
 
 /** False while a restore made on another device may not have been read. */
 function canPurge(status: SyncStatus): boolean {
@@ -10,12 +11,19 @@ function canPurge(status: SyncStatus): boolean {
   return status.progress?.phase === 'preparing';
 }
 
-/** Empties the trash of expired items if `syncStatus` allows it. */
-export function runTrashTask(
-  archive: Archive,
-  syncStatus: SyncStatus,
-): Promise<void> {
-  return canPurge(syncStatus)
-    ? purgeExpiredItems(archive)
-    : removeScheduledMedia(archive);
-}
+/** Empties the trash of expired items when the sync status allows it. */
+export const trashTask: BackgroundTask = {
+  name: 'trash',
+  startDelayMs: 500,
+  retryDelayMs: 60_000,
+  isTriggeredBySync: true,
+  listPendingKeys: async ({getSyncStatus}) => [
+    canPurge(getSyncStatus()) ? 'items' : 'files',
+  ],
+  async runStep({archive}, key) {
+    await (key === 'items' ? purgeExpiredItems : removeScheduledMedia)(archive);
+    return false;
+  },
+  reportFailure: async ({showError}, _key, error) =>
+    showError('Recently deleted could not be emptied', error),
+};

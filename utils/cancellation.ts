@@ -17,3 +17,19 @@ export class CancelledError extends Error {
 export function throwIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new CancelledError();
 }
+
+/** Resolves after `delayMs`, or as soon as `signal` aborts. */
+export function waitUnlessAborted(
+  delayMs: number,
+  signal: AbortSignal,
+): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(finishWaiting, signal.aborted ? 0 : delayMs);
+    signal.addEventListener('abort', finishWaiting);
+    function finishWaiting() {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', finishWaiting);
+      resolve();
+    }
+  });
+}

@@ -3,25 +3,27 @@
 import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 
-import {createBlankItem} from '@/services/archive/items';
 import {insertRecord} from '@/services/archive/recordEdits';
-import {createBlankBoard} from '@/services/boards/boardRecords';
 import type {BoardPage} from '@/services/boards/layout/page';
 import {exportBoard} from '@/services/boards/output/exportBoard';
 import {addItem} from '@/services/intake/addItem';
 import {createThumbnail} from '@/services/pictures/thumbnail';
-import type {Board, Item} from '@/services/records/records';
+import {
+  createBlankRecord,
+  type Board,
+  type Item,
+} from '@/services/records/records';
 
 import {createTestPhoto} from './nodeImages';
 import {openTestServices} from './testServices';
 
 export function buildBoard(fields: Partial<Board> = {}): Board {
-  return {...createBlankBoard(randomUUID()), ...fields};
+  return {...createBlankRecord('board', randomUUID()), ...fields};
 }
 
 export function buildItem(fields: Partial<Item> = {}): Item {
   return {
-    ...createBlankItem(randomUUID()),
+    ...createBlankRecord('item', randomUUID()),
     capturedAt: '2026-05-14T11:42:00+02:00',
     width: 4000,
     height: 3000,

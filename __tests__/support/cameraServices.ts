@@ -10,7 +10,8 @@ import {
   getMediaDirectoryUri,
   getMediaUri,
 } from '@/services/media/mediaFiles';
-import {developQueuedItems} from '@/tasks/developTask';
+import {developTask} from '@/tasks/developTask';
+import {runPendingSteps} from '@/tasks/taskRunner';
 
 import {toImportServices} from './importTestFiles';
 import {createTestPhoto} from './nodeImages';
@@ -44,8 +45,9 @@ export function shootPhoto({archive}, {jpeg = null, ...options} = {}) {
 /** Returns the errors that the user would be shown. */
 export async function runDevelopQueue(services) {
   const failures: unknown[] = [];
-  await developQueuedItems(services, {
-    onFailure: error => failures.push(error),
+  await runPendingSteps(developTask, {
+    ...services,
+    showError: (_title, error) => failures.push(error),
   });
   return failures;
 }

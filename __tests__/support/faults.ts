@@ -5,6 +5,7 @@ import mapValues from 'lodash/mapValues';
 import {findRecords} from '@/services/database/recordRows';
 import {getMediaUri, listMediaFiles} from '@/services/media/mediaFiles';
 
+import {allowLoggedErrors} from './loggedErrors';
 import {
   createTestDevice,
   openTestServices,
@@ -70,6 +71,7 @@ export async function runWithEachFault<Context>(
   mode: (typeof FAULT_MODES)[number],
   scenario: FaultScenario<Context>,
 ) {
+  allowLoggedErrors(/Injected fault/);
   for (let failingCall = 1; ; failingCall += 1) {
     const {state, injectInto} = createFaultInjector(failingCall, mode);
     const base = createTestDevice();

@@ -1,6 +1,17 @@
+import {loggedErrors} from './loggedErrors';
 import {removeTemporaryDirectories} from './temporaryDirectory';
 
-// `logError` writes here, and tests of failures would flood the output.
-jest.spyOn(console, 'warn').mockImplementation(() => {});
+jest.mock('@/utils/errors', () => ({
+  ...jest.requireActual('@/utils/errors'),
+  logError: jest.requireActual('./loggedErrors').recordLoggedError,
+}));
+
+afterEach(() => {
+  const patterns = loggedErrors.allowedPatterns.splice(0);
+  const unexpected = loggedErrors.entries
+    .splice(0)
+    .find(({message}) => !patterns.some(pattern => pattern.test(message)));
+  if (unexpected) throw unexpected;
+});
 
 afterAll(removeTemporaryDirectories);

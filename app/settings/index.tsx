@@ -1,5 +1,6 @@
 import AboutSection from '@/components/about/AboutSection';
 import ScrollScreen from '@/components/common/ScrollScreen';
+import ConflictsRow from '@/components/conflicts/ConflictsRow';
 import AppearanceSection from '@/components/settings/AppearanceSection';
 import ArchiveSection from '@/components/settings/ArchiveSection';
 import FieldsSection from '@/components/settings/FieldsSection';
@@ -10,6 +11,7 @@ export default function SettingsRoute() {
   return (
     <ScrollScreen title="Settings">
       <SyncSection />
+      <ConflictsRow />
       <SharingSection />
       <FieldsSection />
       <ArchiveSection />

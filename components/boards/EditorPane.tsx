@@ -6,8 +6,8 @@ import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Button from '@/components/common/Button';
 import SafeView from '@/components/common/SafeView';
 import SectionLabel from '@/components/common/SectionLabel';
+import ConflictNotice from '@/components/conflicts/ConflictNotice';
 import BlankTiles from '@/components/grid/BlankTiles';
-import ConflictNotice from '@/components/sync/ConflictNotice';
 import {useBoardEditor} from '@/hooks/boards/useBoardEditor';
 import type {BoardContent} from '@/services/boards/boardContent';
 import {formatCount} from '@/utils/format';
@@ -39,7 +39,7 @@ export default function EditorPane({
         automaticallyAdjustKeyboardInsets
       >
         <View className="px-5 pb-5 pt-3">
-          <ConflictNotice recordId={id} className="mb-4" />
+          <ConflictNotice type="board" id={id} className="mb-4" />
           <BoardOptions board={board} onChange={editor.setFields} />
           <BoardNotices notices={notices} />
           <View className="flex-row items-center pt-1">

@@ -5,6 +5,7 @@ import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
 import IconButton from '@/components/common/IconButton';
 import Wordmark from '@/components/common/Wordmark';
+import SettingsDot from '@/components/settings/SettingsDot';
 
 /** The phone's top row. A tablet has these in its sidebar. */
 export default function BrowseHeader() {
@@ -21,11 +22,14 @@ export default function BrowseHeader() {
         <Icon name="albums-outline" size={20} />
         <AppText variant="strong">Boards</AppText>
       </Pressable>
-      <IconButton
-        label="Settings"
-        icon="settings-outline"
-        onPress={() => router.navigate('/settings')}
-      />
+      <View>
+        <IconButton
+          label="Settings"
+          icon="settings-outline"
+          onPress={() => router.navigate('/settings')}
+        />
+        <SettingsDot className="right-2 top-2" />
+      </View>
     </View>
   );
 }

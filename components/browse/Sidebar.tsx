@@ -3,6 +3,7 @@ import {ScrollView, View} from 'react-native';
 
 import SafeView from '@/components/common/SafeView';
 import Wordmark from '@/components/common/Wordmark';
+import SettingsDot from '@/components/settings/SettingsDot';
 import type {ModeTabsProps} from '@/hooks/browse/useBrowseModes';
 
 import AddButtons from './AddButtons';
@@ -39,11 +40,14 @@ export default function Sidebar({
           icon="albums-outline"
           onPress={() => router.navigate('/boards')}
         />
-        <SidebarRow
-          label="Settings"
-          icon="settings-outline"
-          onPress={() => router.navigate('/settings')}
-        />
+        <View>
+          <SidebarRow
+            label="Settings"
+            icon="settings-outline"
+            onPress={() => router.navigate('/settings')}
+          />
+          <SettingsDot className="left-[43px] top-2.5" />
+        </View>
       </ScrollView>
       {showsAddButtons && (
         <View className="gap-2 px-4 pb-5 pt-2">

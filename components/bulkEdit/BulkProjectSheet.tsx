@@ -8,11 +8,11 @@ export default function BulkProjectSheet({
   onApply,
   onClose,
 }: BulkSheetProps) {
-  const projectIds = useDistinctValues(itemIds, 'projectId');
+  const projectIds = useDistinctValues(itemIds, 'projectIds');
   return (
     <ProjectSheet
-      currentIds={projectIds}
-      onSelect={projectId => onApply({projectId})}
+      currentIds={projectIds.map(([id]) => id ?? null)}
+      onSelect={id => onApply({projectIds: id ? [id] : []})}
       onClose={onClose}
     />
   );

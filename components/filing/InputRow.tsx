@@ -11,12 +11,12 @@ import {
 import CompletionChips from './CompletionChips';
 import FieldError from './FieldError';
 
-const INPUT_PROPS: Record<SingleLineField, TextInputProps> = {
-  title: {autoCorrect: false},
-  author: {autoCorrect: false, autoCapitalize: 'words'},
+const INPUT_PROPS: Partial<Record<SingleLineField, TextInputProps>> = {
+  author: {autoCapitalize: 'words'},
   // A number pad has no minus sign and no letters for "BC".
-  year: {autoCorrect: false, keyboardType: 'numbers-and-punctuation'},
-  placeName: {autoCorrect: false, autoCapitalize: 'words'},
+  year: {keyboardType: 'numbers-and-punctuation'},
+  placeName: {autoCapitalize: 'words'},
+  sourceText: {autoCapitalize: 'none'},
 };
 
 type Props = {
@@ -49,6 +49,7 @@ export default function InputRow({
     <View>
       <FieldRow label={label}>
         <TextField
+          autoCorrect={false}
           {...INPUT_PROPS[field]}
           label={label}
           value={text}

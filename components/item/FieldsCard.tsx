@@ -2,26 +2,30 @@ import Card from '@/components/common/Card';
 import InputRow from '@/components/filing/InputRow';
 import {useFieldInput} from '@/hooks/item/useFieldInput';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
-import type {SingleLineField} from '@/services/editing/textInput';
+import {
+  isInputEnabled,
+  SINGLE_LINE_FIELDS,
+  type SingleLineField,
+} from '@/services/editing/textInput';
 import type {Item} from '@/services/records/records';
 
 import ProjectRow from './ProjectRow';
 
-const CARD_FIELDS = ['title', 'author', 'year', 'project', 'place'] as const;
-
 type Props = {item: Item};
 
 export default function FieldsCard({item}: Props) {
-  const {isFieldEnabled} = useEnabledFields();
-  if (!CARD_FIELDS.some(isFieldEnabled)) return null;
+  const {enabledFields, isFieldEnabled} = useEnabledFields();
+  const fields = SINGLE_LINE_FIELDS.filter(field =>
+    isInputEnabled(field, enabledFields),
+  );
+  if (fields.length === 0 && !isFieldEnabled('project')) return null;
 
   return (
     <Card>
-      {isFieldEnabled('title') && <ItemInput item={item} field="title" />}
-      {isFieldEnabled('author') && <ItemInput item={item} field="author" />}
-      {isFieldEnabled('year') && <ItemInput item={item} field="year" />}
+      {fields.map(field => (
+        <ItemInput key={field} item={item} field={field} />
+      ))}
       {isFieldEnabled('project') && <ProjectRow item={item} />}
-      {isFieldEnabled('place') && <ItemInput item={item} field="placeName" />}
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import {Fragment} from 'react';
 import {View} from 'react-native';
 
 import AdjustButton from '@/components/adjust/AdjustButton';
-import ConflictNotice from '@/components/sync/ConflictNotice';
+import ConflictNotice from '@/components/conflicts/ConflictNotice';
 import {useOptimisticItem} from '@/hooks/item/useItemEditor';
 import {useTagSections} from '@/hooks/item/useTagSections';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
@@ -33,7 +33,7 @@ export default function ItemForm({item: storedItem}: Props) {
   return (
     <View className="w-full max-w-[680px] gap-3 self-center px-5 pb-6 pt-3">
       <ItemSummary item={item}>{isNarrow && adjustButton}</ItemSummary>
-      <ConflictNotice recordId={item.id} />
+      <ConflictNotice type="item" id={item.id} />
       <JumpToTag onJump={jumpToTerm} onSearch={clearHighlight}>
         {!isNarrow && adjustButton}
       </JumpToTag>

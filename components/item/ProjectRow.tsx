@@ -14,7 +14,7 @@ type Props = {item: Item};
 
 export default function ProjectRow({item}: Props) {
   const {saveItem} = useItemEditor(item);
-  const project = useProjects()?.find(({id}) => id === item.projectId);
+  const project = useProjects()?.find(({id}) => item.projectIds.includes(id));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -37,8 +37,8 @@ export default function ProjectRow({item}: Props) {
       </Pressable>
       {isSheetOpen && (
         <ProjectSheet
-          currentIds={[item.projectId]}
-          onSelect={projectId => saveItem({projectId})}
+          currentIds={[project?.id ?? null]}
+          onSelect={id => saveItem({projectIds: id ? [id] : []})}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

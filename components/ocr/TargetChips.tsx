@@ -4,7 +4,7 @@ import Chip from '@/components/common/Chip';
 import ChipGroup from '@/components/common/ChipGroup';
 import Thumbnail from '@/components/common/Thumbnail';
 import {useItem} from '@/hooks/useItem';
-import {isActiveItem} from '@/services/archive/items';
+import {isActiveRecord} from '@/services/records/records';
 
 type Props = {
   sourceItemId: string;
@@ -20,7 +20,7 @@ export default function TargetChips({
 }: Props) {
   const label = useItem(sourceItemId);
   const subject = useItem(label?.labelForId ?? null);
-  if (!label || !subject || !isActiveItem(subject)) return null;
+  if (!label || !subject || !isActiveRecord(subject)) return null;
   const target = targetItemId === subject.id ? subject : label;
 
   return (

@@ -5,7 +5,7 @@ import type {Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
 import {items} from '@/services/database/schema/records';
 import {
-  createRecordHeader,
+  createBlankRecord,
   type ArchiveRecord,
   type Project,
 } from '@/services/records/records';
@@ -43,8 +43,8 @@ type SampleOptions = {
   pictureCount?: number;
 };
 
-function restoreRecords(archive: Archive, records: ArchiveRecord[]) {
-  return commitChanges(archive, 'restore', () =>
+function insertRecords(archive: Archive, records: ArchiveRecord[]) {
+  return commitChanges(archive, 'user', () =>
     records.map(next => ({previous: null, next})),
   );
 }
@@ -73,13 +73,11 @@ export async function fillSampleArchive(
     ),
   );
   const projects = PROJECT_NAMES.map((name): Project => ({
-    ...createRecordHeader(random.nextUuid()),
-    record: 'project',
+    ...createBlankRecord('project', random.nextUuid()),
     name,
     createdAt: new Date(NEWEST_CAPTURE_MS).toISOString(),
-    coverItemId: null,
   }));
-  await restoreRecords(archive, projects);
+  await insertRecords(archive, projects);
 
   const projectIds = projects.map(project => project.id);
   const intervalMs = Math.min(MAX_INTERVAL_MS, MAX_TIME_SPAN_MS / itemCount);
@@ -92,6 +90,6 @@ export async function fillSampleArchive(
         projectIds,
       ),
     );
-    await restoreRecords(archive, batch);
+    await insertRecords(archive, batch);
   }
 }

@@ -3,9 +3,12 @@
 import times from 'lodash/times';
 
 import {listTerms, type ItemType} from '@/constants/vocabulary';
-import {createBlankItem} from '@/services/archive/items';
-import {normalizeItem} from '@/services/records/filing';
-import type {Item, Tag} from '@/services/records/records';
+import {normalizeRecord} from '@/services/records/normalizeRecord';
+import {
+  createBlankRecord,
+  type Item,
+  type Tag,
+} from '@/services/records/records';
 import {toLocalTimestamp} from '@/utils/dates';
 
 import type {Random} from './random';
@@ -168,16 +171,14 @@ export function generateSampleItem(
   projectIds: string[],
 ): Item {
   const timestamp = new Date(capturedAtMs).toISOString();
-  return normalizeItem({
-    ...createBlankItem(random.nextUuid()),
+  return normalizeRecord({
+    ...createBlankRecord('item', random.nextUuid()),
     ...picture.media,
     ...generateDescription(random, picture.sceneName),
     ...generateLocation(random),
     source: 'camera',
     capturedAt: toLocalTimestamp(capturedAtMs, 120),
     importedAt: timestamp,
-    updatedAt: timestamp,
-    basedOn: {sample: timestamp},
-    projectId: random.nextBoolean(0.4) ? random.pickOne(projectIds) : null,
+    projectIds: random.nextBoolean(0.4) ? [random.pickOne(projectIds)] : [],
   });
 }

@@ -21,7 +21,7 @@ export function useRenderedPreview(
 
   useEffect(() => {
     let isSuperseded = false;
-    const edits = {rotation, perspective, crop: null};
+    const edits = {rotation, horizon: 0, perspective, crop: null};
     runAction('The preview could not be drawn', () =>
       enqueuePreview(async () => {
         // A slider outruns Skia, so only the latest waiting value is drawn.

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useState} from 'react';
 import type {View} from 'react-native';
 
 import {runAction} from '@/hooks/feedback';
@@ -19,13 +19,10 @@ export type CaptureRequest = {
 
 export function useBoardExport(boardId: string) {
   const services = useServices();
-  const {progress, startJob, cancelJob} = useJob();
+  const {progress, startJob, cancelJob} = useJob({cancelsOnUnmount: true});
   const [captureRequest, setCaptureRequest] = useState<CaptureRequest | null>(
     null,
   );
-
-  const cancelOnUnmount = useEffectEvent(cancelJob);
-  useEffect(() => () => cancelOnUnmount(), []);
 
   async function captureFeedImage(image: FeedImage) {
     const view = await new Promise<View>((onReady, onError) =>

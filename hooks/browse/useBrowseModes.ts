@@ -3,7 +3,7 @@ import {useState} from 'react';
 
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import {useBackButton} from '@/hooks/useBackButton';
-import {getSettings} from '@/services/database/settingsRecord';
+import {listEnabledFields} from '@/services/database/settingsRecord';
 import {useSelectionStore} from '@/store/selectionStore';
 
 const BROWSE_MODES = [
@@ -36,12 +36,12 @@ export type ModeTabsProps = {
 export function useBrowseModes() {
   const isFocused = useIsFocused();
   const isSelecting = useSelectionStore(state => state.isSelecting);
-  const {data: settings} = useArchiveQuery(['settings'], ({db}) =>
-    getSettings(db),
+  const {data: enabledFields} = useArchiveQuery(['settings'], ({db}) =>
+    listEnabledFields(db),
   );
   // Until the switches load every mode shows, so the tabs do not shift at launch.
   const modes = BROWSE_MODES.filter(
-    ({field}) => !field || !settings || settings.enabledFields.includes(field),
+    ({field}) => !field || !enabledFields || enabledFields.includes(field),
   );
 
   // The pathname is the top screen's, so a covered Browse keeps its last mode.

@@ -4,9 +4,12 @@ import {runAction} from '@/hooks/feedback';
 import {useBackButton} from '@/hooks/useBackButton';
 import {useServices} from '@/hooks/useServices';
 import {subscribeToChanges} from '@/services/archive/archive';
-import {isActiveItem} from '@/services/archive/items';
 import {setSelected} from '@/services/browse/selection';
-import {filterChanges, type RecordChange} from '@/services/records/records';
+import {
+  isActiveRecord,
+  filterChanges,
+  type RecordChange,
+} from '@/services/records/records';
 import type {ItemQuery} from '@/services/search/itemQuery';
 import {listItemIds} from '@/services/search/timeline';
 import {useSelectionStore} from '@/store/selectionStore';
@@ -24,7 +27,7 @@ function updateSelection(itemIds: string[], isSelected: boolean) {
 
 function deselectDeletedItems(changes: RecordChange[]) {
   const deletedIds = filterChanges(changes, 'item')
-    .filter(({next}) => !isActiveItem(next))
+    .filter(({next}) => !isActiveRecord(next))
     .map(({next}) => next.id);
   updateSelection(deletedIds, false);
 }

@@ -1,7 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 
 import {runAction} from '@/hooks/feedback';
-import {normalizeItem} from '@/services/records/filing';
+import {normalizeRecord} from '@/services/records/normalizeRecord';
 import type {Item} from '@/services/records/records';
 
 /** Returns a function that starts `write`, and shows its `fields` at once. */
@@ -14,7 +14,7 @@ export function useFilingSaver(itemId: string) {
     await client.cancelQueries({queryKey});
     client.setQueryData<Item | null>(
       queryKey,
-      item => item && normalizeItem({...item, ...fields}),
+      item => item && normalizeRecord({...item, ...fields}),
     );
   }
 

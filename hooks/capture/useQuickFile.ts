@@ -47,7 +47,8 @@ export function useQuickFile(itemId: string) {
       saveFields({type, category});
       finishFiling();
     },
-    selectProject: (projectId: string | null) => saveFields({projectId}),
+    selectProject: (projectId: string | null) =>
+      saveFields({projectIds: projectId ? [projectId] : []}),
     fileLikeLast: (lastItem: Item) => {
       saveFiling(pickRepeatedFields(lastItem), () =>
         fileLikeItem(archive, itemId, lastItem),

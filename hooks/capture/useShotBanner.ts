@@ -21,7 +21,7 @@ export function useShotBanner(item: Item) {
   const startRun = useQuickFileStore(state => state.startRun);
   // "Same as last" can file a shot into a project that the chip does not show.
   const otherProject = useProjects()?.find(
-    ({id}) => id === visibleItem.projectId && id !== presetId,
+    ({id}) => visibleItem.projectIds.includes(id) && id !== presetId,
   );
 
   const labels = listFilingLabels(visibleItem);
@@ -35,7 +35,10 @@ export function useShotBanner(item: Item) {
       READABLE_CATEGORIES.includes(item.category ?? ''),
     canKeep: !isInRun && item.status === 'filed' && item.labelForId === null,
     keepFiling: () => {
-      updateOptions({lastFiledId: item.id, projectId: item.projectId});
+      updateOptions({
+        lastFiledId: item.id,
+        projectId: otherProject?.id ?? item.projectIds[0] ?? null,
+      });
       startRun(archive.getTime());
     },
   };

@@ -37,7 +37,7 @@ export function useShotSaver(isActive: boolean) {
   }
 
   async function saveShot(capture: ShotCapture) {
-    const fields = {...getRunFields(), projectId: project?.id ?? null};
+    const fields = {...getRunFields(), projectIds: project ? [project.id] : []};
     const item = await locator.locateShot(coordinates =>
       capture({...fields, ...coordinates}),
     );

@@ -1,6 +1,5 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useState} from 'react';
 
-import {runWithScreenAwake} from '@/hooks/screenAwake';
 import type {ExternalDirectory} from '@/services/capabilities/exports';
 import type {ShareOptions} from '@/services/export/shareTemporaryFile';
 import type {ExportSummary} from '@/services/export/writeItems';
@@ -17,13 +16,10 @@ export type ExportJob = ReturnType<typeof useExportJob>;
 /** Runs one export at a time. `onDone` runs once its result has been seen. */
 export function useExportJob(onDone?: () => void) {
   const {device} = useServices();
-  const {progress, startJob, cancelJob} = useJob();
+  // A share sheet must not open over a screen that the user has moved on to.
+  const {progress, startJob, cancelJob} = useJob({cancelsOnUnmount: true});
   const [isSharing, setIsSharing] = useState(false);
   const [result, setResult] = useState<ExportResult | null>(null);
-
-  // A share sheet must not open over a screen that the user has moved on to.
-  const cancelOnUnmount = useEffectEvent(cancelJob);
-  useEffect(() => () => cancelOnUnmount(), []);
 
   function startExport(
     runExport: (options: ShareOptions) => Promise<ExportResult>,
@@ -31,9 +27,7 @@ export function useExportJob(onDone?: () => void) {
     startJob('The export did not finish', async options => {
       setIsSharing(false);
       const onShare = () => setIsSharing(true);
-      const outcome = await runWithScreenAwake(device, () =>
-        runExport({...options, onShare}),
-      );
+      const outcome = await runExport({...options, onShare});
       // The share sheet is its own confirmation.
       if (outcome.skipped.length > 0 || 'directoryName' in outcome) {
         setResult(outcome);

@@ -3,7 +3,8 @@ import {useState} from 'react';
 
 import {useActiveQuery} from '@/hooks/browse/useActiveQuery';
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
-import {getItem, isActiveItem} from '@/services/archive/items';
+import {getItem} from '@/services/archive/items';
+import {isActiveRecord} from '@/services/records/records';
 import {listItemIds} from '@/services/search/timeline';
 
 import {useSnapshotQuery} from './useSnapshotQuery';
@@ -38,7 +39,7 @@ export function useFilingQueue() {
 
   // Sync can delete an item while it waits in the queue.
   const isDeleted =
-    item === null || (item !== undefined && !isActiveItem(item));
+    item === null || (item !== undefined && !isActiveRecord(item));
   if (requestedId && !isFetching && isDeleted) {
     setDeletedIds([...deletedIds, requestedId]);
   }

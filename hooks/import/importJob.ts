@@ -1,16 +1,14 @@
 /** Imports outlive the screen that starts them, so their state is in a store. */
 
-import pLimit from 'p-limit';
-
 import {runAction} from '@/hooks/feedback';
 import {runWithScreenAwake} from '@/hooks/screenAwake';
 import type {ImportSource} from '@/services/capabilities/imports';
 import {importFiles} from '@/services/intake/import/importFiles';
 import type {Services} from '@/services/services';
 import {useImportStore} from '@/store/importStore';
+import {createJobQueue} from '@/utils/jobQueue';
 
-const enqueueImport = pLimit(1);
-let controller = new AbortController();
+const {runExclusively, cancelJobs} = createJobQueue();
 
 async function runImport(
   services: Services,
@@ -32,10 +30,9 @@ async function runImport(
 /** Runs after any import that is already running. */
 export function startImport(services: Services, sources: ImportSource[]): void {
   if (sources.length === 0) return;
-  const {signal} = controller;
   runAction('The import did not start', () =>
     runWithScreenAwake(services.device, () =>
-      enqueueImport(() => runImport(services, sources, signal)),
+      runExclusively(signal => runImport(services, sources, signal)),
     ),
   );
 }
@@ -43,6 +40,5 @@ export function startImport(services: Services, sources: ImportSource[]): void {
 /** Stops the running import after its current file, and those queued too. */
 export function cancelImports(): void {
   useImportStore.setState(state => ({isCancelling: state.progress !== null}));
-  controller.abort();
-  controller = new AbortController();
+  cancelJobs();
 }

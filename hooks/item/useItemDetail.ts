@@ -5,9 +5,9 @@ import {runAction, showToast} from '@/hooks/feedback';
 import {navigateBack} from '@/hooks/navigation';
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import {useServices} from '@/hooks/useServices';
-import {getItems, isActiveItem, trashItems} from '@/services/archive/items';
+import {getItems, trashItems} from '@/services/archive/items';
 import {untrashItems} from '@/services/archive/trash';
-import type {Item} from '@/services/records/records';
+import {isActiveRecord, type Item} from '@/services/records/records';
 import {listItemIdsAround} from '@/services/search/timeline';
 import {useResultsStore} from '@/store/resultsStore';
 
@@ -43,7 +43,7 @@ export function useItemDetail() {
     {keepPrevious: true},
   );
   const index = loadedItems.findIndex(
-    item => item.id === id && isActiveItem(item),
+    item => item.id === id && isActiveRecord(item),
   );
   const item = loadedItems[index];
   const previousItem = loadedItems[index - 1];

@@ -3,13 +3,14 @@ import {
   useMutationState,
   type MutationState,
 } from '@tanstack/react-query';
+import xor from 'lodash/xor';
 
 import {showError} from '@/hooks/feedback';
 import {useServices} from '@/hooks/useServices';
 import {updateItems} from '@/services/archive/items';
 import type {Patch} from '@/services/archive/recordEdits';
 import {hasTerm, setTerm} from '@/services/editing/termEdits';
-import {normalizeItem} from '@/services/records/filing';
+import {normalizeRecord} from '@/services/records/normalizeRecord';
 import type {Item, RecordChange} from '@/services/records/records';
 
 const MUTATION_KEY = ['itemEdit'];
@@ -32,7 +33,8 @@ export function useOptimisticItem(item: Item): Item {
     )
     .flatMap(({variables}) => (variables?.itemId === item.id ? variables : []))
     .reduce(
-      (edited, {getFields}) => normalizeItem({...edited, ...getFields(edited)}),
+      (edited, {getFields}) =>
+        normalizeRecord({...edited, ...getFields(edited)}),
       item,
     );
 }
@@ -62,9 +64,9 @@ export function useItemEditor(item: Item) {
   };
 
   const projectSelection = {
-    isSelected: (projectId: string) => item.projectId === projectId,
+    isSelected: (projectId: string) => item.projectIds.includes(projectId),
     onToggle: (projectId: string) =>
-      saveItem({projectId: item.projectId === projectId ? null : projectId}),
+      saveItem({projectIds: xor(item.projectIds, [projectId])}),
   };
 
   return {saveItem, termSelection, projectSelection};

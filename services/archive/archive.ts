@@ -11,6 +11,8 @@ type ChangeListener = (changes: RecordChange[], origin: ChangeOrigin) => void;
 export type Archive = QueuedDatabase & {
   files: FileStore;
   deviceId: string;
+  /** Stamps edits. New at each launch, so no copy of a database shares it. */
+  editorId: string;
   createId: () => string;
   /** Milliseconds since the epoch. */
   getTime: () => number;

@@ -1,17 +1,16 @@
 /** The one write path: every record change passes through `commitChanges`. */
 
-import {and} from 'drizzle-orm';
-import isEqual from 'lodash/isEqual';
-
 import {insertRows, isOneOf} from '@/services/database/bulkSql';
+import {enqueueRecords} from '@/services/database/changeQueue';
 import type {Database} from '@/services/database/database';
-import {RECORD_TYPES, storeRecords} from '@/services/database/recordRows';
-import {changeQueue, trashEntries} from '@/services/database/schema/records';
+import {storeRecords} from '@/services/database/recordRows';
+import {trashEntries} from '@/services/database/schema/records';
 import {trackMediaChanges} from '@/services/media/mediaTracking';
-import {normalizeItem} from '@/services/records/filing';
+import {stampRecord, type EditContext} from '@/services/merge/stampRecord';
+import {normalizeRecord} from '@/services/records/normalizeRecord';
 import {
+  assertValidRecord,
   filterChanges,
-  parseRecord,
   type ArchiveRecord,
   type Item,
   type RecordChange,
@@ -19,34 +18,18 @@ import {
 import {updateIndex} from '@/services/search/updateIndex';
 
 import {getTimestamp, type Archive, type ChangeOrigin} from './archive';
-import {forgetPurgedEdits, trackLocalEdits} from './localEdits';
 
-function normalizeChange({previous, next}: RecordChange): RecordChange {
-  return {previous, next: next.record === 'item' ? normalizeItem(next) : next};
-}
-
-/**
- * A user edit takes the later of now and the previous stamp plus 1 ms.
- * Background work takes only the latter, so it never beats an edit elsewhere.
- * Neither does a purge: the user's edit was the move to the trash.
- */
 function stampChange(
-  archive: Archive,
-  origin: 'user' | 'background',
   {previous, next}: RecordChange,
-): RecordChange {
-  const base = previous ?? next;
-  const earliestMs = Date.parse(base.updatedAt) + 1;
-  const isPurge = next.record === 'item' && next.deleted;
-  const isUserEdit = origin === 'user' && !isPurge;
-  const updatedAt = new Date(
-    isUserEdit ? Math.max(archive.getTime(), earliestMs) : earliestMs,
-  ).toISOString();
-  const basedOn = isUserEdit
-    ? {...base.basedOn, [archive.deviceId]: updatedAt}
-    : base.basedOn;
+  context: EditContext,
+): RecordChange[] {
+  // A tombstone is no edit: it only says which edits are deleted.
+  if (next.deleted) return [{previous, next}];
+  const stamped = stampRecord({previous, next: normalizeRecord(next)}, context);
+  if (stamped === null) return [];
   // Validated so that whatever is stored can also be restored.
-  return {previous, next: parseRecord({...next, updatedAt, basedOn})};
+  assertValidRecord(stamped);
+  return [{previous, next: stamped}];
 }
 
 function finalizeChanges(
@@ -54,12 +37,10 @@ function finalizeChanges(
   origin: ChangeOrigin,
   changes: RecordChange[],
 ): RecordChange[] {
-  // A merged record keeps the stamp and content that it arrived with.
+  // A merged record keeps the stamps and content that it arrived with.
   if (origin === 'sync' || origin === 'restore') return changes;
-  return changes
-    .map(normalizeChange)
-    .filter(({previous, next}) => !isEqual(previous, next))
-    .map(change => stampChange(archive, origin, change));
+  const context = {origin, editor: archive.editorId, nowMs: archive.getTime()};
+  return changes.flatMap(change => stampChange(change, context));
 }
 
 async function updateTrashEntries(
@@ -67,41 +48,18 @@ async function updateTrashEntries(
   changes: RecordChange<Item>[],
   seenAt: string,
 ) {
+  const getTrashTime = (item: Item | null) =>
+    item && !item.deleted ? item.deletedAt : null;
   const movedItems = changes
-    .filter(
-      ({previous, next}) => (previous?.deletedAt ?? null) !== next.deletedAt,
-    )
+    .filter(({previous, next}) => getTrashTime(previous) !== getTrashTime(next))
     .map(({next}) => next);
   if (movedItems.length === 0) return;
   const ids = movedItems.map(item => item.id);
   await tx.delete(trashEntries).where(isOneOf(trashEntries.itemId, ids));
   const entries = movedItems
-    .filter(item => item.deletedAt !== null)
+    .filter(getTrashTime)
     .map(item => ({itemId: item.id, seenAt}));
   await insertRows(tx, trashEntries, entries);
-}
-
-function enqueueForSync(tx: Database, records: ArchiveRecord[]) {
-  const entries = records.map(({record, id, updatedAt}) => ({
-    recordType: record,
-    recordId: id,
-    updatedAt,
-  }));
-  return insertRows(tx, changeQueue, entries);
-}
-
-/** An unpublished version that a synced one has beaten needs no publishing. */
-async function dequeueReplaced(tx: Database, changes: RecordChange[]) {
-  const ids = changes.flatMap(({previous}) => previous?.id ?? []);
-  if (ids.length === 0) return;
-  await tx
-    .delete(changeQueue)
-    .where(
-      and(
-        isOneOf(changeQueue.recordType, RECORD_TYPES),
-        isOneOf(changeQueue.recordId, ids),
-      ),
-    );
 }
 
 /**
@@ -123,10 +81,7 @@ export async function commitChanges<Value extends ArchiveRecord>(
     await updateIndex(tx, changes);
     await updateTrashEntries(tx, itemChanges, getTimestamp(archive));
     await trackMediaChanges(tx, itemChanges);
-    await forgetPurgedEdits(tx, changes);
-    if (origin === 'user') await trackLocalEdits(tx, archive.deviceId, changes);
-    if (origin === 'sync') await dequeueReplaced(tx, changes);
-    else await enqueueForSync(tx, records);
+    if (origin !== 'sync') await enqueueRecords(tx, records);
     return changes;
   });
   if (committed.length > 0) {

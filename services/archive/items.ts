@@ -1,66 +1,20 @@
+import {and, desc, eq, isNull, not} from 'drizzle-orm';
+
+import {isOneOf} from '@/services/database/bulkSql';
 import {getRecords} from '@/services/database/recordRows';
+import {items} from '@/services/database/schema/records';
 import {
   removeScheduledMedia,
   scheduleMediaRemoval,
 } from '@/services/media/mediaCleanup';
 import {listMediaFiles} from '@/services/media/mediaFiles';
-import {
-  createRecordHeader,
-  type Item,
-  type RecordChange,
-} from '@/services/records/records';
+import type {EditOrigin} from '@/services/merge/stampRecord';
+import {type Item, type RecordChange} from '@/services/records/records';
+import {createTombstone} from '@/services/records/tombstone';
 
 import {getTimestamp, type Archive} from './archive';
 import {commitChanges} from './commitChanges';
-import {updateRecords, type EditOrigin, type Patch} from './recordEdits';
-
-/** An item with no content: the base of a new item and of a tombstone. */
-export function createBlankItem(id: string): Item {
-  const header = createRecordHeader(id);
-  return {
-    ...header,
-    record: 'item',
-    kind: 'photo',
-    source: 'import',
-    fileName: '',
-    originalName: null,
-    thumbName: null,
-    contentHash: null,
-    importedName: null,
-    importedPlaces: null,
-    capturedAt: header.updatedAt,
-    importedAt: header.updatedAt,
-    width: 0,
-    height: 0,
-    durationSec: null,
-    look: null,
-    edits: null,
-    lat: null,
-    lng: null,
-    placeName: null,
-    status: 'untagged',
-    type: null,
-    category: null,
-    value: null,
-    room: null,
-    tags: [],
-    rating: 0,
-    favourite: false,
-    title: null,
-    author: null,
-    year: null,
-    note: null,
-    recognisedText: null,
-    labelForId: null,
-    projectId: null,
-    deletedAt: null,
-  };
-}
-
-/** False for an item in Recently deleted and for a tombstone. */
-export function isActiveItem(item: Item): boolean {
-  return !item.deleted && item.deletedAt === null;
-}
+import {updateRecords, type Patch} from './recordEdits';
 
 /** In the order of `ids`, with trashed items and without tombstones. */
 export async function getItems(
@@ -77,6 +31,27 @@ export async function getItem(
 ): Promise<Item | null> {
   const [item] = await getItems(archive, [id]);
   return item ?? null;
+}
+
+/** The items without a thumbnail, newest first. */
+export async function listUndevelopedIds(
+  {db}: Archive,
+  excludedIds: string[],
+  limit: number,
+): Promise<string[]> {
+  const rows = await db
+    .select({id: items.id})
+    .from(items)
+    .where(
+      and(
+        isNull(items.thumbName),
+        eq(items.deleted, false),
+        not(isOneOf(items.id, excludedIds)),
+      ),
+    )
+    .orderBy(desc(items.importedAt))
+    .limit(limit);
+  return rows.map(row => row.id);
 }
 
 export function updateItems(
@@ -109,13 +84,14 @@ export async function purgeItems(
     const trashedItems = records.filter(
       // An item that is waiting to be restored does not expire.
       item =>
+        !item.deleted &&
         item.deletedAt !== null &&
         (origin === 'user' || !item.isRestorePending),
     );
     await scheduleMediaRemoval(tx, trashedItems.flatMap(listMediaFiles));
     return trashedItems.map(previous => ({
       previous,
-      next: {...createBlankItem(previous.id), deleted: true},
+      next: createTombstone(previous),
     }));
   });
   await removeScheduledMedia(archive);

@@ -1,107 +1,99 @@
 /** Merges records from the sync store or from an exported archive. */
 
-import {eq} from 'drizzle-orm';
 import differenceBy from 'lodash/differenceBy';
+import isEqual from 'lodash/isEqual';
+import partition from 'lodash/partition';
 
-import {insertRows} from '@/services/database/bulkSql';
+import {dequeueRecords, enqueueRecords} from '@/services/database/changeQueue';
 import type {Database} from '@/services/database/database';
-import {getRecords, RECORD_TYPES} from '@/services/database/recordRows';
-import {lostCoordinates, revivedItems} from '@/services/database/schema/sync';
+import {getRecords} from '@/services/database/recordRows';
 import {
   removeScheduledMedia,
   scheduleMediaRemoval,
 } from '@/services/media/mediaCleanup';
-import {
-  getMediaPath,
-  listMediaFiles,
-  type MediaFile,
-} from '@/services/media/mediaFiles';
+import {getMediaPath, listMediaFiles} from '@/services/media/mediaFiles';
+import {mergeVersions} from '@/services/merge/mergeVersions';
 import {
   filterChanges,
+  RECORD_TYPES,
   type ArchiveRecord,
-  type Item,
   type RecordChange,
   type RecordType,
 } from '@/services/records/records';
-import {compareVersions} from '@/services/records/recordText';
+import {serializeRecord} from '@/services/records/recordText';
+import {createTombstone} from '@/services/records/tombstone';
 
 import type {Archive} from './archive';
 import {commitChanges} from './commitChanges';
-import {keepOverwrittenEdits, listConflictFiles} from './localEdits';
-import {mergeSameNamedProjects} from './projectMerge';
-import {updateRecords} from './recordEdits';
 
-async function selectWinners(
+/** Returns `stored` or `incoming` itself when the other adds nothing to it. */
+function mergeIntoStored(
+  stored: ArchiveRecord,
+  incoming: ArchiveRecord,
+): ArchiveRecord {
+  if (isEqual(stored, incoming)) return stored;
+  const merged = mergeVersions(stored, incoming);
+  const next = merged.deleted ? createTombstone(merged) : merged;
+  const text = serializeRecord(next);
+  return (
+    [stored, incoming].find(version => serializeRecord(version) === text) ??
+    next
+  );
+}
+
+async function prepareMerges(
   tx: Database,
   type: RecordType,
   records: readonly ArchiveRecord[],
 ): Promise<RecordChange[]> {
-  const candidates = records.filter(({record}) => record === type);
-  if (candidates.length === 0) return [];
+  const versions = records.filter(({record}) => record === type);
   const storedRecords = await getRecords(
     tx,
     type,
-    candidates.map(({id}) => id),
+    versions.map(({id}) => id),
   );
   const storedById = new Map(storedRecords.map(record => [record.id, record]));
 
   const changesById = new Map<string, RecordChange>();
-  for (const next of candidates) {
-    const previous = storedById.get(next.id) ?? null;
-    const latest = changesById.get(next.id)?.next ?? previous;
-    if (latest === null || compareVersions(next, latest) > 0) {
-      changesById.set(next.id, {previous, next});
-    }
+  for (const version of versions) {
+    const previous = storedById.get(version.id) ?? null;
+    const current = changesById.get(version.id)?.next ?? previous;
+    const next = current ? mergeIntoStored(current, version) : version;
+    if (next !== current) changesById.set(next.id, {previous, next});
   }
   return [...changesById.values()];
 }
 
-function listReplacedFiles(
-  changes: RecordChange<Item>[],
-  conflictFiles: MediaFile[],
-) {
+function listReplacedFiles(changes: RecordChange[]) {
+  const itemChanges = filterChanges(changes, 'item').filter(
+    ({previous}) => previous,
+  );
   return differenceBy(
-    changes.flatMap(({previous}) => (previous ? listMediaFiles(previous) : [])),
-    changes.flatMap(({next}) => listMediaFiles(next)),
-    conflictFiles,
+    itemChanges.flatMap(({previous}) =>
+      previous ? listMediaFiles(previous) : [],
+    ),
+    itemChanges.flatMap(({next}) => listMediaFiles(next)),
     getMediaPath,
   );
 }
 
-/** A late GPS fix is background work and can lose, but it cannot be redone. */
-function keepLostCoordinates(tx: Database, changes: RecordChange<Item>[]) {
-  const rows = changes.flatMap(({previous, next}) =>
-    previous?.lat == null || next.lat !== null || next.deleted
-      ? []
-      : {itemId: next.id, lat: previous.lat, lng: previous.lng},
+/** Only a version that the merge itself made is missing from the sync store. */
+async function updateChangeQueue(
+  tx: Database,
+  changes: RecordChange[],
+  incomingRecords: Set<ArchiveRecord>,
+) {
+  const [published, unpublished] = partition(
+    changes.flatMap(({previous, next}) => (previous ? next : [])),
+    record => incomingRecords.has(record),
   );
-  return insertRows(tx, lostCoordinates, rows);
-}
-
-async function restoreLostCoordinates(archive: Archive) {
-  const {db} = archive;
-  for (const {itemId, lat, lng} of await db.select().from(lostCoordinates)) {
-    await updateRecords(
-      archive,
-      'item',
-      [itemId],
-      item => (item.lat === null ? {lat, lng} : {}),
-      'background',
-    );
-    await db.delete(lostCoordinates).where(eq(lostCoordinates.itemId, itemId));
-  }
-}
-
-function trackRevivedItems(tx: Database, changes: RecordChange<Item>[]) {
-  const rows = changes
-    .filter(({previous, next}) => previous?.deleted && !next.deleted)
-    .map(({next}) => ({itemId: next.id}));
-  return insertRows(tx, revivedItems, rows);
+  await dequeueRecords(tx, published);
+  await enqueueRecords(tx, unpublished);
 }
 
 /**
- * Stores those of `records` that beat the stored version, and returns them.
- * Removes the local files that only the replaced versions named. Idempotent.
+ * Returns the changes, and removes the local files that no version names any
+ * more. Idempotent. After the last batch, call `mergeSameNamedProjects`.
  */
 export async function mergeRecords(
   archive: Archive,
@@ -111,20 +103,13 @@ export async function mergeRecords(
   const committed = await commitChanges(archive, origin, async tx => {
     let changes: RecordChange[] = [];
     for (const type of RECORD_TYPES) {
-      changes = changes.concat(await selectWinners(tx, type, records));
+      changes = changes.concat(await prepareMerges(tx, type, records));
     }
-    const itemChanges = filterChanges(changes, 'item');
-    const conflicts = await keepOverwrittenEdits(tx, changes);
-    await keepLostCoordinates(tx, itemChanges);
-    await trackRevivedItems(tx, itemChanges);
-    await scheduleMediaRemoval(
-      tx,
-      listReplacedFiles(itemChanges, conflicts.flatMap(listConflictFiles)),
-    );
+    await scheduleMediaRemoval(tx, listReplacedFiles(changes));
+    if (origin === 'sync')
+      await updateChangeQueue(tx, changes, new Set(records));
     return changes;
   });
-  await restoreLostCoordinates(archive);
   await removeScheduledMedia(archive);
-  await mergeSameNamedProjects(archive);
   return committed;
 }

@@ -5,11 +5,19 @@ import {
 } from '@/services/database/database';
 import {getLocalValue, setLocalValue} from '@/services/database/localValues';
 import {migrateDatabase} from '@/services/database/migrations';
+import {upgradeStoredRecords} from '@/services/database/migrations/format1Records';
 import {prepareDirectories} from '@/services/media/mediaFiles';
+import {rebuildIndexIfStale} from '@/services/search/rebuildIndex';
+import type {Progress} from '@/utils/cancellation';
 
 import type {Archive} from './archive';
 
 export const DATABASE_NAME = 'spolia.db';
+
+const EDITOR_ID_LENGTH = 8;
+
+/** Reported only while stored data is brought up to this release. */
+export type OpenProgress = Progress & {phase: 'records' | 'index'};
 
 // FULL makes a commit survive power loss. A negative cache size is in KiB.
 const CONNECTION_PRAGMAS = `
@@ -30,6 +38,7 @@ async function ensureDeviceId(db: Database, createId: () => string) {
 export async function openArchive(
   {openDatabase, files, createId}: Omit<StorageCapabilities, 'preferences'>,
   getTime = () => Date.now(),
+  onProgress?: (progress: OpenProgress) => void,
 ): Promise<Archive> {
   const connection = await openDatabase(DATABASE_NAME);
   try {
@@ -37,8 +46,15 @@ export async function openArchive(
     await migrateDatabase(connection);
     await prepareDirectories(files);
     const database = createQueuedDatabase(connection);
+    const editorId = createId().slice(0, EDITOR_ID_LENGTH);
+    const reportPhase = (phase: OpenProgress['phase']) => ({
+      onProgress: (progress: Progress) => onProgress?.({...progress, phase}),
+    });
+    await upgradeStoredRecords(database, editorId, reportPhase('records'));
+    await rebuildIndexIfStale(database, reportPhase('index'));
     return {
       ...database,
+      editorId,
       deviceId: await ensureDeviceId(database.db, createId),
       files,
       createId,

@@ -1,17 +1,22 @@
-import {eq} from 'drizzle-orm';
+import {isNull} from 'drizzle-orm';
+import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
 import {MAX_PROJECT_NAME_LENGTH} from '@/constants/limits';
 import type {Database} from '@/services/database/database';
-import {findRecords, getRecords} from '@/services/database/recordRows';
+import {findRecords} from '@/services/database/recordRows';
 import {projects} from '@/services/database/schema/records';
-import {createRecordHeader, type Project} from '@/services/records/records';
+import {
+  createBlankRecord,
+  isActiveRecord,
+  type Project,
+} from '@/services/records/records';
 import {UserFacingError} from '@/utils/errors';
 import {foldText} from '@/utils/foldText';
 
 import {getTimestamp, type Archive} from './archive';
 import {commitChanges} from './commitChanges';
-import {updateRecords} from './recordEdits';
+import {purgeRecords, updateRecords} from './recordEdits';
 
 export function normalizeProjectName(name: string): string {
   return name
@@ -35,9 +40,37 @@ export function validateProjectName(name: string): string | null {
   return null;
 }
 
-/** In alphabetical order, without tombstones. */
+/** The active projects of each name, newest first. Devices can create one twice. */
+export function groupProjectsByName(
+  records: Project[],
+): [Project, ...Project[]][] {
+  const newestFirst = sortBy(
+    records.filter(isActiveRecord),
+    'createdAt',
+    'id',
+  ).reverse();
+  const groups = groupBy(newestFirst, ({name}) => getProjectNameKey(name));
+  return Object.values(groups) as [Project, ...Project[]][];
+}
+
+async function listProjectGroups(db: Database) {
+  return groupProjectsByName(
+    await findRecords(db, 'project', isNull(projects.deletedAt)),
+  );
+}
+
+/** The active project `projectId` and those that it stands for. */
+async function listSameNamedProjects(
+  db: Database,
+  projectId: string,
+): Promise<Project[]> {
+  const groups = await listProjectGroups(db);
+  return groups.find(group => group.some(({id}) => id === projectId)) ?? [];
+}
+
+/** One active project for each name, in alphabetical order. */
 export async function listProjects(db: Database): Promise<Project[]> {
-  const records = await findRecords(db, 'project', eq(projects.deleted, false));
+  const records = (await listProjectGroups(db)).map(([newest]) => newest);
   return sortBy(records, project => foldText(project.name));
 }
 
@@ -64,11 +97,9 @@ export async function createProject(
   name: string,
 ): Promise<string> {
   const project: Project = {
-    ...createRecordHeader(archive.createId()),
-    record: 'project',
+    ...createBlankRecord('project', archive.createId()),
     name: normalizeProjectName(name),
     createdAt: getTimestamp(archive),
-    coverItemId: null,
   };
   await commitChanges(archive, 'user', async tx => {
     await assertNameAvailable(tx, project);
@@ -83,13 +114,15 @@ export async function renameProject(
   name: string,
 ): Promise<void> {
   await commitChanges(archive, 'user', async tx => {
-    const [previous] = await getRecords(tx, 'project', [projectId]);
-    if (!previous || previous.deleted) {
+    const group = await listSameNamedProjects(tx, projectId);
+    const changes = group.map(previous => ({
+      previous,
+      next: {...previous, name: normalizeProjectName(name)},
+    }));
+    if (!changes[0])
       throw new UserFacingError('This project has been deleted.');
-    }
-    const next = {...previous, name: normalizeProjectName(name)};
-    await assertNameAvailable(tx, next);
-    return [{previous, next}];
+    await assertNameAvailable(tx, changes[0].next);
+    return changes;
   });
 }
 
@@ -101,17 +134,15 @@ export async function setProjectCover(
   await updateRecords(archive, 'project', [projectId], {coverItemId});
 }
 
-/**
- * Leaves the project's items unwritten, so it cannot overwrite their edits from
- * another device. A `projectId` that names a tombstone means no project.
- */
+/** Its items keep the id, which then counts for nothing. */
 export async function deleteProject(
   archive: Archive,
   projectId: string,
 ): Promise<void> {
-  await updateRecords(archive, 'project', [projectId], {
-    deleted: true,
-    name: '',
-    coverItemId: null,
-  });
+  const group = await listSameNamedProjects(archive.db, projectId);
+  await purgeRecords(
+    archive,
+    'project',
+    group.map(({id}) => id),
+  );
 }

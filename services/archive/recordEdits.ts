@@ -1,17 +1,17 @@
 /** Creating and updating records of any type, on top of the write path. */
 
 import {getRecords} from '@/services/database/recordRows';
+import type {EditOrigin} from '@/services/merge/stampRecord';
 import type {
   ArchiveRecord,
   RecordChange,
   RecordOf,
   RecordType,
 } from '@/services/records/records';
+import {createTombstone} from '@/services/records/tombstone';
 
 import type {Archive} from './archive';
 import {commitChanges} from './commitChanges';
-
-export type EditOrigin = 'user' | 'background';
 
 /** A function receives the stored record inside the write transaction. */
 export type Patch<Value> =
@@ -44,5 +44,19 @@ export function updateRecords<Type extends RecordType>(
         const fields = typeof patch === 'function' ? patch(previous) : patch;
         return {previous, next: {...previous, ...fields}};
       });
+  });
+}
+
+/** Deletes records that have no files for good. */
+export async function purgeRecords(
+  archive: Archive,
+  type: Exclude<RecordType, 'item'>,
+  ids: readonly string[],
+): Promise<void> {
+  await commitChanges(archive, 'user', async tx => {
+    const records = await getRecords(tx, type, ids);
+    return records
+      .filter(record => !record.deleted)
+      .map(previous => ({previous, next: createTombstone(previous)}));
   });
 }

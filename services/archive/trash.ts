@@ -7,12 +7,12 @@ import {TRASH_RETENTION_DAYS} from '@/constants/limits';
 import {runInBatches} from '@/services/database/batches';
 import {trashEntries} from '@/services/database/schema/records';
 import {removeScheduledMedia} from '@/services/media/mediaCleanup';
+import type {EditOrigin} from '@/services/merge/stampRecord';
 import type {Item, RecordChange} from '@/services/records/records';
 import type {JobOptions} from '@/utils/cancellation';
 
 import type {Archive} from './archive';
 import {getItems, purgeItems, updateItems} from './items';
-import type {EditOrigin} from './recordEdits';
 
 const MS_PER_DAY = 86_400_000;
 const RETENTION_MS = TRASH_RETENTION_DAYS * MS_PER_DAY;
@@ -69,10 +69,7 @@ export function untrashItems(
   return updateItems(
     archive,
     ids,
-    ({isRestorePending}) => ({
-      deletedAt: null,
-      ...(isRestorePending && {isRestorePending: false}),
-    }),
+    {deletedAt: null, isRestorePending: false},
     origin,
   );
 }

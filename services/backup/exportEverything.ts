@@ -2,6 +2,7 @@ import type {
   ExternalDirectory,
   ExternalFiles,
 } from '@/services/capabilities/exports';
+import {forEachPage} from '@/services/database/recordRows';
 import {
   ARCHIVE_NAME_PREFIX,
   getLocalDate,
@@ -24,7 +25,7 @@ import type {Services} from '@/services/services';
 import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';
 import {createNameAllocator} from '@/utils/fileNames';
 
-import {forEachPage, writeArchive} from './writeArchive';
+import {writeArchive} from './writeArchive';
 
 const ARCHIVE_NAME = new RegExp(
   `^${ARCHIVE_NAME_PREFIX}(\\d{4}-\\d\\d-\\d\\d)(-\\d+)?$`,

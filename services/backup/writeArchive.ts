@@ -1,43 +1,19 @@
-import {eq, gt} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 
-import type {Database} from '@/services/database/database';
-import {
-  RECORD_TABLES,
-  RECORD_TYPES,
-  toRecord,
-} from '@/services/database/recordRows';
+import {forEachPage} from '@/services/database/recordRows';
 import {items} from '@/services/database/schema/records';
 import {RECORDS_FILE_NAME} from '@/services/export/archiveLayout';
 import {describeSkippedItem} from '@/services/export/skippedItems';
 import {runWithTemporaryUri} from '@/services/export/temporaryUri';
-import {ITEMS_PER_PAGE, type ExportSummary} from '@/services/export/writeItems';
+import type {ExportSummary} from '@/services/export/writeItems';
 import {planBytes, writePlan} from '@/services/export/writePlan';
 import {encodeUtf8} from '@/services/metadata/write/encoding';
-import type {Item, RecordOf, RecordType} from '@/services/records/records';
+import {RECORD_TYPES, type Item} from '@/services/records/records';
 import {serializeRecord} from '@/services/records/recordText';
 import type {Services} from '@/services/services';
 import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';
 
 import {createMediaWriter, type ArchiveOutput} from './archiveMedia';
-
-/** Visits every record of `type`, tombstones included, a page at a time. */
-export async function forEachPage<Type extends RecordType>(
-  db: Database,
-  type: Type,
-  visitPage: (records: RecordOf<Type>[]) => Promise<void>,
-): Promise<void> {
-  const table: (typeof RECORD_TABLES)[RecordType] = RECORD_TABLES[type];
-  for (let lastId: string | undefined = ''; lastId !== undefined;) {
-    const rows: (typeof table.$inferSelect)[] = await db
-      .select()
-      .from(table)
-      .where(gt(table.id, lastId))
-      .orderBy(table.id)
-      .limit(ITEMS_PER_PAGE);
-    await visitPage(rows.map(row => toRecord(type, row)));
-    lastId = rows[ITEMS_PER_PAGE - 1]?.id;
-  }
-}
 
 /** Writes the records last, so that their file marks a finished export. */
 export async function writeArchive(

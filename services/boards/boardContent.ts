@@ -1,9 +1,8 @@
 import type {Archive} from '@/services/archive/archive';
-import {isActiveItem} from '@/services/archive/items';
 import type {Database} from '@/services/database/database';
 import {getRecords} from '@/services/database/recordRows';
-import {getSettings} from '@/services/database/settingsRecord';
-import type {Item} from '@/services/records/records';
+import {listEnabledFields} from '@/services/database/settingsRecord';
+import {isActiveRecord, type Item} from '@/services/records/records';
 import {hideDisabledFields} from '@/services/records/visibleFields';
 
 import {getBoardDesign, type BoardDesign} from './boardDesign';
@@ -19,7 +18,7 @@ export async function getActiveItems(
   db: Database,
   itemIds: string[],
 ): Promise<Item[]> {
-  return (await getRecords(db, 'item', itemIds)).filter(isActiveItem);
+  return (await getRecords(db, 'item', itemIds)).filter(isActiveRecord);
 }
 
 /** Null for a deleted or unknown Board. */
@@ -28,10 +27,10 @@ export async function getBoardContent(
   id: string,
 ): Promise<BoardContent | null> {
   const [board] = await getRecords(db, 'board', [id]);
-  if (!board || board.deleted) return null;
-  const [items, {enabledFields}] = await Promise.all([
+  if (!board || !isActiveRecord(board)) return null;
+  const [items, enabledFields] = await Promise.all([
     getActiveItems(db, board.itemIds),
-    getSettings(db),
+    listEnabledFields(db),
   ]);
   return {
     id,

@@ -1,20 +1,26 @@
 /** A Board's title and format, as its pages and the screens show them. */
 
-import {BOARD_FORMATS, MM, type BoardFormat} from '@/constants/boardFormats';
+import {
+  BOARD_FORMATS,
+  MM,
+  toBoardFormatId,
+  type BoardFormat,
+} from '@/constants/boardFormats';
+import type {Board} from '@/services/records/records';
 import {formatCount} from '@/utils/format';
 
-import type {BoardDesign} from './boardDesign';
+type PageFields = Pick<Board, 'format' | 'landscape'>;
 import {normalizeLine} from './text/fitText';
 
 export const DEFAULT_BOARD_TITLE = 'References';
 
-export function getBoardTitle(board: BoardDesign): string {
+export function getBoardTitle(board: Pick<Board, 'title'>): string {
   return normalizeLine(board.title) || DEFAULT_BOARD_TITLE;
 }
 
 /** The Board's format, with its page turned if it is a landscape poster. */
-export function getBoardFormat(board: BoardDesign): BoardFormat {
-  const format: BoardFormat = BOARD_FORMATS[board.format];
+export function getBoardFormat(board: PageFields): BoardFormat {
+  const format: BoardFormat = BOARD_FORMATS[toBoardFormatId(board.format)];
   const {width, height} = format.size;
   return format.kind === 'poster' && board.landscape
     ? {...format, size: {width: height, height: width}}
@@ -22,7 +28,7 @@ export function getBoardFormat(board: BoardDesign): BoardFormat {
 }
 
 /** "Poster B1 · 12 photos" */
-export function summarizeBoard(board: BoardDesign, itemCount: number): string {
+export function summarizeBoard(board: PageFields, itemCount: number): string {
   return `${getBoardFormat(board).label} · ${formatCount(itemCount, 'photo')}`;
 }
 

@@ -1,9 +1,9 @@
 import pick from 'lodash/pick';
 
+import {toBoardFormatId, type BoardFormatId} from '@/constants/boardFormats';
 import type {Board} from '@/services/records/records';
 
 const DESIGN_FIELDS = [
-  'format',
   'title',
   'showCaptions',
   'showPlaces',
@@ -14,8 +14,10 @@ const DESIGN_FIELDS = [
 ] as const;
 
 /** What decides a Board's pages, apart from its items. */
-export type BoardDesign = Pick<Board, (typeof DESIGN_FIELDS)[number]>;
+export type BoardDesign = Pick<Board, (typeof DESIGN_FIELDS)[number]> & {
+  format: BoardFormatId;
+};
 
 export function getBoardDesign(board: Board): BoardDesign {
-  return pick(board, DESIGN_FIELDS);
+  return {...pick(board, DESIGN_FIELDS), format: toBoardFormatId(board.format)};
 }

@@ -4,7 +4,7 @@ import type {Archive} from '@/services/archive/archive';
 import {listProjects} from '@/services/archive/projects';
 import type {Database} from '@/services/database/database';
 import {items, projects} from '@/services/database/schema/records';
-import {itemIndex} from '@/services/database/schema/search';
+import {itemIndex, itemProjects} from '@/services/database/schema/search';
 import {countGroups} from '@/services/search/groupCounts';
 import {buildItemCondition, type ItemQuery} from '@/services/search/itemQuery';
 import {NEWEST_FIRST} from '@/services/search/timeline';
@@ -19,7 +19,8 @@ export type ProjectSummary = {
 /** The chosen cover while it is in the project, and otherwise the newest item. */
 async function getCoverThumbNames(db: Database) {
   const selectMembers = sql`
-    SELECT itemId FROM ${itemIndex} WHERE ${itemIndex.projectId} = ${projects.id}`;
+    SELECT itemId FROM ${itemProjects} JOIN ${itemIndex} USING (itemId)
+    WHERE projectId = ${projects.id}`;
   const rows = await db.values<[string, string | null]>(sql`
     SELECT ${projects.id}, ${items.thumbName}
     FROM ${projects} CROSS JOIN ${items} ON ${items.id} = coalesce(

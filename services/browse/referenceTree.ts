@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy';
 
 import {ITEM_TYPES} from '@/constants/vocabulary';
 import type {Archive} from '@/services/archive/archive';
-import {getSettings} from '@/services/database/settingsRecord';
+import {listEnabledFields} from '@/services/database/settingsRecord';
 import {countGroups, type Grouping} from '@/services/search/groupCounts';
 import type {ItemQuery} from '@/services/search/itemQuery';
 
@@ -59,7 +59,7 @@ export async function loadReferenceTree(
   query: ItemQuery,
   expandedIds: readonly string[],
 ): Promise<ReferenceTree> {
-  const {enabledFields} = await getSettings(db);
+  const enabledFields = await listEnabledFields(db);
   const groups = await countGroups(
     db,
     query,

@@ -4,13 +4,13 @@ import {desc, eq, ne, or, sql, type SQL} from 'drizzle-orm';
 import uniqBy from 'lodash/uniqBy';
 
 import type {Archive} from '@/services/archive/archive';
-import {getItem, getItems, isActiveItem} from '@/services/archive/items';
+import {getItem, getItems} from '@/services/archive/items';
 import {isOneOf} from '@/services/database/bulkSql';
 import {findRecords} from '@/services/database/recordRows';
 import {items} from '@/services/database/schema/records';
 import {itemIndex, itemTags} from '@/services/database/schema/search';
-import {getSettings} from '@/services/database/settingsRecord';
-import type {Item} from '@/services/records/records';
+import {listEnabledFields} from '@/services/database/settingsRecord';
+import {isActiveRecord, type Item} from '@/services/records/records';
 import {hideDisabledFields} from '@/services/records/visibleFields';
 import {buildItemCondition, type ItemQuery} from '@/services/search/itemQuery';
 import {NEWEST_FIRST} from '@/services/search/timeline';
@@ -84,7 +84,7 @@ async function listLinkedItems({db}: Archive, {id, labelForId}: Item) {
       labelForId ? eq(items.id, labelForId) : undefined,
     ),
   );
-  return linkedItems.filter(isActiveItem);
+  return linkedItems.filter(isActiveRecord);
 }
 
 /** Closest first. Disabled fields neither count nor appear in the result. */
@@ -94,7 +94,7 @@ export async function listRelatedItems(
 ): Promise<Item[]> {
   const storedItem = await getItem(archive, itemId);
   if (!storedItem) return [];
-  const {enabledFields} = await getSettings(archive.db);
+  const enabledFields = await listEnabledFields(archive.db);
   const item = hideDisabledFields(storedItem, enabledFields);
   const linkedItems = await listLinkedItems(archive, item);
   const similarItems = await listSimilarItems(archive, item);

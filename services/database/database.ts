@@ -22,8 +22,8 @@ export async function runInTransaction<Result>(
   connection: SqlConnection,
   work: () => Promise<Result>,
 ): Promise<Result> {
+  await connection.execute('BEGIN IMMEDIATE');
   try {
-    await connection.execute('BEGIN IMMEDIATE');
     const result = await work();
     await connection.execute('COMMIT');
     return result;

@@ -1,53 +1,78 @@
 /** Reads and stores records of any type as table rows. */
 
-import {getTableColumns, type SQL} from 'drizzle-orm';
+import {getTableColumns, gt, sql, type SQL} from 'drizzle-orm';
+import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
+import uniq from 'lodash/uniq';
 
-import type {
-  ArchiveRecord,
-  RecordOf,
-  RecordType,
+import {getEditSwitch, listReplacedEdits} from '@/services/merge/replacedEdits';
+import {
+  createBlankRecord,
+  isActiveRecord,
+  RECORD_TYPES,
+  type ArchiveRecord,
+  type RecordOf,
+  type RecordType,
 } from '@/services/records/records';
 
 import {insertRows, isOneOf} from './bulkSql';
 import type {Database} from './database';
-import {boards, items, projects, settings} from './schema/records';
-
-export const RECORD_TABLES = {
-  settings,
-  project: projects,
-  item: items,
-  board: boards,
-};
-
-export const RECORD_TYPES = Object.keys(RECORD_TABLES) as RecordType[];
+import {items, RECORD_TABLES} from './schema/records';
 
 type RecordTable = (typeof RECORD_TABLES)[RecordType];
 type RecordRow = RecordTable['$inferSelect'];
+type Page = {orderBy?: SQL[]; limit?: number};
 
-export function toRecord<Type extends RecordType>(
+/** A field that is newer than the row takes its default. */
+function toRecord<Type extends RecordType>(
   type: Type,
-  {unknownFields, ...fields}: RecordRow,
+  {otherFields, replacedSwitches, deletedAt, ...columns}: RecordRow,
 ): RecordOf<Type> {
-  return {record: type, ...unknownFields, ...fields} as RecordOf<Type>;
+  return Object.assign(
+    createBlankRecord(type, columns.id),
+    otherFields,
+    columns,
+  );
 }
 
-function toRow(record: ArchiveRecord) {
+function toRow(record: ArchiveRecord): RecordRow {
   const columns = getTableColumns(RECORD_TABLES[record.record]);
-  const unknownEntries = Object.entries(record).filter(
-    ([key]) => key !== 'record' && !Object.hasOwn(columns, key),
+  // `deletedAt` is in both, because not every type of record has it.
+  const otherEntries = Object.entries(record).filter(
+    ([name]) => name === 'deletedAt' || !Object.hasOwn(columns, name),
   );
-  return unknownEntries.length === 0
-    ? record
-    : {...record, unknownFields: Object.fromEntries(unknownEntries)};
+  const edits = isActiveRecord(record) ? listReplacedEdits(record) : [];
+  const switchIds = uniq(edits.map(edit => getEditSwitch(record, edit) ?? ''));
+  return {
+    deletedAt: null,
+    ...record,
+    otherFields: Object.fromEntries(otherEntries),
+    replacedSwitches: edits.length > 0 ? switchIds : null,
+  };
+}
+
+/** An item's field as JSON text, whether or not it has a column. */
+export function selectFieldJson(name: string): SQL<string> {
+  const columns: Record<string, SQLiteColumn> = getTableColumns(items);
+  const column = columns[name];
+  if (!column) return sql`${items.otherFields} -> ${name}`;
+  return column.dataType === 'boolean'
+    ? sql`iif(${column}, 'true', 'false')`
+    : sql`json_quote(${column})`;
 }
 
 export async function findRecords<Type extends RecordType>(
   db: Database,
   type: Type,
   condition?: SQL,
+  {orderBy = [], limit = -1}: Page = {},
 ): Promise<RecordOf<Type>[]> {
   const table: RecordTable = RECORD_TABLES[type];
-  const rows = await db.select().from(table).where(condition);
+  const rows = await db
+    .select()
+    .from(table)
+    .where(condition)
+    .orderBy(...orderBy)
+    .limit(limit);
   return rows.map(row => toRecord(type, row));
 }
 
@@ -57,13 +82,42 @@ export async function getRecords<Type extends RecordType>(
   type: Type,
   ids: readonly string[],
 ): Promise<RecordOf<Type>[]> {
+  if (ids.length === 0) return [];
   const condition = isOneOf(RECORD_TABLES[type].id, ids);
   const records = await findRecords(db, type, condition);
   const recordsById = new Map(records.map(record => [record.id, record]));
   return ids.flatMap(id => recordsById.get(id) ?? []);
 }
 
-/** Only the write path calls this. */
+/** Visits every record of `type`, tombstones included, in the order of their ids. */
+export async function forEachPage<Type extends RecordType>(
+  db: Database,
+  type: Type,
+  visitPage: (records: RecordOf<Type>[]) => Promise<void>,
+  limit = 250,
+): Promise<void> {
+  const {id} = RECORD_TABLES[type];
+  for (let lastId: string | undefined = ''; lastId !== undefined;) {
+    const page = {orderBy: [id.getSQL()], limit};
+    const records: RecordOf<Type>[] = await findRecords(
+      db,
+      type,
+      gt(id, lastId),
+      page,
+    );
+    await visitPage(records);
+    lastId = records[limit - 1]?.id;
+  }
+}
+
+export async function countRecords(
+  db: Database,
+  type: RecordType,
+): Promise<number> {
+  return db.$count(RECORD_TABLES[type]);
+}
+
+/** Only the write path and the format upgrade call this. */
 export async function storeRecords(
   tx: Database,
   records: ArchiveRecord[],

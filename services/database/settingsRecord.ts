@@ -1,6 +1,8 @@
+import difference from 'lodash/difference';
+
 import {OPTIONAL_FIELDS} from '@/constants/fields';
 import {
-  createRecordHeader,
+  createBlankRecord,
   SETTINGS_ID,
   type Settings,
 } from '@/services/records/records';
@@ -8,14 +10,12 @@ import {
 import type {Database} from './database';
 import {getRecords} from './recordRows';
 
-// Stored only once edited, so a new device never overwrites synced settings.
-const DEFAULT_SETTINGS: Settings = {
-  ...createRecordHeader(SETTINGS_ID),
-  record: 'settings',
-  enabledFields: OPTIONAL_FIELDS,
-};
-
+/** The record is stored only once it has been edited. */
 export async function getSettings(db: Database): Promise<Settings> {
   const [settings] = await getRecords(db, 'settings', [SETTINGS_ID]);
-  return settings ?? DEFAULT_SETTINGS;
+  return settings ?? createBlankRecord('settings', SETTINGS_ID);
+}
+
+export async function listEnabledFields(db: Database): Promise<string[]> {
+  return difference(OPTIONAL_FIELDS, (await getSettings(db)).disabledFields);
 }

@@ -14,9 +14,9 @@ export async function setFieldEnabled(
 ): Promise<void> {
   await commitChanges(archive, 'user', async tx => {
     const previous = await getSettings(tx);
-    const enabledFields = isEnabled
-      ? union(previous.enabledFields, [field])
-      : without(previous.enabledFields, field);
-    return [{previous, next: {...previous, enabledFields}}];
+    const disabledFields = isEnabled
+      ? without(previous.disabledFields, field)
+      : union(previous.disabledFields, [field]);
+    return [{previous, next: {...previous, disabledFields}}];
   });
 }

@@ -5,6 +5,7 @@ import {count, sql} from 'drizzle-orm';
 import type {TagFacet} from '@/constants/fields';
 import type {Archive} from '@/services/archive/archive';
 import {isOneOf} from '@/services/database/bulkSql';
+import {selectFieldJson} from '@/services/database/recordRows';
 import {items} from '@/services/database/schema/records';
 import {itemTags} from '@/services/database/schema/search';
 import {getTagKey, type Filing} from '@/services/records/filing';
@@ -17,7 +18,7 @@ import {
 } from './textInput';
 
 export type SummaryField =
-  SingleLineField | 'projectId' | 'rating' | 'favourite';
+  SingleLineField | 'projectIds' | 'rating' | 'favourite';
 
 /** True for all items of the selection, "mixed" for some, false for none. */
 export type Coverage = boolean | 'mixed';
@@ -44,13 +45,12 @@ export async function listDistinctValues<Field extends SummaryField>(
   field: Field,
   limit = -1,
 ): Promise<Item[Field][]> {
-  const column: (typeof items)[SummaryField] = items[field];
   const rows = await db
-    .selectDistinct({value: column})
+    .selectDistinct({json: selectFieldJson(field)})
     .from(items)
     .where(isOneOf(items.id, itemIds))
     .limit(limit);
-  return rows.map(row => row.value as Item[Field]);
+  return rows.map(row => JSON.parse(row.json) as Item[Field]);
 }
 
 async function countTags({db}: Archive, itemIds: readonly string[]) {

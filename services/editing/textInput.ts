@@ -1,35 +1,26 @@
 /** The rules for each typed field, shared by item detail and bulk tagging. */
 
-import {FIELD_LABELS, type OptionalField} from '@/constants/fields';
-import {MAX_KEYWORDS_PER_ENTRY, MAX_TEXT_LENGTHS} from '@/constants/limits';
+import pickBy from 'lodash/pickBy';
+
+import {MAX_KEYWORD_LENGTH, MAX_KEYWORDS_PER_ENTRY} from '@/constants/limits';
 import {formatYear} from '@/services/records/caption';
+import type {Field, FieldName} from '@/services/records/field';
+import {ITEM_FIELDS} from '@/services/records/itemFields';
 import type {Item, Tag} from '@/services/records/records';
 import {formatNumber} from '@/utils/format';
 
 import type {ParseResult} from './parseResult';
 import {parseYear} from './yearInput';
 
-/** The field switch that governs each typed field. */
-const SWITCH_BY_INPUT_FIELD = {
-  title: 'title',
-  author: 'author',
-  year: 'year',
-  placeName: 'place',
-  note: 'note',
-} as const satisfies Record<string, OptionalField>;
-
-export const SINGLE_LINE_FIELDS = [
-  'title',
-  'author',
-  'year',
-  'placeName',
-] as const;
-
-export type SingleLineField = (typeof SINGLE_LINE_FIELDS)[number];
-export type InputField = keyof typeof SWITCH_BY_INPUT_FIELD;
+export type InputField = FieldName<typeof ITEM_FIELDS, {input: string}>;
+export type SingleLineField = FieldName<typeof ITEM_FIELDS, {input: 'line'}>;
 export type InputValue = Item[InputField];
 
-type TextField = keyof typeof MAX_TEXT_LENGTHS;
+export const SINGLE_LINE_FIELDS = Object.keys(
+  pickBy<Field>(ITEM_FIELDS, field => field.input === 'line'),
+) as SingleLineField[];
+
+const KEYWORD_RULES = {input: 'line', maxLength: MAX_KEYWORD_LENGTH};
 
 const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 // Controls, lone surrogates, soft hyphens, zero-width spaces and the BOM.
@@ -37,7 +28,7 @@ const INVISIBLE_CHARACTERS = /(?![\n\t])[\p{Cc}\p{Cs}\u00ad\u200b\ufeff]/gu;
 const KEYWORD_SEPARATORS = /[,;\r\n，；、]/;
 
 function parseText(
-  field: TextField,
+  rules: {input: string; maxLength: number},
   input: string,
 ): ParseResult<string | null> {
   const lines = input
@@ -45,9 +36,9 @@ function parseText(
     .replace(INVISIBLE_CHARACTERS, '')
     .normalize('NFC')
     .trim();
-  const text = field === 'note' ? lines : lines.replace(/\s+/g, ' ');
+  const text = rules.input === 'paragraph' ? lines : lines.replace(/\s+/g, ' ');
   const length = [...text].length;
-  const maxLength = MAX_TEXT_LENGTHS[field];
+  const {maxLength} = rules;
   if (length > maxLength) {
     return {
       error: `Use up to ${formatNumber(maxLength)} characters. This has ${formatNumber(length)}.`,
@@ -61,18 +52,20 @@ export function parseInput(
   field: InputField,
   input: string,
 ): ParseResult<InputValue> {
-  return field === 'year' ? parseYear(input) : parseText(field, input);
+  return field === 'year'
+    ? parseYear(input)
+    : parseText(ITEM_FIELDS[field], input);
 }
 
 export function getInputLabel(field: InputField): string {
-  return FIELD_LABELS[SWITCH_BY_INPUT_FIELD[field]];
+  return ITEM_FIELDS[field].label;
 }
 
 export function isInputEnabled(
   field: InputField,
   enabledFields: readonly string[],
 ): boolean {
-  return enabledFields.includes(SWITCH_BY_INPUT_FIELD[field]);
+  return enabledFields.includes(ITEM_FIELDS[field].switchId);
 }
 
 export function formatInput(value: InputValue): string {
@@ -83,7 +76,7 @@ export function formatInput(value: InputValue): string {
 export function parseKeywords(input: string): ParseResult<Tag[]> {
   const tags: Tag[] = [];
   for (const part of input.split(KEYWORD_SEPARATORS)) {
-    const {value, error} = parseText('keyword', part);
+    const {value, error} = parseText(KEYWORD_RULES, part);
     if (error !== undefined) return {error};
     if (value !== null) tags.push({facet: 'keyword', value});
   }

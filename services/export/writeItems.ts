@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 
 import {getItems} from '@/services/archive/items';
 import type {FileStore} from '@/services/capabilities/storage';
-import {getSettings} from '@/services/database/settingsRecord';
+import {listEnabledFields} from '@/services/database/settingsRecord';
 import {
   getDisplayFile,
   getMediaUri,
@@ -84,7 +84,7 @@ export async function writeItems(
   {signal, onProgress}: JobOptions,
 ): Promise<ExportSummary> {
   const {archive} = services;
-  const {enabledFields} = await getSettings(archive.db);
+  const enabledFields = await listEnabledFields(archive.db);
   const policy = {shareLocation, enabledFields};
   const knownPlaces = await getKnownPlaces(archive.db);
   // Stems are unique, or Lightroom would pair a photo with an unrelated video.

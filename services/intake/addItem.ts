@@ -2,9 +2,9 @@
 
 import {getTimestamp, type Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
-import {createBlankItem} from '@/services/archive/items';
+import {getRecords} from '@/services/database/recordRows';
 import {getMediaUri, getOriginalFile} from '@/services/media/mediaFiles';
-import type {Item} from '@/services/records/records';
+import {createBlankRecord, type Item} from '@/services/records/records';
 
 export type NewItemFields = Pick<Item, 'kind' | 'source' | 'capturedAt'> &
   Partial<Item>;
@@ -22,7 +22,7 @@ export function createPendingItem(
 ): PendingItem {
   const id = fields.id ?? archive.createId();
   const item: Item = {
-    ...createBlankItem(id),
+    ...createBlankRecord('item', id),
     importedAt: getTimestamp(archive),
     ...fields,
     fileName: `${id}.${file.extension}`,
@@ -39,12 +39,22 @@ export async function addItems(
   pendingItems: PendingItem[],
 ): Promise<Item[]> {
   const {files} = archive;
+  const newItems = pendingItems.map(({item}) => item);
   for (const {item, stagedUri} of pendingItems) {
     await files.move(stagedUri, getMediaUri(files, getOriginalFile(item)));
   }
-  const changes = await commitChanges(archive, 'user', () =>
-    pendingItems.map(({item}) => ({previous: null, next: item})),
-  );
+  const changes = await commitChanges(archive, 'user', async tx => {
+    const records = await getRecords(
+      tx,
+      'item',
+      newItems.map(({id}) => id),
+    );
+    const storedById = new Map(records.map(item => [item.id, item]));
+    // An imported file's id may be a tombstone's, or have just arrived by sync.
+    return newItems
+      .map(next => ({previous: storedById.get(next.id) ?? null, next}))
+      .filter(({previous}) => previous?.deleted ?? true);
+  });
   return changes.map(change => change.next);
 }
 

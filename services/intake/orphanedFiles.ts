@@ -5,14 +5,13 @@ import chunk from 'lodash/chunk';
 
 import {getTimestamp, type Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
-import {createBlankItem} from '@/services/archive/items';
 import type {Database} from '@/services/database/database';
 import {items} from '@/services/database/schema/records';
 import {getMediaDirectoryUri, getMediaUri} from '@/services/media/mediaFiles';
 import {openByteReader} from '@/services/metadata/containers/byteReader';
 import {FORMATS} from '@/services/metadata/formats';
 import {readMetadata} from '@/services/metadata/readMetadata';
-import type {Item} from '@/services/records/records';
+import {createBlankRecord, type Item} from '@/services/records/records';
 import {toLocalTimestamp} from '@/utils/dates';
 import {logError} from '@/utils/errors';
 
@@ -67,7 +66,7 @@ async function recoverOrphanedFile(
 
   const metadata = await readMetadata(await openByteReader(archive.files, uri));
   const item: Item = {
-    ...createBlankItem(id),
+    ...createBlankRecord('item', id),
     ...metadata.position,
     kind: FORMATS[metadata.format].kind,
     source: 'camera',

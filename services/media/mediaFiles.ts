@@ -3,13 +3,11 @@
 import type {Archive} from '@/services/archive/archive';
 import type {FileStore} from '@/services/capabilities/storage';
 import type {Item} from '@/services/records/records';
+import {NAME_HASH_LENGTH} from '@/services/records/recordText';
 import {joinUri} from '@/utils/uri';
 
 const MEDIA_DIRECTORIES = ['originals', 'developed', 'thumbnails'] as const;
 const TEMPORARY_DIRECTORY = 'spolia-temporary';
-
-/** How many hex digits of its SHA-256 a derived file has in its name. */
-export const NAME_HASH_LENGTH = 16;
 
 export type MediaDirectory = (typeof MEDIA_DIRECTORIES)[number];
 export type MediaFile = {directory: MediaDirectory; name: string};
@@ -47,6 +45,15 @@ export function getThumbnailFile({
   thumbName,
 }: Pick<Item, 'thumbName'>): MediaFile | null {
   return thumbName === null ? null : {directory: 'thumbnails', name: thumbName};
+}
+
+/** The names of `item` before developing, which makes its other files again. */
+export function getUndevelopedNames(item: MediaNames): MediaNames {
+  return {
+    fileName: getOriginalFile(item).name,
+    originalName: null,
+    thumbName: null,
+  };
 }
 
 /** Every file that `item` names. A tombstone names none. */

@@ -1,7 +1,8 @@
 import type {FileStore} from '@/services/capabilities/storage';
 import type {Item} from '@/services/records/records';
+import {NAME_HASH_LENGTH} from '@/services/records/recordText';
 
-import {NAME_HASH_LENGTH, type MediaFile} from './mediaFiles';
+import type {MediaFile} from './mediaFiles';
 
 const NAME_HASH = new RegExp(`\\.([0-9a-f]{${NAME_HASH_LENGTH}})\\.\\w+$`);
 

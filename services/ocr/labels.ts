@@ -5,10 +5,14 @@ import union from 'lodash/union';
 
 import type {Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
-import {isActiveItem, updateItems} from '@/services/archive/items';
+import {updateItems} from '@/services/archive/items';
 import {findRecords, getRecords} from '@/services/database/recordRows';
 import {items} from '@/services/database/schema/records';
-import type {Item, RecordChange} from '@/services/records/records';
+import {
+  isActiveRecord,
+  type Item,
+  type RecordChange,
+} from '@/services/records/records';
 
 /** Files a shot as Graphic › Label and links it to the item it describes. */
 export async function fileAsLabel(
@@ -39,14 +43,14 @@ export async function storeRecognisedText(
 ): Promise<void> {
   await commitChanges(archive, 'background', async tx => {
     const [item] = await getRecords(tx, 'item', [itemId]);
-    if (!item || !isActiveItem(item)) return [];
+    if (!item || !isActiveRecord(item)) return [];
     const labels = await findRecords(tx, 'item', eq(items.labelForId, itemId));
     const subjectIds = item.labelForId ? [item.labelForId] : [];
     const subjects = await getRecords(tx, 'item', subjectIds);
     return [
       buildTextChange(item, union(lines, labels.flatMap(listStoredLines))),
       ...subjects
-        .filter(isActiveItem)
+        .filter(isActiveRecord)
         .map(subject =>
           buildTextChange(subject, union(listStoredLines(subject), lines)),
         ),

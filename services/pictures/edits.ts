@@ -12,7 +12,12 @@ import {getCorrectedSize} from './geometry';
 /** Everything that distinguishes a developed picture from its original. */
 export type Adjustments = Pick<Item, 'look' | 'edits'>;
 
-export const NO_EDITS: Edits = {rotation: 0, perspective: 0, crop: null};
+export const NO_EDITS: Edits = {
+  rotation: 0,
+  horizon: 0,
+  perspective: 0,
+  crop: null,
+};
 export const NO_ADJUSTMENTS: Adjustments = {look: null, edits: null};
 
 const NEXT_ROTATION = {0: 90, 90: 180, 180: 270, 270: 0} as const;
@@ -62,6 +67,7 @@ export function rotateClockwise(source: Size, edits: Edits): Edits {
   const {rotation, crop} = setPerspective(source, edits, 0);
   return {
     rotation: NEXT_ROTATION[rotation],
+    horizon: edits.horizon,
     perspective: 0,
     crop: crop && rotateCrop(crop),
   };

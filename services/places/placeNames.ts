@@ -9,11 +9,11 @@ import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
 import {getTimestamp, type Archive} from '@/services/archive/archive';
-import {isActiveItem, updateItems} from '@/services/archive/items';
+import {updateItems} from '@/services/archive/items';
 import type {GeoPoint} from '@/services/capabilities/places';
 import {geocodeResults} from '@/services/database/schema/places';
 import {items} from '@/services/database/schema/records';
-import type {Item} from '@/services/records/records';
+import {isActiveRecord, type Item} from '@/services/records/records';
 import type {Services} from '@/services/services';
 
 // Android's geocoder also answers "nothing" when it has no backend to ask.
@@ -34,7 +34,7 @@ const NEEDS_PLACE_NAME = and(
 );
 
 export function needsPlaceName(item: Item): boolean {
-  return isActiveItem(item) && item.placeName === null && item.lat !== null;
+  return isActiveRecord(item) && item.placeName === null && item.lat !== null;
 }
 
 /** Rounded points with unnamed items: cached ones first, then newest first. */

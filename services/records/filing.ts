@@ -1,7 +1,5 @@
 /** The rules that tie type, category, value, room and status together. */
 
-import uniqBy from 'lodash/uniqBy';
-
 import {getTermLabel} from '@/constants/vocabulary';
 import {foldText} from '@/utils/foldText';
 
@@ -20,7 +18,7 @@ function keepIfChild(id: string | null, parentId: string | null) {
   return parentId !== null && id?.startsWith(`${parentId}.`) ? id : null;
 }
 
-function deriveStatus(type: string | null, category: string | null) {
+export function deriveStatus({type, category}: Filing): Item['status'] {
   if (type === null) return 'untagged';
   return category === null ? 'partial' : 'filed';
 }
@@ -58,16 +56,5 @@ export function normalizeFiling(filing: Filing): Filing {
     category,
     value: keepIfChild(filing.value, category),
     room: filing.type === 'building' ? filing.room : null,
-  };
-}
-
-/** Normalizes the filing, drops repeated tags and derives status. */
-export function normalizeItem(item: Item): Item {
-  const filing = normalizeFiling(item);
-  return {
-    ...item,
-    ...filing,
-    status: deriveStatus(filing.type, filing.category),
-    tags: uniqBy(item.tags, getTagKey),
   };
 }

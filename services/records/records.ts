@@ -1,143 +1,82 @@
 /** The one JSON form of each record, for storage, sync and export. */
 
+import mapValues from 'lodash/mapValues';
 import {z} from 'zod';
 
-import {TAG_FACETS} from '@/constants/fields';
-import {ITEM_TYPES} from '@/constants/vocabulary';
+import {MAX_PROJECT_NAME_LENGTH} from '@/constants/limits';
 
-export const RECORD_VERSION = 1;
+import {BOARD_FIELDS} from './boardFields';
+import {
+  DELETED_AT,
+  ID_SET,
+  INSTANT,
+  OPTIONAL_ID,
+  TEXT,
+  type FieldRegistry,
+  type FieldValues,
+} from './field';
+import {createRecordHeader, headerSchema, type RecordHeader} from './header';
+import {ITEM_FIELDS} from './itemFields';
+
 export const SETTINGS_ID = 'settings';
 
-// Ids and names from other devices become paths, so they exclude separators.
-const id = z.string().regex(/^[\w-]{1,64}$/);
-const fileName = z.string().regex(/^\w[\w.-]{0,127}$/);
-const instant = z.iso.datetime({offset: true});
-const optionalText = z.string().nullable();
-const fraction = z.number().min(0).max(1);
-
-const recordHeader = z.object({
-  version: z.int().min(1),
-  id,
-  updatedAt: instant,
-  /** For each device id, the latest user edit that this version includes. */
-  basedOn: z.record(z.string(), instant),
-  /** A tombstone: the record is gone for good and its content is emptied. */
-  deleted: z.boolean(),
+const clauseSchema = z.object({
+  /** An id in the filter registry. */
+  filter: z.string(),
+  values: z.array(z.string()),
+  isNegated: z.boolean().optional(),
 });
 
-const editsSchema = z.object({
-  /** Clockwise degrees, applied first. */
-  rotation: z.literal([0, 90, 180, 270]),
-  /** Correction of converging verticals, applied second. */
-  perspective: z.number().min(-1).max(1),
-  /** Fractions of the rotated and corrected image, applied last. */
-  crop: z
-    .object({x: fraction, y: fraction, width: fraction, height: fraction})
-    .nullable(),
-});
+export const RECORD_FIELDS = {
+  settings: {disabledFields: ID_SET},
+  project: {
+    name: {...TEXT, label: 'Name', maxLength: MAX_PROJECT_NAME_LENGTH},
+    description: {
+      ...TEXT,
+      label: 'Description',
+      input: 'paragraph',
+      maxLength: 2000,
+    },
+    coverItemId: {...OPTIONAL_ID, label: 'Cover'},
+    /** The projects of the same name whose items this one has taken. */
+    mergedIds: ID_SET,
+    createdAt: INSTANT,
+    deletedAt: DELETED_AT,
+  },
+  item: ITEM_FIELDS,
+  board: BOARD_FIELDS,
+  savedSearch: {
+    name: {...TEXT, label: 'Name', maxLength: 60},
+    clauses: {schema: z.array(clauseSchema), default: [], label: 'Search'},
+    createdAt: INSTANT,
+    deletedAt: DELETED_AT,
+  },
+  /** A type of a newer release. It is stored, merged and exported, never shown. */
+  unknown: {},
+} as const satisfies Record<string, FieldRegistry>;
 
-/** `value` is a vocabulary id, or free text for a keyword. */
-const tagSchema = z.object({facet: z.enum(TAG_FACETS), value: z.string()});
+export type RecordType = keyof typeof RECORD_FIELDS;
 
-const itemSchema = recordHeader.extend({
-  record: z.literal('item'),
-  kind: z.enum(['photo', 'video']),
-  source: z.enum(['camera', 'share', 'import']),
-  /** The file that is shown. Empty only in a tombstone. */
-  fileName: fileName.or(z.literal('')),
-  /** The untouched file, when `fileName` was developed from it. */
-  originalName: fileName.nullable(),
-  /** Null until the item has been developed. */
-  thumbName: fileName.nullable(),
-  /** SHA-256 of the untouched file. Null until the item has been developed. */
-  contentHash: optionalText,
-  importedName: optionalText,
-  /** The places that an imported file named, so that export can withhold them. */
-  importedPlaces: z
-    .object({names: z.array(z.string()), sublocations: z.array(z.string())})
-    .nullable(),
-  /** Wall-clock time, with its UTC offset where known. */
-  capturedAt: z.iso.datetime({offset: true, local: true}),
-  importedAt: instant,
-  width: z.int().min(0),
-  height: z.int().min(0),
-  durationSec: z.number().min(0).nullable(),
-  look: optionalText,
-  edits: editsSchema.nullable(),
-  lat: z.number().min(-90).max(90).nullable(),
-  lng: z.number().min(-180).max(180).nullable(),
-  placeName: optionalText,
-  status: z.enum(['untagged', 'partial', 'filed']),
-  type: z.enum(ITEM_TYPES).nullable(),
-  category: optionalText,
-  value: optionalText,
-  room: optionalText,
-  tags: z.array(tagSchema),
-  rating: z.int().min(0).max(5),
-  favourite: z.boolean(),
-  title: optionalText,
-  author: optionalText,
-  year: z.int().nullable(),
-  note: optionalText,
-  recognisedText: optionalText,
-  labelForId: id.nullable(),
-  projectId: id.nullable(),
-  /** Set while the item is in Recently deleted. */
-  deletedAt: instant.nullable(),
-  /** In Recently deleted until a device that has the original restores it. */
-  isRestorePending: z.boolean().optional(),
-});
+type RecordsByType = {
+  [Type in RecordType]: RecordHeader &
+    FieldValues<(typeof RECORD_FIELDS)[Type]> & {
+      record: Type;
+      /** The `record` that an unknown record has in its JSON. */
+      unknownType?: string;
+    };
+};
 
-const projectSchema = recordHeader.extend({
-  record: z.literal('project'),
-  name: z.string(),
-  createdAt: instant,
-  coverItemId: id.nullable(),
-  /** On a tombstone: the project of the same name that replaced this one. */
-  mergedIntoId: id.optional(),
-  /** The projects that this one is known to have replaced. */
-  mergedIds: z.array(id).optional(),
-});
-
-const boardSchema = recordHeader.extend({
-  record: z.literal('board'),
-  format: z.enum(['b1', 'a2', 'a4journal', 'square', 'portrait', 'story']),
-  title: z.string(),
-  itemIds: z.array(id),
-  showCaptions: z.boolean(),
-  showPlaces: z.boolean(),
-  showMark: z.boolean(),
-  showNotes: z.boolean(),
-  landscape: z.boolean(),
-  cropToFill: z.boolean(),
-  createdAt: instant,
-});
-
-const settingsSchema = recordHeader.extend({
-  record: z.literal('settings'),
-  enabledFields: z.array(z.string()),
-});
-
-const recordSchema = z.discriminatedUnion('record', [
-  itemSchema,
-  projectSchema,
-  boardSchema,
-  settingsSchema,
-]);
-
-export type RecordHeader = z.infer<typeof recordHeader>;
-export type Edits = z.infer<typeof editsSchema>;
-export type Tag = z.infer<typeof tagSchema>;
-export type Item = z.infer<typeof itemSchema>;
-export type Project = z.infer<typeof projectSchema>;
-export type Board = z.infer<typeof boardSchema>;
-export type Settings = z.infer<typeof settingsSchema>;
-export type ArchiveRecord = z.infer<typeof recordSchema>;
-export type RecordType = ArchiveRecord['record'];
+export type ArchiveRecord = RecordsByType[RecordType];
 export type RecordOf<Type extends RecordType> = Extract<
   ArchiveRecord,
   {record: Type}
 >;
+export type Item = RecordOf<'item'>;
+export type Project = RecordOf<'project'>;
+export type Board = RecordOf<'board'>;
+export type Settings = RecordOf<'settings'>;
+export type Edits = NonNullable<Item['edits']>;
+export type Tag = Item['tags'][number];
 
 /** `previous` is null for a new record. */
 export type RecordChange<Value extends ArchiveRecord = ArchiveRecord> = {
@@ -145,21 +84,44 @@ export type RecordChange<Value extends ArchiveRecord = ArchiveRecord> = {
   next: Value;
 };
 
-/** Throws a ZodError. Returns `input` itself, so unknown fields are kept. */
-export function parseRecord(input: unknown): ArchiveRecord {
-  recordSchema.parse(input);
-  return input as ArchiveRecord;
+export const RECORD_TYPES = Object.keys(RECORD_FIELDS) as RecordType[];
+
+/** A value for each record type, derived from its fields. */
+export function mapRegistries<Value>(
+  getValue: (fields: FieldRegistry) => Value,
+): Record<RecordType, Value> {
+  const registries: Record<RecordType, FieldRegistry> = RECORD_FIELDS;
+  return mapValues(registries, fields => getValue(fields));
 }
 
-/** The header of an unsaved record. The write path stamps it. */
-export function createRecordHeader(recordId: string): RecordHeader {
+const SCHEMAS = mapRegistries(fields =>
+  headerSchema.extend(mapValues(fields, field => field.schema)),
+);
+
+const DEFAULTS = mapRegistries(fields =>
+  mapValues(fields, field => field.default),
+);
+
+/** Throws a ZodError. Fields that this release does not know are allowed. */
+export function assertValidRecord(record: ArchiveRecord): void {
+  SCHEMAS[record.record].parse(record);
+}
+
+/** An unsaved record in which every field has its default. */
+export function createBlankRecord<Type extends RecordType>(
+  type: Type,
+  id: string,
+): RecordOf<Type> {
   return {
-    version: RECORD_VERSION,
-    id: recordId,
-    updatedAt: new Date(0).toISOString(),
-    basedOn: {},
-    deleted: false,
-  };
+    record: type,
+    ...createRecordHeader(id),
+    ...DEFAULTS[type],
+  } as RecordOf<Type>;
+}
+
+/** False for a record in Recently deleted and for a tombstone. */
+export function isActiveRecord(record: ArchiveRecord): boolean {
+  return !record.deleted && !('deletedAt' in record && record.deletedAt);
 }
 
 export function filterChanges<Type extends RecordType>(

@@ -51,8 +51,7 @@ const COUNT_SELECTS = {
   materials: countByTerm(itemIndex.materials),
   concepts: countByTerm(itemIndex.concepts),
   author: countByKey(itemIndex.author),
-  // The unary plus stops SQLite from reading every row through the index.
-  project: countByKey(sql`+projectId`),
+  project: countByTerm(itemIndex.projectIds),
 };
 
 export type Grouping = keyof typeof COUNT_SELECTS;

@@ -15,7 +15,7 @@ import {z} from 'zod';
 
 import {ITEM_TYPES} from '@/constants/vocabulary';
 import {isOneOf} from '@/services/database/bulkSql';
-import {itemIndex} from '@/services/database/schema/search';
+import {itemIndex, itemProjects} from '@/services/database/schema/search';
 
 import {buildSearchCondition} from './searchCondition';
 
@@ -68,7 +68,6 @@ const EQUALITY_KEYS = [
   'category',
   'value',
   'room',
-  'projectId',
   'placeName',
 ] as const;
 
@@ -88,6 +87,9 @@ export function buildItemCondition(query: ItemQuery): SQL | undefined {
     ...EQUALITY_KEYS.map(key =>
       query[key] ? eq(itemIndex[key], query[key]) : undefined,
     ),
+    query.projectId
+      ? sql`${itemIndex.itemId} IN (SELECT itemId FROM ${itemProjects} WHERE projectId = ${query.projectId})`
+      : undefined,
     query.favouritesOnly ? eq(itemIndex.favourite, true) : undefined,
     minRating ? gte(itemIndex.rating, minRating) : undefined,
     query.withoutCategory ? isNull(itemIndex.category) : undefined,

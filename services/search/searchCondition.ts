@@ -5,6 +5,7 @@ import {and, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import {
   disabledFields,
   itemIndex,
+  itemProjects,
   projectIndex,
 } from '@/services/database/schema/search';
 
@@ -56,7 +57,8 @@ function buildWordCondition(tokens: string[]): SQL {
     WHERE ${buildTextMatch(projectIndex.searchText, tokens)})`;
   // EXISTS is evaluated once, and saves a lookup per row when it is false.
   return sql`(${buildItemMatch(tokens)}
-    OR (EXISTS ${projectIds} AND ${itemIndex.projectId} IN ${projectIds}))`;
+    OR (EXISTS ${projectIds} AND ${itemIndex.itemId} IN (
+      SELECT itemId FROM ${itemProjects} WHERE projectId IN ${projectIds})))`;
 }
 
 /** Every word must match in some enabled field. Undefined for blank `text`. */

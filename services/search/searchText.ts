@@ -26,6 +26,8 @@ export const FIELD_MARKERS = {
   year: 'Y',
   project: 'P',
   place: 'L',
+  source: 'S',
+  credit: 'D',
   note: 'N',
 } satisfies Partial<Record<OptionalField, string>>;
 
@@ -65,13 +67,18 @@ export function buildItemSearchText(item: Item): string {
   return [
     ...filingLabels.map(label => markTokens(ALWAYS_ENABLED_MARKER, label)),
     ...item.tags.map(tag =>
-      markTokens(TAG_MARKERS[tag.facet], getTagLabel(tag)),
+      markTokens(
+        TAG_MARKERS[tag.facet],
+        tag.facet in TAG_MARKERS ? getTagLabel(tag) : null,
+      ),
     ),
     markTokens(FIELD_MARKERS.room, item.room && getTermLabel(item.room)),
     markTokens(FIELD_MARKERS.title, item.title),
     markTokens(FIELD_MARKERS.author, item.author),
     markTokens(FIELD_MARKERS.year, year),
     markTokens(FIELD_MARKERS.place, item.placeName),
+    markTokens(FIELD_MARKERS.source, item.sourceText),
+    markTokens(FIELD_MARKERS.credit, item.credit),
     markTokens(FIELD_MARKERS.note, item.note),
     markTokens(ALWAYS_ENABLED_MARKER, item.recognisedText),
   ]

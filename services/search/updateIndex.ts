@@ -6,6 +6,7 @@ import type {Database} from '@/services/database/database';
 import {
   disabledFields,
   itemIndex,
+  itemProjects,
   itemTags,
   projectIndex,
 } from '@/services/database/schema/search';
@@ -68,19 +69,27 @@ async function indexItems(tx: Database, changes: RecordChange<Item>[]) {
       tags.map(tag => ({itemId: id, ...tag})),
     ),
   );
+  await tx.delete(itemProjects).where(isOneOf(itemProjects.itemId, ids));
+  await insertRows(
+    tx,
+    itemProjects,
+    activeItems.flatMap(({id, projectIds}) =>
+      projectIds.map(projectId => ({itemId: id, projectId})),
+    ),
+  );
 }
 
 function indexProjects(tx: Database, changes: RecordChange<Project>[]) {
   const rows = changes.map(({next: project}) => ({
     projectId: project.id,
-    searchText: project.deleted ? '' : buildProjectSearchText(project),
+    searchText: project.deletedAt ? '' : buildProjectSearchText(project),
   }));
   return insertRows(tx, projectIndex, rows);
 }
 
-async function indexSettings(tx: Database, {enabledFields}: Settings) {
+async function indexSettings(tx: Database, settings: Settings) {
   const rows = Object.entries(FIELD_MARKERS)
-    .filter(([field]) => !enabledFields.includes(field))
+    .filter(([field]) => settings.disabledFields.includes(field))
     .map(([field, marker]) => ({field, marker}));
   await tx.delete(disabledFields);
   await insertRows(tx, disabledFields, rows);

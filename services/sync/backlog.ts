@@ -3,8 +3,9 @@
 import {sql, type SQL} from 'drizzle-orm';
 
 import type {Database} from '@/services/database/database';
-import {changeQueue, items} from '@/services/database/schema/records';
+import {items} from '@/services/database/schema/records';
 import {
+  changeQueue,
   pendingUploads,
   syncFiles,
   syncMedia,
@@ -23,6 +24,8 @@ export type SyncBacklog = {
   missingCount: number;
   /** Records that a newer release wrote. */
   unsupportedCount: number;
+  /** Records that have a file which no release can read. */
+  invalidCount: number;
 };
 
 async function countRows(db: Database, query: SQL): Promise<number> {
@@ -35,14 +38,15 @@ function selectItemIds(state: 'upload' | 'download' | 'missing'): SQL {
 }
 
 const LOCAL_ONLY_IDS = sql`
-  SELECT id FROM ${changeQueue} CROSS JOIN ${items} ON id = recordId
+  SELECT items.id FROM ${changeQueue} CROSS JOIN ${items} ON items.id = recordId
   WHERE recordType = 'item' AND NOT deleted
-    AND NOT EXISTS (SELECT 1 FROM ${syncFiles} WHERE syncFiles.recordId = id)
+    AND NOT EXISTS (SELECT 1 FROM ${syncFiles} WHERE syncFiles.recordId = items.id)
   UNION ${selectItemIds('upload')}
   UNION SELECT recordId FROM ${pendingUploads} WHERE isMedia`;
 
-const UNSUPPORTED_IDS = sql`
-  SELECT DISTINCT recordId FROM ${syncFiles} WHERE state = 'unsupported'`;
+function selectRecordIds(state: 'unsupported' | 'invalid'): SQL {
+  return sql`SELECT DISTINCT recordId FROM ${syncFiles} WHERE state = ${sql.raw(`'${state}'`)}`;
+}
 
 export async function getSyncBacklog(db: Database): Promise<SyncBacklog> {
   return {
@@ -51,6 +55,7 @@ export async function getSyncBacklog(db: Database): Promise<SyncBacklog> {
     uploadCount: await countRows(db, selectItemIds('upload')),
     downloadCount: await countRows(db, selectItemIds('download')),
     missingCount: await countRows(db, selectItemIds('missing')),
-    unsupportedCount: await countRows(db, UNSUPPORTED_IDS),
+    unsupportedCount: await countRows(db, selectRecordIds('unsupported')),
+    invalidCount: await countRows(db, selectRecordIds('invalid')),
   };
 }

@@ -6,8 +6,8 @@ import groupBy from 'lodash/groupBy';
 import type {StoreEntry} from '@/services/capabilities/sync';
 import type {Database} from '@/services/database/database';
 import {getLocalValue, setLocalValue} from '@/services/database/localValues';
-import {changeQueue} from '@/services/database/schema/records';
 import {
+  changeQueue,
   syncFiles,
   syncMedia,
   type MediaState,

@@ -5,7 +5,7 @@ import {eq, sql} from 'drizzle-orm';
 import type {Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
 import {findRecords} from '@/services/database/recordRows';
-import {revivedItems, syncMedia} from '@/services/database/schema/sync';
+import {syncMedia} from '@/services/database/schema/sync';
 import {
   removeScheduledMedia,
   scheduleMediaRemoval,
@@ -17,8 +17,9 @@ import type {SyncRun} from './syncRun';
 /** Until this many syncs in a row bring no media, a file may be on its way. */
 export const REDEVELOP_AFTER_SYNC_COUNT = 20;
 
-const IS_REVIVED_WITHOUT_ORIGINAL = sql`deletedAt IS NULL AND id IN (
-  SELECT itemId FROM ${syncMedia} JOIN ${revivedItems} USING (itemId)
+const IS_REVIVED_WITHOUT_ORIGINAL = sql`deletedAt IS NULL
+  AND otherFields->>'purgedVector' IS NOT NULL AND id IN (
+  SELECT itemId FROM ${syncMedia}
   WHERE state = 'missing' AND directory = 'originals')`;
 
 const NEEDS_REDEVELOPING = sql`id IN (
@@ -29,7 +30,7 @@ const NEEDS_REDEVELOPING = sql`id IN (
       WHERE itemId = derived.itemId AND directory = 'originals'
         AND state = 'synced'))`;
 
-/** An edit that beats a purge restores the item, so it waits like a restore. */
+/** A purge may have taken the original of an item that left the trash elsewhere. */
 function deferRevivals(archive: Archive) {
   return commitChanges(archive, 'background', async tx => {
     const items = await findRecords(tx, 'item', IS_REVIVED_WITHOUT_ORIGINAL);

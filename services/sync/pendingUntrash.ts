@@ -51,7 +51,7 @@ export async function requestUntrash(
 async function listPendingIds({db}: Archive): Promise<string[]> {
   const rows = await db.values<[string]>(sql`
     SELECT id FROM ${trashEntries} CROSS JOIN ${items} ON id = itemId
-    WHERE unknownFields->>'isRestorePending'`);
+    WHERE otherFields->>'isRestorePending'`);
   return rows.flat();
 }
 

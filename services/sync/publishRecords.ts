@@ -1,18 +1,17 @@
 /** Publishes the change queue: each item's media first, then its record. */
 
-import {and, eq, gt, sql, type SQL} from 'drizzle-orm';
+import {and, eq, gt, inArray, sql, type SQL} from 'drizzle-orm';
 import uniqBy from 'lodash/uniqBy';
 
 import {isOneOf} from '@/services/database/bulkSql';
 import type {Database} from '@/services/database/database';
 import {getRecords} from '@/services/database/recordRows';
-import {changeQueue} from '@/services/database/schema/records';
-import {syncMedia} from '@/services/database/schema/sync';
+import {changeQueue, syncMedia} from '@/services/database/schema/sync';
 import type {ArchiveRecord, RecordType} from '@/services/records/records';
 import {hashText, serializeRecord} from '@/services/records/recordText';
 
 import {getPublishedHashes} from './recordQueries';
-import {createRecordWriter, type SerializedRecord} from './recordWriter';
+import {createRecordWriter} from './recordWriter';
 import {getMediaPath} from './storePaths';
 import {runTimeSlice, type SyncRun} from './syncRun';
 import {uploadFiles} from './uploadMedia';
@@ -25,18 +24,17 @@ const HAS_NO_WAITING_MEDIA = sql`NOT EXISTS (
   SELECT 1 FROM ${syncMedia} INDEXED BY syncMediaByItem
   WHERE itemId = recordId AND state IN ('unchecked', 'upload'))`;
 
-async function listQueuedIds(
+function listQueueEntries(
   db: Database,
   type: RecordType,
   condition: SQL | undefined,
 ) {
-  const rows = await db
-    .select({id: changeQueue.recordId})
+  return db
+    .select()
     .from(changeQueue)
     .where(and(eq(changeQueue.recordType, type), condition))
     .orderBy(changeQueue.recordId)
     .limit(PUBLISH_BATCH_SIZE);
-  return rows.map(row => row.id);
 }
 
 async function uploadItemMedia(run: SyncRun, ids: string[]) {
@@ -64,31 +62,28 @@ async function serializeReadyRecords(
   {archive}: SyncRun,
   type: RecordType,
   ids: string[],
-): Promise<SerializedRecord[]> {
-  const records: ArchiveRecord[] = await archive.runTransaction(async tx => {
+) {
+  const {entries, records} = await archive.runTransaction(async tx => {
     const isReady = and(
       isOneOf(changeQueue.recordId, ids),
       HAS_NO_WAITING_MEDIA,
     );
-    return getRecords(tx, type, await listQueuedIds(tx, type, isReady));
+    const entries = await listQueueEntries(tx, type, isReady);
+    const readyIds = entries.map(entry => entry.recordId);
+    return {entries, records: await getRecords(tx, type, readyIds)};
   });
+  const queueIds = new Map(entries.map(({recordId, id}) => [recordId, id]));
   return records
     .filter(record => !isDeveloping(record))
     .map(record => {
       const text = serializeRecord(record);
-      return {record, text, hash: hashText(text)};
+      return {
+        record,
+        text,
+        hash: hashText(text),
+        queueId: queueIds.get(record.id),
+      };
     });
-}
-
-/** A record that has changed since it was serialized stays in the queue. */
-async function dequeueRecords(db: Database, records: SerializedRecord[]) {
-  const keys = records.map(({record}) => [
-    record.record,
-    record.id,
-    record.updatedAt,
-  ]);
-  await db.delete(changeQueue).where(sql`(recordType, recordId, updatedAt) IN (
-    SELECT value->>0, value->>1, value->>2 FROM json_each(${JSON.stringify(keys)}))`);
 }
 
 export async function publishRecords(run: SyncRun): Promise<void> {
@@ -102,7 +97,7 @@ export async function publishRecords(run: SyncRun): Promise<void> {
     const [type] = types;
     if (type === undefined || remainingCount <= 0) return false;
     const canUpload = run.canTransferFullSize && !run.result.isStoreFull;
-    const ids = await listQueuedIds(
+    const entries = await listQueueEntries(
       db,
       type,
       and(
@@ -110,6 +105,7 @@ export async function publishRecords(run: SyncRun): Promise<void> {
         canUpload ? undefined : HAS_NO_WAITING_MEDIA,
       ),
     );
+    const ids = entries.map(entry => entry.recordId);
     lastId = ids.at(-1) ?? '';
     if (ids.length === 0) {
       types.shift();
@@ -126,7 +122,9 @@ export async function publishRecords(run: SyncRun): Promise<void> {
     );
     const publishedHashes = await getPublishedHashes(db, ids);
     await writeRecords(records.filter(({hash}) => !publishedHashes.has(hash)));
-    await dequeueRecords(db, records);
+    // A record that has changed since has a new entry, which stays.
+    const queueIds = records.flatMap(({queueId}) => queueId ?? []);
+    await db.delete(changeQueue).where(inArray(changeQueue.id, queueIds));
     return true;
   });
 }

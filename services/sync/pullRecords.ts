@@ -19,13 +19,13 @@ import {filterRetriedFiles, reportUnreadFiles} from './unreadFiles';
 
 /**
  * A version that this device lacked, in its own directory, means that it was
- * restored from a backup. A new id tells its edits from the other copy's.
+ * restored from a backup. A new id keeps its files apart from the other copy's.
  */
 async function replaceSharedDeviceId(
   archive: Archive,
-  winningBucketPaths: Set<string>,
+  changedBucketPaths: Set<string>,
 ) {
-  const isIdShared = [...winningBucketPaths].some(path =>
+  const isIdShared = [...changedBucketPaths].some(path =>
     isDeviceBucket(path, archive.deviceId),
   );
   if (!isIdShared) return;
@@ -55,11 +55,11 @@ export async function pullRecords(run: SyncRun): Promise<void> {
   const missingFiles = scans.flatMap(scan => scan.missingFiles);
   await requeueMissingFiles(archive, missingFiles);
 
-  const {unreadFiles, winningBucketPaths} = await readRecordFiles(
+  const {unreadFiles, changedBucketPaths} = await readRecordFiles(
     run,
     scans.flatMap(scan => scan.newFiles),
   );
-  await replaceSharedDeviceId(archive, winningBucketPaths);
+  await replaceSharedDeviceId(archive, changedBucketPaths);
   const retriedFiles = await filterRetriedFiles(run, unreadFiles);
 
   const lostIds = await listLostRecordIds(archive.db, missingFiles);

@@ -6,12 +6,13 @@ import orderBy from 'lodash/orderBy';
 import {mergeRecords} from '@/services/archive/mergeRecords';
 import {insertRows} from '@/services/database/bulkSql';
 import {syncFiles, type SyncFileState} from '@/services/database/schema/sync';
+import type {ArchiveRecord} from '@/services/records/records';
+import {hashText} from '@/services/records/recordText';
 import {
-  parseRecord,
-  RECORD_VERSION,
-  type ArchiveRecord,
-} from '@/services/records/records';
-import {getSupersededMs, hashText} from '@/services/records/recordText';
+  NewerFormatError,
+  upgradeRecord,
+} from '@/services/records/upgradeRecord';
+import {logError} from '@/utils/errors';
 
 import type {RecordFile} from './scanBuckets';
 import {getRecordPath} from './storePaths';
@@ -24,21 +25,25 @@ export type UnreadFile = RecordFile & {state: 'downloading' | 'torn'};
 
 type ReadSummary = {
   unreadFiles: UnreadFile[];
-  /** The buckets that held a version later than this device's. */
-  winningBucketPaths: Set<string>;
+  /** The buckets that held a version of a record that the merge changed. */
+  changedBucketPaths: Set<string>;
 };
 
 function isUnread(file: SettledFile | UnreadFile): file is UnreadFile {
   return file.state === 'downloading' || file.state === 'torn';
 }
 
-/** Null for a newer format, which may or may not fit this release's schema. */
-function parseSupportedRecord(text: string): ArchiveRecord | null {
+function parseRecordFile(file: RecordFile, text: string): SettledFile {
   try {
-    const record = parseRecord(JSON.parse(text));
-    return record.version > RECORD_VERSION ? null : record;
-  } catch {
-    return null;
+    const record = upgradeRecord(JSON.parse(text));
+    if (record.id === file.recordId)
+      return {...file, state: 'verified', record};
+    throw new Error(`id ${record.id} differs from the file's name`);
+  } catch (error) {
+    if (error instanceof NewerFormatError)
+      return {...file, state: 'unsupported'};
+    logError(`Record file ${getRecordPath(file)} is invalid`, error);
+    return {...file, state: 'invalid'};
   }
 }
 
@@ -54,21 +59,15 @@ async function readRecordFile(
     });
   if (text === null) return {...file, state: 'downloading'};
   if (hashText(text) !== file.hash) return {...file, state: 'torn'};
-  const record = parseSupportedRecord(text);
-  return record?.id === file.recordId
-    ? {...file, state: 'verified', record}
-    : {...file, state: 'unsupported'};
+  return parseRecordFile(file, text);
 }
 
-/** Reads the newest files first, so that earlier versions need no reading. */
+/** Newest first, so that most earlier versions change nothing. */
 export async function readRecordFiles(
   run: SyncRun,
   files: RecordFile[],
 ): Promise<ReadSummary> {
-  const summary: ReadSummary = {unreadFiles: [], winningBucketPaths: new Set()};
-  const supersededMsById = new Map<string, number>();
-  const isSuperseded = ({recordId, updatedAtMs}: RecordFile) =>
-    updatedAtMs <= (supersededMsById.get(recordId) ?? -Infinity);
+  const summary: ReadSummary = {unreadFiles: [], changedBucketPaths: new Set()};
   let remainingCount = files.length;
 
   for (const batch of chunk(
@@ -77,10 +76,8 @@ export async function readRecordFiles(
   )) {
     run.onProgress?.({phase: 'receiving', remainingCount});
     remainingCount -= batch.length;
-    const outcomes = await mapConcurrently(run, batch, async file =>
-      isSuperseded(file)
-        ? {...file, state: 'superseded' as const}
-        : readRecordFile(run, file),
+    const outcomes = await mapConcurrently(run, batch, file =>
+      readRecordFile(run, file),
     );
     const settledFiles: SettledFile[] = outcomes.filter(
       file => !isUnread(file),
@@ -98,12 +95,9 @@ export async function readRecordFiles(
       })),
     );
 
-    const winners = new Set(changes.map(({next}) => next));
-    for (const {record, bucketPath} of settledFiles) {
-      if (!record) continue;
-      if (winners.has(record)) summary.winningBucketPaths.add(bucketPath);
-      if (!supersededMsById.has(record.id))
-        supersededMsById.set(record.id, getSupersededMs(record));
+    const changedIds = new Set(changes.map(({next}) => next.id));
+    for (const {recordId, bucketPath} of settledFiles) {
+      if (changedIds.has(recordId)) summary.changedBucketPaths.add(bucketPath);
     }
     summary.unreadFiles.push(...outcomes.filter(isUnread));
   }

@@ -4,14 +4,10 @@ import {and, eq, sql} from 'drizzle-orm';
 
 import {isOneOf} from '@/services/database/bulkSql';
 import type {Database} from '@/services/database/database';
-import {
-  getRecords,
-  RECORD_TABLES,
-  RECORD_TYPES,
-} from '@/services/database/recordRows';
-import {changeQueue} from '@/services/database/schema/records';
-import {syncFiles} from '@/services/database/schema/sync';
-import type {ArchiveRecord} from '@/services/records/records';
+import {getRecords} from '@/services/database/recordRows';
+import {RECORD_TABLES} from '@/services/database/schema/records';
+import {changeQueue, syncFiles} from '@/services/database/schema/sync';
+import {RECORD_TYPES, type ArchiveRecord} from '@/services/records/records';
 
 export async function getRecordsById(
   db: Database,
@@ -49,8 +45,8 @@ export async function requeueRecords(
   for (const type of RECORD_TYPES) {
     const table = RECORD_TABLES[type];
     await tx.run(sql`
-      INSERT OR REPLACE INTO ${changeQueue} (recordType, recordId, updatedAt)
-      SELECT ${type}, id, updatedAt FROM ${table}
+      INSERT OR REPLACE INTO ${changeQueue} (recordType, recordId)
+      SELECT ${type}, id FROM ${table}
       WHERE ${ids ? isOneOf(table.id, ids) : sql`TRUE`}`);
   }
 }

@@ -8,18 +8,14 @@ import uniq from 'lodash/uniq';
 
 import {insertRows, isOneOf} from '@/services/database/bulkSql';
 import type {Database} from '@/services/database/database';
-import {
-  revivedItems,
-  syncFiles,
-  syncMedia,
-} from '@/services/database/schema/sync';
+import {syncFiles, syncMedia} from '@/services/database/schema/sync';
 import {filterUnreferencedMedia} from '@/services/media/mediaCleanup';
 import {getMediaShard, getMediaStem} from '@/services/media/mediaTracking';
 import {hashRecord} from '@/services/records/recordText';
 
 import {TRANSFER_ORDER} from './mediaRows';
 import {deleteFileRows} from './missingFiles';
-import {getRecordsById} from './recordQueries';
+import {getRecordsById, requeueRecords} from './recordQueries';
 import type {KnownFile} from './scanBuckets';
 import {
   getMarkerName,
@@ -100,11 +96,11 @@ async function applyTombstones(run: SyncRun, tombstones: KnownFile[]) {
   const [winners, losers] = partition(tombstones, ({hash}) =>
     currentHashes.has(hash),
   );
-  await insertRows(
-    db,
-    revivedItems,
-    losers.map(file => ({itemId: file.recordId})),
-  );
+  // A format 1 tombstone is published again in this format before it is applied.
+  const outdatedIds = losers
+    .map(file => file.recordId)
+    .filter(id => recordsById.get(id)?.deleted);
+  if (outdatedIds.length > 0) await requeueRecords(db, outdatedIds);
   await insertRows(
     db,
     syncFiles,

@@ -65,7 +65,7 @@ function describeUpToDate(
   kind: ProviderKind,
 ) {
   const time = toLocalTimestamp(syncedAtMs).slice(11, 16);
-  const {missingCount, unsupportedCount} = backlog;
+  const {missingCount, unsupportedCount, invalidCount} = backlog;
   return [
     // A chosen folder may be in no cloud at all, so this never says "backed up".
     `Saved to ${kind === 'icloud' ? 'iCloud Drive' : 'folder'} at ${time}.`,
@@ -75,6 +75,8 @@ function describeUpToDate(
       `${formatSubject(tornRecordCount, 'change')} still to come from another device.`,
     unsupportedCount > 0 &&
       `Update Spolia to see ${formatCount(unsupportedCount, 'change')} made with a newer version.`,
+    invalidCount > 0 &&
+      `${formatSubject(invalidCount, 'change')} damaged in the sync folder and left out.`,
   ];
 }
 

@@ -1,7 +1,8 @@
 /** The layout of the sync store. docs/sync.md describes it in full. */
 
-import {NAME_HASH_LENGTH, type MediaFile} from '@/services/media/mediaFiles';
+import type {MediaFile} from '@/services/media/mediaFiles';
 import {getMediaShard} from '@/services/media/mediaTracking';
+import {NAME_HASH_LENGTH} from '@/services/records/recordText';
 
 export const RECORDS_PATH = 'records';
 export const MEDIA_PATH = 'media';

@@ -5,7 +5,6 @@ import chunk from 'lodash/chunk';
 import {insertRows} from '@/services/database/bulkSql';
 import {syncFiles} from '@/services/database/schema/sync';
 import type {ArchiveRecord} from '@/services/records/records';
-import {getSupersededMs} from '@/services/records/recordText';
 
 import type {UnreadFile} from './readRecords';
 import {getPublishedHashes, getRecordsById} from './recordQueries';
@@ -43,7 +42,7 @@ async function filterBatch(
     const record = recordsById.get(file.recordId);
     const isSuperseded =
       publishedHashes.has(file.hash) ||
-      (record !== undefined && file.updatedAtMs <= getSupersededMs(record));
+      (record?.deleted && file.updatedAtMs <= Date.parse(record.updatedAt));
     if (isSuperseded) {
       supersededFiles.push({...file, state: 'superseded', isTombstone: false});
     } else if (record && isInterruptedWrite(run, file, record)) {

@@ -5,6 +5,7 @@ import {
   openExportServices,
   toExportServices,
 } from '@/__tests__/support/exportServices';
+import {allowLoggedErrors} from '@/__tests__/support/loggedErrors';
 import {toPath, toUri} from '@/__tests__/support/nodeFiles';
 import {openSampleServices} from '@/__tests__/support/testServices';
 import {updateItems} from '@/services/archive/items';
@@ -45,6 +46,8 @@ function readSidecar(directory) {
     readFileSync(path.join(directory, 'originals/plain.xmp'), 'utf8'),
   );
 }
+
+beforeEach(() => allowLoggedErrors(/ENOSPC/));
 
 test('a ZIP restores to equal records and file hashes', async () => {
   const source = await openFilledServices();

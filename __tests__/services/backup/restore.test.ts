@@ -10,6 +10,7 @@ import {toUri} from '@/__tests__/support/nodeFiles';
 import {getItem, purgeItems, updateItems} from '@/services/archive/items';
 import {restoreFromDirectory} from '@/services/backup/restore/restoreArchive';
 import {listMediaFiles} from '@/services/media/mediaFiles';
+import {upgradeRecord} from '@/services/records/upgradeRecord';
 
 import {createExportedDirectory, takeSnapshot} from './testArchive';
 
@@ -49,7 +50,7 @@ test('an archive in format 1 restores', async () => {
   const target = await openExportServices();
   await restoreFromDirectory(target, toUri(path.dirname(recordsPath)));
   expect((await takeSnapshot(target)).records).toEqual(
-    expect.arrayContaining(records),
+    expect.arrayContaining(records.map(upgradeRecord)),
   );
 });
 
@@ -145,7 +146,7 @@ test.each([
   ],
   [
     'a newer format',
-    text => `${text}{"record":"sketch","version":2}`,
+    text => `${text}{"record":"sketch","version":3}`,
     /newer version/,
   ],
   ['UTF-16', text => Buffer.from(`\ufeff${text}`, 'utf16le'), /not UTF-8/],

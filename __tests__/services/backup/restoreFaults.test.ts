@@ -7,6 +7,7 @@ import {
   FAULT_MODES,
   runWithEachFault,
 } from '@/__tests__/support/faults';
+import {allowLoggedErrors} from '@/__tests__/support/loggedErrors';
 import {toUri} from '@/__tests__/support/nodeFiles';
 import {shareArchiveAsZip} from '@/services/backup/exportEverything';
 import {
@@ -20,6 +21,8 @@ import {
   createExportedDirectory,
   takeSnapshot,
 } from './testArchive';
+
+beforeEach(() => allowLoggedErrors(/plain.jpg is kept/));
 
 test.each(FAULT_MODES)(
   'after any call fails %s, restoring again completes the archive',

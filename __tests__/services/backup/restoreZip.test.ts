@@ -7,6 +7,7 @@ import mapKeys from 'lodash/mapKeys';
 import {openExportServices} from '@/__tests__/support/exportServices';
 import {expectConsistentArchive} from '@/__tests__/support/faults';
 import {writeTestFiles} from '@/__tests__/support/importTestFiles';
+import {allowLoggedErrors} from '@/__tests__/support/loggedErrors';
 import {toUri} from '@/__tests__/support/nodeFiles';
 import {shareArchiveAsZip} from '@/services/backup/exportEverything';
 import {restoreFromZip} from '@/services/backup/restore/restoreArchive';
@@ -44,6 +45,8 @@ function zipAgain(renamePath, extraEntries = {}) {
   zip.end();
   return Buffer.concat(chunks);
 }
+
+beforeEach(() => allowLoggedErrors(/damaged ZIP entry/));
 
 test.each([
   [

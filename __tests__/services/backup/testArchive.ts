@@ -11,14 +11,14 @@ import {purgeItems, trashItems, updateItems} from '@/services/archive/items';
 import {createProject} from '@/services/archive/projects';
 import {insertRecord} from '@/services/archive/recordEdits';
 import {exportArchiveToDirectory} from '@/services/backup/exportEverything';
-import {createBlankBoard} from '@/services/boards/boardRecords';
-import {findRecords, RECORD_TYPES} from '@/services/database/recordRows';
+import {findRecords} from '@/services/database/recordRows';
 import {getSettings} from '@/services/database/settingsRecord';
 import {
   createTemporaryUri,
   getMediaUri,
   storeDerivedFile,
 } from '@/services/media/mediaFiles';
+import {RECORD_TYPES, createBlankRecord} from '@/services/records/records';
 
 /** Its files are short texts, since neither export nor restore decodes them. */
 export async function addDevelopedItem(services, id: string, fields = {}) {
@@ -49,7 +49,7 @@ export async function openFilledServices() {
   const projectId = await createProject(archive, 'Łódź baths');
   await addDevelopedItem(services, 'adjusted', {
     look: 'mono-grain',
-    projectId,
+    projectIds: [projectId],
     note: '安藤忠雄\nSecond line',
   });
   await addDevelopedItem(services, 'plain', {title: 'Plain'});
@@ -59,10 +59,10 @@ export async function openFilledServices() {
   await purgeItems(archive, ['purged']);
   await insertRecord(archive, {
     ...(await getSettings(archive.db)),
-    enabledFields: ['title'],
+    disabledFields: ['room', 'year'],
   });
   await insertRecord(archive, {
-    ...createBlankBoard('board'),
+    ...createBlankRecord('board', 'board'),
     title: 'Thresholds',
     itemIds: ['plain', 'adjusted'],
   });

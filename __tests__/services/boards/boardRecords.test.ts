@@ -1,5 +1,6 @@
 import range from 'lodash/range';
 
+import {OPTIONAL_FIELDS} from '@/constants/fields';
 import {trashItems, updateItems} from '@/services/archive/items';
 import {insertRecord} from '@/services/archive/recordEdits';
 import {getBoardContent} from '@/services/boards/boardContent';
@@ -61,7 +62,7 @@ test('a field that is switched off is left out', async () => {
   const board = await createBoardOf({title: 'A'});
   await insertRecord(archive, {
     ...(await getSettings(archive.db)),
-    enabledFields: [],
+    disabledFields: OPTIONAL_FIELDS,
   });
   expect(await listTitles(board)).toEqual([null]);
 });

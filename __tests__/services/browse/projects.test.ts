@@ -16,9 +16,13 @@ let olderId;
 beforeEach(async () => {
   ({archive} = await openTestServices());
   projectId = await createProject(archive, 'Étude');
-  await addTestItem(archive, {projectId, thumbName: 'newer.jpg', rating: 5});
+  await addTestItem(archive, {
+    projectIds: [projectId],
+    thumbName: 'newer.jpg',
+    rating: 5,
+  });
   ({id: olderId} = await addTestItem(archive, {
-    projectId,
+    projectIds: [projectId],
     thumbName: 'older.jpg',
     capturedAt: '2020-01-01T12:00:00',
   }));
@@ -59,7 +63,7 @@ describe('the cover', () => {
     ['is deleted', () => trashItems(archive, [olderId])],
     [
       'leaves the project',
-      () => updateItems(archive, [olderId], {projectId: null}),
+      () => updateItems(archive, [olderId], {projectIds: []}),
     ],
   ])('reverts when the chosen item %s', async (_description, removeItem) => {
     await setProjectCover(archive, projectId, olderId);

@@ -16,7 +16,8 @@ import {
 import {loadGridResults} from '@/services/browse/gridItems';
 import {listProjectSummaries} from '@/services/browse/projectSummaries';
 import {loadReferenceTree} from '@/services/browse/referenceTree';
-import {findRecords, RECORD_TYPES} from '@/services/database/recordRows';
+import {findRecords} from '@/services/database/recordRows';
+import {RECORD_TYPES} from '@/services/records/records';
 import {countItemsByMonth, listItemIds} from '@/services/search/timeline';
 
 import {loadReferenceModel} from './referenceModel';
@@ -54,7 +55,7 @@ const patches = fc.record(
 const OPERATIONS = {
   edit: (archive, {ids, patch}) => updateItems(archive, ids, patch),
   move: (archive, {ids, project}) =>
-    updateItems(archive, ids, {projectId: project?.id ?? null}),
+    updateItems(archive, ids, {projectIds: project ? [project.id] : []}),
   trash: (archive, {ids}) => trashItems(archive, ids),
   purge: (archive, {ids}) => purgeItems(archive, ids),
   switchFields: (archive, {fields}) => setDisabledFields(archive, fields),

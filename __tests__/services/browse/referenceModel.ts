@@ -1,10 +1,10 @@
 /** Search and filters computed from the records alone, with no index. */
 
-import {isActiveItem} from '@/services/archive/items';
 import {listProjects} from '@/services/archive/projects';
 import {findRecords} from '@/services/database/recordRows';
-import {getSettings} from '@/services/database/settingsRecord';
+import {listEnabledFields} from '@/services/database/settingsRecord';
 import {getTagLabel, listFilingLabels} from '@/services/records/filing';
+import {isActiveRecord} from '@/services/records/records';
 import {hideDisabledFields} from '@/services/records/visibleFields';
 import {foldText} from '@/utils/foldText';
 
@@ -14,7 +14,7 @@ function listItemWords(item, projects) {
   const texts = [
     ...listFilingLabels(item),
     ...item.tags.map(getTagLabel),
-    projects.find(project => project.id === item.projectId)?.name,
+    projects.find(project => item.projectIds.includes(project.id))?.name,
     item.title,
     item.author,
     item.year,
@@ -27,9 +27,9 @@ function listItemWords(item, projects) {
 
 /** Returns a function from a query of Latin words to the matching items. */
 export async function loadReferenceModel({db}) {
-  const {enabledFields} = await getSettings(db);
+  const enabledFields = await listEnabledFields(db);
   const projects = await listProjects(db);
-  const items = (await findRecords(db, 'item')).filter(isActiveItem);
+  const items = (await findRecords(db, 'item')).filter(isActiveRecord);
 
   return ({text = '', minRating = 0}) =>
     items.filter(item => {

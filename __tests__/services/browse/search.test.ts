@@ -111,7 +111,7 @@ describe('matching across fields', () => {
       title: 'Council chamber',
       author: 'Alvar Aalto',
       year: 1952,
-      projectId: await createProject(archive, 'Thesis'),
+      projectIds: [await createProject(archive, 'Thesis')],
       placeName: 'Säynätsalo',
       note: 'Revisit',
       recognisedText: 'Plaque',

@@ -8,6 +8,7 @@ import {
   shootPhoto,
   toCameraServices,
 } from '@/__tests__/support/cameraServices';
+import {allowLoggedErrors} from '@/__tests__/support/loggedErrors';
 import {addTestItem, restartServices} from '@/__tests__/support/testServices';
 import {getItem, purgeItems, trashItems} from '@/services/archive/items';
 import {getMediaUri, getOriginalFile} from '@/services/media/mediaFiles';
@@ -18,6 +19,8 @@ const FADED = {look: 'faded', edits: null};
 const SQUARE_MONO = {aspect: '1:1', fields: {look: 'mono-grain'}};
 
 let services;
+beforeEach(() => allowLoggedErrors(/failed to develop again/));
+
 beforeEach(async () => {
   services = await openCameraServices();
 });
@@ -96,8 +99,8 @@ describe('adjusting', () => {
   test('is a user edit', async () => {
     const item = await shootAndDevelop(services);
     await adjustItem(services, item, FADED);
-    const {basedOn, updatedAt} = await reloadItem(item);
-    expect(basedOn).toEqual({[services.archive.deviceId]: updatedAt});
+    const {stamps} = await reloadItem(item);
+    expect(stamps.picture.rank).toBe('user');
   });
 
   test('back to nothing restores the original and removes the rest', async () => {

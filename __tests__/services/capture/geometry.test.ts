@@ -8,7 +8,6 @@ import {
   shootAndDevelop,
 } from '@/__tests__/support/cameraServices';
 import {drawJpeg} from '@/__tests__/support/pixels';
-import {createBlankItem} from '@/services/archive/items';
 import {FULL_CROP, moveCrop, resizeCrop} from '@/services/pictures/crop';
 import {adjustItem} from '@/services/pictures/develop';
 import {
@@ -18,7 +17,7 @@ import {
   setPerspective,
 } from '@/services/pictures/edits';
 import {getCorrectedSize, getOutputRect} from '@/services/pictures/geometry';
-import {parseRecord} from '@/services/records/records';
+import {createBlankRecord, assertValidRecord} from '@/services/records/records';
 
 const isDark = ([red]) => red < 128;
 
@@ -149,7 +148,9 @@ test('any sequence of edits is a valid record with a crop inside the picture', (
     const edits = steps.reduce((current, apply) => apply(current), NO_EDITS);
     const {x, y, width, height} = getOutputRect(size, edits);
     const bounds = getCorrectedSize(size, edits);
-    expect(() => parseRecord({...createBlankItem('a'), edits})).not.toThrow();
+    expect(() =>
+      assertValidRecord({...createBlankRecord('item', 'a'), edits}),
+    ).not.toThrow();
     expect(x + width).toBeLessThanOrEqual(bounds.width);
     expect(y + height).toBeLessThanOrEqual(bounds.height);
   });

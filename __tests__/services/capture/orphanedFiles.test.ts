@@ -1,4 +1,5 @@
 import {listMediaNames} from '@/__tests__/support/cameraServices';
+import {allowLoggedErrors} from '@/__tests__/support/loggedErrors';
 import {drawJpeg} from '@/__tests__/support/pixels';
 import {addTestItem, openTestServices} from '@/__tests__/support/testServices';
 import {
@@ -14,6 +15,8 @@ import {
 import {getMediaUri} from '@/services/media/mediaFiles';
 
 let archive;
+beforeEach(() => allowLoggedErrors(/damaged.jpg is kept/));
+
 beforeEach(async () => {
   ({archive} = await openTestServices());
 });
@@ -43,10 +46,10 @@ test('an original without a row becomes an Untagged item', async () => {
   });
 });
 
-test('an recovered row is older than any real version of its record', async () => {
+test('a recovered row ranks below any real version of its record', async () => {
   await writeOriginal('orphan.jpg');
   await runRecovery();
-  expect((await getItem(archive, 'orphan')).updatedAt).toMatch(/^1970/);
+  expect((await getItem(archive, 'orphan')).stamps['*'].rank).toBe('none');
 });
 
 test('a file written since launch is left to whoever is adding it', async () => {

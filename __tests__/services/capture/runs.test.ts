@@ -38,7 +38,7 @@ test('"Same as last" copies what describes the subject and nothing else', async 
     type: 'element',
     category: 'element.circulation',
     value: 'element.circulation.stair',
-    projectId: 'study-trip',
+    projectIds: ['study-trip'],
     title: 'Town hall',
     author: 'City architect',
     year: 1952,

@@ -25,7 +25,7 @@ function editItems(archive, ids, patch, options?) {
 
 async function readContent(archive, ids) {
   const items = await getItems(archive, ids);
-  return items.map(({updatedAt, basedOn, ...content}) => content);
+  return items.map(({updatedAt, stamps, versionVector, ...content}) => content);
 }
 
 /** Edits one item in bulk, edits it again, then undoes the first edit. */
@@ -50,7 +50,7 @@ test('Undo restores every item exactly, after any edit', async () => {
       author: fc.constantFrom(null, 'Alvar Aalto'),
       year: fc.constantFrom(null, -447),
       placeName: fc.constantFrom('', 'Oslo'),
-      projectId: fc.constantFrom(null, 'project'),
+      projectIds: fc.constantFrom([], ['project']),
       deletedAt: fc.constant('2026-05-14T10:00:00.000Z'),
     },
     {requiredKeys: []},

@@ -9,7 +9,7 @@ import {
   listDraftKeywords,
   toggleDraftTerm,
 } from '@/services/editing/tagDraft';
-import {normalizeItem} from '@/services/records/filing';
+import {normalizeRecord} from '@/services/records/normalizeRecord';
 
 const BRICK = {facet: 'material', value: 'material.brick'} as const;
 const GLASS = {facet: 'material', value: 'material.glass'} as const;
@@ -47,7 +47,7 @@ beforeAll(async () => {
 const toggleTerms = (...termIds) =>
   termIds.reduce(toggleDraftTerm, createTagDraft(summary));
 const applyToItems = draft =>
-  items.map(item => normalizeItem({...item, ...applyTagDraft(draft, item)}));
+  items.map(item => normalizeRecord({...item, ...applyTagDraft(draft, item)}));
 
 test.each([
   ['material.brick', true],
@@ -78,8 +78,8 @@ test('a tag on some items cycles through all, none and untouched', () => {
 
 test('adding a tag leaves every other field untouched', () => {
   expect(applyToItems(toggleTerms(GLASS.value))).toEqual([
-    items[0],
-    {...items[1], tags: [...items[1].tags, GLASS]},
+    normalizeRecord(items[0]),
+    normalizeRecord({...items[1], tags: [...items[1].tags, GLASS]}),
   ]);
 });
 

@@ -1,12 +1,12 @@
 import {TERMS} from '@/constants/vocabulary';
-import {createBlankItem} from '@/services/archive/items';
 import {hasTerm, setTerm} from '@/services/editing/termEdits';
-import {normalizeItem} from '@/services/records/filing';
+import {normalizeRecord} from '@/services/records/normalizeRecord';
+import {createBlankRecord} from '@/services/records/records';
 import {findTerms} from '@/services/search/termSearch';
 
 function applyTerm(fields, termId, isSelected) {
-  const item = {...createBlankItem('a'), ...fields};
-  return normalizeItem({...item, ...setTerm(item, termId, isSelected)});
+  const item = {...createBlankRecord('item', 'a'), ...fields};
+  return normalizeRecord({...item, ...setTerm(item, termId, isSelected)});
 }
 
 describe('findTerms', () => {

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
 import {MAX_YEAR, MIN_YEAR} from '@/constants/limits';
-import {createBlankItem} from '@/services/archive/items';
 import {
   formatInput,
   parseInput,
   parseKeywords,
   setInputValues,
 } from '@/services/editing/textInput';
+import {createBlankRecord} from '@/services/records/records';
 
 const PROPERTY_OPTIONS = {seed: 3, numRuns: 300};
 const LONG_PASTE = 'béton brut'.repeat(1000);
@@ -136,7 +136,7 @@ test.each([
   ['Oslo', ''],
   [null, null],
 ])('clearing the place %j stores %j', (placeName, expected) => {
-  const item = {...createBlankItem('a'), placeName};
+  const item = {...createBlankRecord('item', 'a'), placeName};
   expect(setInputValues(item, {placeName: null})).toEqual({
     placeName: expected,
   });

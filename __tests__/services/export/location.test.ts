@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
+import {allowLoggedErrors} from '@/__tests__/support/loggedErrors';
+
 import {
   addItemWithContent,
   openExportServices,
@@ -32,6 +34,8 @@ async function shareWithoutSecret(input) {
   expect((await readSharedMetadata(services)).position).toBeUndefined();
   return output;
 }
+
+beforeEach(() => allowLoggedErrors(/Refused to export/));
 
 describe('with location off', () => {
   test.each(Object.keys(STILL_HIDING_PLACES))(

@@ -1,18 +1,19 @@
 import fc from 'fast-check';
 
-import {createBlankItem} from '@/services/archive/items';
+import {allowLoggedErrors} from '@/__tests__/support/loggedErrors';
 import {describeForExport} from '@/services/export/itemMetadata';
 import {NO_KNOWN_PLACES} from '@/services/export/location/knownPlaces';
 import {isContentError} from '@/services/export/planItem';
 import {openByteReader} from '@/services/metadata/containers/byteReader';
 import {readMetadata} from '@/services/metadata/readMetadata';
 import {planFile} from '@/services/metadata/write/planFile';
+import {createBlankRecord} from '@/services/records/records';
 
 import {STILL_HIDING_PLACES} from '../../support/hidingPlaces';
 import {VIDEO_HIDING_PLACES} from './testVideos';
 
 const {metadata} = describeForExport(
-  createBlankItem('a'),
+  createBlankRecord('item', 'a'),
   {
     shareLocation: false,
     enabledFields: [],
@@ -29,6 +30,8 @@ async function planContent(bytes) {
   const reader = await openByteReader(files, 'memory');
   return planFile(reader, await readMetadata(reader), metadata);
 }
+
+beforeEach(() => allowLoggedErrors(/malformed/));
 
 test.each([
   ['JPEG', STILL_HIDING_PLACES['EXIF GPS']],

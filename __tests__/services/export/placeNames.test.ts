@@ -100,7 +100,7 @@ describe('with location off, a keyword is withheld', () => {
   test('if the Place field that holds it is switched off', async () => {
     const {archive} = services;
     const settings = await getSettings(archive.db);
-    await insertRecord(archive, {...settings, enabledFields: ['keywords']});
+    await insertRecord(archive, {...settings, disabledFields: ['place']});
     const item = await addTestItem({}, ['Porto bridges', 'dusk']);
     expect((await shareAndRead(item)).keywords).toEqual(['dusk']);
   });
@@ -135,7 +135,7 @@ describe('with location off, a keyword is withheld', () => {
 test('place keywords stay in the archive', async () => {
   const {tags} = await importWithSidecar(ESTATE_XMP);
   expect(tags).toEqual(
-    toKeywordTags(['Places', 'Portugal', 'Porto', 'Quinta do Vale', 'dusk']),
+    toKeywordTags(['dusk', 'Places', 'Porto', 'Portugal', 'Quinta do Vale']),
   );
 });
 

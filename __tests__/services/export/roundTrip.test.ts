@@ -5,6 +5,7 @@ import pick from 'lodash/pick';
 import times from 'lodash/times';
 import sharp from 'sharp';
 
+import {OPTIONAL_FIELDS} from '@/constants/fields';
 import {createProject} from '@/services/archive/projects';
 import {insertRecord} from '@/services/archive/recordEdits';
 import {getSettings} from '@/services/database/settingsRecord';
@@ -135,7 +136,7 @@ test('notes, recognised text and project names stay out', async () => {
   const services = await openExportServices();
   const projectId = await createProject(services.archive, 'Private client');
   const output = await shareContent(services, await createJpeg(), {
-    projectId,
+    projectIds: [projectId],
     note: 'Private note',
     recognisedText: 'Private text',
   });
@@ -147,7 +148,7 @@ test('fields that are switched off stay out, even with location on', async () =>
   const {archive} = sender.services;
   await insertRecord(archive, {
     ...(await getSettings(archive.db)),
-    enabledFields: [],
+    disabledFields: OPTIONAL_FIELDS,
   });
   const {item} = await exportAndImport(sender, true);
   expect(item).toMatchObject({

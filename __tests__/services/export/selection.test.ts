@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import {unzipSync} from 'fflate';
 
+import {allowLoggedErrors} from '@/__tests__/support/loggedErrors';
 import {
   exportSelectionToDirectory,
   shareSelectionAsZip,
@@ -36,6 +37,8 @@ async function createSelection(options = {}) {
   const selection = {itemIds: items.map(item => item.id), shareLocation: false};
   return {services, items, selection, firstUri};
 }
+
+beforeEach(() => allowLoggedErrors(/Refused to export/));
 
 test('a ZIP holds the same bytes as a single share, under unique names', async () => {
   const {services, items, selection} = await createSelection();
@@ -92,6 +95,7 @@ test('a photo is not shared before its crop has been applied', async () => {
   const services = await openExportServices();
   const edits = {
     rotation: 0,
+    horizon: 0,
     perspective: 0,
     crop: {x: 0, y: 0, width: 0.5, height: 1},
   };

@@ -2,6 +2,7 @@ import {truncateSync} from 'node:fs';
 
 import fc from 'fast-check';
 
+import {allowLoggedErrors} from '@/__tests__/support/loggedErrors';
 import {findRecords} from '@/services/database/recordRows';
 import {REASONS} from '@/services/intake/import/outcomes';
 
@@ -24,6 +25,8 @@ import {openTestServices} from '../../support/testServices';
 const DNG_HEADER = '49492a0008000000010012c601000400000001040000';
 
 let services;
+beforeEach(() => allowLoggedErrors(/malformed/));
+
 beforeEach(async () => {
   services = await openTestServices();
 });

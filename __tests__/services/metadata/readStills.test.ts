@@ -2,6 +2,8 @@ import {deflateSync} from 'node:zlib';
 
 import sum from 'lodash/sum';
 
+import {allowLoggedErrors} from '@/__tests__/support/loggedErrors';
+
 import {createPngWithChunk, joinBytes} from '../../support/hidingPlaces';
 import {
   createXmp,
@@ -13,6 +15,8 @@ import {readTestMetadata} from '../../support/readTestMetadata';
 const readImage = async image => readTestMetadata(await image.toBuffer());
 const readJpeg = (exif, xmp = {}) =>
   readImage(drawMarker().withExif(exif).withXmp(createXmp(xmp)).jpeg());
+
+beforeEach(() => allowLoggedErrors(/malformed metadata/));
 
 test.each([
   ['jpeg', image => image.jpeg()],

@@ -1,5 +1,6 @@
 import sum from 'lodash/sum';
 
+import {allowLoggedErrors} from '@/__tests__/support/loggedErrors';
 import {XMP_BOX_UUID} from '@/services/metadata/containers/isoBoxes';
 
 import {createXmp} from '../../support/importFixtures';
@@ -21,6 +22,8 @@ function encodeAppleKey(name: string, value: string) {
     encodeBox('ilst', encodeBox(1, encodeBox('data', 1, 0, value))),
   );
 }
+
+beforeEach(() => allowLoggedErrors(/malformed video/));
 
 test('reports the size after the track’s rotation', async () => {
   expect(await readMovie()).toMatchObject({width: 720, height: 1280});

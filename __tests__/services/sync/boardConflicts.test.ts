@@ -1,3 +1,4 @@
+import {listConflictLines} from '@/__tests__/support/sync/conflicts';
 import {openDevicePair, syncInOrder} from '@/__tests__/support/sync/syncDevice';
 import {
   createBoard,
@@ -5,9 +6,7 @@ import {
   listBoards,
   updateBoard,
 } from '@/services/boards/boardRecords';
-import {editConflicts} from '@/services/database/schema/sync';
-import {getConflict, restoreConflict} from '@/services/sync/conflicts';
-import {describeConflict} from '@/services/sync/conflictText';
+import {listConflictedRecords} from '@/services/database/conflictRows';
 
 let phone, tablet, id;
 
@@ -20,64 +19,59 @@ beforeEach(async () => {
   await syncInOrder(phone, tablet);
 });
 
-/** The tablet's edit is the later one. Returns the phone's conflict. */
+/** The tablet's edit is the later one. Returns the merged Board. */
 async function editConcurrently(phoneFields, tabletFields) {
   await updateBoard(phone.archive, id, () => phoneFields);
   await updateBoard(tablet.archive, id, () => tabletFields);
   await syncInOrder(phone, tablet, phone);
-  return getConflict(phone.archive, id);
+  return (await listBoards(phone.archive))[0];
 }
 
-test('photos that lost to a rename come back under the new title', async () => {
-  const conflict = await editConcurrently(
-    {itemIds: [...'abcde']},
-    {title: 'Stairs'},
-  );
-  await restoreConflict(phone.archive, conflict);
-  await syncInOrder(phone, tablet);
-  expect(await listBoards(tablet.archive)).toMatchObject([
-    {title: 'Stairs', itemIds: [...'abcde']},
-  ]);
+test('added photos and a rename are both kept', async () => {
+  expect(
+    await editConcurrently({itemIds: [...'abced']}, {title: 'Stairs'}),
+  ).toMatchObject({title: 'Stairs', itemIds: [...'abced']});
 });
 
 test.each([
-  ['an addition keeps the other addition', 'abcd', 'abce', 'abcde'],
-  ['an addition keeps the other removal', 'abcd', 'bc', 'bcd'],
-  ['an addition keeps its position', 'dabc', 'abce', 'dabce'],
-  ['a removal keeps the other addition', 'ac', 'abce', 'ace'],
-  ['a reordering keeps the other addition', 'cba', 'abce', 'cbae'],
-])('bringing back %s', async (_, phoneIds, tabletIds, expectedIds) => {
-  const conflict = await editConcurrently(
-    {itemIds: [...phoneIds]},
-    {itemIds: [...tabletIds]},
+  ['two additions', 'abcd', 'abce', 'abcde'],
+  ['the same addition', 'abcd', 'abcde', 'abcde'],
+  ['an addition and a removal', 'abcd', 'bc', 'bcd'],
+  ['an insertion and an addition', 'dabc', 'abce', 'dabce'],
+  ['a removal and an addition', 'ac', 'abce', 'ace'],
+  ['a reordering and an addition', 'cba', 'abce', 'cbae'],
+])(
+  '%s merge without a conflict',
+  async (_, phoneIds, tabletIds, expectedIds) => {
+    const board = await editConcurrently(
+      {itemIds: [...phoneIds]},
+      {itemIds: [...tabletIds]},
+    );
+    expect(board.itemIds).toEqual([...expectedIds]);
+    expect(await listConflictLines(phone, 'board', id)).toEqual([]);
+  },
+);
+
+test('options of different plates are both kept', async () => {
+  const board = await editConcurrently(
+    {captions: {a: 'Stair'}, largeIds: ['a']},
+    {captions: {b: 'Door'}},
   );
-  await restoreConflict(phone.archive, conflict);
-  expect(await listBoards(phone.archive)).toMatchObject([
-    {itemIds: [...expectedIds]},
+  expect(board).toMatchObject({
+    captions: {a: 'Stair', b: 'Door'},
+    largeIds: ['a'],
+  });
+});
+
+test('only the field that both devices changed is listed', async () => {
+  await editConcurrently({title: 'Doors', showMark: false}, {title: 'Stairs'});
+  expect(await listConflictLines(phone, 'board', id)).toEqual([
+    {label: 'Title', replaced: 'Doors', current: 'Stairs'},
   ]);
 });
 
-test('the same photo added on both devices is no conflict', async () => {
-  expect(
-    await editConcurrently({itemIds: [...'abcd']}, {itemIds: [...'abcde']}),
-  ).toBeNull();
-});
-
-test('the description names each lost value', async () => {
-  const conflict = await editConcurrently(
-    {title: 'Doors', showMark: false, itemIds: [...'bcde']},
-    {title: 'Stairs'},
-  );
-  expect(describeConflict(conflict, [], [])).toEqual([
-    {label: 'Title', value: 'Doors'},
-    {label: 'App mark', value: 'Off'},
-    {label: 'Added', value: '2 photos'},
-    {label: 'Removed', value: '1 photo'},
-  ]);
-});
-
-test('deleting the Board erases its conflict', async () => {
+test('a deleted Board is not listed for review', async () => {
   await editConcurrently({title: 'Doors'}, {title: 'Stairs'});
   await deleteBoard(phone.archive, id);
-  expect(await phone.archive.db.$count(editConflicts)).toBe(0);
+  expect(await listConflictedRecords(phone.archive.db)).toEqual([]);
 });

@@ -1,4 +1,8 @@
 import {
+  listConflictLines,
+  resolveAnyConflict,
+} from '@/__tests__/support/sync/conflicts';
+import {
   DAY_MS,
   openDevicePair,
   syncInOrder,
@@ -6,125 +10,199 @@ import {
 import {
   addDevelopedItem,
   applyLook,
+  developQueuedItems,
   listAbsentMedia,
+  listAllRecords,
 } from '@/__tests__/support/sync/testItems';
-import {subscribeToChanges} from '@/services/archive/archive';
-import {getItem, updateItems} from '@/services/archive/items';
-import {
-  discardConflict,
-  getConflict,
-  restoreConflict,
-} from '@/services/sync/conflicts';
-import {describeConflict} from '@/services/sync/conflictText';
+import {getItem, trashItems, updateItems} from '@/services/archive/items';
+import {mergeRecords} from '@/services/archive/mergeRecords';
+import {listConflictedRecords} from '@/services/database/conflictRows';
+import {getSettings} from '@/services/database/settingsRecord';
+import {setFieldEnabled} from '@/services/editing/fieldSwitches';
 
-let phone, tablet, id;
+const BRICK = {facet: 'material', value: 'material.brick'};
+const TIMBER = {facet: 'material', value: 'material.timber'};
+const toKeyword = value => ({facet: 'keyword', value});
+
+let openDevice, phone, tablet, id;
 
 beforeEach(async () => {
-  ({phone, tablet} = await openDevicePair());
+  ({openDevice, phone, tablet} = await openDevicePair());
   ({id} = await addDevelopedItem(phone.archive));
   await syncInOrder(phone, tablet);
 });
 
 const editItem = (device, patch, origin?) =>
   updateItems(device.archive, [id], patch, origin);
-const restoreLostEdit = async ({archive}) =>
-  restoreConflict(archive, await getConflict(archive, id));
+const readItem = device => getItem(device.archive, id);
+const listLines = device => listConflictLines(device, 'item', id);
 
-describe('after concurrent edits', () => {
-  beforeEach(async () => {
-    await editItem(phone, {title: 'Baths', year: 1996});
-    await editItem(tablet, {title: 'Therme', rating: 5});
-    await syncInOrder(phone, tablet, phone);
+/** The tablet's edit is the later one. */
+async function editConcurrently(phonePatch, tabletPatch) {
+  await editItem(phone, phonePatch);
+  await editItem(tablet, tabletPatch);
+  await syncInOrder(phone, tablet, phone);
+}
+
+async function resolveOnPhone(resolution) {
+  await resolveAnyConflict(phone, 'item', id, resolution);
+  await developQueuedItems(phone.archive);
+  await syncInOrder(phone, tablet);
+}
+
+test('edits of different fields are both kept', async () => {
+  await editConcurrently({tags: [BRICK]}, {rating: 5});
+  expect(await readItem(phone)).toMatchObject({tags: [BRICK], rating: 5});
+});
+
+test('tags added on two devices add up without a conflict', async () => {
+  await editConcurrently(
+    {tags: [BRICK, toKeyword('arch')]},
+    {tags: [TIMBER, toKeyword('vault')]},
+  );
+  expect((await readItem(phone)).tags).toEqual([
+    BRICK,
+    TIMBER,
+    toKeyword('arch'),
+    toKeyword('vault'),
+  ]);
+  expect(await listLines(phone)).toEqual([]);
+});
+
+test('a favourite set elsewhere does not take an item out of the trash', async () => {
+  await trashItems(phone.archive, [id]);
+  await editConcurrently({note: 'Thermal mass'}, {favourite: true});
+  expect(await readItem(tablet)).toMatchObject({
+    note: 'Thermal mass',
+    favourite: true,
+    deletedAt: expect.any(String),
+  });
+});
+
+test("an edited old backup keeps a lost phone's later edits", async () => {
+  const backup = await listAllRecords(phone.archive);
+  await editItem(phone, {note: 'Thermal mass'});
+  await phone.runSync();
+  const newPhone = await openDevice();
+  await mergeRecords(newPhone.archive, backup, 'restore');
+  await editItem(newPhone, {favourite: true});
+  await newPhone.runSync();
+  expect(await readItem(newPhone)).toMatchObject({
+    note: 'Thermal mass',
+    favourite: true,
+  });
+});
+
+test('fields switched off on two devices are both off', async () => {
+  await setFieldEnabled(phone.archive, 'year', false);
+  await setFieldEnabled(tablet.archive, 'room', false);
+  await syncInOrder(phone, tablet);
+  expect((await getSettings(tablet.archive.db)).disabledFields).toEqual([
+    'room',
+    'year',
+  ]);
+});
+
+describe('after concurrent edits of one field', () => {
+  beforeEach(() =>
+    editConcurrently({note: 'Gneiss', year: 1996}, {note: 'Steam', rating: 5}),
+  );
+
+  test('every device shows both values', async () => {
+    const expected = [{label: 'Note', replaced: 'Gneiss', current: 'Steam'}];
+    expect(await listLines(phone)).toEqual(expected);
+    expect(await listLines(tablet)).toEqual(expected);
   });
 
-  test('the latest edit wins', async () => {
-    expect(await getItem(phone.archive, id)).toMatchObject({
-      title: 'Therme',
-      year: null,
-    });
-  });
-
-  test('only the device that lost has a conflict', async () => {
-    expect(await getConflict(phone.archive, id)).toMatchObject({
-      fields: ['title', 'year'],
-    });
-    expect(await getConflict(tablet.archive, id)).toBeNull();
-  });
-
-  test('restoring brings back only the fields that were edited here', async () => {
-    await restoreLostEdit(phone);
-    await syncInOrder(phone, tablet);
-    expect(await getItem(tablet.archive, id)).toMatchObject({
-      title: 'Baths',
-      year: 1996,
-      rating: 5,
-    });
-  });
-
-  test('discarding ends the conflict', async () => {
-    await discardConflict(phone.archive, await getConflict(phone.archive, id));
-    expect(await getConflict(phone.archive, id)).toBeNull();
-  });
-
-  test('the description leaves out a field that is switched off', async () => {
-    const conflict = await getConflict(phone.archive, id);
-    expect(describeConflict(conflict, ['year'], [])).toEqual([
-      {label: 'Year', value: '1996'},
+  test('the item is listed for review', async () => {
+    expect(await listConflictedRecords(tablet.archive.db)).toEqual([
+      {type: 'item', id},
     ]);
+  });
+
+  test.each([
+    ['replaced', 'Gneiss'],
+    ['current', 'Steam'],
+    ['both', 'Gneiss\n\nSteam'],
+  ])(
+    'keeping the %s text settles it everywhere, and changes no other field',
+    async (resolution, note) => {
+      await resolveOnPhone(resolution);
+      expect(await readItem(tablet)).toMatchObject({
+        note,
+        year: 1996,
+        rating: 5,
+        replaced: [],
+      });
+    },
+  );
+
+  test('a later edit of the field keeps the replaced value', async () => {
+    await editItem(phone, {note: 'Light'});
+    expect(await listLines(phone)).toMatchObject([{replaced: 'Gneiss'}]);
+  });
+
+  test('a field that is switched off is not listed', async () => {
+    await setFieldEnabled(phone.archive, 'note', false);
+    expect(await listLines(phone)).toEqual([]);
+    expect(await listConflictedRecords(phone.archive.db)).toEqual([]);
   });
 });
 
 test('an edit that was seen before it was replaced is no conflict', async () => {
   await editItem(phone, {title: 'Baths'});
   await syncInOrder(phone, tablet);
-  await editItem(tablet, {title: 'Therme'});
-  await syncInOrder(tablet, phone);
-  expect(await getConflict(phone.archive, id)).toBeNull();
+  await editConcurrently({}, {title: 'Therme'});
+  expect(await listLines(phone)).toEqual([]);
 });
 
-test('an unpublished adjustment comes back with its files', async () => {
+test('the same value typed on two devices is no conflict, also once it changes', async () => {
+  await editConcurrently({title: 'Baths'}, {title: 'Baths'});
+  await editItem(phone, {title: 'Therme'});
+  expect(await listLines(phone)).toEqual([]);
+});
+
+test('a replaced adjustment comes back with its files', async () => {
   await applyLook(phone.archive, id, 'faded');
-  await editItem(tablet, {rating: 5});
+  await applyLook(tablet.archive, id, 'mono-grain');
   await syncInOrder(tablet, phone);
-  await restoreLostEdit(phone);
-  const item = await getItem(phone.archive, id);
+  await resolveOnPhone('replaced');
+  const item = await readItem(tablet);
   expect(item.look).toBe('faded');
-  expect(await listAbsentMedia(phone.archive, item)).toEqual([]);
+  expect(await listAbsentMedia(tablet.archive, item)).toEqual([]);
 });
 
 describe('after an edit by a clock that is ten years ahead', () => {
   beforeEach(async () => {
     tablet.clockOffsetMs = 3650 * DAY_MS;
-    await editItem(tablet, {title: 'Therme'});
-    await syncInOrder(tablet, phone);
-    await editItem(phone, {title: 'Baths'});
+    await editConcurrently({}, {placeName: 'Chur'});
+    await editItem(phone, {placeName: 'Vals'});
   });
 
   test('a later edit still wins', async () => {
     await syncInOrder(phone, tablet);
-    expect(await getItem(tablet.archive, id)).toMatchObject({title: 'Baths'});
+    expect(await readItem(tablet)).toMatchObject({placeName: 'Vals'});
   });
 
-  test('background work with a higher stamp still loses', async () => {
-    await editItem(tablet, {lat: 46.6, lng: 9.2}, 'background');
-    await editItem(tablet, {placeName: 'Vals'}, 'background');
+  test('background work by that clock still loses', async () => {
+    await editItem(tablet, {placeName: 'Ilanz'}, 'background');
+    await editItem(tablet, {placeName: 'Flims'}, 'background');
     await syncInOrder(tablet, phone, tablet);
-    expect(await getItem(tablet.archive, id)).toMatchObject({title: 'Baths'});
+    expect(await readItem(tablet)).toMatchObject({
+      placeName: 'Vals',
+      replaced: [],
+    });
   });
 });
 
 describe('between two devices with one id', () => {
   beforeEach(async () => {
     tablet.archive.deviceId = phone.archive.deviceId;
-    await editItem(phone, {title: 'Baths'});
-    await editItem(tablet, {title: 'Therme'});
-    await syncInOrder(phone, tablet, phone);
+    await editConcurrently({title: 'Baths'}, {title: 'Therme'});
   });
 
   test('the edit that lost is kept', async () => {
-    expect(await getConflict(phone.archive, id)).toMatchObject({
-      lostVersion: {title: 'Baths'},
-    });
+    expect(await listLines(phone)).toMatchObject([{replaced: 'Baths'}]);
   });
 
   test('one of them takes a new id', () => {
@@ -132,37 +210,12 @@ describe('between two devices with one id', () => {
   });
 });
 
-test('an edit is kept when it loses to a device with its former id', async () => {
-  tablet.archive.deviceId = phone.archive.deviceId;
-  await editItem(phone, {title: 'Baths'});
-  await editItem(tablet, {title: 'Therme'});
-  phone.archive.deviceId = 'replacement';
-  await syncInOrder(tablet, phone);
-  expect(await getConflict(phone.archive, id)).toMatchObject({
-    fields: ['title'],
-  });
-});
-
 test('a late GPS fix survives an edit that had not seen it', async () => {
   await editItem(phone, {lat: 60.17, lng: 24.94}, 'background');
-  await editItem(tablet, {title: 'Baths'});
-  await syncInOrder(tablet, phone, tablet);
-  expect(await getItem(tablet.archive, id)).toMatchObject({
+  await editConcurrently({}, {title: 'Baths'});
+  expect(await readItem(tablet)).toMatchObject({
     title: 'Baths',
     lat: 60.17,
     lng: 24.94,
   });
-});
-
-test('a late GPS fix survives a crash after the merge that dropped it', async () => {
-  await editItem(phone, {lat: 60.17, lng: 24.94}, 'background');
-  await editItem(tablet, {title: 'Baths'});
-  await tablet.runSync();
-  subscribeToChanges(phone.archive, () => {
-    throw new Error('Crashed');
-  });
-  await expect(phone.runSync()).rejects.toThrow('Crashed');
-  await phone.restartApp();
-  await phone.runSync();
-  expect(await getItem(phone.archive, id)).toMatchObject({lat: 60.17});
 });

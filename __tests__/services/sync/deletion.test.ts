@@ -18,7 +18,8 @@ import {
 import {insertRecord} from '@/services/archive/recordEdits';
 import {untrashItems} from '@/services/archive/trash';
 import {syncBuckets} from '@/services/database/schema/sync';
-import {runTrashTask} from '@/tasks/trashTask';
+import {runPendingSteps} from '@/tasks/taskRunner';
+import {trashTask} from '@/tasks/trashTask';
 
 let directory, clock, openDevice, phone, tablet, item;
 
@@ -110,7 +111,10 @@ test.each([
   'when sync is %s, an expired item is purged: %s',
   async (state, isPurged) => {
     clock.nowMs += 31 * DAY_MS;
-    await runTrashTask(phone.archive, {state});
+    await runPendingSteps(trashTask, {
+      archive: phone.archive,
+      getSyncStatus: () => ({state}),
+    });
     expect((await getItem(phone.archive, item.id)) === null).toBe(isPurged);
   },
 );

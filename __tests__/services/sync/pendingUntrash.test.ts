@@ -9,12 +9,12 @@ import {
 } from '@/__tests__/support/sync/testItems';
 import {
   getItem,
-  isActiveItem,
   purgeItems,
   trashItems,
   updateItems,
 } from '@/services/archive/items';
 import {purgeExpiredItems} from '@/services/archive/trash';
+import {isActiveRecord} from '@/services/records/records';
 import {listDeletableIds, requestUntrash} from '@/services/sync/pendingUntrash';
 import {setSyncLocation} from '@/services/sync/syncSettings';
 
@@ -32,7 +32,7 @@ beforeEach(async () => {
 });
 
 const isRestored = async ({archive}) =>
-  isActiveItem(await getItem(archive, item.id));
+  isActiveRecord(await getItem(archive, item.id));
 
 async function purgeOnPhone() {
   await purgeItems(phone.archive, [item.id]);
@@ -117,7 +117,7 @@ describe('a restore on a device without the original', () => {
   });
 });
 
-describe('an edit that beats a purge, on a device without the original', () => {
+describe('an edit that had not seen a purge, on a device without the original', () => {
   let oldPhone;
 
   beforeEach(async () => {
@@ -133,7 +133,8 @@ describe('an edit that beats a purge, on a device without the original', () => {
     expect(await isRestored(phone)).toBe(false);
   });
 
-  test('restores the item once another device supplies the original', async () => {
+  test('can leave the trash once another device supplies the original', async () => {
+    await requestUntrash(tablet.archive, [item.id]);
     await syncInOrder(tablet, oldPhone, tablet);
     expect(await isRestored(tablet)).toBe(true);
     expect(await listAbsentMedia(tablet.archive, item)).toEqual([]);

@@ -1,3 +1,4 @@
+import {allowLoggedErrors} from '@/__tests__/support/loggedErrors';
 import {
   openDevicePair,
   syncInOrder,
@@ -128,7 +129,7 @@ test('a record in a newer format is reported and left untouched', async () => {
   const [item] = await publishItems(1);
   const text = JSON.stringify({
     ...item,
-    version: 2,
+    version: 3,
     updatedAt: '2030-01-01T00:00:00Z',
   });
   directory.set(
@@ -140,5 +141,17 @@ test('a record in a newer format is reported and left untouched', async () => {
   expect(await getItem(phone.archive, item.id)).toEqual(item);
   expect(await getSyncBacklog(phone.archive.db)).toMatchObject({
     unsupportedCount: 1,
+  });
+});
+
+test('an invalid record is logged and counted, and asks for no update', async () => {
+  allowLoggedErrors(/is invalid/);
+  const [item] = await publishItems(1);
+  const text = JSON.stringify({...item, rating: 9});
+  directory.set(`records/other/0/0.${item.id}.1.${hashText(text)}.json`, text);
+  await phone.runSync();
+  expect(await getSyncBacklog(phone.archive.db)).toMatchObject({
+    unsupportedCount: 0,
+    invalidCount: 1,
   });
 });

@@ -1,54 +1,79 @@
-/** Traces every title that a simulation typed, on an item or on a Board. */
+/** Traces every edit that a simulation made, without the engine's ordering. */
 
 import assert from 'node:assert';
 
-import {editConflicts} from '@/services/database/schema/sync';
+import isEqual from 'lodash/isEqual';
+import maxBy from 'lodash/maxBy';
 
 import {listAllRecords} from './testItems';
 
-/** A tombstone must erase its record's content from each device it reaches. */
-function isErasedByTombstone({tombstones}, edit) {
-  return tombstones.some(
-    ({device, next, editCount}) =>
-      device === edit.device &&
-      next.id === edit.next.id &&
-      editCount > edit.editCount,
-  );
+export const KEYWORDS = ['arch', 'vault'];
+
+/** In Recently deleted, and not on its way back. */
+const isDiscarded = record =>
+  record.deletedAt !== null && !record.isRestorePending;
+
+function listFieldReaders({itemIds}) {
+  return [
+    ...['title', 'rating', 'look'].map(name => [name, record => record[name]]),
+    ...KEYWORDS.map(keyword => [
+      keyword,
+      record => record.tags?.some(({value}) => value === keyword),
+    ]),
+    ...itemIds.map(id => [
+      `plate ${id}`,
+      record => record.itemIds?.includes(id),
+    ]),
+    ['trash state', isDiscarded],
+  ];
 }
 
-/** Two edits with one device id and one stamp are the same edit to `basedOn`. */
-function hasIdenticalStamp({edits}, edit) {
-  return edits.some(
-    ({device, deviceId, next}) =>
-      device !== edit.device &&
-      deviceId === edit.deviceId &&
-      next.id === edit.next.id &&
-      next.updatedAt === edit.next.updatedAt,
+/** Several edits can share the latest time. */
+function assertLatestEditWon(record, edits, name, readField) {
+  const fieldEdits = edits.filter(
+    ({previous, next}) => !isEqual(readField(previous), readField(next)),
+  );
+  if (fieldEdits.length === 0) return;
+  const {updatedAt} = maxBy(fieldEdits, 'next.updatedAt').next;
+  assert(
+    fieldEdits.some(
+      ({next}) =>
+        next.updatedAt === updatedAt && readField(next) === readField(record),
+    ),
+    `The latest ${name} of ${record.id} lost`,
   );
 }
 
 /** Each typed title is current, was seen and replaced, or can be brought back. */
-export async function assertNoTitleLost(simulation) {
-  const titleEdits = simulation.edits.filter(
-    ({previous, next}) => previous && previous.title !== next.title,
-  );
-  const records = await listAllRecords(simulation.devices[0].archive);
+function assertNoTitleLost(record, edits, checkedEdits) {
+  const isRetitling = ({previous, next}) => previous.title !== next.title;
   const accountedTitles = new Set([
-    ...records.map(record => record.title),
-    ...titleEdits.map(({previous}) => previous.title),
+    record.title,
+    ...record.replaced.map(edit => edit.value),
+    ...edits.filter(isRetitling).map(({previous}) => previous.title),
   ]);
-  for (const edit of titleEdits) {
-    const {id, title} = edit.next;
-    if (accountedTitles.has(title)) continue;
-    if (isErasedByTombstone(simulation, edit)) continue;
-    if (hasIdenticalStamp(simulation, edit)) continue;
-    const conflicts = await edit.device.archive.db.select().from(editConflicts);
+  for (const {next} of checkedEdits.filter(isRetitling)) {
     assert(
-      conflicts.some(
-        ({fields, lostVersion}) =>
-          fields.includes('title') && lostVersion.title === title,
-      ),
-      `The title ${title} of ${id} was lost`,
+      accountedTitles.has(next.title),
+      `The title ${next.title} of ${record.id} was lost`,
     );
+  }
+}
+
+export async function assertNoEditLost(simulation) {
+  for (const record of await listAllRecords(simulation.devices[0].archive)) {
+    const edits = simulation.edits.filter(
+      ({previous}) => previous?.id === record.id,
+    );
+    // A purge erases the edits that it had seen, and no others.
+    const unpurgedEdits = edits.filter(
+      ({editorId, next}) =>
+        !(record.purgedVector?.[editorId] >= Date.parse(next.updatedAt)),
+    );
+    assertNoTitleLost(record, edits, unpurgedEdits);
+    if (record.purgedVector) continue;
+    for (const [name, readField] of listFieldReaders(simulation)) {
+      assertLatestEditWon(record, edits, name, readField);
+    }
   }
 }

@@ -43,11 +43,7 @@ export function createMemoryConnection() {
   });
 
   return {
-    async execute(script) {
-      // An injected fault can fail BEGIN, which leaves nothing to roll back.
-      if (script !== 'ROLLBACK' || database.inTransaction)
-        database.exec(script);
-    },
+    execute: async script => database.exec(script),
     query: async (source, parameters) =>
       prepareStatement(source).all(parameters).map(Object.values),
     async close() {

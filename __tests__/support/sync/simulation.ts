@@ -7,7 +7,7 @@ import {subscribeToChanges} from '@/services/archive/archive';
 import {createBoard} from '@/services/boards/boardRecords';
 import {setLocalValue} from '@/services/database/localValues';
 
-import {assertNoTitleLost} from './lostEditChecks';
+import {assertNoEditLost} from './lostEditChecks';
 import {createSimulatedCloud} from './simulatedCloud';
 import {assertConverged} from './simulationChecks';
 import {captureItem, runRandomStep} from './simulationSteps';
@@ -29,9 +29,8 @@ function logChanges(simulation, device, changes, origin) {
       ...change,
       origin,
       device,
-      deviceId: device.archive.deviceId,
+      editorId: device.archive.editorId,
       localUris: new Set(device.localFiles.keys()),
-      editCount: simulation.edits.length,
     };
     if (change.next.deleted) simulation.tombstones.push(entry);
     else if (origin === 'user') simulation.edits.push(entry);
@@ -103,7 +102,7 @@ async function runScenario(simulation) {
     await runRandomStep(simulation);
 
   await syncUntilConverged(simulation);
-  await assertNoTitleLost(simulation);
+  await assertNoEditLost(simulation);
   for (let index = 0; index < IDLE_SYNC_COUNT; index += 1) {
     assert.deepEqual(
       await runReliableSync(simulation, devices[index % DEVICE_COUNT]),

@@ -2,8 +2,8 @@
 
 import assert from 'node:assert';
 
-import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
 
 import {
   getMediaUri,
@@ -15,45 +15,25 @@ import {getMediaPath} from '@/services/sync/storePaths';
 
 import {listAllRecords} from './testItems';
 
-/** In Recently deleted, and not on its way back. */
-const isDiscarded = item => item.deletedAt !== null && !item.isRestorePending;
-
-/** Several edits can share the latest stamp. */
-function listLatestEdits({edits}, itemId) {
-  const itemEdits = edits.filter(({next}) => next.id === itemId);
-  const {updatedAt} = maxBy(itemEdits, ({next}) => next.updatedAt).next;
-  return itemEdits.filter(({next}) => next.updatedAt === updatedAt);
-}
-
-/** Whether a user chose Delete now for an item that included `edit`. */
-function isPurgedByUser({tombstones}, edit) {
-  return tombstones.some(
-    ({origin, next}) =>
-      origin === 'user' &&
-      next.id === edit.next.id &&
-      isEqual(next.basedOn, edit.next.basedOn),
+/** The latest edits that moved the item into the trash or out of it. */
+function listLatestMoves({edits}, itemId) {
+  const moves = edits.filter(
+    ({previous, next}) =>
+      previous?.id === itemId &&
+      (previous.deletedAt !== next.deletedAt ||
+        previous.isRestorePending !== next.isRestorePending),
   );
-}
-
-function assertLatestEditWon(simulation, item) {
-  const isResultOf = edit =>
-    item.deleted
-      ? isDiscarded(edit.next) || isPurgedByUser(simulation, edit)
-      : item.title === edit.next.title &&
-        item.look === edit.next.look &&
-        isDiscarded(item) === isDiscarded(edit.next);
-  assert(
-    listLatestEdits(simulation, item.id).some(isResultOf),
-    `The latest edit of ${item.id} lost`,
-  );
+  const {updatedAt} = maxBy(moves, 'next.updatedAt').next;
+  return moves.filter(({next}) => next.updatedAt === updatedAt);
 }
 
 /** Only a purge destroys an original, and its item is then never restored. */
 function assertStaysDeleted(simulation, item, originalUri) {
   assert(
     simulation.tombstones.some(({next}) => next.id === item.id) &&
-      listLatestEdits(simulation, item.id).some(
-        ({localUris}) => !localUris.has(originalUri),
+      listLatestMoves(simulation, item.id).some(
+        ({next, localUris}) =>
+          next.deletedAt !== null || !localUris.has(originalUri),
       ),
     `The original of ${item.id} was lost`,
   );
@@ -92,22 +72,26 @@ function assertNoRemains({cloud, devices}, tombstone) {
   assert.deepEqual(remains, []);
 }
 
+/** An item of a project is in the one shown under its name, unless a user took it out. */
 function assertProjectsMerged(records) {
-  const names = records
-    .filter(record => record.record === 'project' && !record.deleted)
-    .map(({name}) => name);
-  assert.equal(
-    new Set(names).size,
-    names.length,
-    `Duplicate names in ${names}`,
+  const activeRecords = records.filter(record => record.deletedAt === null);
+  const projects = sortBy(
+    activeRecords.filter(({record}) => record === 'project'),
+    'createdAt',
+    'id',
   );
-  const mergedIds = records
-    .filter(record => record.mergedIntoId)
-    .map(({id}) => id);
-  assert.deepEqual(
-    records.filter(record => mergedIds.includes(record.projectId)),
-    [],
-  );
+  for (const {id, name} of projects) {
+    const shownId = projects.findLast(project => project.name === name).id;
+    for (const item of activeRecords.filter(({projectIds}) =>
+      projectIds?.includes(id),
+    )) {
+      assert(
+        item.projectIds.includes(shownId) ||
+          item.stamps[`projectIds/${shownId}`]?.editor,
+        `${item.id} is missing from project ${name}`,
+      );
+    }
+  }
 }
 
 export async function assertConverged(simulation) {
@@ -126,7 +110,6 @@ export async function assertConverged(simulation) {
   assertProjectsMerged(records);
   for (const itemId of simulation.itemIds) {
     const item = records.find(({id}) => id === itemId);
-    assertLatestEditWon(simulation, item);
     if (item.deleted) assertNoRemains(simulation, item);
     else assertMediaKept(simulation, item);
   }

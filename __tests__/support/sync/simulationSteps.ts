@@ -8,7 +8,6 @@ import xor from 'lodash/xor';
 import {
   getItem,
   getItems,
-  isActiveItem,
   purgeItems,
   trashItems,
   updateItems,
@@ -21,9 +20,12 @@ import {
 } from '@/services/archive/projects';
 import {listTrashedIds, untrashItems} from '@/services/archive/trash';
 import {listBoards, updateBoard} from '@/services/boards/boardRecords';
-import {getConflict, restoreConflict} from '@/services/sync/conflicts';
+import {toggleTag} from '@/services/records/filing';
+import {isActiveRecord} from '@/services/records/records';
 import {requestUntrash} from '@/services/sync/pendingUntrash';
 
+import {resolveAnyConflict} from './conflicts';
+import {KEYWORDS} from './lostEditChecks';
 import {DAY_MS} from './syncDevice';
 import {addDevelopedItem, applyLook, listAbsentMedia} from './testItems';
 import {crashDuringSync, runUnreliableSync} from './unreliableSync';
@@ -48,22 +50,29 @@ async function editProjects({random}, {archive}, itemId) {
   if (projects.length === 0) return createProject(archive, freeName);
   const {id} = random.pickOne(projects);
   if (random.nextBoolean())
-    return updateItems(archive, [itemId], {projectId: id});
+    return updateItems(archive, [itemId], item => ({
+      projectIds: xor(item.projectIds, [id]),
+    }));
   if (!freeName || random.nextBoolean(0.2)) return deleteProject(archive, id);
   return random.nextBoolean()
     ? renameProject(archive, id, freeName)
     : createProject(archive, freeName);
 }
 
-async function restoreLostEdit(_simulation, {archive}, itemId) {
-  const conflict = await getConflict(archive, itemId);
-  if (conflict) await restoreConflict(archive, conflict);
+function rateOrTagItem({random}, {archive}, itemId) {
+  const tag = {facet: 'keyword', value: random.pickOne(KEYWORDS)};
+  return updateItems(archive, [itemId], item =>
+    random.nextBoolean()
+      ? {rating: random.nextInteger(0, 5)}
+      : {tags: toggleTag(item.tags, tag)},
+  );
 }
 
 async function editBoard(simulation, device, itemId) {
   const {random} = simulation;
   const [{id}] = await listBoards(device.archive);
-  if (random.nextBoolean(0.2)) return restoreLostEdit(simulation, device, id);
+  if (random.nextBoolean(0.2))
+    return resolveAnyConflict(device, 'board', id, 'replaced');
   return updateBoard(device.archive, id, board =>
     random.nextBoolean()
       ? {title: random.nextUuid()}
@@ -74,7 +83,7 @@ async function editBoard(simulation, device, itemId) {
 async function restoreAll(_simulation, {archive}) {
   const ids = await listTrashedIds(archive);
   await requestUntrash(archive, ids);
-  for (const item of (await getItems(archive, ids)).filter(isActiveItem)) {
+  for (const item of (await getItems(archive, ids)).filter(isActiveRecord)) {
     assert(
       !(await listAbsentMedia(archive, item)).includes('originals'),
       `${item.id} is shown as restored without its original`,
@@ -122,7 +131,8 @@ const WEIGHTED_STEPS = [
   [2, restoreDuringPurge],
   [3, restoreAll],
   [3, ({itemIds}, {archive}) => purgeItems(archive, itemIds)],
-  [3, restoreLostEdit],
+  [3, (_, device, id) => resolveAnyConflict(device, 'item', id, 'replaced')],
+  [8, rateOrTagItem],
   [12, editProjects],
   [6, editBoard],
   [2, ({clock}) => (clock.nowMs += 31 * DAY_MS)],

@@ -4,17 +4,18 @@ import {and, eq, isNull} from 'drizzle-orm';
 import sortBy from 'lodash/sortBy';
 
 import type {Archive} from '@/services/archive/archive';
-import {createBlankItem, getItem, updateItems} from '@/services/archive/items';
+import {getItem, updateItems} from '@/services/archive/items';
 import {insertRecord} from '@/services/archive/recordEdits';
-import {findRecords, RECORD_TYPES} from '@/services/database/recordRows';
+import {findRecords} from '@/services/database/recordRows';
 import {items} from '@/services/database/schema/records';
 import {removeUnreferencedMedia} from '@/services/media/mediaCleanup';
+import {getMediaUri, listMediaFiles} from '@/services/media/mediaFiles';
 import {
-  getMediaUri,
-  listMediaFiles,
-  NAME_HASH_LENGTH,
-} from '@/services/media/mediaFiles';
-import type {Item} from '@/services/records/records';
+  RECORD_TYPES,
+  createBlankRecord,
+  type Item,
+} from '@/services/records/records';
+import {NAME_HASH_LENGTH} from '@/services/records/recordText';
 
 import {computeSha256} from './memoryStorage';
 
@@ -46,7 +47,7 @@ export async function addDevelopedItem(
 ) {
   const id = fields.id ?? archive.createId();
   return insertRecord(archive, {
-    ...createBlankItem(id),
+    ...createBlankRecord('item', id),
     ...(await writeItemMedia(archive, id)),
     ...fields,
   });

@@ -1,8 +1,8 @@
 import CollectionScreen from '@/components/browse/CollectionScreen';
 import MissingCollection from '@/components/browse/MissingCollection';
 import IconButton from '@/components/common/IconButton';
+import ConflictNotice from '@/components/conflicts/ConflictNotice';
 import ProjectEditSteps from '@/components/project/ProjectEditSteps';
-import ConflictNotice from '@/components/sync/ConflictNotice';
 import {useProjectScreen} from '@/hooks/browse/useProjectScreen';
 
 export default function ProjectRoute() {
@@ -18,7 +18,8 @@ export default function ProjectRoute() {
         emptyMessage="Choose this project in the camera, or select references and tap Project."
         notice={
           <ConflictNotice
-            recordId={project.id}
+            type="project"
+            id={project.id}
             className="max-w-[560px] px-5 pb-3"
           />
         }

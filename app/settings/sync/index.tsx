@@ -1,4 +1,5 @@
 import ScrollScreen from '@/components/common/ScrollScreen';
+import ConflictsRow from '@/components/conflicts/ConflictsRow';
 import SyncOptions from '@/components/sync/SyncOptions';
 import SyncSetup from '@/components/sync/SyncSetup';
 import {useSyncStore} from '@/store/syncStore';
@@ -8,6 +9,7 @@ export default function SyncScreen() {
 
   return (
     <ScrollScreen title="Sync">
+      <ConflictsRow />
       {settings?.location === null && <SyncSetup />}
       {settings?.location && (
         <SyncOptions

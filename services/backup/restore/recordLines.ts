@@ -1,15 +1,14 @@
 /** Reads archive.jsonl a chunk at a time. */
 
-import get from 'lodash/get';
 import {z} from 'zod';
 
 import type {FileStore} from '@/services/capabilities/storage';
 import {RECORDS_FILE_NAME} from '@/services/export/archiveLayout';
+import type {ArchiveRecord} from '@/services/records/records';
 import {
-  parseRecord,
-  RECORD_VERSION,
-  type ArchiveRecord,
-} from '@/services/records/records';
+  NewerFormatError,
+  upgradeRecord,
+} from '@/services/records/upgradeRecord';
 import {UserFacingError} from '@/utils/errors';
 
 const CHUNK_BYTES = 64 * 1024;
@@ -41,26 +40,20 @@ function describeFault(value: unknown, cause: unknown) {
     : 'is damaged: it is not one whole JSON record';
 }
 
-function assertKnownVersion(value: unknown) {
-  const version: unknown = get(value, 'version');
-  if (typeof version === 'number' && version > RECORD_VERSION) {
-    throw new UserFacingError(
-      'This archive comes from a newer version of Spolia. Update the app, then try again.',
-    );
-  }
-}
-
 function parseLine(line: string, lineNumber: number): ArchiveRecord {
   let value: unknown;
   let record: ArchiveRecord;
   try {
     value = JSON.parse(line);
-    record = parseRecord(value);
+    record = upgradeRecord(value);
   } catch (cause) {
-    assertKnownVersion(value);
+    if (cause instanceof NewerFormatError) {
+      throw new UserFacingError(
+        'This archive comes from a newer version of Spolia. Update the app, then try again.',
+      );
+    }
     throw createLineError(lineNumber, describeFault(value, cause));
   }
-  assertKnownVersion(record);
   if (record.record === 'item' && !record.deleted && record.fileName === '') {
     throw createLineError(lineNumber, 'is damaged: it names no file');
   }

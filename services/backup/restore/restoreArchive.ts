@@ -1,4 +1,5 @@
 import type {Archive} from '@/services/archive/archive';
+import {mergeSameNamedProjects} from '@/services/archive/projectMerge';
 import {RECORDS_FILE_NAME} from '@/services/export/archiveLayout';
 import {
   describeSkippedItem,
@@ -84,6 +85,7 @@ function restoreArchive(
       summary.restoredCount += countItems(changes.map(({next}) => next));
       summary.changeCount += changes.length;
     });
+    await mergeSameNamedProjects(archive);
     return summary;
   });
 }

@@ -10,17 +10,18 @@ import {removeUnreferencedMedia} from '@/services/media/mediaCleanup';
 import {
   getMediaPath,
   getMediaUri,
+  getUndevelopedNames,
   listMediaFiles,
   type MediaFile,
 } from '@/services/media/mediaFiles';
 import {verifyMediaFile} from '@/services/media/mediaIntegrity';
+import {mergeVersions} from '@/services/merge/mergeVersions';
 import {
   filterChanges,
   type ArchiveRecord,
   type Item,
   type RecordChange,
 } from '@/services/records/records';
-import {compareVersions} from '@/services/records/recordText';
 import {throwIfCancelled} from '@/utils/cancellation';
 import {joinUri} from '@/utils/uri';
 
@@ -58,31 +59,25 @@ function createStage(
   };
 }
 
-/** The item as it was before developing, which makes its other files again. */
-function toUndevelopedItem(item: Item): Item {
-  const fileName = item.originalName ?? item.fileName;
-  return {...item, fileName, originalName: null, thumbName: null};
-}
-
 /** The version to merge, or null if the original is missing or damaged. */
 async function stageItem(
   stage: ReturnType<typeof createStage>,
   item: Item,
   storedItem: Item | undefined,
 ): Promise<Item | null> {
-  const isNewer = !storedItem || compareVersions(item, storedItem) > 0;
+  const merged = storedItem ? mergeVersions(storedItem, item) : item;
+  if (merged.deleted) return item;
   // An older version can still supply a file that this device has lost.
-  const mediaFiles = isNewer
-    ? listMediaFiles(item)
-    : intersectionBy(
-        listMediaFiles(item),
-        listMediaFiles(storedItem),
-        getMediaPath,
-      );
+  const mediaFiles = intersectionBy(
+    listMediaFiles(item),
+    listMediaFiles(merged),
+    getMediaPath,
+  );
   for (const file of mediaFiles) {
     if (await stage.addFile(file, item)) continue;
     if (file.directory === 'originals') return null;
-    if (isNewer) return toUndevelopedItem(item);
+    if (merged.thumbName !== storedItem?.thumbName)
+      return {...item, ...getUndevelopedNames(item)};
   }
   return item;
 }

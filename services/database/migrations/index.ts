@@ -6,9 +6,10 @@ import records from './001-records';
 import browse from './002-browse';
 import places from './003-places';
 import sync from './004-sync';
+import format2 from './005-format-2';
 
 /** Append only: `user_version` counts how many of these a database has run. */
-const MIGRATIONS = [records, browse, places, sync];
+const MIGRATIONS = [records, browse, places, sync, format2];
 
 export async function migrateDatabase(
   connection: SqlConnection,

@@ -2,31 +2,25 @@
 
 import {integer, real, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 
-import type {
-  Board,
-  Edits,
-  Item,
-  RecordType,
-  Tag,
-} from '@/services/records/records';
+import type {Item, RecordType} from '@/services/records/records';
 
 const createFlagColumn = () => integer({mode: 'boolean'}).notNull();
 const createJsonColumn = <Value>() => text({mode: 'json'}).$type<Value>();
 
-const createHeaderColumns = () => ({
+const createCommonColumns = () => ({
   id: text().primaryKey(),
-  version: integer().notNull(),
-  updatedAt: text().notNull(),
-  basedOn: createJsonColumn<Record<string, string>>().notNull(),
   deleted: createFlagColumn(),
-  /** Fields written by a newer release, kept for the round trip. */
-  unknownFields: createJsonColumn<Record<string, unknown>>(),
+  /** Also set in a tombstone. */
+  deletedAt: text(),
+  /** The switch of each listed replaced edit, or '' where it has none. */
+  replacedSwitches: createJsonColumn<string[]>(),
+  /** A field needs a column only if SQL reads it. The rest are here. */
+  otherFields: createJsonColumn<object>().notNull(),
 });
 
 export const items = sqliteTable('items', {
-  ...createHeaderColumns(),
+  ...createCommonColumns(),
   kind: text().$type<Item['kind']>().notNull(),
-  source: text().$type<Item['source']>().notNull(),
   fileName: text().notNull(),
   originalName: text(),
   thumbName: text(),
@@ -34,12 +28,11 @@ export const items = sqliteTable('items', {
   importedName: text(),
   importedPlaces: createJsonColumn<Item['importedPlaces']>(),
   capturedAt: text().notNull(),
+  isDateEstimated: createFlagColumn(),
   importedAt: text().notNull(),
   width: integer().notNull(),
   height: integer().notNull(),
   durationSec: real(),
-  look: text(),
-  edits: createJsonColumn<Edits>(),
   lat: real(),
   lng: real(),
   placeName: text(),
@@ -48,51 +41,33 @@ export const items = sqliteTable('items', {
   category: text(),
   value: text(),
   room: text(),
-  tags: createJsonColumn<Tag[]>().notNull(),
   rating: integer().notNull(),
   favourite: createFlagColumn(),
   title: text(),
   author: text(),
   year: integer(),
-  note: text(),
-  recognisedText: text(),
   labelForId: text(),
-  projectId: text(),
-  deletedAt: text(),
 });
 
 export const projects = sqliteTable('projects', {
-  ...createHeaderColumns(),
+  ...createCommonColumns(),
   name: text().notNull(),
-  createdAt: text().notNull(),
   coverItemId: text(),
 });
 
 export const boards = sqliteTable('boards', {
-  ...createHeaderColumns(),
-  format: text().$type<Board['format']>().notNull(),
-  title: text().notNull(),
+  ...createCommonColumns(),
   itemIds: createJsonColumn<string[]>().notNull(),
-  showCaptions: createFlagColumn(),
-  showPlaces: createFlagColumn(),
-  showMark: createFlagColumn(),
-  showNotes: createFlagColumn(),
-  landscape: createFlagColumn(),
-  cropToFill: createFlagColumn(),
-  createdAt: text().notNull(),
 });
 
-export const settings = sqliteTable('settings', {
-  ...createHeaderColumns(),
-  enabledFields: createJsonColumn<string[]>().notNull(),
-});
-
-/** Records whose current version has not been published to the sync store. */
-export const changeQueue = sqliteTable('changeQueue', {
-  recordType: text().$type<RecordType>().notNull(),
-  recordId: text().notNull(),
-  updatedAt: text().notNull(),
-});
+export const RECORD_TABLES = {
+  settings: sqliteTable('settings', createCommonColumns()),
+  project: projects,
+  item: items,
+  board: boards,
+  savedSearch: sqliteTable('savedSearches', createCommonColumns()),
+  unknown: sqliteTable('unknownRecords', createCommonColumns()),
+} satisfies Record<RecordType, unknown>;
 
 /** When this device first saw each item in Recently deleted. */
 export const trashEntries = sqliteTable('trashEntries', {

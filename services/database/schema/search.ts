@@ -12,7 +12,7 @@ export const itemIndex = sqliteTable('itemIndex', {
   itemId: text().notNull(),
   initialBits: integer().notNull(),
   prefixBits: integer().notNull(),
-  projectId: text(),
+  projectIds: text({mode: 'json'}).$type<string[]>(),
   searchText: text().notNull(),
   type: text(),
   category: text(),
@@ -33,6 +33,11 @@ export const itemTags = sqliteTable('itemTags', {
   itemId: text().notNull(),
   facet: text().notNull(),
   value: text().notNull(),
+});
+
+export const itemProjects = sqliteTable('itemProjects', {
+  itemId: text().notNull(),
+  projectId: text().notNull(),
 });
 
 /** Separate from the items' search text, so a rename rewrites one row. */

@@ -1,53 +1,26 @@
-/** This device's bookkeeping for merging and for the sync store. */
+/** This device's bookkeeping for the sync store. */
 
-import {integer, real, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import {integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 
 import type {MediaDirectory} from '@/services/media/mediaFiles';
-import type {EditableField} from '@/services/merge/editableFields';
-import type {ArchiveRecord} from '@/services/records/records';
+import type {RecordType} from '@/services/records/records';
 
-/** One row for each edit that the user made on this device. */
-export const localEdits = sqliteTable('localEdits', {
-  recordId: text().notNull(),
-  editedAt: text().notNull(),
-  deviceId: text().notNull(),
-  /** The fields that the edit changed and no merge has overwritten since. */
-  fields: text({mode: 'json'}).$type<EditableField[]>().notNull(),
-});
-
-/** Local edits that lost to a version which had not seen them. */
-export const editConflicts = sqliteTable('editConflicts', {
+/** Records whose current version has not been published to the sync store. */
+export const changeQueue = sqliteTable('changeQueue', {
+  /** A record that changes again gets a new one. */
   id: integer().primaryKey(),
+  recordType: text().$type<RecordType>().notNull(),
   recordId: text().notNull(),
-  fields: text({mode: 'json'}).$type<EditableField[]>().notNull(),
-  lostVersion: text({mode: 'json'}).$type<ArchiveRecord>().notNull(),
-});
-
-/** Coordinates that a merge has dropped, until they are written again. */
-export const lostCoordinates = sqliteTable('lostCoordinates', {
-  itemId: text().primaryKey(),
-  lat: real(),
-  lng: real(),
-});
-
-/** Items whose tombstone was beaten. The purge may have taken their original. */
-export const revivedItems = sqliteTable('revivedItems', {
-  itemId: text().primaryKey(),
-});
-
-/** Items that this device moved in a project merge, so it can be reversed. */
-export const projectMoves = sqliteTable('projectMoves', {
-  itemId: text().primaryKey(),
-  sourceId: text().notNull(),
-  targetId: text().notNull(),
 });
 
 /**
  * - `verified`: written here, or read and merged.
- * - `superseded`: not merged, because this version or a later one is known.
- * - `unsupported`: intact, in a format that this release cannot read.
+ * - `superseded`: not merged, because this version or a later tombstone is known.
+ * - `unsupported`: intact, in a newer format.
+ * - `invalid`: it has the hash in its name, but is no valid record.
  */
-export type SyncFileState = 'verified' | 'superseded' | 'unsupported';
+export type SyncFileState =
+  'verified' | 'superseded' | 'unsupported' | 'invalid';
 
 /** The store's record files that need no further reading. */
 export const syncFiles = sqliteTable('syncFiles', {

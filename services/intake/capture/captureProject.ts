@@ -9,13 +9,13 @@ import {
 } from '@/services/archive/projects';
 import type {Database} from '@/services/database/database';
 import {getRecords} from '@/services/database/recordRows';
-import {getSettings} from '@/services/database/settingsRecord';
-import type {Project} from '@/services/records/records';
+import {listEnabledFields} from '@/services/database/settingsRecord';
+import {isActiveRecord, type Project} from '@/services/records/records';
 import {UserFacingError} from '@/utils/errors';
 import {foldText} from '@/utils/foldText';
 
 async function isProjectFieldEnabled(db: Database) {
-  return (await getSettings(db)).enabledFields.includes('project');
+  return (await listEnabledFields(db)).includes('project');
 }
 
 /** Null if that project has been deleted or projects are switched off. */
@@ -25,7 +25,7 @@ export async function getCaptureProject(
 ): Promise<Project | null> {
   if (projectId === null || !(await isProjectFieldEnabled(db))) return null;
   const [project] = await getRecords(db, 'project', [projectId]);
-  return project && !project.deleted ? project : null;
+  return project && isActiveRecord(project) ? project : null;
 }
 
 /**

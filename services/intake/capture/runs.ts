@@ -1,6 +1,7 @@
 /** A run is a series of shots of one subject, all filed alike. */
 
 import pick from 'lodash/pick';
+import union from 'lodash/union';
 
 import type {Archive} from '@/services/archive/archive';
 import {updateItems} from '@/services/archive/items';
@@ -30,7 +31,7 @@ export function formatRepeatedFiling(item: Item): string {
   return listFilingLabels({...item, room: null}).join(' · ');
 }
 
-/** "Same as last". The shot keeps its own project if `lastItem` has none. */
+/** "Same as last". The shot also keeps its own projects. */
 export async function fileLikeItem(
   archive: Archive,
   itemId: string,
@@ -38,7 +39,7 @@ export async function fileLikeItem(
 ): Promise<void> {
   await updateItems(archive, [itemId], current => ({
     ...pickRepeatedFields(lastItem),
-    projectId: lastItem.projectId ?? current.projectId,
+    projectIds: union(lastItem.projectIds, current.projectIds),
   }));
 }
 

@@ -3,16 +3,17 @@ import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 
 import type {Archive} from '@/services/archive/archive';
-import {
-  createBlankItem,
-  getItems,
-  isActiveItem,
-  updateItems,
-} from '@/services/archive/items';
+import {getItems, updateItems} from '@/services/archive/items';
 import {items} from '@/services/database/schema/records';
-import type {Item} from '@/services/records/records';
+import {
+  isActiveRecord,
+  createBlankRecord,
+  type Item,
+} from '@/services/records/records';
 
 import {REASONS, type ImportOutcome} from './outcomes';
+
+const IMPORTED_ID_LENGTH = 32;
 
 const DESCRIPTIVE_FIELDS: (keyof Item)[] = [
   'importedName',
@@ -32,14 +33,20 @@ const DESCRIPTIVE_FIELDS: (keyof Item)[] = [
 function hasNoMetadata(item: Item): boolean {
   return isEqual(
     pick(item, DESCRIPTIVE_FIELDS),
-    pick(createBlankItem(item.id), DESCRIPTIVE_FIELDS),
+    pick(createBlankRecord('item', item.id), DESCRIPTIVE_FIELDS),
   );
+}
+
+/** One file has one id, so importing it on two devices makes one record. */
+export function toImportedId(contentHash: string): string {
+  return contentHash.slice(0, IMPORTED_ID_LENGTH);
 }
 
 /** Selects ids first, because most files match nothing. */
 async function findItemsByHash(archive: Archive, contentHash: string) {
   const rows = await archive.db.values<[string]>(
-    sql`SELECT id FROM ${items} WHERE ${items.contentHash} = ${contentHash}`,
+    sql`SELECT id FROM ${items}
+      WHERE contentHash = ${contentHash} OR id = ${toImportedId(contentHash)}`,
   );
   const ids = rows.flat();
   return ids.length > 0 ? getItems(archive, ids) : [];
@@ -52,14 +59,15 @@ export async function resolveDuplicate(
   fields: Partial<Item>,
 ): Promise<Omit<ImportOutcome, 'name'> | null> {
   const matches = await findItemsByHash(archive, contentHash);
-  const item = matches.find(isActiveItem) ?? matches[0];
+  const item = matches.find(isActiveRecord) ?? matches[0];
   if (!item) return null;
 
   // A crash inside `addItem` leaves an original that is recovered with no metadata.
   if (hasNoMetadata(item)) {
     await updateItems(archive, [item.id], pick(fields, DESCRIPTIVE_FIELDS));
   }
-  if (isActiveItem(item)) return {status: 'skipped', reason: REASONS.duplicate};
+  if (isActiveRecord(item))
+    return {status: 'skipped', reason: REASONS.duplicate};
   await updateItems(archive, [item.id], {deletedAt: null});
   return {status: 'restored', reason: REASONS.restored, itemId: item.id};
 }

@@ -4,11 +4,12 @@ import type {MediaCapabilities} from '@/services/capabilities/media';
 import {FORMATS} from '@/services/metadata/formats';
 import {enqueueDecode} from '@/services/pictures/decodeQueue';
 import {renderThumbnail} from '@/services/pictures/thumbnail';
-import {parseRecord, type Item} from '@/services/records/records';
+import {assertValidRecord, type Item} from '@/services/records/records';
 import type {Services} from '@/services/services';
 import {UserFacingError} from '@/utils/errors';
 
 import {createPendingItem, type PendingItem} from '../addItem';
+import {toImportedId} from './duplicates';
 import type {InspectedFile} from './inspectFile';
 import type {StagingArea} from './stagingArea';
 
@@ -55,6 +56,7 @@ export async function prepareItem(
     {
       ...fields,
       ...position,
+      id: toImportedId(contentHash),
       kind,
       contentHash,
       capturedAt,
@@ -64,6 +66,6 @@ export async function prepareItem(
     },
   );
   // An invalid record fails here, alone, and not in the commit of its batch.
-  parseRecord(pendingItem.item);
+  assertValidRecord(pendingItem.item);
   return {...pendingItem, thumbnailUri};
 }

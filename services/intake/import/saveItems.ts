@@ -4,7 +4,10 @@ import pLimit from 'p-limit';
 import type {Archive} from '@/services/archive/archive';
 import {isOneOf} from '@/services/database/bulkSql';
 import {items} from '@/services/database/schema/records';
-import {removeUnreferencedMedia} from '@/services/media/mediaCleanup';
+import {
+  removeScheduledMedia,
+  removeUnreferencedMedia,
+} from '@/services/media/mediaCleanup';
 import {listMediaFiles, storeDerivedFile} from '@/services/media/mediaFiles';
 
 import {addItems} from '../addItem';
@@ -29,6 +32,8 @@ async function filterNewContent({db}: Archive, preparedItems: PreparedItem[]) {
 /** Adds all of `newItems`, or leaves none of their files in the archive. */
 async function addWithThumbnails(archive: Archive, newItems: PreparedItem[]) {
   const {files} = archive;
+  // A purge of the same content must not remove the files added below.
+  await removeScheduledMedia(archive);
   try {
     for (const {item, thumbnailUri: uri} of newItems) {
       item.thumbName = await storeDerivedFile(

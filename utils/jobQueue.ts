@@ -1,11 +1,7 @@
-/** One sync at a time for each archive, in the foreground or the background. */
-
-import memoize from 'lodash/memoize';
 import pLimit from 'p-limit';
 
-import type {Archive} from '@/services/archive/archive';
-
-function createSyncLock() {
+/** Runs cancellable jobs one at a time, in order. */
+export function createJobQueue() {
   const enqueue = pLimit(1);
   let controller = new AbortController();
 
@@ -21,6 +17,3 @@ function createSyncLock() {
     },
   };
 }
-
-/** The archive is the cache key, so its callers all get the same lock. */
-export const getSyncLock = memoize((_archive: Archive) => createSyncLock());

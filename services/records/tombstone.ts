@@ -1,0 +1,25 @@
+import {TRASH_GROUP} from './field';
+import {createBlankRecord, type ArchiveRecord} from './records';
+import {mergeVectors} from './versionVectors';
+
+/**
+ * `record` deleted for good. It keeps no content, only which edits were deleted
+ * and a move to the trash: an edit that it had not seen is merged onto that.
+ */
+export function createTombstone<Value extends ArchiveRecord>(
+  record: Value,
+): Value {
+  const purgedVector = mergeVectors(record.versionVector, record.purgedVector);
+  const at = Math.max(0, ...Object.values(purgedVector));
+  const updatedAt = new Date(at).toISOString();
+  const blank = createBlankRecord(record.record, record.id) as Value;
+  return {
+    ...blank,
+    ...(record.unknownType && {unknownType: record.unknownType}),
+    updatedAt,
+    deletedAt: updatedAt,
+    stamps: {...blank.stamps, [TRASH_GROUP]: {rank: 'user', at}},
+    purgedVector,
+    deleted: true,
+  };
+}

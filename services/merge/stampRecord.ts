@@ -79,11 +79,22 @@ function createFirstHeader(
   };
 }
 
+/** A purge erased the editor's earlier edits, so later ones must not claim them. */
+function getUnpurgedEditor(
+  previous: RecordHeader | null,
+  editor: string,
+): string {
+  return previous?.purgedVector?.[editor] === undefined
+    ? editor
+    : getUnpurgedEditor(previous, `${editor}+`);
+}
+
 /** Null when `next` changes no register. */
 export function stampRecord<Value extends ArchiveRecord>(
   {previous, next}: RecordChange<Value>,
-  context: EditContext,
+  {editor, ...options}: EditContext,
 ): Value | null {
+  const context = {...options, editor: getUnpurgedEditor(previous, editor)};
   if (previous === null || previous.deleted) {
     return {...next, ...createFirstHeader(next.id, previous, context)};
   }

@@ -4,6 +4,9 @@ import assert from 'node:assert';
 
 import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
+import pickBy from 'lodash/pickBy';
+
+import {includesVector} from '@/services/records/versionVectors';
 
 import {listAllRecords} from './testItems';
 
@@ -67,8 +70,11 @@ export async function assertNoEditLost(simulation) {
     );
     // A purge erases the edits that it had seen, and no others.
     const unpurgedEdits = edits.filter(
-      ({editorId, next}) =>
-        !(record.purgedVector?.[editorId] >= Date.parse(next.updatedAt)),
+      ({next}) =>
+        !includesVector(
+          record.purgedVector ?? {},
+          pickBy(next.versionVector, at => at === Date.parse(next.updatedAt)),
+        ),
     );
     assertNoTitleLost(record, edits, unpurgedEdits);
     if (record.purgedVector) continue;

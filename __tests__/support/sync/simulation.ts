@@ -29,7 +29,6 @@ function logChanges(simulation, device, changes, origin) {
       ...change,
       origin,
       device,
-      editorId: device.archive.editorId,
       localUris: new Set(device.localFiles.keys()),
     };
     if (change.next.deleted) simulation.tombstones.push(entry);

@@ -14,13 +14,23 @@ const {
   SPOLIA_MAPS_KEY: mapsKey,
 } = process.env as Record<string, string | undefined>;
 
-const MAX_SHARED_IMAGE_COUNT = 100;
+const SHARED_MEDIA_TYPES = ['image/*', 'application/pdf'];
+// Up to 100 attachments, of which at least one is a picture or a PDF.
+const SHARE_ACTIVATION_RULE = `SUBQUERY(extensionItems, $extensionItem,
+  $extensionItem.attachments.@count <= 100 AND
+  SUBQUERY($extensionItem.attachments, $attachment,
+    ANY $attachment.registeredTypeIdentifiers UTI-CONFORMS-TO "public.image" OR
+    ANY $attachment.registeredTypeIdentifiers UTI-CONFORMS-TO "com.adobe.pdf"
+  ).@count >= 1
+).@count >= 1`;
 
 const cameraPermission =
   'Spolia uses the camera to photograph your references.';
 const microphonePermission = 'Spolia records sound with your videos.';
 const photosPermission =
   'Spolia copies the photos and albums you choose into your archive.';
+const savePhotosPermission =
+  'Spolia saves the references and Boards you choose to your photo library.';
 const locationPermission =
   'Spolia notes where you take a photo, so you can find it on the map.';
 const motionPermission = 'Spolia uses motion to show the camera’s level.';
@@ -107,7 +117,7 @@ const config: ExpoConfig = {
       'expo-media-library',
       {
         photosPermission,
-        savePhotosPermission: false,
+        savePhotosPermission,
         isAccessMediaLocationEnabled: true,
         preventAutomaticLimitedAccessAlert: true,
         granularPermissions: ['photo', 'video'],
@@ -127,15 +137,16 @@ const config: ExpoConfig = {
     [
       'expo-share-intent',
       {
-        iosActivationRules: {
-          NSExtensionActivationSupportsImageWithMaxCount:
-            MAX_SHARED_IMAGE_COUNT,
-        },
-        androidIntentFilters: ['image/*'],
-        androidMultiIntentFilters: ['image/*'],
+        iosActivationRules: SHARE_ACTIVATION_RULE,
+        // A hidden extension can finish before it has been presented, which
+        // freezes the sending app.
+        iosHideView: false,
+        androidIntentFilters: SHARED_MEDIA_TYPES,
+        androidMultiIntentFilters: SHARED_MEDIA_TYPES,
       },
     ],
     './plugins/withShareExtensionFixes.ts',
+    './plugins/withRecreatedActivityFlag.ts',
     './plugins/withCaptureIntent.ts',
     './plugins/withCaptureShortcuts.ts',
     './plugins/withICloudDrive.ts',

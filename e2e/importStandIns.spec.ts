@@ -1,5 +1,6 @@
 import {imagesContract, renderContent} from '@/__tests__/contracts/images';
 import {importsContract} from '@/__tests__/contracts/imports';
+import {pdfsContract} from '@/__tests__/contracts/pdfs';
 import {expectSrgbRed, readDisplayP3Heic} from '@/__tests__/support/displayP3';
 import {removeTemporaryDirectories} from '@/__tests__/support/temporaryDirectory';
 
@@ -18,6 +19,8 @@ testStandInContract('images', {
   },
 });
 
+testStandInContract('PDF', pdfsContract);
+
 testStandInContract('imports', importsContract, (device, page) => {
   let chosenPaths: string[] = [];
   page.on('filechooser', chooser =>
@@ -29,16 +32,39 @@ testStandInContract('imports', importsContract, (device, page) => {
     ...device,
     answerPicker: paths => (chosenPaths = paths),
     setLibrary: directory => (chosenPaths = [directory]),
-    async receiveShare(paths) {
+    async setClipboard(image) {
+      await page
+        .context()
+        .grantPermissions(['clipboard-read', 'clipboard-write']);
+      await page.evaluate(
+        bytes => {
+          const type = bytes ? 'image/png' : 'text/plain';
+          const blob = new Blob([bytes ?? 'text'], {type});
+          return navigator.clipboard.write([new ClipboardItem({[type]: blob})]);
+        },
+        image && new Uint8Array(image),
+      );
+    },
+    async receiveSavedFile(saveFile) {
+      const download = page.waitForEvent('download');
+      await saveFile();
+      return (await download).path();
+    },
+    async receiveShare(paths, text = '') {
       // The app's own subscriber would remove the copies before they are read.
       await page.evaluate(() => {
         const {files, subscribeToShares} = window.spolia.device;
         files.remove = async () => {};
-        window.share = new Promise(onShare => subscribeToShares({onShare}));
+        window.share = new Promise(resolve =>
+          subscribeToShares({onShare: (...args) => resolve(args)}),
+        );
       });
       chosenPaths = paths;
-      await pressButtons(page, 'Dev panel', 'Share files in');
-      return page.evaluate(() => window.share);
+      await pressButtons(page, 'Dev panel');
+      await page.getByLabel('Shared text').fill(text);
+      await pressButtons(page, 'Share files in');
+      const [files, sharedText] = await page.evaluate(() => window.share);
+      return {files, text: sharedText};
     },
   };
 });

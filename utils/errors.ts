@@ -1,3 +1,5 @@
+import get from 'lodash/get';
+
 /** An error whose message is written for users and is shown unchanged. */
 export class UserFacingError extends Error {}
 
@@ -13,8 +15,14 @@ export class NotEnoughSpaceError extends UserFacingError {
   }
 }
 
+/** True if a native module or Node rejected with `code`. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return get(error, 'code') === code;
+}
+
 /** The platforms and SQLite report a full disk only in their message text. */
 export function isDiskFullError(error: unknown): boolean {
+  if (hasErrorCode(error, 'ERR_DISK_FULL')) return true;
   return (
     error instanceof Error &&
     (DISK_FULL_PATTERN.test(error.message) || isDiskFullError(error.cause))

@@ -80,7 +80,9 @@ export const exportsContract: Contract<Subject> = {
     expect(await subject.externalFiles.pickDirectory('write')).toBeNull();
   },
 
-  async 'a written file is listed by name and size under new parents'(subject) {
+  async 'a written file is listed with its size and date under new parents'(
+    subject,
+  ) {
     const {externalFiles} = subject;
     const rootUri = await pickRootUri(subject);
     const name = '安藤 100% #1.jpg';
@@ -93,7 +95,12 @@ export const exportsContract: Contract<Subject> = {
       {name: 'a', isDirectory: true},
     ]);
     expect(await externalFiles.listDirectory(rootUri, 'a/b')).toEqual([
-      {name, isDirectory: false, size: 3},
+      {
+        name,
+        isDirectory: false,
+        size: 3,
+        modifiedAtMs: expect.closeTo(Date.now(), -5),
+      },
     ]);
   },
 

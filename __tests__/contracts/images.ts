@@ -15,17 +15,27 @@ const CORNERS = ['top left', 'top right', 'bottom left', 'bottom right'];
 /** Where the stored top-left corner is shown, for orientations 1 to 8. */
 const CORNER_INDICES = [0, 1, 3, 2, 0, 1, 3, 2];
 
+export async function writeContent({files, createId}, content: Uint8Array) {
+  const uri = joinUri(files.cacheUri, await createId());
+  await files.write(uri, new Uint8Array(content));
+  return uri;
+}
+
+export async function openResult({files}, result) {
+  const bytes = Buffer.from(await files.readBase64(result.uri), 'base64');
+  return {...result, bytes, jpeg: sharp(bytes)};
+}
+
 export async function renderContent(
   subject: Subject,
   content: Buffer,
   options = {},
 ) {
-  const {images, files, createId} = subject;
-  const uri = joinUri(files.cacheUri, await createId());
-  await files.write(uri, new Uint8Array(content));
-  const result = await images.renderJpeg(uri, {quality: 0.9, ...options});
-  const bytes = Buffer.from(await files.readBase64(result.uri), 'base64');
-  return {...result, bytes, jpeg: sharp(bytes)};
+  const uri = await writeContent(subject, content);
+  return openResult(
+    subject,
+    await subject.images.renderJpeg(uri, {quality: 0.9, ...options}),
+  );
 }
 
 async function renderMarker(subject: Subject, options = {}) {
@@ -33,7 +43,7 @@ async function renderMarker(subject: Subject, options = {}) {
 }
 
 /** The corners that are not white. */
-async function listMarkedCorners(jpeg) {
+export async function listMarkedCorners(jpeg) {
   const greenValues = await jpeg
     .resize(2, 2, {fit: 'fill', kernel: 'linear'})
     .extractChannel('green')
@@ -107,6 +117,21 @@ export const imagesContract: Contract<Subject> = {
     });
     expect(result).toMatchObject({width: 12, height: 32});
     expect(await listMarkedCorners(result.jpeg)).toEqual(CORNERS.slice(0, 2));
+  },
+
+  async 'a crop at the far edge keeps its size when it is reduced'(subject) {
+    const crop = {x: 25, y: 21, width: 39, height: 27};
+    const result = await renderMarker(subject, {crop, maxEdge: 20});
+    expect(result).toMatchObject({width: 20, height: 14});
+  },
+
+  async 'readPixels gives reduced, upright RGBA on white'(subject) {
+    const source = drawMarker().withMetadata({orientation: 6}).png();
+    const uri = await writeContent(subject, await source.toBuffer());
+    const {width, height, data} = await subject.images.readPixels(uri, 32);
+    expect([width, height, data.length]).toEqual([24, 32, 24 * 32 * 4]);
+    expect([...data.slice(0, 4)]).toEqual([255, 255, 255, 255]);
+    expect([...data.slice(23 * 4, 24 * 4)]).toEqual([255, 0, 0, 255]);
   },
 
   async 'a file that is not an image is rejected'(subject) {

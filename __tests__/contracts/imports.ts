@@ -1,30 +1,46 @@
-import {utimesSync} from 'node:fs';
+import {readFileSync, utimesSync} from 'node:fs';
 
 import {expect} from 'expect';
 
 import type {Device} from '@/services/capabilities/device';
 import type {IncomingFile} from '@/services/capabilities/imports';
 
+import {drawMarker} from '../support/importFixtures';
 import {writeTestFiles} from '../support/importTestFiles';
 import {createTemporaryDirectory} from '../support/temporaryDirectory';
 import type {Contract} from './contract';
 
 type Subject = Pick<
   Device,
-  'files' | 'permissions' | 'pickers' | 'photoLibrary' | 'setKeepAwake'
+  | 'files'
+  | 'permissions'
+  | 'pickers'
+  | 'photoLibrary'
+  | 'pasteImage'
+  | 'images'
+  | 'setKeepAwake'
 > & {
   /** Sets the user's answer to the next picker. No paths means Cancel. */
   answerPicker: (paths: string[]) => unknown;
   /** Each subdirectory of `directory` is an album. */
   setLibrary: (directory: string) => unknown;
   /** Shares from another app, and resolves to what a subscriber receives. */
-  receiveShare: (paths: string[]) => Promise<IncomingFile[]>;
+  receiveShare: (
+    paths: string[],
+    text?: string,
+  ) => Promise<{files: IncomingFile[]; text: string}>;
+  /** Copies a PNG file's content, or text for null. */
+  setClipboard: (image: Buffer | null) => unknown;
+  /** Runs `saveFile`, and resolves to the path of the library's copy. */
+  receiveSavedFile: (saveFile: () => Promise<void>) => Promise<string>;
 };
 
 const CONTENTS = {'Łódź 1.jpg': 'first', 'b.png': 'second'};
 
 async function readText({files}: Subject, uri: string) {
-  return Buffer.from(await files.readBase64(uri), 'base64').toString();
+  const copyUri = `${files.cacheUri}/copy`;
+  await files.copy(uri, copyUri);
+  return Buffer.from(await files.readBase64(copyUri), 'base64').toString();
 }
 
 async function readContents(subject: Subject, incomingFiles: IncomingFile[]) {
@@ -83,21 +99,59 @@ export const importsContract: Contract<Subject> = {
     expect(assets.map(asset => asset.name)).toEqual(['c.mp4', 'b.jpg']);
   },
 
-  async 'an asset resolves to a readable file'(subject) {
+  async 'a video and a photo resolve to readable files'(subject) {
+    const {photoLibrary} = subject;
     await openLibrary(subject);
-    const [{assetId}] = await subject.photoLibrary.listAssets({});
-    const uri = await subject.photoLibrary.getFileUri(assetId);
-    expect(await readText(subject, uri)).toBe('c');
+    const assets = await photoLibrary.listAssets({limit: 2});
+    const assetFiles = await Promise.all(
+      assets.map(asset => photoLibrary.getFile(asset)),
+    );
+    expect(await readContents(subject, assetFiles)).toEqual({
+      'c.mp4': 'c',
+      'b.jpg': 'b',
+    });
   },
 
   async 'a deleted asset is rejected'(subject) {
     await openLibrary(subject);
-    await expect(subject.photoLibrary.getFileUri('ph://0')).rejects.toThrow();
+    const asset = {assetId: 'ph://0', name: 'a.jpg', kind: 'photo'} as const;
+    await expect(subject.photoLibrary.getFile(asset)).rejects.toThrow();
+  },
+
+  async 'a saved file reaches the library byte for byte'(subject) {
+    const uri = `${subject.files.cacheUri}/saved.jpg`;
+    await subject.files.write(uri, 'saved');
+    await subject.permissions.request('libraryWrite');
+    const savedPath = await subject.receiveSavedFile(() =>
+      subject.photoLibrary.saveFile(uri),
+    );
+    expect(readFileSync(savedPath, 'utf8')).toBe('saved');
+  },
+
+  async 'a copied picture is pasted as a temporary file'(subject) {
+    await subject.setClipboard(await drawMarker().png().toBuffer());
+    const {uri, isTemporary} = await subject.pasteImage();
+    const {width} = await subject.images.readPixels(uri, 100);
+    expect({width, isTemporary}).toEqual({width: 64, isTemporary: true});
+  },
+
+  async 'a clipboard without a picture pastes null'(subject) {
+    await subject.setClipboard(null);
+    expect(await subject.pasteImage()).toBeNull();
   },
 
   async 'a share gives the files’ names and bytes'(subject) {
-    const sharedFiles = await subject.receiveShare(writeTestFiles(CONTENTS));
-    expect(await readContents(subject, sharedFiles)).toEqual(CONTENTS);
+    const share = await subject.receiveShare(writeTestFiles(CONTENTS));
+    expect(await readContents(subject, share.files)).toEqual(CONTENTS);
+  },
+
+  async 'a link arrives with the file that it was shared with'(subject) {
+    const text = 'https://example.org/Łódź';
+    const paths = writeTestFiles({'a.pdf': 'a'});
+    expect(await subject.receiveShare(paths, text)).toMatchObject({
+      files: [{name: 'a.pdf'}],
+      text,
+    });
   },
 
   async 'keep-awake can be turned off while it is off'({setKeepAwake}) {

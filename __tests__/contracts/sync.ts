@@ -40,7 +40,7 @@ export const syncStoreContract: Contract<StoreSubject> = {
     expect(await store.listDirectory('listed')).toMatchObject([
       {name: '0', isDirectory: true},
     ]);
-    expect(await store.listDirectory('listed/0')).toEqual([
+    expect(await store.listDirectory('listed/0')).toMatchObject([
       {name: 'a.json', isDirectory: false, size: 7},
     ]);
   },

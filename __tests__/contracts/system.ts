@@ -44,8 +44,4 @@ export const appListingContract: Contract<SystemCapabilities> = {
   async 'the version comes from the app config'({appListing}) {
     expect(await appListing.getVersion()).toMatch(/^\d+\.\d+\.\d+$/);
   },
-
-  async 'there is no store URL without a store id'({appListing}) {
-    expect(await appListing.getStoreUrl()).toBeNull();
-  },
 };

@@ -6,6 +6,7 @@ import {systemCapabilities} from '@/device/system';
 import {testContract} from '../contracts/contract';
 import {appListingContract} from '../contracts/system';
 import {openBrowserAsync} from '../fakes/packages/expo-web-browser';
+import {allowLoggedErrors} from '../support/loggedErrors';
 
 jest.mock('expo-constants', () => ({__esModule: true, default: {}}));
 
@@ -24,6 +25,10 @@ beforeEach(() => {
 
 testContract(appListingContract, () => systemCapabilities);
 
+test('there is no store URL without a store id', () => {
+  expect(appListing.getStoreUrl()).toBeNull();
+});
+
 test('the store URL is the one for this platform', () => {
   Constants.expoConfig.ios.appStoreUrl = APP_STORE_URL;
   Constants.expoConfig.android.playStoreUrl = PLAY_STORE_URL;
@@ -41,6 +46,7 @@ test('the review page opens in the store app', async () => {
 });
 
 test('the store page opens in a browser when no app handles it', async () => {
+  allowLoggedErrors(/No app opens/);
   jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No handler'));
   await appListing.openReviewPage(STORE_URL);
   expect(openBrowserAsync).toHaveBeenCalledWith(STORE_URL);

@@ -1,25 +1,23 @@
 import {writeFileSync} from 'node:fs';
 import path from 'node:path';
 
-import {Directory} from 'expo-file-system';
-
 import {exportCapabilities} from '@/device/exports';
 import {storageCapabilities} from '@/device/storage';
 
 import {testContract} from '../contracts/contract';
 import {exportsContract} from '../contracts/exports';
-import {documentTree} from '../fakes/modules/document-tree';
-import {pickerSelection} from '../fakes/pickerState';
-import {toUri} from '../support/nodeFiles';
+import {directorySelection, pickerSelection} from '../fakes/pickerState';
 import {createTemporaryDirectory} from '../support/temporaryDirectory';
+
+afterEach(() => {
+  directorySelection.length = 0;
+});
 
 testContract(exportsContract, () => ({
   ...exportCapabilities,
   ...storageCapabilities,
   async chooseEmptyDirectory() {
-    jest
-      .mocked(Directory.pickDirectoryAsync)
-      .mockResolvedValueOnce(new Directory(toUri(createTemporaryDirectory())));
+    directorySelection.push(createTemporaryDirectory());
   },
   async chooseFile(content) {
     const filePath = path.join(createTemporaryDirectory(), 'archive.zip');
@@ -27,6 +25,6 @@ testContract(exportsContract, () => ({
     pickerSelection.push(filePath);
   },
   async cancelPicker() {
-    documentTree.pickTree.mockResolvedValueOnce(null);
+    directorySelection.push(null);
   },
 }));

@@ -1,11 +1,8 @@
-import {rmSync} from 'node:fs';
-
 import {Platform} from 'react-native';
 
 import {files} from '@/device/storage/files';
 import {syncCapabilities} from '@/device/sync';
 import {defineBackgroundSync} from '@/device/sync/backgroundSync';
-import {createDocumentTreeProvider} from '@/device/sync/documentTreeProvider';
 import {createICloudProvider} from '@/device/sync/icloudProvider';
 
 import {testContract} from '../contracts/contract';
@@ -14,7 +11,6 @@ import {
   coordinatedFiles,
   placeholderPaths,
 } from '../fakes/modules/coordinated-files';
-import {documentTree, getTreeDirectory} from '../fakes/modules/document-tree';
 import {
   icloudAccount,
   icloudDrive,
@@ -26,14 +22,15 @@ import {
   runRegisteredTasks,
 } from '../fakes/packages/expo-background-task';
 import {setNetworkStateType} from '../fakes/packages/expo-network';
+import {allowLoggedErrors} from '../support/loggedErrors';
 
-const {network, syncProvider, setBackgroundSyncEnabled} = syncCapabilities;
+const {network, syncProviders, setBackgroundSyncEnabled} = syncCapabilities;
 
 let store;
 
-test('each platform has its own provider', () => {
-  expect(syncProvider.kind).toBe(
-    Platform.select({ios: 'icloud', android: 'directory'}),
+test('iOS offers iCloud Drive first, and both platforms a directory', () => {
+  expect(syncProviders.map(provider => provider.kind)).toEqual(
+    Platform.select({ios: ['icloud', 'directory'], android: ['directory']}),
   );
 });
 
@@ -93,56 +90,6 @@ describe('iCloud Drive', () => {
   );
 });
 
-describe('a document tree', () => {
-  const provider = createDocumentTreeProvider(documentTree);
-  let location;
-  const revokeStore = () =>
-    rmSync(getTreeDirectory(location.id), {recursive: true});
-
-  beforeEach(async () => {
-    location = await provider.chooseLocation();
-    store = provider.openStore(location);
-  });
-
-  testContract(syncStoreContract, () => ({store, files, revokeStore}));
-
-  test('a cancelled picker gives null', async () => {
-    documentTree.pickTree.mockResolvedValueOnce(null);
-    expect(await provider.chooseLocation()).toBeNull();
-  });
-
-  test('media are hidden from gallery apps', async () => {
-    await files.write(`${files.cacheUri}/photo`, 'photo');
-    await store.putFile('media/originals/aa/a.jpg', `${files.cacheUri}/photo`);
-    expect(await store.getRecord('media/.nomedia')).toBe('');
-  });
-
-  test('a write to a removed tree pauses sync', async () => {
-    revokeStore();
-    await expect(store.putRecord('a.json', '')).rejects.toMatchObject({
-      reason: 'directoryGone',
-    });
-  });
-
-  test('a write without space pauses sync', async () => {
-    documentTree.writeText.mockRejectedValueOnce(
-      new Error('write failed: ENOSPC (No space left on device)'),
-    );
-    await expect(store.putRecord('a.json', '')).rejects.toMatchObject({
-      reason: 'full',
-    });
-  });
-
-  test('an incomplete listing pauses sync', async () => {
-    documentTree.listDirectory.mockRejectedValueOnce(
-      Object.assign(new Error(), {code: 'ERR_LISTING_INCOMPLETE'}),
-    );
-    await expect(store.listDirectory('records')).rejects.toMatchObject({
-      reason: 'offline',
-    });
-  });
-});
-
 describe('network', () => {
   const STATE_TYPES = {wifi: 'WIFI', mobile: 'CELLULAR', none: 'NONE'};
 
@@ -185,7 +132,7 @@ describe('background sync', () => {
   });
 
   test('reports a failure to the system', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    allowLoggedErrors(/Background sync failed/);
     runSync.mockRejectedValueOnce(new Error('The database is locked'));
     expect(await runRegisteredTasks()).toEqual([BackgroundTaskResult.Failed]);
   });

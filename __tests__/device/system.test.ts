@@ -1,4 +1,4 @@
-import {Appearance, BackHandler} from 'react-native';
+import {Appearance, BackHandler, Linking} from 'react-native';
 
 import {systemCapabilities} from '@/device/system';
 
@@ -7,7 +7,8 @@ import {permissionsContract} from '../contracts/system';
 import {shareAsync} from '../fakes/packages/expo-sharing';
 import {permissionStatuses, sandboxFiles} from '../fakes/phoneState';
 
-const {permissions, shareFile, subscribeToBackButton} = systemCapabilities;
+const {openLink, permissions, shareFile, subscribeToBackButton} =
+  systemCapabilities;
 
 describe('permissions', () => {
   beforeEach(() => permissionStatuses.clear());
@@ -30,6 +31,17 @@ describe('shareFile', () => {
     const uri = `${sandboxFiles.cacheUri}/missing.pdf`;
     await expect(shareFile(uri, 'application/pdf')).rejects.toThrow();
   });
+});
+
+describe('openLink', () => {
+  test('opens a web link with its scheme in lower case', async () => {
+    await openLink('Https://example.org/Plan');
+    expect(Linking.openURL).toHaveBeenCalledWith('https://example.org/Plan');
+  });
+
+  test.each(['tel:123', 'spolia://capture', 'example.org'])('rejects %s', url =>
+    expect(openLink(url)).rejects.toThrow('is not http or https'),
+  );
 });
 
 test('a back button subscriber consumes the press', () => {

@@ -23,3 +23,8 @@ export async function requestPermission(name: string) {
   if (!permissionStatuses.has(name)) permissionStatuses.set(name, 'granted');
   return getPermission(name);
 }
+
+/** A native error. Its message is in the user's language. */
+export function createCodedError(code: string) {
+  return Object.assign(new Error('Der Vorgang ist fehlgeschlagen.'), {code});
+}

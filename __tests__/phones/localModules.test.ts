@@ -22,6 +22,7 @@ const PLATFORMS_BY_MODULE = {
   'document-tree': ['android'],
   'file-streams': ['ios', 'android'],
   'icloud-drive': ['ios'],
+  'incoming-shares': ['android'],
   'text-recognition': ['ios'],
 };
 

@@ -57,6 +57,16 @@ async function openUprightImage(filePath: string) {
   return sharp(data, {raw: {...size, channels: 4}});
 }
 
+export async function readRgbaImage(image) {
+  const {data, info} = await image
+    .flatten({background: 'white'})
+    .toColourspace('srgb')
+    .ensureAlpha()
+    .raw()
+    .toBuffer({resolveWithObject: true});
+  return {width: info.width, height: info.height, data: new Uint8Array(data)};
+}
+
 export function createNodeImages(cacheUri: string): ImageProcessor {
   return {
     async renderJpeg(uri, {rotation, crop, maxEdge, quality}) {
@@ -64,6 +74,10 @@ export function createNodeImages(cacheUri: string): ImageProcessor {
       if (rotation) image.rotate(rotation);
       if (crop) image.extract({...crop, left: crop.x, top: crop.y});
       return saveJpeg(limitEdge(image, maxEdge), cacheUri, quality);
+    },
+    async readPixels(uri, maxEdge) {
+      const image = await openUprightImage(toPath(uri));
+      return readRgbaImage(limitEdge(image, maxEdge));
     },
   };
 }

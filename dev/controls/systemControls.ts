@@ -12,7 +12,19 @@ export const usePermissionControls = createControlStore<
   microphone: 'undetermined',
   location: 'undetermined',
   photos: 'undetermined',
+  libraryWrite: 'undetermined',
 });
+
+type LibraryControls = {
+  access: 'all' | 'limited';
+  /** Android's photo picker removes GPS, so the app prefers its own there. */
+  picker: 'iOS' | 'Android';
+};
+
+export const useLibraryControls = createControlStore<LibraryControls>(
+  'library',
+  {access: 'all', picker: 'iOS'},
+);
 
 export const useStorageControls = createControlStore('storage', {
   freeMegabytes: 64_000,

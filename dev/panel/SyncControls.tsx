@@ -3,6 +3,7 @@ import {SYNC_MODES} from '@/dev/standIns/sync/syncModes';
 
 import SelectControl from './SelectControl';
 
+const PLATFORMS = ['Android', 'iOS'] as const;
 const NETWORK_TYPES = ['wifi', 'mobile'] as const;
 
 export default function SyncControls() {
@@ -21,6 +22,12 @@ export default function SyncControls() {
           }
         />
       </label>
+      <SelectControl
+        label="Sync choices"
+        value={controls.platform}
+        options={PLATFORMS}
+        onChange={platform => useSyncControls.setState({platform})}
+      />
       <SelectControl
         label="Sync mode"
         value={controls.mode}

@@ -6,12 +6,23 @@ import {
 import {Platform} from 'react-native';
 
 import type {Pickers} from '@/services/capabilities/imports';
+import {isDiskFullError, UserFacingError} from '@/utils/errors';
 
 import {files} from '../storage/files';
 
 /** Only a copy in the app's own cache may be moved or removed. */
-export function isInCache(uri: string): boolean {
+function isInCache(uri: string): boolean {
   return uri.startsWith(`${files.cacheUri}/`);
+}
+
+/** The picker returns either all of a selection or nothing. */
+function rethrowSelectionError(cause: unknown): never {
+  if (isDiskFullError(cause)) throw cause;
+  const cloudName = Platform.OS === 'ios' ? 'iCloud' : 'the cloud';
+  throw new UserFacingError(
+    `A photo or video could not be read, so nothing was imported. If it is in ${cloudName}, check your connection, or use Album, which skips what it cannot read.`,
+    {cause},
+  );
 }
 
 export const pickers: Pickers = {
@@ -26,7 +37,7 @@ export const pickers: Pickers = {
       quality: 1,
       preferredAssetRepresentationMode:
         UIImagePickerPreferredAssetRepresentationMode.Current,
-    });
+    }).catch(rethrowSelectionError);
     return (assets ?? []).map(({uri, fileName, fileSize}) => ({
       name: fileName ?? uri.slice(uri.lastIndexOf('/') + 1),
       uri,

@@ -1,44 +1,84 @@
-import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
+/**
+ * Only `bitmap-decoder` decodes and reduces. expo-image-manipulator would decode
+ * at full size, keep a wide colour space, turn transparency black and, on
+ * Android, alias fine patterns.
+ */
+
+import clamp from 'lodash/clamp';
 
 import BitmapDecoder from '@/modules/bitmap-decoder';
-import type {ImageFile, RenderOptions} from '@/services/capabilities/media';
-import {limitSize} from '@/utils/imageSize';
+import type {
+  ImageFile,
+  Rect,
+  RenderOptions,
+  RgbaImage,
+  Size,
+} from '@/services/capabilities/media';
+import {readImageSize} from '@/services/pictures/readImageSize';
+import {getLongEdge, getRenderScale} from '@/utils/renderScale';
 
-type ImageSource = Parameters<typeof ImageManipulator.manipulate>[0];
-type NativeObject = {release(): void};
+import {files} from '../storage/files';
+import {consumeNativeObject, saveJpeg} from './saveJpeg';
+
+/** Up to this edge no bitmap is too large, whatever the size of its source. */
+const MAX_UNCHECKED_EDGE = 4096;
+
+/** `crop` is in pixels of the bitmap that is decoded at `decodeEdge`. */
+async function planDecode(uri: string, {crop, maxEdge}: RenderOptions) {
+  if (!crop && maxEdge && maxEdge <= MAX_UNCHECKED_EDGE) {
+    return {decodeEdge: Math.round(maxEdge)};
+  }
+  const source = await readImageSize(files, uri);
+  const scale = getRenderScale(source, crop, maxEdge);
+  const scaleLength = (length: number) => Math.round(length * scale);
+  return {
+    decodeEdge: scaleLength(getLongEdge(source)),
+    crop: crop && {
+      x: scaleLength(crop.x),
+      y: scaleLength(crop.y),
+      width: scaleLength(crop.width),
+      height: scaleLength(crop.height),
+    },
+  };
+}
+
+/** Rounding can leave `crop` a pixel outside, which the manipulator rejects. */
+function clampCrop(crop: Rect, bitmap: Size, rotation = 0): Rect {
+  const [maxWidth, maxHeight] =
+    rotation % 180 === 0
+      ? [bitmap.width, bitmap.height]
+      : [bitmap.height, bitmap.width];
+  const width = clamp(crop.width, 1, maxWidth);
+  const height = clamp(crop.height, 1, maxHeight);
+  const x = Math.min(crop.x, maxWidth - width);
+  const y = Math.min(crop.y, maxHeight - height);
+  return {x, y, width, height};
+}
 
 export async function renderJpeg(
-  source: ImageSource,
-  {rotation, crop, maxEdge, quality}: RenderOptions,
+  uri: string,
+  options: RenderOptions,
 ): Promise<ImageFile> {
-  // Released explicitly, because the garbage collector frees bitmaps too late.
-  const nativeObjects: NativeObject[] = [];
-  function trackObject<Value extends NativeObject>(nativeObject: Value): Value {
-    nativeObjects.push(nativeObject);
-    return nativeObject;
-  }
+  const {rotation, quality} = options;
+  const {decodeEdge, crop} = await planDecode(uri, options);
+  const bitmap = await BitmapDecoder.decode(uri, decodeEdge);
+  return consumeNativeObject(bitmap, () =>
+    saveJpeg(bitmap, {
+      rotation,
+      crop: crop && clampCrop(crop, bitmap, rotation),
+      quality,
+    }),
+  );
+}
 
-  try {
-    // The manipulator would decode at full size, keep a wide colour space and
-    // turn transparency black.
-    const decodeEdge = maxEdge && !crop ? Math.round(maxEdge) : null;
-    const bitmap =
-      typeof source === 'string'
-        ? trackObject(await BitmapDecoder.decode(source, decodeEdge))
-        : source;
-    const context = trackObject(ImageManipulator.manipulate(bitmap));
-    if (rotation) context.rotate(rotation);
-    if (crop) {
-      const {x: originX, y: originY, width, height} = crop;
-      context.crop({originX, originY, width, height});
-    }
-    let image = trackObject(await context.renderAsync());
-    const size = limitSize(image, maxEdge);
-    if (size.width < image.width || size.height < image.height) {
-      image = trackObject(await context.resize(size).renderAsync());
-    }
-    return await image.saveAsync({format: SaveFormat.JPEG, compress: quality});
-  } finally {
-    nativeObjects.forEach(nativeObject => nativeObject.release());
-  }
+export async function readPixels(
+  uri: string,
+  maxEdge: number,
+): Promise<RgbaImage> {
+  const bitmap = await BitmapDecoder.decode(uri, Math.round(maxEdge));
+  return consumeNativeObject(bitmap, async ({width, height}) => ({
+    width,
+    height,
+    data: await BitmapDecoder.copyPixels(bitmap),
+  }));
 }

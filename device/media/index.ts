@@ -1,9 +1,9 @@
 import type {MediaCapabilities} from '@/services/capabilities/media';
 
-import {renderJpeg} from './images';
+import {readPixels, renderJpeg} from './images';
 import {extractFrame} from './videos';
 
 export const mediaCapabilities: MediaCapabilities = {
-  images: {renderJpeg},
+  images: {renderJpeg, readPixels},
   videos: {extractFrame},
 };

@@ -2,7 +2,7 @@ import {createVideoPlayer, type VideoPlayer} from 'expo-video';
 
 import type {VideoFrame} from '@/services/capabilities/media';
 
-import {renderJpeg} from './images';
+import {consumeNativeObject, saveJpeg} from './saveJpeg';
 
 const LOAD_TIMEOUT_MS = 15_000;
 
@@ -27,12 +27,10 @@ export async function extractFrame(uri: string): Promise<VideoFrame> {
     await waitUntilLoaded(player, uri);
     const [frame] = await player.generateThumbnailsAsync([0]);
     if (!frame) throw new Error(`Video ${uri} has no frame at 0 s`);
-    try {
-      const image = await renderJpeg(frame, {quality: 0.9});
-      return {...image, durationSec: player.duration};
-    } finally {
-      frame.release();
-    }
+    const image = await consumeNativeObject(frame, () =>
+      saveJpeg(frame, {quality: 0.9}),
+    );
+    return {...image, durationSec: player.duration};
   } finally {
     player.release();
   }

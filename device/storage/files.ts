@@ -1,10 +1,6 @@
 import {Directory, File, FileMode, Paths} from 'expo-file-system';
 // The legacy calls run off the JS thread; their replacements are synchronous.
-import {
-  deleteAsync,
-  getFreeDiskStorageAsync,
-  readDirectoryAsync,
-} from 'expo-file-system/legacy';
+import {deleteAsync, readDirectoryAsync} from 'expo-file-system/legacy';
 import trimEnd from 'lodash/trimEnd';
 
 import FileStreams from '@/modules/file-streams';
@@ -43,12 +39,13 @@ export const files: FileStore = {
 
   listNames: uri => readDirectoryAsync(uri),
   readBase64: async uri => new File(uri).base64(),
-  copy: async (sourceUri, destinationUri) =>
-    new File(sourceUri).copy(new File(destinationUri), {overwrite: true}),
+  // On Android, `File.copy` makes an empty file from a provider's pipe.
+  copy: (sourceUri, destinationUri) =>
+    FileStreams.copyFile(sourceUri, destinationUri),
   move: async (sourceUri, destinationUri) =>
     new File(sourceUri).move(new File(destinationUri), {overwrite: true}),
   remove: uri => deleteAsync(uri, {idempotent: true}),
   computeHash: uri => FileStreams.computeSha256(uri),
-  // `Paths.availableDiskSpace` overstates on Android.
-  getFreeBytes: () => getFreeDiskStorageAsync(),
+  // expo-file-system's readings are too high on Android and cached on iOS.
+  getFreeBytes: () => FileStreams.getFreeBytes(),
 };

@@ -1,28 +1,23 @@
 import CoordinatedFiles from '@/modules/coordinated-files';
-import DocumentTree from '@/modules/document-tree';
 import ICloudDrive from '@/modules/icloud-drive';
-import type {
-  SyncCapabilities,
-  SyncProvider,
-} from '@/services/capabilities/sync';
+import type {SyncCapabilities} from '@/services/capabilities/sync';
 
+import {chosenTrees} from '../storage/chosenTrees';
 import {setBackgroundSyncEnabled} from './backgroundSync';
-import {createDocumentTreeProvider} from './documentTreeProvider';
+import {createDirectoryProvider} from './directoryProvider';
 import {createICloudProvider} from './icloudProvider';
 import {network} from './network';
 
-function createSyncProvider(): SyncProvider {
-  if (ICloudDrive && CoordinatedFiles) {
-    return createICloudProvider(ICloudDrive, CoordinatedFiles);
-  }
-  if (DocumentTree) return createDocumentTreeProvider(DocumentTree);
-  throw new Error(
-    'Neither ICloudDrive with CoordinatedFiles nor DocumentTree is linked',
-  );
-}
+const directoryProvider = createDirectoryProvider(chosenTrees);
+
+const syncProviders: SyncCapabilities['syncProviders'] =
+  ICloudDrive && CoordinatedFiles
+    ? [createICloudProvider(ICloudDrive, CoordinatedFiles), directoryProvider]
+    : [directoryProvider];
 
 export const syncCapabilities: SyncCapabilities = {
-  syncProvider: createSyncProvider(),
+  syncProvider: syncProviders[0],
+  syncProviders,
   network,
   setBackgroundSyncEnabled,
 };

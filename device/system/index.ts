@@ -4,6 +4,7 @@ import {Appearance, BackHandler} from 'react-native';
 import type {SystemCapabilities} from '@/services/capabilities/system';
 
 import {appListing} from './appListing';
+import {openLink} from './openLink';
 import {permissions} from './permissions';
 
 export const systemCapabilities: SystemCapabilities = {
@@ -12,6 +13,7 @@ export const systemCapabilities: SystemCapabilities = {
   setColorScheme: scheme =>
     Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
   shareFile: (uri, mimeType) => shareAsync(uri, {mimeType}),
+  openLink,
   subscribeToBackButton(listener) {
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',

@@ -1,18 +1,30 @@
-import type {PermissionResponse} from 'expo';
 import {Camera} from 'expo-camera';
 import * as Location from 'expo-location';
 import * as MediaLibrary from 'expo-media-library';
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 
-import type {PermissionName, Permissions} from '@/services/capabilities/system';
+import type {
+  PermissionName,
+  Permissions,
+  PermissionStatus,
+} from '@/services/capabilities/system';
 
 type PermissionCalls = {
-  get: () => Promise<PermissionResponse>;
-  request: () => Promise<PermissionResponse>;
+  get: () => Promise<{status: PermissionStatus}>;
+  request: () => Promise<{status: PermissionStatus}>;
 };
 
 // Without this list Android also asks for audio files.
-const MEDIA_TYPES: MediaLibrary.GranularPermission[] = ['photo', 'video'];
+export const MEDIA_TYPES: MediaLibrary.GranularPermission[] = [
+  'photo',
+  'video',
+];
+
+// From Android 11, adding to the library needs no permission, and asking for
+// one would prompt for access to all photos.
+const canAlwaysWrite = () =>
+  Platform.OS === 'android' && Platform.Version >= 30;
+const GRANTED = {status: 'granted'} as const;
 
 const PERMISSION_CALLS: Record<PermissionName, PermissionCalls> = {
   camera: {
@@ -30,6 +42,12 @@ const PERMISSION_CALLS: Record<PermissionName, PermissionCalls> = {
   photos: {
     get: () => MediaLibrary.getPermissionsAsync(false, MEDIA_TYPES),
     request: () => MediaLibrary.requestPermissionsAsync(false, MEDIA_TYPES),
+  },
+  libraryWrite: {
+    get: async () =>
+      canAlwaysWrite() ? GRANTED : MediaLibrary.getPermissionsAsync(true),
+    request: async () =>
+      canAlwaysWrite() ? GRANTED : MediaLibrary.requestPermissionsAsync(true),
   },
 };
 

@@ -24,8 +24,9 @@ export type ExternalDirectory = {uri: string; name: string};
 export type ExternalEntry = {
   name: string;
   isDirectory: boolean;
-  /** Null where the provider does not report one. */
+  /** `size` and `modifiedAtMs` are null where the provider reports none. */
   size: number | null;
+  modifiedAtMs: number | null;
 };
 
 /**

@@ -1,3 +1,4 @@
+import type {PdfRenderer} from './media';
 import type {Unsubscribe} from './system';
 
 /** A file from a picker or from another app. */
@@ -27,13 +28,17 @@ export type LibraryAlbum = {id: string; title: string; assetCount: number};
 export type Pickers = {
   /** False on Android, whose photo picker removes GPS from the files. */
   photoPickerKeepsLocation: boolean;
+  /** Rejects with a `UserFacingError` if one of the files cannot be read. */
   pickPhotos(): Promise<IncomingFile[]>;
+  /** Files of any type. */
   pickFiles(): Promise<IncomingFile[]>;
 };
 
-/** Every call rejects without the `photos` permission. */
+/** Listing and reading reject without the `photos` permission. */
 export type PhotoLibrary = {
-  /** The albums that are not empty. */
+  /** True if the permission covers only the photos that the user selected. */
+  isAccessLimited(): Promise<boolean>;
+  /** The albums that are not empty. iOS reveals none under limited access. */
   listAlbums(): Promise<LibraryAlbum[]>;
   /** Photos and videos, newest first; without `albumId`, of the whole library. */
   listAssets(query: {
@@ -42,17 +47,30 @@ export type PhotoLibrary = {
   }): Promise<LibraryAsset[]>;
   /** The library's own file, after downloading it if needed. Read-only. */
   getFileUri(assetId: string): Promise<string>;
+  /** Downloads the asset if needed. The file is read-only unless temporary. */
+  getFile(asset: LibraryAsset): Promise<IncomingFile>;
+  /**
+   * Adds a copy of a photo or video, with its metadata. `uri` must end in the
+   * format's extension. Rejects without the `libraryWrite` permission.
+   */
+  saveFile(uri: string): Promise<void>;
 };
 
 export type ShareListener = {
-  /** `files` is empty when only text or a link was shared. */
-  onShare: (files: IncomingFile[]) => void;
+  /**
+   * `text` is whatever links and text came with `files`, one on each line, or
+   * ''. `files` is empty when nothing else was shared.
+   */
+  onShare: (files: IncomingFile[], text: string) => void;
   onError: (error: unknown) => void;
 };
 
 export type ImportCapabilities = {
   pickers: Pickers;
   photoLibrary: PhotoLibrary;
+  pdfs: PdfRenderer;
+  /** A temporary copy of the clipboard's picture. Null if it holds none. */
+  pasteImage: () => Promise<IncomingFile | null>;
   /** Delivers each share once, including the one that launched the app. */
   subscribeToShares: (listener: ShareListener) => Unsubscribe;
   /** Prevents the automatic screen lock, which would suspend an import. */

@@ -60,6 +60,11 @@ export type NetworkType = 'wifi' | 'mobile' | 'none';
 
 export type SyncCapabilities = {
   syncProvider: SyncProvider;
+  /**
+   * At most one of each kind. A location that was stored without its
+   * provider's kind belongs to the first.
+   */
+  syncProviders: [SyncProvider, ...SyncProvider[]];
   network: {
     getType(): Promise<NetworkType>;
     /** `listener` may also be called when the type has not changed. */

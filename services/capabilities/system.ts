@@ -2,7 +2,8 @@ import type {ColorScheme} from '@/constants/theme';
 
 export type Unsubscribe = () => void;
 
-export type PermissionName = 'camera' | 'microphone' | 'location' | 'photos';
+export type PermissionName =
+  'camera' | 'microphone' | 'location' | 'photos' | 'libraryWrite';
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 export type Permissions = {
@@ -28,6 +29,8 @@ export type SystemCapabilities = {
   setColorScheme: (scheme: ColorScheme | 'system') => void;
   /** Opens the share sheet for one file, under the file's own name. */
   shareFile: (uri: string, mimeType: string) => Promise<void>;
+  /** Opens an http or https `url` in the browser, and rejects any other. */
+  openLink: (url: string) => Promise<void>;
   /** Android's back button. Only the latest subscriber is called. */
   subscribeToBackButton: (listener: () => void) => Unsubscribe;
 };

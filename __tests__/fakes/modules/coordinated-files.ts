@@ -5,9 +5,9 @@ import path from 'node:path';
 
 import {Platform} from 'react-native';
 
-import {openPlainDirectory} from '@/dev/server/plainDirectory';
-
-import {toPath} from '../../support/nodeFiles';
+import {listEntries} from '../../support/listEntries';
+import {toPath, toUri} from '../../support/nodeFiles';
+import {takeChosenDirectory} from '../pickerState';
 
 /** Files that are in the cloud and not on this device. */
 export const placeholderPaths = new Set<string>();
@@ -18,19 +18,31 @@ function isReadable(uri) {
   return fs.existsSync(toPath(uri));
 }
 
-async function listEntries(uri) {
-  const entries = await openPlainDirectory(toPath(uri)).listDirectory('');
-  return entries.map(({size, ...entry}) =>
-    entry.isDirectory ||
+async function listKnownEntries(uri) {
+  return listEntries(toPath(uri)).map(entry =>
     placeholderPaths.has(path.join(toPath(uri), entry.name))
-      ? entry
-      : {...entry, size},
+      ? {name: entry.name, isDirectory: false}
+      : entry,
   );
 }
 
+/** The current path of each picked directory, by key. */
+export const bookmarkedPaths = new Map<string, string>();
+
 export const coordinatedFiles = {
-  listDirectory: listEntries,
-  listKnownEntries: listEntries,
+  async pickDirectory() {
+    const directory = takeChosenDirectory();
+    if (!directory) return null;
+    const uri = `${toUri(directory)}/`;
+    bookmarkedPaths.set(uri, directory);
+    return {uri, name: path.basename(directory)};
+  },
+  async resolveBookmark(key) {
+    const directory = bookmarkedPaths.get(key) ?? '';
+    return fs.existsSync(directory) ? `${toUri(directory)}/` : null;
+  },
+  listDirectory: listKnownEntries,
+  listKnownEntries,
   async requestDownload(uri) {
     const wasPlaceholder = placeholderPaths.delete(toPath(uri));
     return !wasPlaceholder && fs.existsSync(toPath(uri));

@@ -8,8 +8,10 @@ import {Platform} from 'react-native';
 
 import {openPlainDirectory} from '@/dev/server/plainDirectory';
 
+import {listEntries} from '../../support/listEntries';
 import {toPath} from '../../support/nodeFiles';
-import {createTemporaryDirectory} from '../../support/temporaryDirectory';
+import {createCodedError} from '../phoneState';
+import {takeChosenDirectory} from '../pickerState';
 
 const TREE_URI_PREFIX = 'content://com.android.externalstorage.documents/tree/';
 
@@ -17,8 +19,7 @@ export function getTreeDirectory(treeUri: string) {
   return decodeURIComponent(treeUri.slice(TREE_URI_PREFIX.length));
 }
 
-/** What `pickTree` resolves to when the user chooses `directory`. */
-export function createTree(directory = createTemporaryDirectory()) {
+function createTree(directory: string) {
   return {
     uri: TREE_URI_PREFIX + encodeURIComponent(directory),
     name: path.basename(directory),
@@ -28,11 +29,18 @@ export function createTree(directory = createTemporaryDirectory()) {
 const openTree = treeUri => openPlainDirectory(getTreeDirectory(treeUri));
 
 export const documentTree = {
-  pickTree: jest.fn(async () => createTree()),
+  pickTree: jest.fn(async () => {
+    const directory = takeChosenDirectory();
+    return directory && createTree(directory);
+  }),
   refreshTree: jest.fn(async treeUri => existsSync(getTreeDirectory(treeUri))),
-  listDirectory: jest.fn((treeUri, entryPath) =>
-    openTree(treeUri).listDirectory(entryPath),
-  ),
+  listDirectory: jest.fn(async (treeUri, entryPath) => {
+    const rootDirectory = getTreeDirectory(treeUri);
+    if (!existsSync(rootDirectory)) {
+      throw createCodedError('ERR_PROVIDER_UNAVAILABLE');
+    }
+    return listEntries(path.join(rootDirectory, entryPath));
+  }),
   readText: jest.fn(async (treeUri, entryPath) => {
     const content = await openTree(treeUri).readFile(entryPath);
     return content?.toString() ?? null;

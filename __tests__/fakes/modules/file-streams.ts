@@ -1,7 +1,11 @@
 import {nodeStreams} from '../../support/nodeStreams';
+import {resolveStreamUri} from '../contentProvider';
 import {sandboxFiles} from '../phoneState';
 
 export default {
+  getFreeBytes: jest.fn(() => sandboxFiles.getFreeBytes()),
+  copyFile: (sourceUri, destinationUri) =>
+    sandboxFiles.copy(resolveStreamUri(sourceUri), destinationUri),
   computeSha256: sandboxFiles.computeHash,
   computeCrc32: (uri, offset, length) =>
     nodeStreams.computeCrc32(uri, {offset, length}),

@@ -1,7 +1,11 @@
+import {Platform} from 'react-native';
+
 import {takePickerResult} from '../pickerState';
 
 export async function getDocumentAsync({copyToCacheDirectory = true} = {}) {
-  return takePickerResult(copyToCacheDirectory, (uri, name, stats) => ({
+  // The iOS picker itself always makes a copy.
+  const shouldCopy = copyToCacheDirectory || Platform.OS === 'ios';
+  return takePickerResult(shouldCopy, (uri, name, stats) => ({
     uri,
     name,
     size: stats.size,

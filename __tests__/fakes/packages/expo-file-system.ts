@@ -1,27 +1,16 @@
 import fs from 'node:fs';
-import path from 'node:path';
 
 import {toPath} from '../../support/nodeFiles';
+import {isContentUri} from '../contentProvider';
 import {sandboxFiles} from '../phoneState';
 
 export const FileMode = {ReadOnly: 'r'};
 
 export class Directory {
-  /** By default the user cancels. The code is the one that iOS gives. */
-  static pickDirectoryAsync = jest.fn(async (): Promise<Directory> => {
-    throw Object.assign(new Error('File picking was cancelled by the user'), {
-      code: 'ERR_FILE_PICKING_CANCELLED',
-    });
-  });
-
   uri: string;
 
   constructor(uri: string) {
     this.uri = uri.endsWith('/') ? uri : `${uri}/`;
-  }
-
-  get name() {
-    return path.basename(toPath(this.uri));
   }
 
   create({intermediates = false, idempotent = false} = {}) {
@@ -73,6 +62,8 @@ export class File {
 
   async copy(destination: File, options) {
     assertWritable(destination, options);
+    // The library copies as many bytes as the source's size, and a pipe has none.
+    if (isContentUri(this.uri)) return destination.write('');
     await sandboxFiles.copy(this.uri, destination.uri);
   }
 

@@ -1,32 +1,62 @@
 /** The library is a directory, with one subdirectory for each album. */
 
-import {readdirSync, statSync} from 'node:fs';
+import {copyFileSync, readdirSync, statSync} from 'node:fs';
 import path from 'node:path';
 
 import orderBy from 'lodash/orderBy';
+import {Platform} from 'react-native';
 
-import {toUri} from '../../support/nodeFiles';
+import {toPath, toUri} from '../../support/nodeFiles';
+import {createTemporaryDirectory} from '../../support/temporaryDirectory';
 import {getPermission, requestPermission} from '../phoneState';
 
-export const getPermissionsAsync = () => getPermission('photos');
-export const requestPermissionsAsync = () => requestPermission('photos');
+export const library = {
+  directory: '',
+  isAccessLimited: false,
+  /** The names of files without an EXIF date. */
+  undatedNames: [] as string[],
+  /** The copies that the app has added. */
+  savedPaths: [] as string[],
+};
+
+const toPermissionName = isWriteOnly =>
+  isWriteOnly ? 'libraryWrite' : 'photos';
+
+/** Limited access also has the status "granted". */
+export async function getPermissionsAsync(isWriteOnly = false) {
+  const response = await getPermission(toPermissionName(isWriteOnly));
+  const privileges = library.isAccessLimited ? 'limited' : 'all';
+  return {
+    ...response,
+    accessPrivileges: response.granted ? privileges : 'none',
+  };
+}
+
+export async function requestPermissionsAsync(isWriteOnly = false) {
+  await requestPermission(toPermissionName(isWriteOnly));
+  return getPermissionsAsync(isWriteOnly);
+}
 
 export const AssetField = {
   CREATION_TIME: 'creationTime',
+  MODIFICATION_TIME: 'modificationTime',
   MEDIA_TYPE: 'mediaType',
 };
 export const MediaType = {IMAGE: 'image', VIDEO: 'video', AUDIO: 'audio'};
 
 const MEDIA_TYPES = {'.mp4': MediaType.VIDEO, '.m4a': MediaType.AUDIO};
 
-export const library = {directory: ''};
-
 function createAsset(filePath: string) {
+  const filename = path.basename(filePath);
+  const modificationTime = Math.round(statSync(filePath).mtimeMs);
+  const isUndated =
+    Platform.OS === 'android' && library.undatedNames.includes(filename);
   return {
     id: `ph://${filePath}`,
-    filename: path.basename(filePath),
+    filename,
     mediaType: MEDIA_TYPES[path.extname(filePath)] ?? MediaType.IMAGE,
-    creationTime: Math.round(statSync(filePath).mtimeMs),
+    creationTime: isUndated ? null : modificationTime,
+    modificationTime,
     filePath,
   };
 }
@@ -41,6 +71,13 @@ export async function readAlbums() {
     );
     return {id, assets};
   });
+}
+
+export async function findAsset(assetId: string) {
+  const assets = (await readAlbums()).flatMap(album => album.assets);
+  const asset = assets.find(({id}) => id === assetId);
+  if (!asset) throw new Error(`Asset not found: ${assetId}`);
+  return asset;
 }
 
 export class Album {
@@ -58,11 +95,22 @@ export class Asset {
     this.id = id;
   }
 
+  static async create(uri: string) {
+    const needsPermission = Platform.OS === 'ios' || !(Platform.Version >= 30);
+    if (needsPermission && !(await getPermissionsAsync(true)).granted) {
+      throw new Error('Media Library permission is required');
+    }
+    const name = path.basename(toPath(uri));
+    if (!path.extname(name)) throw new Error(`File ${name} has no extension`);
+    const savedPath = path.join(createTemporaryDirectory(), name);
+    copyFileSync(toPath(uri), savedPath);
+    library.savedPaths.push(savedPath);
+  }
+
   async getUri() {
-    const assets = await new Query().exeForMetadata();
-    const asset = assets.find(({id}) => id === this.id);
-    if (!asset) throw new Error(`Asset not found: ${this.id}`);
-    return toUri(asset.filePath);
+    const {mediaType, filePath} = await findAsset(this.id);
+    const isReadable = Platform.OS !== 'ios' || mediaType !== MediaType.VIDEO;
+    return toUri(isReadable ? filePath : `${filePath}.outside-the-sandbox`);
   }
 }
 
@@ -87,6 +135,9 @@ export class Query {
       .flatMap(entry => entry.assets)
       .filter(matchesAsset);
     const direction = sort?.ascending ? 'asc' : 'desc';
-    return orderBy(assets, sort?.key, direction).slice(0, limit);
+    return orderBy(assets, asset => asset[sort?.key] ?? 0, direction).slice(
+      0,
+      limit,
+    );
   }
 }

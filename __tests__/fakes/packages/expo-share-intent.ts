@@ -1,15 +1,17 @@
-/** The payloads, copies and pending state of each platform's native module. */
+/** The iOS module, and the copies that the share extension leaves for it. */
 
 import {randomUUID} from 'node:crypto';
 import {EventEmitter} from 'node:events';
-import {copyFileSync, statSync} from 'node:fs';
+import {readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
 import {Platform} from 'react-native';
 
-import {toPath, toUri} from '../../support/nodeFiles';
+import {SHARED_TEXT_FILE_NAME} from '@/constants/shareExtension';
+
+import {toUri} from '../../support/nodeFiles';
 import {createTemporaryDirectory} from '../../support/temporaryDirectory';
-import {sandboxFiles} from '../phoneState';
+import {sendShareIntent} from '../modules/incoming-shares';
 
 const SHARE_LINK = 'spolia://dataUrl=spoliaShareKey?nonce=1#media';
 
@@ -20,17 +22,20 @@ let pendingPayload = null;
 
 export const getShareExtensionKey = () => 'spoliaShareKey';
 
-export const ShareIntentModule = {
+export function emitShareEvent(eventName: string, value: unknown) {
+  events.emit(eventName, {value});
+}
+
+const iosModule = {
   addListener(eventName, listener) {
     events.on(eventName, listener);
     return {remove: () => events.off(eventName, listener)};
   },
   async getShareIntent(url: string) {
-    if (Platform.OS === 'ios' && !url.endsWith('#media')) {
-      events.emit('onError', {value: 'file type is Invalid'});
+    if (!url.endsWith('#media')) {
+      emitShareEvent('onError', 'file type is Invalid');
     } else if (pendingPayload) {
-      events.emit('onChange', {value: pendingPayload});
-      if (Platform.OS === 'android') pendingPayload = null;
+      emitShareEvent('onChange', pendingPayload);
     }
   },
   clearShareIntent() {
@@ -38,40 +43,26 @@ export const ShareIntentModule = {
   },
 };
 
-function createIosPayload(filePaths: string[]) {
-  const files = filePaths.map(filePath => {
-    const copyPath = path.join(appGroupDirectory, randomUUID());
-    copyFileSync(filePath, copyPath);
-    return {path: toUri(copyPath), fileName: path.basename(filePath)};
-  });
-  return JSON.stringify({files, type: 'media'});
+export const ShareIntentModule = Platform.OS === 'ios' ? iosModule : null;
+
+function writeAttachment(fileName: string, content: Buffer | string) {
+  const copyPath = path.join(appGroupDirectory, randomUUID());
+  writeFileSync(copyPath, content);
+  return {path: toUri(copyPath), fileName};
 }
 
-function createAndroidPayload(filePaths: string[]) {
-  const files = filePaths.map(sourcePath => {
-    const fileName = path.basename(sourcePath);
-    const filePath = path.join(toPath(sandboxFiles.cacheUri), fileName);
-    copyFileSync(sourcePath, filePath);
-    const fileSize = String(statSync(filePath).size);
-    return {contentUri: toUri(sourcePath), filePath, fileName, fileSize};
-  });
-  return {files: files.length === 1 ? [...files, ['type', 'file']] : files};
-}
-
-/** Shares files from another app, by default while this one is running. */
-export function shareFilesIn(filePaths: string[], {isColdStart = false} = {}) {
+/** Shares from another app on either platform, by default while this one runs. */
+export function shareFilesIn(
+  filePaths: string[],
+  {isColdStart = false, text = ''} = {},
+) {
+  if (Platform.OS === 'android') return sendShareIntent(filePaths, text);
+  const files = filePaths.map(filePath =>
+    writeAttachment(path.basename(filePath), readFileSync(filePath)),
+  );
+  if (text) files.push(writeAttachment(SHARED_TEXT_FILE_NAME, text));
+  pendingPayload = JSON.stringify({files, type: 'media'});
   const linking = require('expo-linking');
-  if (Platform.OS === 'ios') {
-    pendingPayload = createIosPayload(filePaths);
-    if (isColdStart) linking.getLinkingURL.mockReturnValue(SHARE_LINK);
-    else linking.emitUrl(SHARE_LINK);
-  } else if (isColdStart) {
-    pendingPayload = createAndroidPayload(filePaths);
-  } else {
-    events.emit('onChange', {value: createAndroidPayload(filePaths)});
-  }
-}
-
-export function emitShareEvent(eventName: string, value: unknown) {
-  events.emit(eventName, {value});
+  if (isColdStart) linking.getLinkingURL.mockReturnValue(SHARE_LINK);
+  else linking.emitUrl(SHARE_LINK);
 }

@@ -29,6 +29,16 @@ declare function showDirectoryPicker(options: {
 
 const directories = new Map<string, ChosenDirectory>();
 
+/** `file` is null for a directory. */
+function toEntry(name: string, file: File | null): ExternalEntry {
+  return {
+    name,
+    isDirectory: file === null,
+    size: file?.size ?? null,
+    modifiedAtMs: file?.lastModified ?? null,
+  };
+}
+
 function fromHandle(root: FileSystemDirectoryHandle): ChosenDirectory {
   async function openDirectory(segments: string[], create = false) {
     let handle = root;
@@ -43,13 +53,11 @@ function fromHandle(root: FileSystemDirectoryHandle): ChosenDirectory {
   return {
     name: root.name,
     listEntries: async segments =>
-      Array.fromAsync(
-        (await openDirectory(segments)).values(),
-        async entry => ({
-          name: entry.name,
-          isDirectory: entry.kind === 'directory',
-          size: entry.kind === 'file' ? (await entry.getFile()).size : null,
-        }),
+      Array.fromAsync((await openDirectory(segments)).values(), async entry =>
+        toEntry(
+          entry.name,
+          entry.kind === 'file' ? await entry.getFile() : null,
+        ),
       ),
     getFile: async segments => (await openFile(segments)).getFile(),
     async writeFile(segments, content) {
@@ -71,11 +79,11 @@ function fromFileList(files: File[]): ChosenDirectory | null {
       const prefix = [name, ...segments, ''].join('/');
       const entries = files
         .filter(file => file.webkitRelativePath.startsWith(prefix))
-        .map(({webkitRelativePath, size}) => {
-          const [child = '', ...rest] = webkitRelativePath
+        .map(file => {
+          const [child = '', ...rest] = file.webkitRelativePath
             .slice(prefix.length)
             .split('/');
-          return {name: child, isDirectory: rest.length > 0, size};
+          return toEntry(child, rest.length === 0 ? file : null);
         });
       return uniqBy(entries, 'name');
     },

@@ -16,15 +16,15 @@ export function subscribeToShares(listener: ShareListener): Unsubscribe {
   };
 }
 
-async function copyToCache(file: File): Promise<IncomingFile> {
+export async function copyToCache(file: File): Promise<IncomingFile> {
   const uri = await writeCacheFile(file, getExtension(file.name));
   return {name: file.name, uri, size: file.size, isTemporary: true};
 }
 
 /** Delivers copies of `files`, as the share extension does. */
-export function shareFilesIn(files: File[]): void {
+export function shareFilesIn(files: File[], text: string): void {
   Promise.all(files.map(copyToCache)).then(
-    copies => listeners.forEach(listener => listener.onShare(copies)),
+    copies => listeners.forEach(listener => listener.onShare(copies, text)),
     (error: unknown) => listeners.forEach(listener => listener.onError(error)),
   );
 }

@@ -10,11 +10,12 @@ export function createCanvasContext({width, height}: Size) {
   throw new Error(`No 2D context for a ${width}×${height} canvas`);
 }
 
-/** Draws `crop` of `source` on white. Runs on the page and in a worker. */
-export async function drawJpeg(
+/** Runs on the page and in a worker. */
+export function drawOnWhite(
   source: CanvasImageSource,
-  {crop, maxEdge, quality}: DrawOptions,
-): Promise<JpegBlob> {
+  crop: Rect,
+  maxEdge?: number,
+) {
   const {width, height} = limitSize(crop, maxEdge);
   const context = createCanvasContext({width, height});
   context.fillStyle = 'white';
@@ -22,9 +23,14 @@ export async function drawJpeg(
   context.imageSmoothingQuality = 'high';
   const sourceRect = [crop.x, crop.y, crop.width, crop.height] as const;
   context.drawImage(source, ...sourceRect, 0, 0, width, height);
-  const blob = await context.canvas.convertToBlob({
-    type: 'image/jpeg',
-    quality,
-  });
-  return {blob, width, height};
+  return context;
+}
+
+export async function drawJpeg(
+  source: CanvasImageSource,
+  {crop, maxEdge, quality}: DrawOptions,
+): Promise<JpegBlob> {
+  const {canvas} = drawOnWhite(source, crop, maxEdge);
+  const blob = await canvas.convertToBlob({type: 'image/jpeg', quality});
+  return {blob, width: canvas.width, height: canvas.height};
 }

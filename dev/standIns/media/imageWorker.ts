@@ -1,19 +1,27 @@
 /** Decodes and resizes off the page's thread, as the phone's modules do. */
 
-import type {RenderOptions} from '@/services/capabilities/media';
+import type {RenderOptions, RgbaImage} from '@/services/capabilities/media';
+import {getLongEdge, getRenderScale} from '@/utils/renderScale';
 
 import {decodeHeic, type HeifDecoder} from './decodeHeic';
-import {createCanvasContext, drawJpeg, type JpegBlob} from './drawJpeg';
+import {
+  createCanvasContext,
+  drawJpeg,
+  drawOnWhite,
+  type JpegBlob,
+} from './drawJpeg';
 
+export type RenderOutput =
+  {kind: 'jpeg'; options: RenderOptions} | {kind: 'pixels'; maxEdge: number};
 export type RenderRequest = {
   blob: Blob;
   /** Set for a HEIC, whose pixels libheif returns unconverted. */
   heicColorSpace: PredefinedColorSpace | null;
   /** The EXIF orientation that the decoder leaves unapplied. */
   orientation: number;
-  options: RenderOptions;
+  output: RenderOutput;
 };
-export type RenderResponse = JpegBlob | {error: string};
+export type RenderResponse = JpegBlob | RgbaImage | {error: string};
 
 declare function importScripts(url: string): void;
 declare function libheif(): {HeifDecoder: new () => HeifDecoder};
@@ -55,8 +63,30 @@ function rotateBitmap(
   return context.canvas.transferToImageBitmap();
 }
 
+async function renderJpeg(upright: ImageBitmap, options: RenderOptions) {
+  const bitmap = rotateBitmap(upright, options.rotation);
+  const {width, height} = bitmap;
+  const crop = options.crop ?? {x: 0, y: 0, width, height};
+  const maxEdge =
+    getLongEdge(crop) * getRenderScale(bitmap, crop, options.maxEdge);
+  try {
+    return await drawJpeg(bitmap, {...options, crop, maxEdge});
+  } finally {
+    bitmap.close();
+  }
+}
+
+function readPixels(bitmap: ImageBitmap, maxEdge: number): RgbaImage {
+  const crop = {x: 0, y: 0, width: bitmap.width, height: bitmap.height};
+  const context = drawOnWhite(bitmap, crop, maxEdge);
+  bitmap.close();
+  const {width, height} = context.canvas;
+  const {buffer} = context.getImageData(0, 0, width, height).data;
+  return {width, height, data: new Uint8Array(buffer)};
+}
+
 async function renderBlob(request: RenderRequest) {
-  const {blob, heicColorSpace, orientation, options} = request;
+  const {blob, heicColorSpace, orientation, output} = request;
   const decoded = await (heicColorSpace
     ? createHeicBitmap(blob, heicColorSpace)
     : createImageBitmap(blob));
@@ -65,19 +95,14 @@ async function renderBlob(request: RenderRequest) {
     ORIENTATION_DEGREES[orientation - 1],
     MIRRORED_ORIENTATIONS.includes(orientation),
   );
-  const bitmap = rotateBitmap(upright, options.rotation);
-  const {width, height} = bitmap;
-  try {
-    const crop = options.crop ?? {x: 0, y: 0, width, height};
-    return await drawJpeg(bitmap, {...options, crop});
-  } finally {
-    bitmap.close();
-  }
+  return output.kind === 'jpeg'
+    ? renderJpeg(upright, output.options)
+    : readPixels(upright, output.maxEdge);
 }
 
 addEventListener('message', ({data}: MessageEvent<RenderRequest>) => {
   renderBlob(data).then(
-    jpeg => postMessage(jpeg),
+    result => postMessage(result),
     (error: unknown) => postMessage({error: String(error)}),
   );
 });

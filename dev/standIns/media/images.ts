@@ -2,15 +2,16 @@ import {loadView} from 'exifreader';
 import once from 'lodash/once';
 import pLimit from 'p-limit';
 
-import type {ImageFile, RenderOptions} from '@/services/capabilities/media';
+import type {ImageProcessor, RgbaImage} from '@/services/capabilities/media';
 import {openByteReader} from '@/services/metadata/containers/byteReader';
 import {detectFormat} from '@/services/metadata/formats';
 import {readMetadata} from '@/services/metadata/readMetadata';
 
 import {readBlob} from '../storage/blobs';
 import {files} from '../storage/files';
+import type {JpegBlob} from './drawJpeg';
 import {saveJpeg} from './encodeJpeg';
-import type {RenderRequest, RenderResponse} from './imageWorker';
+import type {RenderOutput, RenderRequest, RenderResponse} from './imageWorker';
 
 const getWorker = once(
   () => new Worker(new URL('./imageWorker', window.location.href)),
@@ -37,10 +38,7 @@ async function readColorSpace(blob: Blob): Promise<PredefinedColorSpace> {
   return profileName?.includes('P3') ? 'display-p3' : 'srgb';
 }
 
-export async function renderJpeg(
-  uri: string,
-  options: RenderOptions,
-): Promise<ImageFile> {
+async function renderInWorker(uri: string, output: RenderOutput) {
   const reader = await openByteReader(files, uri);
   const format = await detectFormat(reader);
   const blob = await readBlob(uri);
@@ -50,11 +48,18 @@ export async function renderJpeg(
     // Chromium applies orientation to every format but WebP.
     orientation:
       format === 'webp' ? (await readMetadata(reader)).orientation : 1,
-    options,
+    output,
   };
   const response = await enqueueRequest(() => sendRequest(request));
   if ('error' in response) {
     throw new Error(`Image ${uri} did not decode: ${response.error}`);
   }
-  return saveJpeg(response);
+  return response;
 }
+
+export const images: ImageProcessor = {
+  renderJpeg: async (uri, options) =>
+    saveJpeg((await renderInWorker(uri, {kind: 'jpeg', options})) as JpegBlob),
+  readPixels: async (uri, maxEdge) =>
+    (await renderInWorker(uri, {kind: 'pixels', maxEdge})) as RgbaImage,
+};

@@ -1,9 +1,9 @@
 import type {MediaCapabilities} from '@/services/capabilities/media';
 
-import {renderJpeg} from './images';
+import {images} from './images';
 import {extractFrame} from './videos';
 
 export const mediaCapabilities: MediaCapabilities = {
-  images: {renderJpeg},
+  images,
   videos: {extractFrame},
 };

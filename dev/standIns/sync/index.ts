@@ -1,5 +1,9 @@
 import {useSyncControls} from '@/dev/controls/syncControls';
-import type {NetworkType, SyncCapabilities} from '@/services/capabilities/sync';
+import type {
+  NetworkType,
+  SyncCapabilities,
+  SyncProvider,
+} from '@/services/capabilities/sync';
 
 import {callSyncHandler, openLoopbackStore} from './loopbackStore';
 import {applySyncMode} from './syncModes';
@@ -16,16 +20,34 @@ function getNetworkType(): NetworkType {
     : useSyncControls.getState().networkType;
 }
 
-export const syncCapabilities: SyncCapabilities = {
-  syncProvider: {
-    kind: 'directory',
+function createProvider(
+  kind: SyncProvider['kind'],
+  getDirectoryName: () => string,
+): SyncProvider {
+  return {
+    kind,
     async chooseLocation() {
-      const name = useSyncControls.getState().directoryName;
+      const name = getDirectoryName();
       if (name === '') return null;
       await callSyncHandler('create', name);
       return {id: name, name};
     },
     openStore: ({id}) => applySyncMode(openLoopbackStore(id), getMode),
+  };
+}
+
+const icloudProvider = createProvider('icloud', () => 'iCloud Drive');
+const directoryProvider = createProvider(
+  'directory',
+  () => useSyncControls.getState().directoryName,
+);
+
+export const syncCapabilities: SyncCapabilities = {
+  syncProvider: directoryProvider,
+  get syncProviders(): SyncCapabilities['syncProviders'] {
+    return useSyncControls.getState().platform === 'iOS'
+      ? [icloudProvider, directoryProvider]
+      : [directoryProvider];
   },
 
   network: {

@@ -2,10 +2,11 @@ import pull from 'lodash/pull';
 
 import {usePermissionControls} from '@/dev/controls/systemControls';
 import {useDevPanelStore} from '@/dev/panel/devPanelStore';
-import {appListing} from '@/device/system/appListing';
+import {openLink} from '@/device/system/openLink';
 import type {SystemCapabilities} from '@/services/capabilities/system';
 
-import {readBlob} from '../storage/blobs';
+import {appListing} from './appListing';
+import {downloadFile} from './downloadFile';
 
 const backListeners: (() => void)[] = [];
 
@@ -13,19 +14,6 @@ const backListeners: (() => void)[] = [];
 addEventListener('keyup', event => {
   if (event.key === 'Escape') backListeners.at(-1)?.();
 });
-
-async function downloadFile(uri: string, mimeType: string): Promise<void> {
-  // A copy, because the caller removes the file later.
-  const content = (await readBlob(uri)).stream();
-  const headers = {'Content-Type': mimeType};
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(
-    await new Response(content, {headers}).blob(),
-  );
-  link.download = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
-  link.click();
-  URL.revokeObjectURL(link.href);
-}
 
 export const systemCapabilities: SystemCapabilities = {
   appListing,
@@ -43,6 +31,7 @@ export const systemCapabilities: SystemCapabilities = {
       scheme === 'system' ? 'light dark' : scheme;
   },
   shareFile: downloadFile,
+  openLink,
   subscribeToBackButton(listener) {
     backListeners.push(listener);
     return () => {

@@ -1,5 +1,4 @@
-import get from 'lodash/get';
-import once from 'lodash/once';
+import pLimit from 'p-limit';
 
 import type {DocumentTreeModule} from '@/modules/document-tree';
 import {
@@ -8,13 +7,12 @@ import {
   type SyncStore,
 } from '@/services/capabilities/sync';
 import {MEDIA_PATH} from '@/services/sync/storePaths';
-import {isDiskFullError} from '@/utils/errors';
+import {hasErrorCode, isDiskFullError} from '@/utils/errors';
 
 const NO_MEDIA_NAME = '.nomedia';
-const LISTING_INCOMPLETE_CODE = 'ERR_LISTING_INCOMPLETE';
 
 function rethrowNativeError(error: unknown): never {
-  const isOffline = get(error, 'code') === LISTING_INCOMPLETE_CODE;
+  const isOffline = hasErrorCode(error, 'ERR_PROVIDER_UNAVAILABLE');
   throw isOffline ? new SyncPausedError('offline', error) : error;
 }
 
@@ -33,12 +31,18 @@ function openStore(tree: DocumentTreeModule, treeUri: string): SyncStore {
     return rethrowTreeError(error);
   }
 
-  // Gallery apps would otherwise show the archive, and upload it elsewhere.
-  const hideFromGallery = once(async () => {
+  let isHiddenFromGallery = false;
+
+  // Android's gallery apps would show the archive, and upload it elsewhere.
+  async function writeNoMediaFile() {
+    if (isHiddenFromGallery) return;
     const entries = await tree.listDirectory(treeUri, MEDIA_PATH);
-    if (entries.some(entry => entry.name === NO_MEDIA_NAME)) return;
-    await tree.writeText(treeUri, `${MEDIA_PATH}/${NO_MEDIA_NAME}`, '');
-  });
+    if (!entries.some(entry => entry.name === NO_MEDIA_NAME)) {
+      await tree.writeText(treeUri, `${MEDIA_PATH}/${NO_MEDIA_NAME}`, '');
+    }
+    isHiddenFromGallery = true;
+  }
+  const enqueueNoMediaWrite = pLimit(1);
 
   return {
     async getStatus() {
@@ -59,14 +63,14 @@ function openStore(tree: DocumentTreeModule, treeUri: string): SyncStore {
     putRecord: (path, text) =>
       tree.writeText(treeUri, path, text).catch(rethrowWriteError),
     putFile: (path, sourceUri) =>
-      hideFromGallery()
+      enqueueNoMediaWrite(writeNoMediaFile)
         .then(() => tree.copyToTree(treeUri, path, sourceUri))
         .catch(rethrowWriteError),
     removeFile: path => tree.removeEntry(treeUri, path).catch(rethrowTreeError),
   };
 }
 
-export function createDocumentTreeProvider(
+export function createDirectoryProvider(
   tree: DocumentTreeModule,
 ): SyncProvider {
   return {

@@ -6,7 +6,7 @@ const moduleNameMapper = {
 const COMMON_SETUP = '<rootDir>/__tests__/support/setupCommon.ts';
 
 /** Dependencies that are published only as ES modules or as source. */
-const ESM_PACKAGES = 'd3-|internmap|kdbush|supercluster|@shopify';
+const ESM_PACKAGES = 'd3-|internmap|kdbush|supercluster|@shopify|@borewit';
 const NATIVE_PACKAGES =
   '@?react-native|@?expo|@gorhom|nativewind|standard-navigation';
 
@@ -36,12 +36,27 @@ function createNodeProject(name) {
   };
 }
 
+/** Android repeats only the screens that differ between the platforms. */
+const ROUTE_TESTS = {
+  ios: '*',
+  android: '{boards,export,import,place,shareIn,sync}',
+};
+
 function createPhoneProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/__tests__/{device,routes}/**/*.test.{ts,tsx}'],
-    transform: {'\\.mjs$': 'babel-jest'},
+    testMatch: [
+      '<rootDir>/__tests__/device/**/*.test.{ts,tsx}',
+      `<rootDir>/__tests__/routes/${ROUTE_TESTS[platform]}.test.tsx`,
+    ],
+    transform: {
+      '\\.mjs$': 'babel-jest',
+      '\\.[jt]sx?$': [
+        '<rootDir>/__tests__/support/sharedTransformer.js',
+        {caller: {name: 'metro', bundler: 'jest', platform}},
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${ESM_PACKAGES}|${NATIVE_PACKAGES})`,
       '/node_modules/@react-native/babel-preset/',

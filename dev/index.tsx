@@ -23,7 +23,13 @@ const loadServices: ServicesLoader = async onProgress => {
   const itemCount = Number(parameters.get('sample'));
   if (itemCount > 0) {
     const seed = Number(parameters.get('seed') ?? 1);
-    await fillSampleArchive(services, {itemCount, seed, rasterizeSvg});
+    const pictureCount = Number(parameters.get('pictures')) || undefined;
+    await fillSampleArchive(services, {
+      itemCount,
+      seed,
+      pictureCount,
+      rasterizeSvg,
+    });
   }
   // Contract tests call the stand-ins through this global.
   Object.assign(window, {spolia: services});

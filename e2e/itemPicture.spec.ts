@@ -62,7 +62,7 @@ test('Adjust reopens with the crop that Undo brought back', async ({page}) => {
   await openFirstSampleItem(page);
   await pressButtons(page, 'Adjust', '1:1', 'Save', 'Adjust', 'Revert', 'Undo');
   await expect
-    .poll(() => readItemColumns(page, 'edits IS NOT NULL'))
+    .poll(() => readItemColumns(page, "otherFields->>'edits' IS NOT NULL"))
     .toEqual([[1]]);
 
   await pressButtons(page, 'Adjust');

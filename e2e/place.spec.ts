@@ -54,7 +54,7 @@ test('dragging the map moves its pins and opens none', async ({page}) => {
   await expect(page).toHaveURL(/\/place/);
 });
 
-test('check 11: with location denied a shot has no place, and Place says why', async ({
+test('with location denied a shot has no place, and Place says why', async ({
   page,
 }) => {
   await openApp(page);

@@ -39,7 +39,7 @@ const readFields = (page: Page) => readItemColumns(page, 'title, author, year');
 
 testStandInContract('text recogniser', recognizerContract);
 
-test('check 5: a suggested year is saved with one tap, and nothing else is', async ({
+test('a suggested year is saved with one tap, and nothing else is', async ({
   page,
 }) => {
   await readImportedPage(page, TITLE_PAGE);

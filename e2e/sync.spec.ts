@@ -28,7 +28,7 @@ async function setTitle(page, title: string) {
   await expect(getCells(page)).toHaveAccessibleName(new RegExp(title));
 }
 
-test('check 12: capture works offline, and sync is up to date after reconnecting', async ({
+test('capture works offline, and sync is up to date after reconnecting', async ({
   page,
   directoryName,
 }) => {

@@ -59,7 +59,9 @@ test('a tap focuses, and a drag exposes up to +2 EV', async ({page}) => {
 
 test('a shot is developed, adjusted and reverted', async ({page}) => {
   const pollPicture = () =>
-    expect.poll(() => readItemColumns(page, 'look, width, height'));
+    expect.poll(() =>
+      readItemColumns(page, "otherFields->>'look', width, height"),
+    );
   await openCamera(page);
   await pressButtons(page, 'Faded', '4:3', '3:2', 'Shutter', 'Later');
   await pollPicture().toEqual([['faded', 300, 300]]);

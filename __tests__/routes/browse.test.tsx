@@ -1,61 +1,93 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {storageCapabilities} from '@/device/storage';
-import {openArchive} from '@/services/archive/openArchive';
-
-import {pressButton, renderPhoneApp} from '../support/renderPhoneApp';
-import {addTestItem} from '../support/testServices';
-
-beforeAll(async () => {
-  const archive = await openArchive(storageCapabilities);
-  const developed = {thumbName: 'thumb.jpg', contentHash: 'hash'};
-  await addTestItem(archive, {...developed, type: 'element', title: 'Stair'});
-  await addTestItem(archive, {...developed, title: 'Arcade', rating: 5});
-  await archive.close();
-});
-
-async function openTab(name) {
-  await renderPhoneApp();
-  fireEvent.press(await screen.findByRole('tab', {name}));
-}
+import {
+  expectCellCount,
+  fillField,
+  findButton,
+  findHeading,
+  launchApp,
+  listButtonNames,
+  openLink,
+  openTab,
+  pressButtons,
+  queryButton,
+  TABLET_SIZE,
+} from '../support/routeSteps';
 
 test('a long press enters select mode with that item selected', async () => {
-  await openTab('Time');
-  fireEvent(
-    await screen.findByRole('button', {name: /^Photo, Stair/}),
-    'longPress',
-  );
-
+  await launchApp({items: [{title: 'Stair'}, {title: 'Arcade'}]});
+  fireEvent(await findButton(/^Photo, Stair/), 'longPress');
   expect(await screen.findByText('1 selected')).toBeOnTheScreen();
-  await pressButton('Done');
 });
 
-test('a filter narrows the grid', async () => {
-  await openTab('Time');
-  await pressButton('Filter');
-  await pressButton('4 stars');
-  await pressButton('Done');
+test('a minimum rating of 4 keeps two of the items rated 2, 4 and 5', async () => {
+  await launchApp({items: [2, 4, 5].map(rating => ({rating}))});
+  await pressButtons('Filter', '4 stars', 'Done');
+  await screen.findByText('2 references');
+  await expectCellCount(2);
 
-  await screen.findByText('1 reference');
-  expect(screen.getAllByRole('button', {name: /^Photo,/})).toHaveLength(1);
-  await pressButton(/^Remove filter/);
+  await pressButtons('Remove filter: 4 stars and up');
+  await expectCellCount(3);
 });
 
-test('a new project is listed', async () => {
-  await openTab('Project');
-  await pressButton('New project');
-  fireEvent.changeText(await screen.findByLabelText('Project name'), 'Baths');
-  await pressButton('Create');
-
-  expect(await screen.findByRole('button', {name: 'Baths'})).toBeOnTheScreen();
-});
-
-test('a tree node opens its grid', async () => {
+test('an item with only a type is listed under it as partially tagged', async () => {
+  await launchApp({items: [{type: 'element'}, {}]});
   await openTab('Reference');
-  await pressButton('Expand Element');
-  await pressButton('Partially tagged');
+  await pressButtons('Expand Element');
+  expect(await findButton('Partially tagged')).toHaveTextContent(/1/);
+  await pressButtons('Partially tagged');
 
-  expect(
-    await screen.findByRole('button', {name: /^Photo, Stair/}),
-  ).toBeOnTheScreen();
+  await findHeading('Element · Partially tagged');
+  await waitFor(() =>
+    expect(listButtonNames(/^Photo,/)).toEqual(['Photo, Partially tagged']),
+  );
+});
+
+test('a search with no match can be cleared in every mode of a tablet', async () => {
+  await launchApp({sample: 2, size: TABLET_SIZE});
+  for (const mode of ['Time', 'Reference', 'Project', 'Place']) {
+    await openTab(mode);
+    await fillField('Search', 'zzz');
+    await findHeading('No references match');
+    await pressButtons('Clear filters');
+    await waitFor(() =>
+      expect(screen.queryByText('No references match')).not.toBeOnTheScreen(),
+    );
+  }
+});
+
+test('an alias offers a chip that jumps to its tag', async () => {
+  await launchApp({items: [{type: 'building', category: 'building.civic'}]});
+  await fillField('Search', 'town hall');
+  await pressButtons('Civic');
+  await findHeading('Civic');
+  await expectCellCount(1);
+
+  await pressButtons('Back');
+  expect(await findButton('Collapse Building')).toBeOnTheScreen();
+});
+
+test('a project is created, renamed and deleted', async () => {
+  await launchApp({sample: 1});
+  await openTab('Project');
+
+  await pressButtons('New project');
+  await fillField('Project name', 'THESIS');
+  await pressButtons('Create');
+  await screen.findByText('There is already a project called “Thesis”.');
+  await fillField('Project name', 'Boat house');
+  await pressButtons('Create', 'Boat house', 'Edit project', 'Rename');
+  await fillField('Project name', 'Boat shed');
+  await pressButtons('Save');
+  await findHeading('Boat shed');
+
+  await pressButtons('Edit project', 'Delete project', 'Delete');
+  await findButton('Thesis');
+  await waitFor(() => expect(queryButton(/^Boat/)).not.toBeOnTheScreen());
+});
+
+test('a collection link with an invalid scope says so', async () => {
+  await launchApp();
+  await openLink('collection?title=Stairs&scope=%7B');
+  expect(await findHeading('This link does not work')).toBeOnTheScreen();
 });

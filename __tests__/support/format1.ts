@@ -28,6 +28,13 @@ export function extractFormat1(
   return directory;
 }
 
+export function readFormat1Record(id: string) {
+  const entryPath = Object.keys(ENTRIES).find(
+    name => name.startsWith('sync/records/') && name.includes(`.${id}.`),
+  );
+  return JSON.parse(Buffer.from(ENTRIES[entryPath]).toString());
+}
+
 export function openDirectoryStore(rootDirectory: string) {
   const {listDirectory, readFile, writeFile, removeEntry} =
     openPlainDirectory(rootDirectory);

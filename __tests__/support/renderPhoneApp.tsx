@@ -1,17 +1,25 @@
 /** Renders the app through the phone entry, over the fake native layer. */
 
+import {readdirSync, rmSync} from 'node:fs';
+import path from 'node:path';
+
 import {
   cleanup,
   configure,
   fireEvent,
   render,
   screen,
+  waitFor,
 } from '@testing-library/react-native';
 import {registerRootComponent} from 'expo';
 
+import {phoneDevice} from '@/device';
 import '@/index';
 import {routeContext} from '@/routeContext';
 import * as develop from '@/services/pictures/develop';
+
+import {permissionStatuses, sandboxDirectory} from '../fakes/phoneState';
+import {createNodeFiles} from './nodeFiles';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
@@ -25,7 +33,45 @@ jest.mock('@/routeContext', () => ({
     .default(`${__dirname}/../../app`),
 }));
 
-configure({asyncUtilTimeout: 30_000});
+let mockLoadServices;
+
+// The entry keeps one loader for the life of the app, and a test needs a new one.
+jest.mock('@/services/services', () => ({
+  ...jest.requireActual('@/services/services'),
+  createServicesLoader:
+    () =>
+    (...args) =>
+      mockLoadServices(...args),
+}));
+const {createServicesLoader} = jest.requireActual('@/services/services');
+mockLoadServices = createServicesLoader(phoneDevice);
+
+export const loadPhoneServices = () => mockLoadServices();
+
+function resetStores() {
+  const directory = path.join(__dirname, '../../store');
+  for (const fileName of readdirSync(directory)) {
+    for (const store of Object.values(
+      require(path.join(directory, fileName)),
+    )) {
+      store.setState?.(store.getInitialState(), true);
+    }
+  }
+}
+
+/** Removes everything that the app has stored, as a new install does. */
+export async function resetPhone() {
+  await (await loadPhoneServices()).archive.close();
+  for (const name of readdirSync(sandboxDirectory)) {
+    rmSync(path.join(sandboxDirectory, name), {recursive: true});
+  }
+  createNodeFiles(sandboxDirectory);
+  permissionStatuses.clear();
+  resetStores();
+  mockLoadServices = createServicesLoader(phoneDevice);
+}
+
+configure({asyncUtilTimeout: 15_000});
 
 // Real I/O updates the app between steps, where `act` cannot wrap it.
 beforeEach(() => {
@@ -44,12 +90,25 @@ afterEach(async () => {
 
 const PhoneApp = jest.mocked(registerRootComponent).mock.calls[0][0];
 
-/** The tests of one file share one archive. */
+/** Opens the archive that the last test left, unless `resetPhone` came first. */
 export async function renderPhoneApp() {
   render(<PhoneApp />);
   await screen.findByRole('heading', {name: 'Spolia'});
 }
 
+function receivesTouches(element) {
+  return (
+    !element ||
+    (element.props.pointerEvents !== 'none' && receivesTouches(element.parent))
+  );
+}
+
+/** Waits until the button can be pressed, as a person does. */
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
+  const button = await waitFor(() => {
+    const element = screen.getByRole('button', {name, disabled: false});
+    expect(receivesTouches(element)).toBe(true);
+    return element;
+  });
+  fireEvent.press(button);
 }

@@ -12,6 +12,8 @@ const VENDOR_FILES = [
   'canvaskit-wasm/bin/full/canvaskit.js',
   'canvaskit-wasm/bin/full/canvaskit.wasm',
   'libheif-js/libheif-wasm/libheif-bundle.js',
+  'pdfjs-dist/build/pdf.min.mjs',
+  'pdfjs-dist/build/pdf.worker.min.mjs',
   'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
   'tesseract.js/dist/worker.min.js',
 ];
@@ -19,6 +21,7 @@ const VENDOR_FILES = [
 const CONTENT_TYPES: Record<string, string> = {
   '.gz': 'application/gzip',
   '.js': 'text/javascript',
+  '.mjs': 'text/javascript',
   '.wasm': 'application/wasm',
 };
 

@@ -22,7 +22,8 @@ export function getCells(page: Page) {
 
 /** Loads `path` and waits until the archive is open. */
 export async function openApp(page: Page, path = '/') {
-  await page.goto(path);
+  // Drawing a picture takes longer than most tests.
+  await page.goto(path.replace(/sample=\d+$/, '$&&pictures=2'));
   await page.waitForFunction('window.spolia !== undefined', null, {timeout: 0});
 }
 

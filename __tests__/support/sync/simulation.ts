@@ -7,6 +7,7 @@ import {subscribeToChanges} from '@/services/archive/archive';
 import {createBoard} from '@/services/boards/boardRecords';
 import {setLocalValue} from '@/services/database/localValues';
 
+import {publishFormat1Item} from './format1Device';
 import {assertNoEditLost} from './lostEditChecks';
 import {createSimulatedCloud} from './simulatedCloud';
 import {assertConverged} from './simulationChecks';
@@ -88,6 +89,7 @@ async function runScenario(simulation) {
   for (let index = 0; index < DEVICE_COUNT; index += 1) {
     await addDevice(simulation, {isClone: hasClones && index > 0});
   }
+  if (random.nextBoolean(0.3)) await publishFormat1Item(simulation);
   await captureItem(simulation, devices[0]);
   await captureItem(simulation, devices[0]);
   await createBoard(devices[0].archive, {itemIds: [], showPlaces: false});

@@ -1,0 +1,83 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import omit from 'lodash/omit';
+
+import {listProjects} from '@/services/archive/projects';
+
+import {allowLoggedErrors} from '../support/loggedErrors';
+import {
+  expectItems,
+  fillField,
+  findField,
+  launchApp,
+  listButtonNames,
+  pressButtons,
+  readItems,
+} from '../support/routeSteps';
+
+async function selectAllSamples(sample: number) {
+  const archive = await launchApp({sample});
+  await pressButtons('Select', 'Select all');
+  return archive;
+}
+
+test('one Undo reverts filing, tags, author and year for a selection', async () => {
+  await selectAllSamples(3);
+  const expected = (await readItems()).map(item =>
+    omit(item, 'updatedAt', 'stamps', 'versionVector'),
+  );
+
+  await pressButtons('Tag', 'Graphic', 'Sketch', 'Terrazzo');
+  await fillField('Author', 'Iktinos');
+  await fillField('Year', '447 BC');
+  await fillField('Keywords', 'study trip');
+  await pressButtons('Apply');
+  await waitFor(() =>
+    expect(listButtonNames(/Sketch · Iktinos · 447 BC/)).toHaveLength(3),
+  );
+  for (const {tags} of await readItems())
+    expect(JSON.stringify(tags)).toMatch(/terrazzo.*study trip/);
+
+  await pressButtons('Undo');
+  await screen.findByText('Undone');
+  await expectItems(expected);
+});
+
+test('an unclear year is neither applied nor discarded unasked', async () => {
+  await selectAllSamples(1);
+  await pressButtons('Tag');
+  await fillField('Year', '1960s');
+  await pressButtons('Apply', 'Close', 'Keep editing');
+
+  expect(await findField('Year')).toHaveDisplayValue('1960s');
+  expect(screen.getByText(/^Enter one year/)).toBeOnTheScreen();
+});
+
+test('the Tag form keeps its input when the edit fails', async () => {
+  allowLoggedErrors(/disk I\/O error/);
+  const {db} = await selectAllSamples(1);
+  await db.run(`CREATE TRIGGER failWrite BEFORE INSERT ON items
+    BEGIN SELECT RAISE(ABORT, 'disk I/O error'); END`);
+  await pressButtons('Tag');
+  await fillField('Title', 'Parthenon');
+  await pressButtons('Apply');
+
+  await screen.findByText('Nothing was changed', {includeHiddenElements: true});
+  expect(await findField('Title')).toHaveDisplayValue('Parthenon');
+});
+
+test('a selection goes into a new project', async () => {
+  const {db} = await selectAllSamples(2);
+  await pressButtons('Project', 'New project');
+  await fillField('Project name', 'Athens');
+  await pressButtons('Create');
+
+  await screen.findByText('Undo');
+  const {id} = (await listProjects(db)).find(({name}) => name === 'Athens');
+  await expectItems(Array(2).fill({projectIds: expect.arrayContaining([id])}));
+});
+
+test('a selection is rated with one tap', async () => {
+  await selectAllSamples(2);
+  await pressButtons('Rate', '4 stars');
+  await expectItems([{rating: 4}, {rating: 4}]);
+});

@@ -30,7 +30,26 @@ const UI_LAYERS = LAYERS.slice(
 const PLAIN_LAYERS = LAYERS.slice(LAYERS.indexOf('tasks'));
 const TEST_DIRECTORIES = ['__tests__', 'e2e', 'bench'];
 
+/** The archive's core in `services/`. Each imports only from those after it. */
+const CORE_SERVICES = [
+  'archive',
+  'search',
+  'media',
+  'database',
+  'merge',
+  'records',
+  'capabilities',
+];
+
+const SERVICE_ZONES = CORE_SERVICES.map((name, index) => ({
+  target: `services/${name}`,
+  from: 'services',
+  // The `Archive` handle is what every service is given.
+  except: [...CORE_SERVICES.slice(index), 'archive/archive.ts'],
+}));
+
 const IMPORT_ZONES = [
+  ...SERVICE_ZONES,
   ...LAYERS.map((target, index) => ({
     target,
     from: [...LAYERS.slice(0, index), ...TEST_DIRECTORIES],

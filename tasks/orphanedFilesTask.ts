@@ -4,6 +4,7 @@ import {
   listOrphanedFiles,
   recoverOrphanedFiles,
 } from '@/services/intake/orphanedFiles';
+import {waitUnlessAborted} from '@/utils/cancellation';
 
 import type {BackgroundTask} from './taskRunner';
 
@@ -14,11 +15,10 @@ export const orphanedFilesTask: BackgroundTask = {
   name: 'orphanedFiles',
   startDelayMs: 1500,
   retryDelayMs: 24 * 60 * 60_000,
-  async listPendingKeys({archive}, skippedNames) {
+  async listPendingKeys({archive}, skippedNames, signal) {
     if (skippedNames.length > 0) return [];
     const names = await listOrphanedFiles(archive);
-    if (names.length > 0)
-      await new Promise(resolve => setTimeout(resolve, GRACE_PERIOD_MS));
+    if (names.length > 0) await waitUnlessAborted(GRACE_PERIOD_MS, signal);
     return names;
   },
   async runStep({archive, launchedAtMs}, name) {

@@ -29,6 +29,7 @@ export type BackgroundTask = {
   listPendingKeys(
     context: TaskContext,
     skippedKeys: string[],
+    signal: AbortSignal,
   ): Promise<string[]>;
   /** Resolves to false if `key` may still be pending, which skips it for now. */
   runStep(
@@ -62,7 +63,11 @@ export async function runPendingSteps(
   }
 
   while (!signal.aborted) {
-    const pendingKeys = await task.listPendingKeys(context, [...skippedKeys]);
+    const pendingKeys = await task.listPendingKeys(
+      context,
+      [...skippedKeys],
+      signal,
+    );
     const keys = pendingKeys.filter(key => !skippedKeys.has(key));
     if (keys.length === 0) return;
     for (const key of keys) {

@@ -10,7 +10,7 @@ import {
   purgeRecords,
   updateRecords,
 } from '@/services/archive/recordEdits';
-import {findRecords, getRecords} from '@/services/database/recordRows';
+import {findRecords} from '@/services/database/recordRows';
 import {boards} from '@/services/database/schema/records';
 import {createRecordHeader} from '@/services/records/header';
 import {createBlankRecord, type Board} from '@/services/records/records';

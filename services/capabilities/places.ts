@@ -1,7 +1,7 @@
 import type {ComponentType, ReactNode} from 'react';
 
 import type {ColorScheme} from '@/constants/theme';
-import type {GeoBounds} from '@/services/search/itemQuery';
+type GeoBounds = {south: number; west: number; north: number; east: number};
 
 export type GeoPoint = {lat: number; lng: number};
 

@@ -17,7 +17,7 @@ export function serializeRecord({
   return stringify({
     ...record,
     record: unknownType ?? record.record,
-  } as object) as string;
+  } as object);
 }
 
 export function hashText(text: string): string {

@@ -85,7 +85,7 @@ export function upgradeRecord(input: unknown): ArchiveRecord {
     ...createBlankRecord(type ?? 'unknown', id),
     ...(input as object),
     ...(!type && {record: 'unknown', unknownType: typeName}),
-  } as ArchiveRecord;
+  };
   if (version === 1) return convertFormat1(record);
   assertValidRecord(record);
   return deriveFields(record);

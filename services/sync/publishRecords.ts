@@ -10,7 +10,7 @@ import {changeQueue, syncMedia} from '@/services/database/schema/sync';
 import type {ArchiveRecord, RecordType} from '@/services/records/records';
 import {hashText, serializeRecord} from '@/services/records/recordText';
 
-import {getPublishedHashes} from './recordQueries';
+import {listVerifiedFiles} from './recordQueries';
 import {createRecordWriter} from './recordWriter';
 import {getMediaPath} from './storePaths';
 import {runTimeSlice, type SyncRun} from './syncRun';
@@ -120,7 +120,9 @@ export async function publishRecords(run: SyncRun): Promise<void> {
     const records = readyRecords.filter(
       ({hash}) => !run.downloadingHashes.has(hash),
     );
-    const publishedHashes = await getPublishedHashes(db, ids);
+    const publishedHashes = new Set(
+      (await listVerifiedFiles(db, ids)).map(file => file.hash),
+    );
     await writeRecords(records.filter(({hash}) => !publishedHashes.has(hash)));
     // A record that has changed since has a new entry, which stays.
     const queueIds = records.flatMap(({queueId}) => queueId ?? []);

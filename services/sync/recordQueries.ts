@@ -23,18 +23,14 @@ export async function getRecordsById(
   return recordsById;
 }
 
-/** The hashes of the versions of `ids` that the store holds intact. */
-export async function getPublishedHashes(
-  db: Database,
-  ids: string[],
-): Promise<Set<string>> {
-  const rows = await db
-    .select({hash: syncFiles.hash})
+/** The versions of `ids` that the store holds intact. */
+export function listVerifiedFiles(db: Database, ids: string[]) {
+  return db
+    .select()
     .from(syncFiles)
     .where(
       and(isOneOf(syncFiles.recordId, ids), eq(syncFiles.state, 'verified')),
     );
-  return new Set(rows.map(row => row.hash));
 }
 
 /** Without `ids`, queues every record. A version that the store holds is not written again. */

@@ -1,15 +1,16 @@
 /** Decides which unreadable record files are worth another attempt. */
 
 import chunk from 'lodash/chunk';
+import groupBy from 'lodash/groupBy';
 
 import {insertRows} from '@/services/database/bulkSql';
 import {syncFiles} from '@/services/database/schema/sync';
 import type {ArchiveRecord} from '@/services/records/records';
 
 import type {UnreadFile} from './readRecords';
-import {getPublishedHashes, getRecordsById} from './recordQueries';
+import {getRecordsById, listVerifiedFiles} from './recordQueries';
 import type {KnownFile} from './scanBuckets';
-import {getRecordPath, isDeviceBucket} from './storePaths';
+import {getRecordPath, isDeviceBucket, parseRecordFileName} from './storePaths';
 import type {SyncRun} from './syncRun';
 
 const BATCH_SIZE = 500;
@@ -27,6 +28,18 @@ function isInterruptedWrite(
   );
 }
 
+/** A device's later version of a record includes its earlier ones. */
+function includesVersion(known: KnownFile, file: UnreadFile): boolean {
+  const isSameWriter =
+    known.bucketPath.split('/')[1] === file.bucketPath.split('/')[1];
+  const isLater =
+    (parseRecordFileName(known.name)?.updatedAtMs ?? 0) > file.updatedAtMs;
+  return (
+    known.hash === file.hash ||
+    (isSameWriter && isLater && file.state === 'torn')
+  );
+}
+
 async function filterBatch(
   run: SyncRun,
   files: UnreadFile[],
@@ -34,14 +47,16 @@ async function filterBatch(
   const {db} = run.archive;
   const ids = files.map(file => file.recordId);
   const recordsById = await getRecordsById(db, ids);
-  const publishedHashes = await getPublishedHashes(db, ids);
+  const verifiedFiles = groupBy(await listVerifiedFiles(db, ids), 'recordId');
 
   const retriedFiles: UnreadFile[] = [];
   const supersededFiles: KnownFile[] = [];
   for (const file of files) {
     const record = recordsById.get(file.recordId);
     const isSuperseded =
-      publishedHashes.has(file.hash) ||
+      verifiedFiles[file.recordId]?.some(known =>
+        includesVersion(known, file),
+      ) ||
       (record?.deleted && file.updatedAtMs <= Date.parse(record.updatedAt));
     if (isSuperseded) {
       supersededFiles.push({...file, state: 'superseded', isTombstone: false});

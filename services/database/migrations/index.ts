@@ -7,9 +7,10 @@ import browse from './002-browse';
 import places from './003-places';
 import sync from './004-sync';
 import format2 from './005-format-2';
+import analysis from './006-analysis';
 
 /** Append only: `user_version` counts how many of these a database has run. */
-const MIGRATIONS = [records, browse, places, sync, format2];
+const MIGRATIONS = [records, browse, places, sync, format2, analysis];
 
 export async function migrateDatabase(
   connection: SqlConnection,

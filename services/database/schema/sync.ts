@@ -2,7 +2,6 @@
 
 import {integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 
-import type {MediaDirectory} from '@/services/media/mediaFiles';
 import type {RecordType} from '@/services/records/records';
 
 /** Records whose current version has not been published to the sync store. */
@@ -53,7 +52,7 @@ export type MediaState =
 export const syncMedia = sqliteTable('syncMedia', {
   id: integer().primaryKey(),
   itemId: text().notNull(),
-  directory: text().$type<MediaDirectory>().notNull(),
+  directory: text().$type<'originals' | 'developed' | 'thumbnails'>().notNull(),
   name: text().notNull(),
   shard: text().notNull(),
   state: text().$type<MediaState>().notNull(),

@@ -30,6 +30,11 @@ export function subscribeToChanges(
   };
 }
 
+/** Tells listeners, with no record change, that data derived from pictures is new. */
+export function notifyDerivedChange(archive: Archive): void {
+  archive.changeListeners.forEach(listener => listener([], 'background'));
+}
+
 export function getTimestamp(archive: Archive): string {
   return new Date(archive.getTime()).toISOString();
 }

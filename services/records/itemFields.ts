@@ -32,6 +32,12 @@ const editsSchema = z.object({
   horizon: z.number().min(-45).max(45),
   /** Correction of converging verticals, applied third. */
   perspective: z.number().min(-1).max(1),
+  /** In 35 mm terms. Without one, `perspective` has release 1.0.0's scale. */
+  focalLength: z.number().min(8).max(2000).nullish(),
+  /** The part of `rotation` that was made after `perspective`, and turns its axis. */
+  perspectiveRotation: z.literal([0, 90, 180, 270]).optional(),
+  /** Set by the camera: developing straightens the shot and clears this. */
+  isAutoPending: z.boolean().optional(),
   /** Fractions of the rotated and corrected image, applied last. */
   crop: z
     .object({x: fraction, y: fraction, width: fraction, height: fraction})

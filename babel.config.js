@@ -5,5 +5,12 @@ module.exports = api => {
       ['babel-preset-expo', {jsxImportSource: 'nativewind'}],
       'nativewind/babel',
     ],
+    // Jest cannot run `import()`.
+    overrides: [
+      {
+        exclude: name => name?.includes('node_modules'),
+        env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
+      },
+    ],
   };
 };

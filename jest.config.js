@@ -14,7 +14,10 @@ const NATIVE_PACKAGES =
 const NODE_BABEL_OPTIONS = {
   configFile: false,
   presets: ['@babel/preset-typescript'],
-  plugins: ['@babel/plugin-transform-modules-commonjs'],
+  plugins: [
+    '@babel/plugin-transform-dynamic-import',
+    '@babel/plugin-transform-modules-commonjs',
+  ],
 };
 
 function createNodeProject(name) {

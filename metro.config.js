@@ -1,7 +1,12 @@
 const {getDefaultConfig} = require('expo/metro-config');
 const {withNativeWind} = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './global.css',
-  inlineRem: 16,
-});
+const {withInlineRequires} = require('./metro.inlineRequires');
+
+module.exports = withNativeWind(
+  withInlineRequires(getDefaultConfig(__dirname)),
+  {
+    input: './global.css',
+    inlineRem: 16,
+  },
+);

@@ -9,6 +9,7 @@ module.exports = {
   slug,
   version,
   scheme,
+  experiments: {reactCompiler: true},
   platforms: ['web'],
   userInterfaceStyle: 'automatic',
   web: {bundler: 'metro', output: 'single'},

@@ -3,7 +3,7 @@
 import {insertRows, isOneOf} from '@/services/database/bulkSql';
 import {enqueueRecords} from '@/services/database/changeQueue';
 import type {Database} from '@/services/database/database';
-import {storeRecords} from '@/services/database/recordRows';
+import {storeChanges} from '@/services/database/recordRows';
 import {trashEntries} from '@/services/database/schema/records';
 import {trackMediaChanges} from '@/services/media/mediaTracking';
 import {stampRecord, type EditContext} from '@/services/merge/stampRecord';
@@ -77,7 +77,7 @@ export async function commitChanges<Value extends ArchiveRecord>(
     const changes = finalizeChanges(archive, origin, await prepareChanges(tx));
     const records = changes.map(({next}) => next);
     const itemChanges = filterChanges(changes, 'item');
-    await storeRecords(tx, records);
+    await storeChanges(tx, changes);
     await updateIndex(tx, changes);
     await updateTrashEntries(tx, itemChanges, getTimestamp(archive));
     await trackMediaChanges(tx, itemChanges);

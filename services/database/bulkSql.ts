@@ -15,24 +15,58 @@ export function isOneOf(column: SQLWrapper, values: readonly string[]): SQL {
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 
-export async function insertRows<Table extends SQLiteTable>(
+/** Runs a statement over `json_each`, whose `value` is an array of a row's `keys`. */
+async function runOverRows(
+  db: Database,
+  rows: Record<string, unknown>[],
+  keys: string[],
+  buildStatement: (source: SQL) => SQL,
+) {
+  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
+    // `->>` turns true into 1, and a nested object or array into its JSON text.
+    const json = JSON.stringify(batch.map(row => keys.map(key => row[key])));
+    await db.run(buildStatement(sql`json_each(${json}) AS entry`));
+  }
+}
+
+/** Each column of `table` is named after its key. */
+export function insertRows<Table extends SQLiteTable>(
   db: Database,
   table: Table,
   rows: Table['$inferInsert'][],
   onConflict: 'REPLACE' | 'IGNORE' = 'REPLACE',
 ): Promise<void> {
-  const columns = Object.entries(getTableColumns(table));
-  const names = columns.map(([, column]) => `"${column.name}"`).join();
-  const selectors = columns.map((_, index) => `value->>${index}`).join();
-  const toValues = (row: Record<string, unknown>) =>
-    columns.map(([key, column]) =>
-      row[key] == null ? null : column.mapToDriverValue(row[key]),
-    );
+  const keys = Object.keys(getTableColumns(table));
+  const names = sql.raw(keys.map(key => `"${key}"`).join());
+  const values = sql.raw(
+    keys.map((_, index) => `entry.value->>${index}`).join(),
+  );
+  return runOverRows(
+    db,
+    rows,
+    keys,
+    source => sql`
+    INSERT OR ${sql.raw(onConflict)} INTO ${table} (${names})
+    SELECT ${values} FROM ${source}`,
+  );
+}
 
-  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
-    await db.run(sql`
-      INSERT OR ${sql.raw(onConflict)} INTO ${table} (${sql.raw(names)})
-      SELECT ${sql.raw(selectors)}
-      FROM json_each(${JSON.stringify(batch.map(toValues))})`);
-  }
+/** Sets only the columns `keys`, which spares the indexes on all others. */
+export function updateRowsById<Table extends SQLiteTable>(
+  db: Database,
+  table: Table,
+  rows: (Table['$inferInsert'] & {id: string})[],
+  keys: string[],
+): Promise<void> {
+  const assignments = keys.map(
+    (key, index) => `"${key}" = entry.value->>${index + 1}`,
+  );
+  return runOverRows(
+    db,
+    rows,
+    ['id', ...keys],
+    source => sql`
+    UPDATE ${table} SET ${sql.raw(assignments.join())}
+    FROM ${source} WHERE ${table}.id = entry.value->>0`,
+  );
 }

@@ -1,63 +1,62 @@
 /** Reads and stores records of any type as table rows. */
 
 import {getTableColumns, gt, sql, type SQL} from 'drizzle-orm';
-import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
+import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 
 import {getEditSwitch, listReplacedEdits} from '@/services/merge/replacedEdits';
 import {
   createBlankRecord,
+  filterChanges,
   isActiveRecord,
   RECORD_TYPES,
   type ArchiveRecord,
+  type RecordChange,
   type RecordOf,
   type RecordType,
 } from '@/services/records/records';
 
-import {insertRows, isOneOf} from './bulkSql';
+import {insertRows, isOneOf, updateRowsById} from './bulkSql';
 import type {Database} from './database';
 import {items, RECORD_TABLES} from './schema/records';
 
 type RecordTable = (typeof RECORD_TABLES)[RecordType];
 type RecordRow = RecordTable['$inferSelect'];
+type Properties = Record<string, unknown>;
 type Page = {orderBy?: SQL[]; limit?: number};
 
-/** A field that is newer than the row takes its default. */
-function toRecord<Type extends RecordType>(
+/** A field that is newer than the row, or was left out as null, takes its default. */
+function parseStoredRecord<Type extends RecordType>(
   type: Type,
-  {otherFields, replacedSwitches, deletedAt, ...columns}: RecordRow,
+  json: string,
 ): RecordOf<Type> {
-  return Object.assign(
-    createBlankRecord(type, columns.id),
-    otherFields,
-    columns,
-  );
+  return Object.assign(createBlankRecord(type, ''), JSON.parse(json) as object);
 }
 
-function toRow(record: ArchiveRecord): RecordRow {
-  const columns = getTableColumns(RECORD_TABLES[record.record]);
-  // `deletedAt` is in both, because not every type of record has it.
-  const otherEntries = Object.entries(record).filter(
-    ([name]) => name === 'deletedAt' || !Object.hasOwn(columns, name),
-  );
+function toRow(
+  record: ArchiveRecord,
+  columnNames: string[],
+  defaults: Properties,
+): RecordRow {
+  const properties: Properties = record;
+  const row: Properties = {};
+  const otherFields: Properties = {};
+  for (const name of columnNames) row[name] = properties[name];
+  for (const name of Object.keys(record)) {
+    if (properties[name] !== null || defaults[name] !== null)
+      otherFields[name] = properties[name];
+  }
   const edits = isActiveRecord(record) ? listReplacedEdits(record) : [];
   const switchIds = uniq(edits.map(edit => getEditSwitch(record, edit) ?? ''));
-  return {
-    deletedAt: null,
-    ...record,
-    otherFields: Object.fromEntries(otherEntries),
+  return Object.assign(row as RecordRow, {
+    otherFields,
     replacedSwitches: edits.length > 0 ? switchIds : null,
-  };
+  });
 }
 
 /** An item's field as JSON text, whether or not it has a column. */
 export function selectFieldJson(name: string): SQL<string> {
-  const columns: Record<string, SQLiteColumn> = getTableColumns(items);
-  const column = columns[name];
-  if (!column) return sql`${items.otherFields} -> ${name}`;
-  return column.dataType === 'boolean'
-    ? sql`iif(${column}, 'true', 'false')`
-    : sql`json_quote(${column})`;
+  return sql`ifnull(${items.otherFields} -> ${name}, 'null')`;
 }
 
 export async function findRecords<Type extends RecordType>(
@@ -68,12 +67,12 @@ export async function findRecords<Type extends RecordType>(
 ): Promise<RecordOf<Type>[]> {
   const table: RecordTable = RECORD_TABLES[type];
   const rows = await db
-    .select()
+    .select({json: sql<string>`${table.otherFields}`})
     .from(table)
     .where(condition)
     .orderBy(...orderBy)
     .limit(limit);
-  return rows.map(row => toRecord(type, row));
+  return rows.map(row => parseStoredRecord(type, row.json));
 }
 
 /** In the order of `ids`, with tombstones. Unknown ids are left out. */
@@ -117,13 +116,41 @@ export async function countRecords(
   return db.$count(RECORD_TABLES[type]);
 }
 
-/** Only the write path and the format upgrade call this. */
-export async function storeRecords(
+async function storeChangesOfType(
   tx: Database,
-  records: ArchiveRecord[],
+  type: RecordType,
+  changes: RecordChange[],
+) {
+  const table = RECORD_TABLES[type];
+  const names = Object.keys(getTableColumns(table));
+  const defaults = createBlankRecord(type, '');
+  const toRows = (subset: RecordChange[]) =>
+    subset.map(({next}) => toRow(next, names, defaults));
+  const [updates, inserts] = partition(
+    changes,
+    // The settings record has a `previous` even before it is first stored.
+    ({previous}) => previous !== null && type !== 'settings',
+  );
+  const changedNames = names.filter(name =>
+    updates.some(
+      ({previous, next}) =>
+        (previous as Properties)[name] !== (next as Properties)[name],
+    ),
+  );
+  await insertRows(tx, table, toRows(inserts));
+  await updateRowsById(tx, table, toRows(updates), [
+    ...changedNames,
+    'otherFields',
+    'replacedSwitches',
+  ]);
+}
+
+/** Only the write path and the format upgrade call this. */
+export async function storeChanges(
+  tx: Database,
+  changes: RecordChange[],
 ): Promise<void> {
-  for (const type of RECORD_TYPES) {
-    const rows = records.filter(({record}) => record === type).map(toRow);
-    await insertRows(tx, RECORD_TABLES[type], rows);
+  for (const type of uniq(changes.map(({next}) => next.record))) {
+    await storeChangesOfType(tx, type, filterChanges(changes, type));
   }
 }

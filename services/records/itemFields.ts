@@ -54,6 +54,11 @@ const tagSchema = z.object({
 const placesSchema = z.object({
   names: z.array(z.string()),
   sublocations: z.array(z.string()),
+  /** The file's own location fields. Absent in what release 1.0.0 imported. */
+  area: z
+    .object({city: z.string(), state: z.string(), country: z.string()})
+    .partial()
+    .optional(),
 });
 
 const getSwitch = (switchId: OptionalField) => ({
@@ -107,6 +112,8 @@ export const ITEM_FIELDS = {
   importedFolder: {...OPTIONAL_TEXT, isSearched: true},
   /** The places that an imported file named, so that export can withhold them. */
   importedPlaces: {schema: placesSchema.nullable(), default: null},
+  /** Of a picture that came in a sent project: its id in the first archive. */
+  originId: OPTIONAL_ID,
   /** Wall-clock time, with its UTC offset where known. */
   capturedAt: {
     ...DATE,

@@ -28,7 +28,15 @@ const clauseSchema = z.object({
 });
 
 export const RECORD_FIELDS = {
-  settings: {disabledFields: ID_SET},
+  settings: {
+    disabledFields: ID_SET,
+    /** Whether a text that may be an address is shared, by the text's hash. */
+    addressAnswers: {
+      schema: z.record(z.string(), z.boolean()),
+      default: {},
+      merge: 'entries',
+    },
+  },
   project: {
     name: {...TEXT, label: 'Name', maxLength: MAX_PROJECT_NAME_LENGTH},
     description: {
@@ -98,9 +106,11 @@ const SCHEMAS = mapRegistries(fields =>
   headerSchema.extend(mapValues(fields, field => field.schema)),
 );
 
-const DEFAULTS = mapRegistries(fields =>
-  mapValues(fields, field => field.default),
-);
+const BLANK_RECORDS = mapRegistries(fields => ({
+  record: '',
+  ...createRecordHeader(''),
+  ...mapValues(fields, field => field.default),
+}));
 
 /** Throws a ZodError. Fields that this release does not know are allowed. */
 export function assertValidRecord(record: ArchiveRecord): void {
@@ -112,11 +122,7 @@ export function createBlankRecord<Type extends RecordType>(
   type: Type,
   id: string,
 ): RecordOf<Type> {
-  return {
-    record: type,
-    ...createRecordHeader(id),
-    ...DEFAULTS[type],
-  } as RecordOf<Type>;
+  return {...BLANK_RECORDS[type], record: type, id} as RecordOf<Type>;
 }
 
 /** False for a record in Recently deleted and for a tombstone. */

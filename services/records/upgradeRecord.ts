@@ -81,11 +81,12 @@ export function upgradeRecord(input: unknown): ArchiveRecord {
 
   const {record: typeName, id} = envelopeSchema.parse(input);
   const type = RECORD_TYPES.find(name => name === typeName);
-  const record = {
-    ...createBlankRecord(type ?? 'unknown', id),
-    ...(input as object),
-    ...(!type && {record: 'unknown', unknownType: typeName}),
-  };
+  const record: ArchiveRecord = createBlankRecord(type ?? 'unknown', id);
+  Object.assign(
+    record,
+    input,
+    !type && {record: 'unknown', unknownType: typeName},
+  );
   if (version === 1) return convertFormat1(record);
   assertValidRecord(record);
   return deriveFields(record);

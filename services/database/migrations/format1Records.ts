@@ -11,7 +11,7 @@ import type {JobOptions} from '@/utils/cancellation';
 import {isOneOf} from '../bulkSql';
 import {enqueueRecords} from '../changeQueue';
 import type {Database, QueuedDatabase} from '../database';
-import {storeRecords} from '../recordRows';
+import {storeChanges} from '../recordRows';
 import {
   addFormat1Edits,
   type Format1Conflict,
@@ -123,9 +123,9 @@ async function moveRows(
     });
     return {record, isChanged: record !== upgraded || position !== undefined};
   });
-  await storeRecords(
+  await storeChanges(
     tx,
-    upgrades.map(({record}) => record),
+    upgrades.map(({record}) => ({previous: null, next: record})),
   );
   await enqueueRecords(
     tx,

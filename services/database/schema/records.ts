@@ -14,7 +14,7 @@ const createCommonColumns = () => ({
   deletedAt: text(),
   /** The switch of each listed replaced edit, or '' where it has none. */
   replacedSwitches: createJsonColumn<string[]>(),
-  /** A field needs a column only if SQL reads it. The rest are here. */
+  /** The whole record. The other columns repeat the fields that SQL scans. */
   otherFields: createJsonColumn<object>().notNull(),
 });
 

@@ -140,11 +140,12 @@ function generateDescription(
   const type = segments[0] as ItemType;
   if (random.nextBoolean(0.03)) return {};
   if (random.nextBoolean(0.03)) return {type};
+  const room = random.nextBoolean() ? random.pickOne(listTerms('room')) : null;
   return {
     type,
     category: segments.slice(0, 2).join('.'),
     value: segments.length === 3 ? termId : null,
-    room: random.nextBoolean() ? random.pickOne(listTerms('room')).id : null,
+    room: room && type === 'building' ? room.id : null,
     tags: generateTags(random),
     rating: random.nextBoolean() ? random.nextInteger(1, 5) : 0,
     favourite: random.nextBoolean(0.12),

@@ -41,7 +41,7 @@ export function createTagDraft(summary: SelectionSummary): TagDraft {
 /** The distinct values that `field` will have once the draft is applied. */
 function listFilingValues({summary, filing}: TagDraft, field: keyof Filing) {
   const values = summary.filings.map(
-    stored => normalizeFiling({...stored, ...filing})[field],
+    stored => normalizeFiling({typology: null, ...stored, ...filing})[field],
   );
   return [...new Set(values)];
 }

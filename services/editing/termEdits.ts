@@ -1,7 +1,12 @@
 /** Reads and sets any vocabulary term on an item, whichever field holds it. */
 
 import {getTerm, ITEM_TYPES} from '@/constants/vocabulary';
-import {getTagKey, toggleTag, type Filing} from '@/services/records/filing';
+import {
+  changeFiling,
+  getTagKey,
+  toggleTag,
+  type Filing,
+} from '@/services/records/filing';
 import type {Item, Tag} from '@/services/records/records';
 
 export type TermField =
@@ -18,10 +23,15 @@ export function isTagField(field: TermField): field is 'material' | 'concept' {
   return field === 'material' || field === 'concept';
 }
 
+export function isTypologyTerm(termId: string): boolean {
+  return termId.startsWith('building.');
+}
+
 export function hasTerm(item: Item, termId: string): boolean {
   return (
-    [item.type, item.category, item.value, item.room].includes(termId) ||
-    item.tags.some(tag => tag.facet !== 'keyword' && tag.value === termId)
+    [item.type, item.category, item.value, item.typology, item.room].includes(
+      termId,
+    ) || item.tags.some(tag => tag.facet !== 'keyword' && tag.value === termId)
   );
 }
 
@@ -34,13 +44,15 @@ export function setTag(tags: Tag[], tag: Tag, isSelected: boolean): Tag[] {
 
 /** The fields that file an item under `termId` and all of its ancestors. */
 export function getFilingPath(termId: string): Partial<Filing> {
+  // An item of any type can have a room.
+  if (getTermField(termId) === 'room') return {room: termId};
   const parentId = getTerm(termId)?.parentId;
   return parentId
     ? {...getFilingPath(parentId), [getTermField(termId)]: termId}
     : {type: ITEM_TYPES.find(type => type === termId)};
 }
 
-/** The fields to change. The write path drops terms whose parent changed. */
+/** The fields to change. A Building category is an Element's or Graphic's typology. */
 export function setTerm(
   item: Item,
   termId: string,
@@ -50,6 +62,12 @@ export function setTerm(
   if (isTagField(field)) {
     return {tags: setTag(item.tags, {facet: field, value: termId}, isSelected)};
   }
-  if (isSelected) return getFilingPath(termId);
-  return item[field] === termId ? {[field]: null} : {};
+  const hasTypologyField =
+    item.type === null ? item.typology !== null : item.type !== 'building';
+  if (hasTypologyField && isTypologyTerm(termId)) {
+    if (isSelected) return {typology: termId};
+    return item.typology === termId ? {typology: null} : {};
+  }
+  if (isSelected) return changeFiling(item, getFilingPath(termId));
+  return item[field] === termId ? changeFiling(item, {[field]: null}) : {};
 }

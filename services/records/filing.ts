@@ -1,4 +1,4 @@
-/** The rules that tie type, category, value, room and status together. */
+/** The rules that tie type, category, value, typology, room and status together. */
 
 import {getTermLabel} from '@/constants/vocabulary';
 import {foldText} from '@/utils/foldText';
@@ -6,6 +6,8 @@ import {foldText} from '@/utils/foldText';
 import type {Item, Tag} from './records';
 
 export type Filing = Pick<Item, 'type' | 'category' | 'value' | 'room'>;
+
+export type FilingWithTypology = Filing & Pick<Item, 'typology'>;
 
 export const STATUS_LABELS: Record<Item['status'], string> = {
   untagged: 'Untagged',
@@ -38,9 +40,21 @@ export function toggleTag(tags: Tag[], tag: Tag): Tag[] {
   return otherTags.length < tags.length ? otherTags : [...tags, tag];
 }
 
-/** The term ids from type down to value or room. */
+/** The path in the Reference tree: from type down to value, or to a Building's room. */
 export function listFilingIds({type, category, value, room}: Filing): string[] {
-  return [type, category, value, room].filter(id => id !== null);
+  const lastId = type === 'building' ? room : value;
+  return [type, category, lastId].filter(id => id !== null);
+}
+
+/** The typology and room that `listFilingIds` omits. Empty for a Building. */
+export function listContextIds(filing: FilingWithTypology): string[] {
+  if (filing.type === 'building') return [];
+  return [filing.typology, filing.room].filter(id => id !== null);
+}
+
+/** A Building's typology is its category. */
+export function getTypology(filing: FilingWithTypology): string | null {
+  return keepIfChild(filing.category, 'building') ?? filing.typology;
 }
 
 /** "Building", "Civic", "Atrium" */
@@ -48,13 +62,31 @@ export function listFilingLabels(filing: Filing): string[] {
   return listFilingIds(filing).map(getTermLabel);
 }
 
-/** Drops terms whose parent changed. */
-export function normalizeFiling(filing: Filing): Filing {
-  const category = keepIfChild(filing.category, filing.type);
+/** Drops terms whose parent changed, and stores the typology in its type's field. */
+export function normalizeFiling(
+  filing: FilingWithTypology,
+): FilingWithTypology {
+  const {type, room} = filing;
+  const isBuilding = type === 'building';
+  const typology = type === null ? filing.typology : getTypology(filing);
+  const category = isBuilding ? typology : keepIfChild(filing.category, type);
   return {
-    type: filing.type,
+    type,
     category,
     value: keepIfChild(filing.value, category),
-    room: filing.type === 'building' ? filing.room : null,
+    typology: isBuilding ? null : typology,
+    room,
   };
+}
+
+/**
+ * `current` with `changes`. The type is applied first, so that a Building's
+ * category becomes its typology before a new category replaces it.
+ */
+export function changeFiling(
+  current: FilingWithTypology,
+  changes: Partial<FilingWithTypology>,
+): FilingWithTypology {
+  const {type = current.type} = changes;
+  return normalizeFiling({...normalizeFiling({...current, type}), ...changes});
 }

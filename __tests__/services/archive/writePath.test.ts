@@ -43,12 +43,17 @@ describe('status', () => {
     expect(await addTestItem(archive, fields)).toMatchObject({status});
   });
 
-  test('a new type clears the category and room of the old one', async () => {
+  test('a Building that changes type keeps its typology and room', async () => {
     const item = await editItem(
       {type: 'building', category: 'building.civic', room: 'room.atrium'},
       {type: 'graphic'},
     );
-    expect(item).toMatchObject({status: 'partial', category: null, room: null});
+    expect(item).toMatchObject({
+      status: 'partial',
+      category: null,
+      typology: 'building.civic',
+      room: 'room.atrium',
+    });
   });
 });
 

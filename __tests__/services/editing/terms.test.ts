@@ -50,7 +50,8 @@ describe('setTerm', () => {
     ).toMatchObject({
       type: 'element',
       category: 'element.openings',
-      room: null,
+      typology: 'building.civic',
+      room: 'room.atrium',
       status: 'filed',
     });
   });

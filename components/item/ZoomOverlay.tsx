@@ -1,72 +1,14 @@
-import {StatusBar} from 'expo-status-bar';
-import {useRef} from 'react';
-import {View} from 'react-native';
-import type {ResumableZoomRefType} from 'react-native-zoom-toolkit';
-
-import IconButton from '@/components/common/IconButton';
 import Overlay from '@/components/common/Overlay';
-import SafeView from '@/components/common/SafeView';
 import type {ItemPages} from '@/hooks/item/useItemDetail';
 
-import ZoomablePicture from './ZoomablePicture';
-
-const ZOOM_FACTOR = 2;
+import ZoomView from './ZoomView';
 
 type Props = {pages: ItemPages; onClose: () => void};
 
-/** The picture alone on a black screen. */
 export default function ZoomOverlay({pages, onClose}: Props) {
-  const zoomRef = useRef<ResumableZoomRefType>(null);
-
-  function multiplyScale(factor: number) {
-    zoomRef.current?.zoom(zoomRef.current.getState().scale * factor);
-  }
-
   return (
     <Overlay label="Zoom" onClose={onClose}>
-      <StatusBar style="light" />
-      <View className="flex-1 overflow-hidden bg-black">
-        <ZoomablePicture key={pages.item.id} pages={pages} zoomRef={zoomRef} />
-      </View>
-      <SafeView edges={['top', 'left']} className="absolute left-3 top-3">
-        <IconButton
-          label="Close"
-          icon="close"
-          tone="white"
-          onPress={onClose}
-          className="bg-neutral-800/80"
-        />
-      </SafeView>
-      <SafeView edges={['bottom']} className="absolute bottom-4 self-center">
-        <View className="flex-row gap-2 rounded-full bg-neutral-800/80 px-2">
-          <IconButton
-            label="Previous"
-            icon="chevron-back"
-            tone="white"
-            disabled={!pages.previousItem}
-            onPress={pages.showPrevious}
-          />
-          <IconButton
-            label="Zoom out"
-            icon="remove"
-            tone="white"
-            onPress={() => multiplyScale(1 / ZOOM_FACTOR)}
-          />
-          <IconButton
-            label="Zoom in"
-            icon="add"
-            tone="white"
-            onPress={() => multiplyScale(ZOOM_FACTOR)}
-          />
-          <IconButton
-            label="Next"
-            icon="chevron-forward"
-            tone="white"
-            disabled={!pages.nextItem}
-            onPress={pages.showNext}
-          />
-        </View>
-      </SafeView>
+      <ZoomView pages={pages} onClose={onClose} />
     </Overlay>
   );
 }

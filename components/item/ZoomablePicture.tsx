@@ -20,10 +20,11 @@ const MAX_SWIPE_SCALE = 1.01;
 type Props = {
   pages: ItemPages;
   zoomRef: RefObject<ResumableZoomRefType | null>;
+  onTap?: () => void;
 };
 
 /** Pinch, double tap and drag. While the picture is whole, a drag is a swipe. */
-export default function ZoomablePicture({pages, zoomRef}: Props) {
+export default function ZoomablePicture({pages, zoomRef, onTap}: Props) {
   const {item, showPrevious, showNext} = pages;
   const windowSize = useWindowDimensions();
   const size = fitContainer(getAspectRatio(item), windowSize);
@@ -35,6 +36,7 @@ export default function ZoomablePicture({pages, zoomRef}: Props) {
       extendGestures
       maxScale={MAX_SCALE}
       panMode="friction"
+      onTap={onTap}
       onPanEnd={event => {
         const scale = zoomRef.current?.getState().scale ?? 1;
         const step = scale > MAX_SWIPE_SCALE ? 0 : getSwipeStep(event);

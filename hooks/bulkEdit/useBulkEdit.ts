@@ -1,25 +1,12 @@
-import {runAction, showToast} from '@/hooks/feedback';
+import {showToast} from '@/hooks/feedback';
 import {useJob} from '@/hooks/useJob';
 import {useServices} from '@/hooks/useServices';
-import type {Archive} from '@/services/archive/archive';
 import {applyBulkEdit, type BatchEditor} from '@/services/editing/bulkEdit';
-import {undoEdits, type UndoEntry} from '@/services/editing/undo';
-import {CancelledError, type Progress} from '@/utils/cancellation';
+import {CancelledError} from '@/utils/cancellation';
 import {describeError, logError} from '@/utils/errors';
 import {formatCount} from '@/utils/format';
 
-// In tenths, because a screen reader announces each new text.
-function showUndoProgress({completed, total}: Progress) {
-  showToast(`Undoing: ${10 * Math.floor((10 * completed) / total)}%`);
-}
-
-/** Reports through toasts, since the screen that made the edit may be gone. */
-function startUndo(archive: Archive, entries: UndoEntry[]) {
-  runAction('Not everything was undone', async () => {
-    await undoEdits(archive, entries, {onProgress: showUndoProgress});
-    showToast('Undone');
-  });
-}
+import {showUndoToast} from './undoToast';
 
 function reportEarlyStop(error: unknown): string {
   if (error instanceof CancelledError) return ', then stopped';
@@ -33,7 +20,11 @@ export function useBulkEdit(itemIds: string[], onDone: () => void) {
   const {progress, startJob, cancelJob} = useJob();
 
   /** `verb` starts the confirmation: "Tagged 12 references". */
-  function startBulkEdit(verb: string, editBatch: BatchEditor) {
+  function startBulkEdit(
+    verb: string,
+    editBatch: BatchEditor,
+    onUndone?: () => void,
+  ) {
     startJob('Nothing was changed', async options => {
       const {undoEntries, error} = await applyBulkEdit(
         itemIds,
@@ -46,10 +37,8 @@ export function useBulkEdit(itemIds: string[], onDone: () => void) {
         return;
       }
       const summary = `${verb} ${formatCount(undoEntries.length, 'reference')}`;
-      showToast(summary + (error ? reportEarlyStop(error) : ''), {
-        label: 'Undo',
-        onPress: () => startUndo(archive, undoEntries),
-      });
+      const message = summary + (error ? reportEarlyStop(error) : '');
+      showUndoToast(archive, message, undoEntries, onUndone);
     });
   }
 

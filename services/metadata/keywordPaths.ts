@@ -22,7 +22,7 @@ import type {Tag} from '@/services/records/records';
 /** The `xmp:CreatorTool` of our exports, whose paths are taken literally. */
 export const CREATOR_TOOL = 'Spolia';
 
-const PATH_SEPARATOR = '|';
+export const PATH_SEPARATOR = '|';
 
 const ROOM_ROOT = 'Room';
 const PLACE_ROOT = 'Places';

@@ -7,7 +7,12 @@ import {MalformedFileError, type ByteReader} from './containers/byteReader';
 import {decodeUtf8, hasSignature} from './containers/bytes';
 import {JPEG_SIGNATURES} from './containers/jpeg';
 import {detectFormat, UnsupportedFormatError, type Format} from './formats';
-import {parseExifBlock, type ExifContents} from './read/exif';
+import {
+  chooseCaptureDate,
+  toCameraTimeZone,
+  type CaptureDate,
+} from './read/captureDate';
+import {parseExifBlock, type ExifContents, type FocalLength} from './read/exif';
 import {
   parseOptionalBlock,
   type ContainerContents,
@@ -16,7 +21,11 @@ import {
 import {readGifContents} from './read/gifContents';
 import {readHeifContents} from './read/heifContents';
 import {readJpegContents} from './read/jpegContents';
-import {coalesceFields, mergeFields} from './read/mergeFields';
+import {
+  coalesceFields,
+  mergeFields,
+  type FieldSources,
+} from './read/mergeFields';
 import {readPngContents} from './read/pngContents';
 import {readTiffContents} from './read/tiffContents';
 import {readVideoContents} from './read/videoContents';
@@ -25,10 +34,12 @@ import {MAX_XMP_BYTES, parseXmp} from './read/xmp';
 
 /** `width` and `height` are as shown, after orientation. */
 export type Metadata = MetadataFields &
+  CaptureDate &
   Size & {
     format: Format;
     /** The EXIF value, 1 to 8, that a decoder applies to the stored pixels. */
     orientation: number;
+    focalLength?: FocalLength;
   };
 
 const CONTENT_READERS: Record<
@@ -69,9 +80,27 @@ function parseXmpPackets({xmpPackets = []}: ContainerContents) {
   );
 }
 
+function findCaptureDate(
+  {sidecar = {}, camera, xmp, iptc}: FieldSources,
+  {digitizedAt, modifiedAt}: ExifContents,
+  {createdAtMs, pngCreatedAt}: ContainerContents,
+): CaptureDate {
+  return chooseCaptureDate({
+    sidecar: sidecar.capturedAtMs
+      ? toCameraTimeZone(sidecar.capturedAtMs, camera?.capturedAt)
+      : sidecar.capturedAt,
+    camera: camera?.capturedAt,
+    xmp: xmp?.capturedAt,
+    iptc: iptc?.capturedAt,
+    created: createdAtMs ? toLocalTimestamp(createdAtMs) : digitizedAt,
+    png: pngCreatedAt,
+    modified: modifiedAt,
+  });
+}
+
 /**
  * Rejects with `UnsupportedFormatError` or `MalformedFileError`. `sidecar` is
- * the parsed `.xmp` file that belongs to this one.
+ * what the `.xmp` or `.json` files that belong to this one say.
  */
 export async function readMetadata(
   reader: ByteReader,
@@ -85,20 +114,24 @@ export async function readMetadata(
     throw new MalformedFileError(`Invalid image size ${width}×${height}`);
   }
 
-  const {exif, iptc, digitizedAt, ...tags} = parseExif(contents);
-  const camera = contents.fields ?? exif;
-  const xmp = parseXmpPackets(contents);
-  const fields = mergeFields({sidecar, xmp, iptc, camera});
-  const createdAt = contents.createdAtMs
-    ? toLocalTimestamp(contents.createdAtMs)
-    : digitizedAt;
+  const tags = parseExif(contents);
+  const {iptc, windows} = tags;
+  const camera = contents.fields ?? tags.exif;
+  const sources = {
+    sidecar,
+    xmp: parseXmpPackets(contents),
+    iptc,
+    windows,
+    camera,
+  };
   const orientation = SELF_ORIENTING_FORMATS.includes(format)
     ? 1
     : (tags.orientation ?? 1);
   const isSideways = orientation >= 5;
   return {
-    ...fields,
-    capturedAt: fields.capturedAt ?? createdAt,
+    ...mergeFields(sources),
+    ...findCaptureDate(sources, tags, contents),
+    focalLength: tags.focalLength,
     format,
     orientation,
     width: isSideways ? height : width,

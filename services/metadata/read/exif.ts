@@ -1,6 +1,7 @@
 /** EXIF and IPTC, through ExifReader. */
 
-import {loadView, type ExpandedTags} from 'exifreader';
+import {textDecode} from '@borewit/text-codec';
+import {loadView} from 'exifreader';
 import castArray from 'lodash/castArray';
 
 import {toDataView} from '../containers/bytes';
@@ -12,6 +13,7 @@ import {
   toPosition,
   type MetadataFields,
 } from './fields';
+import {parseIptcTags} from './iptc';
 
 // Reading only these is ten times faster than reading every tag.
 const EXIF_TAG_NAMES = [
@@ -20,6 +22,8 @@ const EXIF_TAG_NAMES = [
   'OffsetTimeOriginal',
   'DateTimeDigitized',
   'OffsetTimeDigitized',
+  'DateTime',
+  'OffsetTime',
   'GPSLatitude',
   'GPSLatitudeRef',
   'GPSLongitude',
@@ -28,28 +32,31 @@ const EXIF_TAG_NAMES = [
   'Rating',
   'Artist',
   'Copyright',
+  'Model',
+  'FocalLength',
+  'FocalLengthIn35mmFilm',
+  'XPTitle',
+  'XPSubject',
+  'XPComment',
+  'XPKeywords',
+  'XPAuthor',
 ] as const;
-
-const IPTC_AREA_NAMES = [
-  'City',
-  'Province/State',
-  'Country/Primary Location Name',
-  'Content Location Name',
-] as const;
-
-/** What cameras write as the description of every photo. */
-const DEFAULT_DESCRIPTION =
-  /^(.{0,20}DIGITAL CAMERA|SONY DSC|SAMSUNG( CSC)?|DCIM\\.*|default)$/;
 
 type ExifTagName = (typeof EXIF_TAG_NAMES)[number];
 type ExifTags = Partial<Record<ExifTagName, {value: unknown}>>;
-type IptcTag = {description: string};
+
+/** In millimetres. `equivalent` is in 35 mm terms. */
+export type FocalLength = {actual?: number; equivalent?: number};
 
 export type ExifContents = {
   orientation?: number;
+  focalLength?: FocalLength;
   /** When the file was made: for a scan, later than the picture. */
   digitizedAt?: string;
+  /** When the file was last saved. Old cameras write no other date. */
+  modifiedAt?: string;
   exif?: MetadataFields;
+  windows?: MetadataFields;
   iptc?: MetadataFields;
 };
 
@@ -58,47 +65,52 @@ function parseRational(value: unknown): number {
   return Array.isArray(value) ? Number(value[0]) / Number(value[1]) || 0 : NaN;
 }
 
+/** What Windows Explorer writes, as bytes of UTF-16. */
+function parseWindowsTags(tags: ExifTags): MetadataFields {
+  function getText(name: ExifTagName) {
+    const value = tags[name]?.value;
+    if (!Array.isArray(value)) return undefined;
+    return cleanText(textDecode(Uint8Array.from(value), 'utf-16le'));
+  }
+  return {
+    title: getText('XPTitle'),
+    description: getText('XPComment') ?? getText('XPSubject'),
+    keywords: castArray(getText('XPKeywords') ?? []),
+    photographer: getText('XPAuthor'),
+  };
+}
+
 function parseExifTags(tags: ExifTags): ExifContents {
   const listValues = (name: ExifTagName) => castArray(tags[name]?.value ?? []);
   const getText = (name: ExifTagName) =>
     cleanText(listValues(name).map(String).join(' '));
   const getDegrees = (name: 'GPSLatitude' | 'GPSLongitude') =>
     toDegrees(listValues(name).map(parseRational), getText(`${name}Ref`));
-  const getTimestamp = (event: 'Original' | 'Digitized') =>
+  const getTimestamp = (event: 'Original' | 'Digitized' | '') =>
     parseTimestamp(getText(`DateTime${event}`), getText(`OffsetTime${event}`));
   const orientation = Number(getText('Orientation'));
-  const description = getText('ImageDescription');
 
   return {
     orientation: orientation >= 1 && orientation <= 8 ? orientation : undefined,
+    focalLength: {
+      actual: parseRational(tags.FocalLength?.value) || undefined,
+      equivalent: Number(getText('FocalLengthIn35mmFilm')) || undefined,
+    },
     digitizedAt: getTimestamp('Digitized'),
+    modifiedAt: getTimestamp(''),
+    windows: parseWindowsTags(tags),
     exif: {
       capturedAt: getTimestamp('Original'),
       position: toPosition(
         getDegrees('GPSLatitude'),
         getDegrees('GPSLongitude'),
       ),
-      description: cleanText(description?.replace(DEFAULT_DESCRIPTION, '')),
+      description: getText('ImageDescription'),
+      cameraModel: getText('Model'),
       rating: parseRating(getText('Rating')),
       photographer: getText('Artist'),
       copyright: getText('Copyright'),
     },
-  };
-}
-
-function listIptcValues(tag: IptcTag | IptcTag[] = []): string[] {
-  return castArray(tag).flatMap(entry => cleanText(entry.description) ?? []);
-}
-
-function parseIptcTags(tags: ExpandedTags['iptc'] = {}): MetadataFields {
-  return {
-    title: listIptcValues(tags['Object Name'])[0],
-    description: listIptcValues(tags['Caption/Abstract'])[0],
-    keywords: listIptcValues(tags.Keywords),
-    sublocations: listIptcValues(tags['Sub-location']),
-    areaNames: IPTC_AREA_NAMES.flatMap(name => listIptcValues(tags[name])),
-    photographer: listIptcValues(tags['By-line'])[0],
-    copyright: listIptcValues(tags['Copyright Notice'])[0],
   };
 }
 

@@ -3,30 +3,44 @@
 import type {Size} from '@/services/capabilities/media';
 import {logError} from '@/utils/errors';
 
+import type {XmpField} from '../xmpFields';
+
 export type Position = {lat: number; lng: number};
 
 /** A field is undefined where the block has no usable value for it. */
-export type MetadataFields = {
+export type MetadataFields = Partial<Record<XmpField, string>> & {
   /** Wall-clock ISO time, with its UTC offset where the file has one. */
   capturedAt?: string;
+  /** The time of capture, from a source that has no time zone. */
+  capturedAtMs?: number;
   position?: Position;
   /** Named places finer than a town: a street, an estate or a building. */
   sublocations?: string[];
   /** Towns, regions and countries. */
   areaNames?: string[];
+  city?: string;
+  state?: string;
+  country?: string;
   title?: string;
   description?: string;
+  /** The note, in our own exports. Cameras fill it with their settings. */
+  userComment?: string;
+  favourite?: boolean;
   /** 0 to 5. */
   rating?: number;
   keywords?: string[];
-  /** Lightroom's hierarchy: "Building|Civic". */
+  /** Hierarchies, in Lightroom's form: "Building|Civic". */
   keywordPaths?: string[];
   photographer?: string;
   copyright?: string;
   creatorTool?: string;
+  cameraModel?: string;
+  /** Set in the video of a Live Photo. */
+  livePhotoId?: string;
   /** The author and year of the work that is shown, from IPTC's Artwork. */
   artworkCreator?: string;
   artworkYear?: number;
+  artworkYearEnd?: number;
 };
 
 /** What a container holds, before its metadata blocks are parsed. */
@@ -40,6 +54,8 @@ export type ContainerContents = {
   fields?: MetadataFields;
   /** A video's creation time, which has no time zone. */
   createdAtMs?: number;
+  /** A PNG's `Creation Time`, as a timestamp. */
+  pngCreatedAt?: string;
 };
 
 const TIMESTAMP_PATTERN =

@@ -1,17 +1,37 @@
-/** Decides which block wins where a file says the same thing twice. */
+/** Decides which source wins where a file says the same thing twice. */
 
 import defaults from 'lodash/defaults';
-import union from 'lodash/union';
+import uniq from 'lodash/uniq';
 
 import {CREATOR_TOOL} from '../keywordPaths';
-import type {MetadataFields} from './fields';
+import {cleanText, type MetadataFields} from './fields';
+
+/** The latest editor first. */
+const FIELD_PRECEDENCE = [
+  'sidecar',
+  'xmp',
+  'iptc',
+  'windows',
+  'camera',
+] as const;
+
+export type FieldSources = Partial<
+  Record<(typeof FIELD_PRECEDENCE)[number], MetadataFields>
+>;
+
+/** What cameras and apps write as the title or description of every picture. */
+const BOILERPLATE_PATTERNS = [
+  /^[A-Z\d -]{0,40}DIGITAL (STILL )?CAMERA$/,
+  /^(SONY DSC|SAMSUNG( CSC| CAMERA PICTURES)?|Exif_JPEG_\w+|MINOLTA DSC)$/i,
+  /^(DCIM[\\/].*|<[^>]*(Digimax|Samsung|KENOX|VLUU)[^>]*>)$/i,
+  /^(Processed with VSCO.*|Created with GIMP|Screenshot)$/,
+  /^(default|dav|cof|sdr|mde|ptr|rhdr|oznor\w*|_cuva)$/,
+];
 
 /** IPTC cuts a keyword at 64 bytes, or just before a multi-byte character. */
 const TRUNCATED_KEYWORD_BYTES = 61;
 
-type FieldSources = Partial<
-  Record<'sidecar' | 'xmp' | 'iptc' | 'camera', MetadataFields>
->;
+const KEYWORD_SEPARATOR = /[;；\r\n]/;
 
 /** For each field, the value of the first of `sources` that has one. */
 export function coalesceFields(sources: MetadataFields[]): MetadataFields {
@@ -19,7 +39,7 @@ export function coalesceFields(sources: MetadataFields[]): MetadataFields {
 }
 
 /** True for the IPTC copy of an XMP keyword that was cut short or lost letters. */
-function isLossyCopy(keyword: string, xmpKeywords: string[]): boolean {
+function isLossyCopy(keyword: string, xmpKeywords: string[] = []): boolean {
   if (xmpKeywords.length > 0 && keyword.includes('?')) return true;
   return (
     new TextEncoder().encode(keyword).length >= TRUNCATED_KEYWORD_BYTES &&
@@ -27,42 +47,48 @@ function isLossyCopy(keyword: string, xmpKeywords: string[]): boolean {
   );
 }
 
-/**
- * The camera (EXIF, or a video's own boxes) wins for date and position, and the
- * latest editor for the rest. Keywords and place names add up. Our own XMP is
- * otherwise taken whole.
- */
+function listKeywords(sources: FieldSources): string[] {
+  const entries = FIELD_PRECEDENCE.flatMap(name =>
+    (sources[name]?.keywords ?? []).filter(
+      entry => name !== 'iptc' || !isLossyCopy(entry, sources.xmp?.keywords),
+    ),
+  );
+  return uniq(
+    entries
+      .flatMap(entry => entry.split(KEYWORD_SEPARATOR))
+      .flatMap(keyword => cleanText(keyword) ?? []),
+  );
+}
+
+/** Keywords and place names add up. Our own XMP is otherwise taken whole. */
 export function mergeFields(sources: FieldSources): MetadataFields {
-  const {sidecar = {}, xmp = {}, iptc = {}, camera = {}} = sources;
-  const blocks = [sidecar, xmp, iptc, camera];
+  const blocks = FIELD_PRECEDENCE.flatMap(name => sources[name] ?? []);
   const merged = coalesceFields(blocks);
   const placeNames = {
     sublocations: blocks.flatMap(block => block.sublocations ?? []),
     areaNames: blocks.flatMap(block => block.areaNames ?? []),
   };
-  const {capturedAt, position} = coalesceFields([camera, merged]);
 
-  const latestXmp = sources.sidecar ?? xmp;
-  if (latestXmp.creatorTool === CREATOR_TOOL) {
-    const {photographer, copyright} = merged;
-    const original = {capturedAt, position, photographer, copyright};
+  const latestXmp = [sources.sidecar, sources.xmp].find(
+    block => block?.creatorTool ?? block?.keywords,
+  );
+  if (latestXmp?.creatorTool === CREATOR_TOOL) {
+    const {position, photographer, copyright, favourite} = merged;
+    const original = {position, photographer, copyright, favourite};
     return coalesceFields([placeNames, latestXmp, original]);
   }
 
-  const iptcKeywords = iptc.keywords?.filter(
-    keyword => !isLossyCopy(keyword, xmp.keywords ?? []),
-  );
+  const isWritten = (text = '') =>
+    text !== '' &&
+    text !== merged.cameraModel &&
+    !BOILERPLATE_PATTERNS.some(pattern => pattern.test(text));
   return {
     ...merged,
     ...placeNames,
-    capturedAt,
-    position,
-    keywords: union(
-      sidecar.keywords,
-      xmp.keywords,
-      iptcKeywords,
-      camera.keywords,
-    ),
-    keywordPaths: union(sidecar.keywordPaths, xmp.keywordPaths),
+    creatorTool: latestXmp?.creatorTool,
+    title: blocks.map(block => block.title).find(isWritten),
+    description: blocks.map(block => block.description).find(isWritten),
+    keywords: listKeywords(sources),
+    keywordPaths: uniq(blocks.flatMap(block => block.keywordPaths ?? [])),
   };
 }

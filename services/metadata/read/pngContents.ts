@@ -1,5 +1,7 @@
 import {Unzlib} from 'fflate';
 
+import {MONTH_NAMES} from '@/utils/dates';
+
 import {createByteCursor} from '../containers/byteCursor';
 import {
   assertInBounds,
@@ -7,15 +9,23 @@ import {
   readPrefix,
   type ByteReader,
 } from '../containers/byteReader';
-import {concatBytes, hasSignature} from '../containers/bytes';
+import {concatBytes, decodeUtf8, hasSignature} from '../containers/bytes';
 import {listPngChunks, PNG_XMP_KEYWORD, type PngChunk} from '../containers/png';
-import {parseOptionalBlock, type ContainerContents} from './fields';
+import {
+  parseOptionalBlock,
+  parseTimestamp,
+  type ContainerContents,
+} from './fields';
 import {MAX_XMP_BYTES} from './xmp';
 
 /** The standard puts XMP in iTXt, and libvips puts it in the other two. */
 const TEXT_CHUNK_TYPES = ['iTXt', 'tEXt', 'zTXt'];
 
 const INFLATE_STEP_BYTES = 1024;
+
+/** "Wed, 2 Nov 2016 08:15:00 +0100" */
+const RFC_1123_DATE =
+  /\b(\d\d?) (\w{3}) (\d{4}) ([\d:]{5,8})(?: (?![AP]M)(\S+))?$/;
 
 /** Inflates in steps, so that a chunk of gigabytes stops at the XMP limit. */
 function inflateText(bytes: Uint8Array): Uint8Array {
@@ -45,17 +55,36 @@ function parseTextChunk(type: string, payload: Uint8Array): Uint8Array {
   return isCompressed ? inflateText(cursor.readBytes()) : cursor.readBytes();
 }
 
-async function readXmpPackets(reader: ByteReader, chunks: PngChunk[]) {
+async function readTextChunk(
+  reader: ByteReader,
+  chunks: PngChunk[],
+  keyword: string,
+) {
   for (const {type, payload} of chunks) {
     if (!TEXT_CHUNK_TYPES.includes(type)) continue;
     if (payload.length > MAX_XMP_BYTES) continue;
-    const keyword = await readPrefix(reader, payload, PNG_XMP_KEYWORD.length);
-    if (hasSignature(keyword, PNG_XMP_KEYWORD)) {
+    if (
+      hasSignature(await readPrefix(reader, payload, keyword.length), keyword)
+    ) {
       const bytes = await reader.read(payload);
-      return parseOptionalBlock(() => [parseTextChunk(type, bytes)]);
+      return parseOptionalBlock(() => parseTextChunk(type, bytes));
     }
   }
-  return [];
+  return undefined;
+}
+
+/** The standard suggests RFC 1123's form. Most tools write EXIF's or ISO's. */
+function parseCreationTime(bytes: Uint8Array): string | undefined {
+  const text = decodeUtf8(bytes).trim();
+  const [, day, monthName = '', year, time, zone] =
+    RFC_1123_DATE.exec(text) ?? [];
+  if (!day) return parseTimestamp(text);
+  const month = MONTH_NAMES.findIndex(name => name.startsWith(monthName)) + 1;
+  const date = [year, month, day].map(part => String(part).padStart(2, '0'));
+  return parseTimestamp(
+    `${date.join('-')} ${time}`,
+    zone?.replace(/GMT|UTC?/, 'Z'),
+  );
 }
 
 export async function readPngContents(
@@ -67,9 +96,12 @@ export async function readPngContents(
   }
   const header = createByteCursor(await reader.read(chunks[0].payload));
   const exifChunk = chunks.find(chunk => chunk.type === 'eXIf');
+  const xmpPacket = await readTextChunk(reader, chunks, PNG_XMP_KEYWORD);
+  const creationTime = await readTextChunk(reader, chunks, 'Creation Time');
   return {
     size: {width: header.readUint(4), height: header.readUint(4)},
     exifBlock: exifChunk && (await reader.read(exifChunk.payload)),
-    xmpPackets: await readXmpPackets(reader, chunks),
+    xmpPackets: xmpPacket && [xmpPacket],
+    pngCreatedAt: creationTime && parseCreationTime(creationTime),
   };
 }

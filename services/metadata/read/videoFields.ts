@@ -80,6 +80,7 @@ export async function readVideoFields(
       parseIso6709(getText('location.ISO6709')) ??
       (await readUserDataPosition(reader, userData)),
     sublocations: compact([getText('location.name')]),
+    livePhotoId: getText('content.identifier'),
     title: getText('title'),
     description: getText('description'),
     keywords: getText('keywords')

@@ -1,3 +1,5 @@
+import {PATH_SEPARATOR} from '../keywordPaths';
+import {mapXmpFields} from '../xmpFields';
 import {
   parseRating,
   parseTimestamp,
@@ -31,6 +33,14 @@ const AREA_NAMES: XmpName[] = [
   'Iptc4xmpExt:CountryName',
 ];
 
+/** Each tool's keyword hierarchy, and what separates its levels. */
+const HIERARCHIES: [XmpName, string][] = [
+  ['lr:hierarchicalSubject', '|'],
+  ['digiKam:TagsList', '/'],
+  ['MicrosoftPhoto:LastKeywordXMP', '/'],
+  ['mediapro:CatalogSets', '|'],
+];
+
 /** "48,53.32N", "48,53,19N", or signed decimal degrees. */
 function parseDegrees(text: string | undefined): number {
   const [, parts, hemisphere] = /^([\d.,]+) ?([NSEW])$/i.exec(text ?? '') ?? [];
@@ -49,12 +59,25 @@ function parseYear(text = ''): number | undefined {
   return era ? -Number(digits) : Number(digits);
 }
 
+/** The last year of "1959–1973", "1959–73" or "447 BC–432 BC". */
+function parseYearEnd(text = ''): number | undefined {
+  const [, first = '', last = ''] =
+    /^(.+?) ?[–-] ?(\d+(?: BC)?)$/.exec(text) ?? [];
+  const century = /^\d\d$/.test(last) ? /(\d\d)\d\d$/.exec(first)?.[1] : '';
+  const [year, yearEnd] = [parseYear(first), parseYear((century ?? '') + last)];
+  return year && yearEnd && yearEnd > year ? yearEnd : undefined;
+}
+
 /** Throws if `text` is not XMP. */
 export function parseXmp(text: string): MetadataFields {
   const properties = parseXmpProperties(text);
   const listValues = (name: XmpName) => properties.get(name);
   const getText = (name: XmpName) => listValues(name)?.[0];
+  const texts = mapXmpFields(field => properties.get(field.xmpProperty)?.[0]);
+  const circaDate = getText('Iptc4xmpExt:AOCircaDateCreated');
   return {
+    ...texts,
+    sourceText: texts.sourceText ?? getText('dc:source'),
     capturedAt: DATE_NAMES.map(name => parseTimestamp(getText(name))).find(
       Boolean,
     ),
@@ -64,18 +87,24 @@ export function parseXmp(text: string): MetadataFields {
     ),
     sublocations: SUBLOCATION_NAMES.flatMap(name => listValues(name) ?? []),
     areaNames: AREA_NAMES.flatMap(name => listValues(name) ?? []),
+    city: getText('photoshop:City') ?? getText('Iptc4xmpExt:City'),
+    state: getText('photoshop:State') ?? getText('Iptc4xmpExt:ProvinceState'),
+    country: getText('photoshop:Country') ?? getText('Iptc4xmpExt:CountryName'),
     title: getText('dc:title'),
     description: getText('dc:description'),
+    userComment: getText('exif:UserComment'),
     rating: parseRating(getText('xmp:Rating')),
     keywords: listValues('dc:subject'),
-    keywordPaths: listValues('lr:hierarchicalSubject'),
+    keywordPaths: HIERARCHIES.flatMap(([name, separator]) =>
+      (listValues(name) ?? []).map(path =>
+        path.replaceAll(separator, PATH_SEPARATOR),
+      ),
+    ),
     photographer: listValues('dc:creator')?.join('; '),
     copyright: getText('dc:rights'),
     creatorTool: getText('xmp:CreatorTool'),
     artworkCreator: listValues('Iptc4xmpExt:AOCreator')?.join(', '),
-    artworkYear: parseYear(
-      getText('Iptc4xmpExt:AODateCreated') ??
-        getText('Iptc4xmpExt:AOCircaDateCreated'),
-    ),
+    artworkYear: parseYear(getText('Iptc4xmpExt:AODateCreated') ?? circaDate),
+    artworkYearEnd: parseYearEnd(circaDate),
   };
 }

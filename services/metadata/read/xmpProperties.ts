@@ -9,11 +9,15 @@ export const XMP_NAMESPACES = {
   rdf: 'http://www.w3.org/1999/02/22-rdf-syntax-ns#',
   dc: 'http://purl.org/dc/elements/1.1/',
   xmp: 'http://ns.adobe.com/xap/1.0/',
+  xmpRights: 'http://ns.adobe.com/xap/1.0/rights/',
   exif: 'http://ns.adobe.com/exif/1.0/',
   photoshop: 'http://ns.adobe.com/photoshop/1.0/',
   lr: 'http://ns.adobe.com/lightroom/1.0/',
   Iptc4xmpCore: 'http://iptc.org/std/Iptc4xmpCore/1.0/xmlns/',
   Iptc4xmpExt: 'http://iptc.org/std/Iptc4xmpExt/2008-02-29/',
+  digiKam: 'http://www.digikam.org/ns/1.0/',
+  MicrosoftPhoto: 'http://ns.microsoft.com/photo/1.0/',
+  mediapro: 'http://ns.iview-multimedia.com/mediapro/1.0/',
 } as const;
 
 /** A name with the prefix used here. A file may bind any other prefix. */
@@ -23,7 +27,8 @@ export type XmpProperties = Map<string, string[]>;
 
 const PREFIXES = new Map<string | null, string>(
   Object.entries(XMP_NAMESPACES).map(([prefix, uri]) => [uri, prefix]),
-);
+  // Windows writes this namespace both with and without its final slash.
+).set('http://ns.microsoft.com/photo/1.0', 'MicrosoftPhoto');
 
 const ARTWORK: XmpName = 'Iptc4xmpExt:ArtworkOrObject';
 const LOCATION = /^Iptc4xmpExt:Location(?:Created|Shown)$/;
@@ -51,7 +56,8 @@ function listValues(property: Element): string[] {
   const isTranslated = defaultEntry?.parentNode?.localName === 'Alt';
   const nodes = isTranslated ? [defaultEntry] : entries;
   return (nodes.length > 0 ? nodes : [property]).flatMap(
-    node => cleanText(node.textContent) ?? [],
+    node =>
+      cleanText(node.textContent || node.getAttribute('rdf:resource')) ?? [],
   );
 }
 

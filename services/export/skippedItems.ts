@@ -6,6 +6,8 @@ const REASONS = {
   developing: 'It is still being developed. Try again in a moment.',
   uncleanable:
     'Its file is damaged or of a kind that Spolia cannot clear of hidden location.',
+  damaged:
+    'Its original is missing or damaged on this device. Restore a backup, or import it again.',
   damagedInBackup:
     'Its file is missing or damaged in this copy of the archive.',
 };
@@ -15,12 +17,15 @@ export type SkipReason = keyof typeof REASONS;
 /** `name` and `reason` are shown to users. */
 export type SkippedItem = {id: string; name: string; reason: string};
 
+export function getItemName(item: Item): string {
+  return [item.title, item.importedName, formatDateTime(item.capturedAt)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 export function describeSkippedItem(
   item: Item,
   reason: SkipReason,
 ): SkippedItem {
-  const name = [item.title, item.importedName, formatDateTime(item.capturedAt)]
-    .filter(Boolean)
-    .join(' · ');
-  return {id: item.id, name, reason: REASONS[reason]};
+  return {id: item.id, name: getItemName(item), reason: REASONS[reason]};
 }

@@ -93,6 +93,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-background-task',
+    // iOS 27 stops an app at launch unless it uses the scene life cycle.
+    ['expo-build-properties', {ios: {enableSceneSupport: true}}],
     [
       'expo-splash-screen',
       {

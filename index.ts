@@ -11,7 +11,7 @@ import {syncInBackground} from '@/tasks/syncInBackground';
 
 const loadServices = createServicesLoader(phoneDevice);
 
-// The system can start this task without mounting the React tree.
+// Android can start this task without mounting the React tree.
 defineBackgroundSync(async signal =>
   syncInBackground(await loadServices(), signal),
 );

@@ -10,8 +10,9 @@ module.exports = {
   // Each weight is its own font family, so `font-medium` selects a family.
   corePlugins: {fontWeight: false},
   theme: {
-    fontFamily: FONT_FAMILIES,
     extend: {
+      // Not in `theme` itself, where NativeWind's preset would override `mono`.
+      fontFamily: FONT_FAMILIES,
       colors: mapValues(PALETTES.light, (_, token) => `var(--${token})`),
       borderRadius: {tab: '10px', card: '14px', sheet: '20px'},
     },

@@ -23,6 +23,9 @@ export default function AppLayout() {
       <Stack
         screenOptions={{
           headerShown: false,
+          // From iOS 26 the back swipe would start anywhere, and take over
+          // drag-selecting and paging.
+          fullScreenGestureEnabled: false,
           contentStyle: {backgroundColor: palette.paper},
         }}
       />

@@ -36,7 +36,7 @@ export const placeNameTask: BackgroundTask = {
   name: 'placeName',
   startDelayMs: 0,
   retryDelayMs: 120_000,
-  // On Android a lookup blocks the thread that the camera needs.
+  // Its writes would queue ahead of the shutter's.
   pausesForCamera: true,
   isTriggeredBy: changes =>
     filterChanges(changes, 'settings').length > 0 ||

@@ -3,7 +3,7 @@ import {CancelledError} from '@/utils/cancellation';
 
 import {getSyncQueue} from './syncQueue';
 
-/** Syncs until no work is left or the system takes its time back. */
+/** Syncs until no work is left or `expirySignal` aborts. */
 export async function syncInBackground(
   services: SyncServices,
   expirySignal: AbortSignal,

@@ -3,8 +3,10 @@ import get from 'lodash/get';
 /** An error whose message is written for users and is shown unchanged. */
 export class UserFacingError extends Error {}
 
-const DISK_FULL_PATTERN =
-  /ENOSPC|No space left|disk is full|out of space|enough space|\bquota\b/i;
+export const DISK_FULL_CODE = 'ERR_DISK_FULL';
+
+// Neither the errno's name nor SQLite's text for SQLITE_FULL is ever localized.
+const DISK_FULL_PATTERN = /\bENOSPC\b|database or disk is full/;
 
 export const NOT_ENOUGH_SPACE_ADVICE =
   'Free up some space on this device, then try again.';
@@ -20,9 +22,8 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return get(error, 'code') === code;
 }
 
-/** The platforms and SQLite report a full disk only in their message text. */
 export function isDiskFullError(error: unknown): boolean {
-  if (hasErrorCode(error, 'ERR_DISK_FULL')) return true;
+  if (hasErrorCode(error, DISK_FULL_CODE)) return true;
   return (
     error instanceof Error &&
     (DISK_FULL_PATTERN.test(error.message) || isDiskFullError(error.cause))

@@ -6,6 +6,7 @@ import SystemMap from '@/device/places/SystemMap';
 
 import {testContract} from '../contracts/contract';
 import {geocoderContract, OSLO} from '../contracts/places';
+import {geocoder} from '../fakes/modules/geocoder';
 import {reverseGeocodeAsync} from '../fakes/packages/expo-location';
 
 const {reverseGeocode} = placeCapabilities;
@@ -42,6 +43,13 @@ describe('reverseGeocode', () => {
       latitude === OSLO.lat
         ? [{...NO_ADDRESS, city: 'Oslo', country: 'Norway'}]
         : [],
+    );
+  });
+
+  test('uses the module that needs no permission on Android', async () => {
+    await reverseGeocode(OSLO);
+    expect(geocoder.findAddresses.mock.calls).toEqual(
+      Platform.select({ios: [], android: [[OSLO.lat, OSLO.lng]]}),
     );
   });
 

@@ -6,7 +6,12 @@ import {difference, uniq} from 'lodash';
 
 import packageJson from '@/package.json';
 
-import {listLinkedPackages, runPrebuild} from './support/project';
+import {
+  listLinkedPackages,
+  PROJECT_ROOT,
+  readFiles,
+  runPrebuild,
+} from './support/project';
 
 const RELEASE_PERMISSION_REASONS = {
   ACCESS_COARSE_LOCATION:
@@ -23,7 +28,7 @@ const RELEASE_PERMISSION_REASONS = {
   RECORD_AUDIO: 'Sound in videos',
   VIBRATE: 'The haptic tick of the level',
   WRITE_EXTERNAL_STORAGE:
-    'expo-media-library requires it for reading, up to Android 12',
+    'Save to Photos up to Android 10, and expo-media-library up to Android 12',
 };
 
 const MAIN_MANIFEST = 'app/src/main/AndroidManifest.xml';
@@ -116,6 +121,23 @@ describe('without a maps key', () => {
       {isRemoved: false},
     );
     expect(actions).toEqual(expect.arrayContaining(['SEND', 'SEND_MULTIPLE']));
+  });
+
+  test('the app receives PDFs', () => {
+    expect(project.readFile(MAIN_MANIFEST)).toContain('"application/pdf"');
+  });
+
+  test('expo-share-intent does not receive shares as well', () => {
+    const names = listLinkedPackages('android').map(({name}) => name);
+    expect(names).not.toContain('expo-share-intent');
+  });
+
+  test('the main activity sets the flag that incoming-shares reads', () => {
+    const [, extraName] = /putExtra\((".+"), savedInstanceState != null\)/.exec(
+      project.readFile('app/src/main/java/app/spolia/archive/MainActivity.kt'),
+    );
+    const sources = readFiles(`${PROJECT_ROOT}/modules/incoming-shares`);
+    expect(Object.values(sources).join()).toContain(extraName);
   });
 
   test('the main activity declares the shortcuts', () => {

@@ -9,10 +9,13 @@ const PERMISSION_REASONS = {
   NSMicrophoneUsageDescription: 'Sound in videos',
   NSMotionUsageDescription:
     'Never prompted; required because Core Motion is linked',
+  NSPhotoLibraryAddUsageDescription:
+    'Save to Photos, and Save Image in the share sheet',
   NSPhotoLibraryUsageDescription: 'Album import',
 };
 
 const XCODE_PROJECT = 'Spolia.xcodeproj/project.pbxproj';
+const SHARE_CONTROLLER = 'ShareExtension/ShareViewController.swift';
 const XCODE_OBJECT_ID = /\b[0-9A-F]{24}\b/g;
 
 let project;
@@ -27,6 +30,16 @@ test('the app has exactly the listed permissions', () => {
   const keys = Object.keys(readPlist('Spolia/Info.plist'));
   expect(keys.filter(key => key.endsWith('UsageDescription'))).toEqual(
     Object.keys(PERMISSION_REASONS),
+  );
+});
+
+test('the app uses the scene life cycle', () => {
+  const {UIApplicationSceneManifest} = readPlist('Spolia/Info.plist');
+  expect(JSON.stringify(UIApplicationSceneManifest)).toContain(
+    'EXExpoAppSceneDelegate',
+  );
+  expect(project.readFile('Spolia/AppDelegate.swift')).toContain(
+    'ExpoReactNativeFactoryProvider',
   );
 });
 
@@ -67,9 +80,28 @@ test('the share extension is a target', () => {
 });
 
 test('the share extension waits for every image', () => {
-  const source = project.readFile('ShareExtension/ShareViewController.swift');
+  const source = project.readFile(SHARE_CONTROLLER);
   expect(source).toContain('func countLoadedAttachment()');
   expect(source).not.toContain('if index ==');
+});
+
+test('the share extension starts only after it has been presented', () => {
+  expect(project.readFile(SHARE_CONTROLLER)).toContain(
+    'hideView: Bool = false',
+  );
+});
+
+test('the share extension passes links and text as files', () => {
+  const source = project.readFile(SHARE_CONTROLLER);
+  expect(source).toContain('func handleTextAsFile(');
+  expect(source).not.toMatch(/await handle(Url|Text)\(/);
+});
+
+test('the share extension is offered for pictures and PDFs', () => {
+  const {NSExtension} = readPlist('ShareExtension/ShareExtension-Info.plist');
+  expect(NSExtension.NSExtensionAttributes.NSExtensionActivationRule).toMatch(
+    /"public\.image".*"com\.adobe\.pdf"/s,
+  );
 });
 
 test('the App Intent is compiled into the app', () => {

@@ -4,6 +4,8 @@ import pLimit from 'p-limit';
 import CameraControls from '@/modules/camera-controls';
 import type {Camera} from '@/services/capabilities/capture';
 
+import {withDiskFullCode} from '../storage/diskFullCode';
+
 const PHOTO_QUALITY = 0.92;
 const STOP_RETRY_INTERVAL_MS = 250;
 
@@ -16,7 +18,7 @@ function createRecorder(view: CameraView) {
     if (isRecording) throw new Error('recordVideo is already in progress');
     isRecording = true;
     try {
-      const video = await view.recordAsync();
+      const video = await withDiskFullCode(() => view.recordAsync());
       if (!video) throw new Error('recordAsync returned no video');
       return video.uri;
     } finally {
@@ -48,7 +50,9 @@ export async function createCamera(
     limits: await CameraControls.getLimits(viewTag),
     // Without `exif`, Android rotates the pixels and reports the upright size.
     takePhoto: () =>
-      enqueueCapture(() => view.takePictureAsync({quality: PHOTO_QUALITY})),
+      enqueueCapture(() =>
+        withDiskFullCode(() => view.takePictureAsync({quality: PHOTO_QUALITY})),
+      ),
     focusAt: ({x, y}) => CameraControls.focusAt(viewTag, x, y),
     resetFocus: () => CameraControls.resetFocus(viewTag),
     setExposureBias: bias => CameraControls.setExposureBias(viewTag, bias),

@@ -15,6 +15,7 @@ import type {LibraryAsset, PhotoLibrary} from '@/services/capabilities/imports';
 import {getExtension} from '@/utils/uri';
 
 import {createCacheUri} from '../storage/createCacheUri';
+import {withDiskFullCode} from '../storage/diskFullCode';
 import {files} from '../storage/files';
 import {MEDIA_TYPES} from '../system/permissions';
 
@@ -32,7 +33,7 @@ async function isAccessLimited(): Promise<boolean> {
 async function copyToCache({assetId, name}: LibraryAsset): Promise<string> {
   const uri = createCacheUri(getExtension(name));
   try {
-    await copyAsync({from: assetId, to: uri});
+    await withDiskFullCode(() => copyAsync({from: assetId, to: uri}));
     return uri;
   } catch (error) {
     await files.remove(uri);

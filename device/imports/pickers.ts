@@ -2,13 +2,25 @@ import {getDocumentAsync} from 'expo-document-picker';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerOptions,
 } from 'expo-image-picker';
 import {Platform} from 'react-native';
 
 import type {Pickers} from '@/services/capabilities/imports';
 import {isDiskFullError, UserFacingError} from '@/utils/errors';
 
+import {withDiskFullCode} from '../storage/diskFullCode';
 import {files} from '../storage/files';
+
+const PHOTO_PICKER_OPTIONS: ImagePickerOptions = {
+  mediaTypes: ['images', 'videos'],
+  allowsMultipleSelection: true,
+  shouldDownloadFromNetwork: true,
+  // With these two the picker copies the original and does not re-encode.
+  quality: 1,
+  preferredAssetRepresentationMode:
+    UIImagePickerPreferredAssetRepresentationMode.Current,
+};
 
 /** Only a copy in the app's own cache may be moved or removed. */
 function isInCache(uri: string): boolean {
@@ -29,15 +41,9 @@ export const pickers: Pickers = {
   photoPickerKeepsLocation: Platform.OS !== 'android',
 
   async pickPhotos() {
-    const {assets} = await launchImageLibraryAsync({
-      mediaTypes: ['images', 'videos'],
-      allowsMultipleSelection: true,
-      shouldDownloadFromNetwork: true,
-      // With these two the picker copies the original and does not re-encode.
-      quality: 1,
-      preferredAssetRepresentationMode:
-        UIImagePickerPreferredAssetRepresentationMode.Current,
-    }).catch(rethrowSelectionError);
+    const {assets} = await withDiskFullCode(() =>
+      launchImageLibraryAsync(PHOTO_PICKER_OPTIONS),
+    ).catch(rethrowSelectionError);
     return (assets ?? []).map(({uri, fileName, fileSize}) => ({
       name: fileName ?? uri.slice(uri.lastIndexOf('/') + 1),
       uri,

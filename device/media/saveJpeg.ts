@@ -2,6 +2,8 @@ import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 
 import type {ImageFile, RenderOptions} from '@/services/capabilities/media';
 
+import {withDiskFullCode} from '../storage/diskFullCode';
+
 type NativeImage = Exclude<
   Parameters<typeof ImageManipulator.manipulate>[0],
   string
@@ -37,7 +39,7 @@ export function saveJpeg(
         context.crop({originX, originY, width, height});
       }
       return consumeNativeObject(await context.renderAsync(), result =>
-        result.saveAsync(saveOptions),
+        withDiskFullCode(() => result.saveAsync(saveOptions)),
       );
     },
   );

@@ -6,6 +6,8 @@ import trimEnd from 'lodash/trimEnd';
 import FileStreams from '@/modules/file-streams';
 import type {FileStore} from '@/services/capabilities/storage';
 
+import {withDiskFullCode} from './diskFullCode';
+
 export const files: FileStore = {
   documentUri: trimEnd(Paths.document.uri, '/'),
   cacheUri: trimEnd(Paths.cache.uri, '/'),
@@ -16,9 +18,10 @@ export const files: FileStore = {
     return {size: file.size, modifiedAtMs: file.lastModified ?? Date.now()};
   },
 
-  async createDirectory(uri) {
-    new Directory(uri).create({intermediates: true, idempotent: true});
-  },
+  createDirectory: uri =>
+    withDiskFullCode(() =>
+      new Directory(uri).create({intermediates: true, idempotent: true}),
+    ),
 
   async readBytes(uri, range) {
     if (!range) return new File(uri).bytes();
@@ -31,19 +34,22 @@ export const files: FileStore = {
     }
   },
 
-  async write(uri, content) {
-    const file = new File(uri);
-    file.create({overwrite: true});
-    file.write(content);
-  },
+  write: (uri, content) =>
+    withDiskFullCode(() => {
+      const file = new File(uri);
+      file.create({overwrite: true});
+      file.write(content);
+    }),
 
   listNames: uri => readDirectoryAsync(uri),
   readBase64: async uri => new File(uri).base64(),
   // On Android, `File.copy` makes an empty file from a provider's pipe.
   copy: (sourceUri, destinationUri) =>
     FileStreams.copyFile(sourceUri, destinationUri),
-  move: async (sourceUri, destinationUri) =>
-    new File(sourceUri).move(new File(destinationUri), {overwrite: true}),
+  move: (sourceUri, destinationUri) =>
+    withDiskFullCode(() =>
+      new File(sourceUri).move(new File(destinationUri), {overwrite: true}),
+    ),
   remove: uri => deleteAsync(uri, {idempotent: true}),
   computeHash: uri => FileStreams.computeSha256(uri),
   // expo-file-system's readings are too high on Android and cached on iOS.

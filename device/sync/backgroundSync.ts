@@ -1,23 +1,29 @@
 import {
-  addExpirationListener,
   BackgroundTaskResult,
   registerTaskAsync,
   unregisterTaskAsync,
 } from 'expo-background-task';
 import {defineTask} from 'expo-task-manager';
+import {AppState, Platform} from 'react-native';
 
 import {logError} from '@/utils/errors';
 
 const TASK_NAME = 'spolia-sync';
 const MINIMUM_INTERVAL_MINUTES = 30;
 
-/** Call at module scope. `signal` aborts when iOS ends the task's time. */
+// iOS allows a few minutes and Android ten. Neither says when they end:
+// expo-background-task never emits its expiration event.
+const TIMEOUT_MS = Platform.OS === 'ios' ? 90_000 : 480_000;
+
+/** Call at module scope. `signal` aborts before the system ends the task. */
 export function defineBackgroundSync(
   runSync: (signal: AbortSignal) => Promise<void>,
 ): void {
   defineTask(TASK_NAME, async () => {
     const controller = new AbortController();
-    const subscription = addExpirationListener(() => controller.abort());
+    const timer = setTimeout(() => {
+      if (AppState.currentState !== 'active') controller.abort();
+    }, TIMEOUT_MS);
     try {
       await runSync(controller.signal);
       return BackgroundTaskResult.Success;
@@ -25,7 +31,7 @@ export function defineBackgroundSync(
       logError('Background sync failed', error);
       return BackgroundTaskResult.Failed;
     } finally {
-      subscription.remove();
+      clearTimeout(timer);
     }
   });
 }

@@ -70,6 +70,6 @@ export type SyncCapabilities = {
     /** `listener` may also be called when the type has not changed. */
     subscribeToType(listener: (type: NetworkType) => void): Unsubscribe;
   };
-  /** Starts or stops the system's periodic runs while the app is closed. */
+  /** Starts or stops the system's periodic runs in the background. */
   setBackgroundSyncEnabled: (isEnabled: boolean) => Promise<void>;
 };

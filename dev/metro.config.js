@@ -4,13 +4,15 @@ const {getDefaultConfig} = require('expo/metro-config');
 const {withNativeWind} = require('nativewind/metro');
 const tsx = require('tsx/cjs/api');
 
+const {withInlineRequires} = require('../metro.inlineRequires');
+
 const {withLoopbackHandlers} = tsx.require(
   './server/middleware.ts',
   __filename,
 );
 
 const appRoot = path.resolve(__dirname, '..');
-const config = getDefaultConfig(__dirname);
+const config = withInlineRequires(getDefaultConfig(__dirname));
 
 // Metro's default uses only one core of two.
 config.maxWorkers = Math.max(2, config.maxWorkers);

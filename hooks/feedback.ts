@@ -20,8 +20,6 @@ export function showToast(message: string, action?: ToastAction): void {
     type: 'info',
     text1: message,
     props: {action},
-    // An action belongs within reach of the thumb.
-    position: action ? 'bottom' : 'top',
     visibilityTime: action ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
 }

@@ -1,6 +1,6 @@
-import {Pressable} from 'react-native';
-
 import {useAppColorScheme} from '@/hooks/usePalette';
+
+import Pressable from './Pressable';
 
 type Props = {onPress?: () => void};
 
@@ -14,7 +14,7 @@ export default function Backdrop({onPress}: Props) {
       aria-hidden
       accessible={false}
       tabIndex={-1}
-      onPress={() => onPress?.()}
+      onPress={onPress}
       className={`absolute inset-0 ${fill}`}
     />
   );

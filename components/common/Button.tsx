@@ -1,7 +1,6 @@
-import {Pressable} from 'react-native';
-
 import AppText from './AppText';
 import Icon, {type IconName} from './Icon';
+import Pressable from './Pressable';
 
 const VARIANTS = {
   primary: {classes: 'min-h-[52px] bg-ink px-5', tone: 'paper'},
@@ -20,6 +19,7 @@ type Props = {
   variant?: ButtonVariant;
   icon?: IconName;
   disabled?: boolean;
+  isRepeatable?: boolean;
   className?: string;
 };
 
@@ -29,6 +29,7 @@ export default function Button({
   variant = 'primary',
   icon,
   disabled = false,
+  isRepeatable,
   className = '',
 }: Props) {
   const {classes, tone} = VARIANTS[variant];
@@ -36,7 +37,8 @@ export default function Button({
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       className={`flex-row items-center justify-center gap-2 rounded-full py-2 active:opacity-60 ${classes} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       {icon && <Icon name={icon} size={20} tone={tone} />}

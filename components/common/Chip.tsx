@@ -1,12 +1,16 @@
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import AppText from './AppText';
 import Icon, {type IconName} from './Icon';
+import Pressable from './Pressable';
 import {getToggleProps} from './toggleProps';
 
 type Props = {
   label: string;
   onPress: () => void;
+  onLongPress?: () => void;
+  /** A count after the label. */
+  detail?: string;
   /** Omit for a chip that is an action. "mixed" is for a partial selection. */
   selected?: boolean | 'mixed';
   icon?: IconName;
@@ -18,6 +22,8 @@ type Props = {
 export default function Chip({
   label,
   onPress,
+  onLongPress,
+  detail,
   selected,
   icon,
   trailingIcon,
@@ -32,9 +38,11 @@ export default function Chip({
   return (
     <Pressable
       role="button"
-      aria-label={accessibleName}
+      aria-label={accessibleName ?? (detail === undefined ? undefined : label)}
+      accessibilityHint={detail}
       {...getToggleProps(selected)}
-      onPress={() => onPress()}
+      onPress={onPress}
+      onLongPress={onLongPress}
       // The padding makes a 44 pt target round the 36 pt pill.
       className="max-w-full shrink py-1 active:opacity-60"
     >
@@ -50,6 +58,11 @@ export default function Chip({
         >
           {label}
         </AppText>
+        {detail !== undefined && (
+          <AppText variant="mono" tone={selected === true ? 'paper' : 'soft'}>
+            {detail}
+          </AppText>
+        )}
         {trailingIcon && <Icon name={trailingIcon} size={15} tone={tone} />}
       </View>
     </Pressable>

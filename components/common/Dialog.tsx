@@ -5,6 +5,7 @@ import {FLOATING_SHADOW} from '@/constants/theme';
 
 import AppText from './AppText';
 import Backdrop from './Backdrop';
+import BackdropToastSlot from './BackdropToastSlot';
 import Button, {type ButtonVariant} from './Button';
 import Overlay from './Overlay';
 import SafeView from './SafeView';
@@ -69,6 +70,7 @@ export default function Dialog({
           </View>
         </SafeView>
       </KeyboardAvoidingView>
+      <BackdropToastSlot />
     </Overlay>
   );
 }

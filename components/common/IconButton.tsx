@@ -1,7 +1,6 @@
-import {Pressable} from 'react-native';
-
 import type {Tone} from './AppText';
 import Icon, {type IconName} from './Icon';
+import Pressable from './Pressable';
 import {getToggleProps} from './toggleProps';
 
 type Props = {
@@ -13,6 +12,7 @@ type Props = {
   /** Omit for a button that is not a toggle. */
   selected?: boolean;
   disabled?: boolean;
+  isRepeatable?: boolean;
   className?: string;
 };
 
@@ -23,6 +23,7 @@ export default function IconButton({
   tone,
   selected,
   disabled = false,
+  isRepeatable,
   className = '',
 }: Props) {
   return (
@@ -31,7 +32,8 @@ export default function IconButton({
       aria-label={label}
       {...getToggleProps(selected)}
       disabled={disabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       <Icon name={icon} tone={tone} />

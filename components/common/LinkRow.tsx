@@ -1,7 +1,6 @@
-import {Pressable} from 'react-native';
-
 import AppText from './AppText';
 import Icon, {type IconName} from './Icon';
+import Pressable from './Pressable';
 import RowText from './RowText';
 
 type Props = {
@@ -28,7 +27,7 @@ export default function LinkRow({
       aria-label={label}
       accessibilityHint={description ?? detail}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-12 flex-row items-center gap-2 py-2.5 active:opacity-60"
     >
       <RowText label={label} description={description} />

@@ -1,8 +1,9 @@
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import {formatCount} from '@/utils/format';
 
 import Icon from './Icon';
+import Pressable from './Pressable';
 import {getToggleProps} from './toggleProps';
 
 const RATINGS = [1, 2, 3, 4, 5];

@@ -11,6 +11,8 @@ type Props = {
   value: string;
   onChangeText: (text: string) => void;
   onSubmit?: () => void;
+  onFocus?: () => void;
+  onBlur?: () => void;
   icon?: IconName;
   /** Includes the background colour. */
   className: string;
@@ -21,6 +23,8 @@ export default function SearchField({
   value,
   onChangeText,
   onSubmit,
+  onFocus,
+  onBlur,
   icon = 'search-outline',
   className,
 }: Props) {
@@ -35,6 +39,8 @@ export default function SearchField({
         value={value}
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
+        onFocus={onFocus}
+        onBlur={onBlur}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}

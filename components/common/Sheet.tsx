@@ -9,12 +9,15 @@ import {useAppColorScheme} from '@/hooks/usePalette';
 
 import AppText from './AppText';
 import Backdrop from './Backdrop';
+import BackdropToastSlot from './BackdropToastSlot';
 import BarTextScope from './BarTextScope';
 import Button from './Button';
 import Overlay from './Overlay';
 
 const MAX_WIDTH = 560;
-const TOP_MARGIN = 48;
+// Leaves room for a toast.
+const TOP_MARGIN = 60;
+const FOOTER_HEIGHT = 76;
 const ANIMATION = {duration: 180, easing: Easing.out(Easing.cubic)};
 
 // The library's defaults announce the whole sheet as one adjustable control.
@@ -30,6 +33,8 @@ type Props = {
   closeLabel?: string;
   /** Replaces the row with the title and the close button. */
   header?: ReactNode;
+  /** One button that stays in view below the content. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
@@ -39,12 +44,14 @@ export default function Sheet({
   onClose,
   closeLabel = 'Done',
   header,
+  footer,
   children,
 }: Props) {
   // Not `usePalette`: the portal is outside any ThemeScope of the screen.
   const palette = PALETTES[useAppColorScheme()];
   const insets = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
+  const footerHeight = FOOTER_HEIGHT + insets.bottom;
 
   return (
     <Overlay label={title} onClose={onClose}>
@@ -89,12 +96,21 @@ export default function Sheet({
           </View>
           <View
             className="gap-3 px-5"
-            style={{paddingBottom: insets.bottom + 20}}
+            style={{paddingBottom: footer ? footerHeight : insets.bottom + 20}}
           >
             {children}
           </View>
         </BottomSheetScrollView>
+        {footer && (
+          <View
+            className="bg-sheet px-5 pt-3"
+            style={{height: footerHeight, marginTop: -footerHeight}}
+          >
+            <BarTextScope>{footer}</BarTextScope>
+          </View>
+        )}
       </BottomSheet>
+      <BackdropToastSlot />
     </Overlay>
   );
 }

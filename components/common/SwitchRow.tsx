@@ -1,6 +1,7 @@
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
+import Pressable from './Pressable';
 import RowText from './RowText';
 
 const THUMB_TRAVEL = 18;

@@ -1,7 +1,9 @@
 import {create} from 'zustand';
 
 import type {LocationFix} from '@/services/capabilities/capture';
-import {updateRun, type Run} from '@/services/intake/capture/runs';
+import {pickRunFiling, type KeptRun} from '@/services/intake/capture/keptRun';
+import {updateRun} from '@/services/intake/capture/runs';
+import type {Item} from '@/services/records/records';
 
 type QuickFileStage = 'sheet' | 'banner' | 'addMore';
 
@@ -10,13 +12,18 @@ type QuickFileState = {
   stage: QuickFileStage | null;
   /** The shot before the last, which "Label for previous" describes. */
   previousShotId: string | null;
-  run: Run | null;
+  run: KeptRun | null;
   /** Where a run would start. */
   position: LocationFix | null;
   setStage: (stage: QuickFileStage | null) => void;
   setPreviousShotId: (previousShotId: string | null) => void;
-  startRun: (nowMs: number) => void;
-  extendRun: (nowMs: number) => void;
+  startRun: (
+    keptItem: Item,
+    presetProjectId: string | null,
+    nowMs: number,
+  ) => void;
+  addRunShot: (itemId: string, nowMs: number) => void;
+  removeRunShot: (itemId: string) => void;
   /** Ends the run if it has been idle too long or `position` is too far away. */
   checkRun: (nowMs: number, position: LocationFix | null) => void;
   endRun: () => void;
@@ -29,10 +36,29 @@ export const useQuickFileStore = create<QuickFileState>(set => ({
   position: null,
   setStage: stage => set({stage}),
   setPreviousShotId: previousShotId => set({previousShotId}),
-  startRun: nowMs =>
-    set(({position}) => ({run: {lastActivityMs: nowMs, origin: position}})),
-  extendRun: nowMs =>
-    set(({run}) => ({run: run && {...run, lastActivityMs: nowMs}})),
+  startRun: (keptItem, presetProjectId, nowMs) =>
+    set(({position}) => ({
+      run: {
+        keptId: keptItem.id,
+        shotIds: [],
+        filing: pickRunFiling(keptItem),
+        presetProjectId,
+        lastActivityMs: nowMs,
+        origin: position,
+      },
+    })),
+  addRunShot: (itemId, nowMs) =>
+    set(({run}) => ({
+      run: run && {
+        ...run,
+        shotIds: [...run.shotIds, itemId],
+        lastActivityMs: nowMs,
+      },
+    })),
+  removeRunShot: itemId =>
+    set(({run}) => ({
+      run: run && {...run, shotIds: run.shotIds.filter(id => id !== itemId)},
+    })),
   checkRun: (nowMs, position) =>
     set(({run}) => ({position, run: updateRun(run, nowMs, position)})),
   endRun: () => set({run: null}),

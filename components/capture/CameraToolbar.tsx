@@ -1,7 +1,8 @@
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import IconButton from '@/components/common/IconButton';
+import Pressable from '@/components/common/Pressable';
 import {ASPECTS, SENSOR_ASPECT} from '@/constants/aspects';
 import {useTorch} from '@/hooks/capture/useTorch';
 import {useWindowShape} from '@/hooks/useWindowShape';
@@ -58,6 +59,7 @@ export default function CameraToolbar({onClose}: Props) {
         <Pressable
           role="button"
           accessibilityHint={`Changes the aspect to ${nextAspect}`}
+          isRepeatable
           onPress={() => updateOptions({aspect: nextAspect})}
           className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
         >

@@ -1,9 +1,10 @@
 import {useState} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
 import IconButton from '@/components/common/IconButton';
+import Pressable from '@/components/common/Pressable';
 import {changeExposureBias, useExposureBias} from '@/hooks/capture/useMetering';
 import {useViewfinderStore} from '@/store/viewfinderStore';
 import {formatSignedNumber} from '@/utils/formatSignedNumber';
@@ -41,11 +42,13 @@ export default function ExposureControl() {
           <IconButton
             label="Brighter"
             icon="add"
+            isRepeatable
             onPress={() => changeExposureBias(STEP_EV)}
           />
           <IconButton
             label="Darker"
             icon="remove"
+            isRepeatable
             onPress={() => changeExposureBias(-STEP_EV)}
           />
         </View>

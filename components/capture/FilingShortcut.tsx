@@ -1,6 +1,7 @@
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
+import Pressable from '@/components/common/Pressable';
 import Thumbnail from '@/components/common/Thumbnail';
 import {useFontScale} from '@/hooks/useFontScale';
 
@@ -10,6 +11,7 @@ const MAX_DETAIL_WIDTH = 104;
 type Props = {
   label: string;
   detail: string;
+  workName?: string | null;
   thumbName: string | null;
   onPress: () => void;
 };
@@ -18,17 +20,18 @@ type Props = {
 export default function FilingShortcut({
   label,
   detail,
+  workName,
   thumbName,
   onPress,
 }: Props) {
-  const fontScale = useFontScale();
+  const detailStyle = {maxWidth: MAX_DETAIL_WIDTH * useFontScale()};
 
   return (
     <Pressable
       role="button"
       aria-label={label}
-      accessibilityHint={detail}
-      onPress={() => onPress()}
+      accessibilityHint={workName ? `${detail}, ${workName}` : detail}
+      onPress={onPress}
       className="min-h-[58px] shrink grow flex-row items-center gap-2 rounded-card border border-rule p-2 active:opacity-60"
     >
       <Thumbnail thumbName={thumbName} className="h-9 w-9 rounded-lg" />
@@ -38,10 +41,15 @@ export default function FilingShortcut({
           variant="badge"
           tone="soft"
           numberOfLines={2}
-          style={{maxWidth: MAX_DETAIL_WIDTH * fontScale}}
+          style={detailStyle}
         >
           {detail}
         </AppText>
+        {Boolean(workName) && (
+          <AppText variant="badge" numberOfLines={1} style={detailStyle}>
+            {workName}
+          </AppText>
+        )}
       </View>
     </Pressable>
   );

@@ -1,6 +1,7 @@
 import {router} from 'expo-router';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
+import Pressable from '@/components/common/Pressable';
 import Thumbnail from '@/components/common/Thumbnail';
 import {useActiveItem} from '@/hooks/capture/useActiveItem';
 import {useCameraStore} from '@/store/cameraStore';

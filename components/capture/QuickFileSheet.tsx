@@ -9,10 +9,10 @@ import CategoryButtons from '@/components/filing/CategoryButtons';
 import TypeButtons from '@/components/filing/TypeButtons';
 import {getTermLabel} from '@/constants/vocabulary';
 import {useQuickFile} from '@/hooks/capture/useQuickFile';
-import {formatRepeatedFiling} from '@/services/intake/capture/runs';
 
 import FilingShortcut from './FilingShortcut';
 import ProjectChip from './ProjectChip';
+import SameAsLastButton from './SameAsLastButton';
 
 type Props = {itemId: string};
 
@@ -26,7 +26,7 @@ export default function QuickFileSheet({itemId}: Props) {
         <IconButton
           label="Back"
           icon="chevron-back"
-          onPress={() => actions.selectType(null)}
+          onPress={actions.revertType}
           className="-ml-3"
         />
       )}
@@ -53,10 +53,8 @@ export default function QuickFileSheet({itemId}: Props) {
       {!type && (lastFiledItem ?? labelSubject) && (
         <View className="flex-row flex-wrap gap-2">
           {lastFiledItem && (
-            <FilingShortcut
-              label="Same as last"
-              detail={formatRepeatedFiling(lastFiledItem)}
-              thumbName={lastFiledItem.thumbName}
+            <SameAsLastButton
+              lastItem={lastFiledItem}
               onPress={() => actions.fileLikeLast(lastFiledItem)}
             />
           )}

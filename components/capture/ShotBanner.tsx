@@ -1,8 +1,9 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, Pressable, ScrollView, View} from 'react-native';
+import {AccessibilityInfo, ScrollView, View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
+import Pressable from '@/components/common/Pressable';
 import ThemeScope from '@/components/common/ThemeScope';
 import BannerSuggestions from '@/components/ocr/BannerSuggestions';
 import {useShotBanner} from '@/hooks/capture/useShotBanner';
@@ -25,7 +26,7 @@ export default function ShotBanner({item}: Props) {
   }, [item.id, banner.filingLabel]);
 
   return (
-    <ThemeScope scheme={scheme} className="mt-auto w-full max-w-[480px] shrink">
+    <ThemeScope scheme={scheme} className="w-full max-w-[480px] shrink">
       <ScrollView
         alwaysBounceVertical={false}
         className="rounded-card bg-sheet"
@@ -49,6 +50,13 @@ export default function ShotBanner({item}: Props) {
           </Pressable>
           {banner.canKeep && (
             <Button label="Keep" variant="plain" onPress={banner.keepFiling} />
+          )}
+          {banner.canLabelRun && (
+            <Button
+              label="Label for run"
+              variant="plain"
+              onPress={banner.fileAsRunLabel}
+            />
           )}
           <Button
             label="Add more"

@@ -1,5 +1,6 @@
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
+import Pressable from '@/components/common/Pressable';
 import {getToggleProps} from '@/components/common/toggleProps';
 import type {Shutter} from '@/hooks/capture/useShutter';
 import type {CameraMode} from '@/services/capabilities/capture';
@@ -22,7 +23,7 @@ const STATES = {
 type Props = {mode: CameraMode; shutter: Shutter};
 
 export default function ShutterButton({mode, shutter}: Props) {
-  const {isReady, isRecording, pressShutter} = shutter;
+  const {isReady, isRecording, isBurstAllowed, pressShutter} = shutter;
   const {classes, hint} = STATES[isRecording ? 'recording' : mode];
   return (
     <Pressable
@@ -31,7 +32,8 @@ export default function ShutterButton({mode, shutter}: Props) {
       accessibilityHint={hint}
       {...getToggleProps(mode === 'video' ? isRecording : undefined)}
       disabled={!isReady}
-      onPress={() => pressShutter()}
+      isRepeatable={isBurstAllowed}
+      onPress={pressShutter}
       className={`h-[76px] w-[76px] items-center justify-center rounded-full border-[3px] border-white active:opacity-60 ${isReady ? '' : 'opacity-40'}`}
     >
       <View className={classes} />

@@ -1,6 +1,5 @@
-import {Pressable} from 'react-native';
-
 import AppText from '@/components/common/AppText';
+import Pressable from '@/components/common/Pressable';
 import {getToggleProps} from '@/components/common/toggleProps';
 
 type Props = {
@@ -24,7 +23,7 @@ export default function TextOption({
       role="button"
       {...getToggleProps(selected)}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-11 min-w-11 items-center justify-center px-1 active:opacity-60"
     >
       <AppText

@@ -1,7 +1,8 @@
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Icon, {type IconName} from '@/components/common/Icon';
+import Pressable from '@/components/common/Pressable';
 
 type Props = {
   label: string;
@@ -20,7 +21,7 @@ export default function ViewfinderChip({
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       className="max-w-full py-1.5 active:opacity-60"
     >
       <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-neutral-800/80 px-3">

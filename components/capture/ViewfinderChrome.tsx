@@ -1,9 +1,10 @@
 import {View} from 'react-native';
 
+import ToastSlot from '@/components/common/ToastSlot';
 import {useActiveItem} from '@/hooks/capture/useActiveItem';
 import {useOpenSettings} from '@/hooks/capture/useOpenSettings';
 import {useRun} from '@/hooks/capture/useRun';
-import {formatRepeatedFiling} from '@/services/intake/capture/runs';
+import {formatRepeatedFiling} from '@/services/intake/capture/sameAsLast';
 import {useCameraStore} from '@/store/cameraStore';
 import {useQuickFileStore} from '@/store/quickFileStore';
 
@@ -16,7 +17,7 @@ type Props = {frameHeight: number; isSilent: boolean};
 
 /** The chips and the banner that float over the viewfinder. */
 export default function ViewfinderChrome({frameHeight, isSilent}: Props) {
-  const {keptItem, endRun} = useRun();
+  const {run, endRun} = useRun();
   const openSettings = useOpenSettings();
   const lastShot = useActiveItem(useCameraStore(state => state.lastShotId));
   const hasBanner = useQuickFileStore(
@@ -32,9 +33,9 @@ export default function ViewfinderChrome({frameHeight, isSilent}: Props) {
       <View pointerEvents="box-none" className="flex-row items-start gap-2">
         <View pointerEvents="box-none" className="flex-1 items-start">
           <ProjectChip renderChip={props => <ViewfinderChip {...props} />} />
-          {keptItem && (
+          {run && (
             <ViewfinderChip
-              label={`Keeping ${formatRepeatedFiling(keptItem)}`}
+              label={`Keeping ${formatRepeatedFiling(run.filing)}`}
               icon="repeat-outline"
               trailingIcon="close"
               onPress={endRun}
@@ -51,10 +52,13 @@ export default function ViewfinderChrome({frameHeight, isSilent}: Props) {
         </View>
         <ExposureControl />
       </View>
+      <View pointerEvents="box-none" className="-mx-3">
+        <ToastSlot />
+      </View>
       {hasBanner && lastShot && (
         <View
           pointerEvents="box-none"
-          className="absolute inset-3 items-center"
+          className="flex-1 items-center justify-end pb-3"
         >
           <ShotBanner item={lastShot} />
         </View>

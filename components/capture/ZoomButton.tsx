@@ -1,7 +1,7 @@
 import round from 'lodash/round';
-import {Pressable} from 'react-native';
 
 import AppText from '@/components/common/AppText';
+import Pressable from '@/components/common/Pressable';
 import {useZoom} from '@/hooks/capture/useZoom';
 
 export default function ZoomButton() {
@@ -10,6 +10,7 @@ export default function ZoomButton() {
     <Pressable
       role="button"
       accessibilityHint="Changes the zoom"
+      isRepeatable
       onPress={cycleZoom}
       className="h-12 w-12 items-center justify-center rounded-full bg-stone active:opacity-60"
     >

@@ -1,22 +1,35 @@
+import pick from 'lodash/pick';
 import {useState} from 'react';
 
 import type {ItemType} from '@/constants/vocabulary';
-import {useServices} from '@/hooks/useServices';
-import {updateItems} from '@/services/archive/items';
-import {fileLikeItem, pickRepeatedFields} from '@/services/intake/capture/runs';
-import {fileAsLabel} from '@/services/ocr/labels';
-import type {Item} from '@/services/records/records';
+import {getSameAsLastFields} from '@/services/intake/capture/sameAsLast';
+import {createBlankRecord, type Item} from '@/services/records/records';
 import {useCameraStore} from '@/store/cameraStore';
 import {useQuickFileStore} from '@/store/quickFileStore';
 
 import {useActiveItem} from './useActiveItem';
 import {useFilingSaver} from './useFilingSaver';
+import {useLabelFiling} from './useLabelFiling';
+
+/** The fields that choosing a type can change. */
+const TYPE_DEPENDENT_FIELDS = [
+  'type',
+  'category',
+  'value',
+  'typology',
+  'room',
+  'labelForId',
+] as const;
 
 /** The two steps of Quick File. Each tap saves, and none waits for the write. */
 export function useQuickFile(itemId: string) {
-  const {archive} = useServices();
   const saveFiling = useFilingSaver(itemId);
+  const fileAsLabel = useLabelFiling(itemId);
+  // Only a new shot, which is unfiled, is still loading when the sheet opens.
+  const item = useActiveItem(itemId) ?? createBlankRecord('item', itemId);
+  const [initialFiling] = useState(pick(item, TYPE_DEPENDENT_FIELDS));
   const [type, setType] = useState<ItemType | null>(null);
+  const presetProjectId = useCameraStore(state => state.projectId);
   const updateOptions = useCameraStore(state => state.updateOptions);
   const setStage = useQuickFileStore(state => state.setStage);
   const lastFiled = useActiveItem(useCameraStore(state => state.lastFiledId));
@@ -25,8 +38,6 @@ export function useQuickFile(itemId: string) {
   const subjectId = useActiveItem(previousId)?.labelForId ?? previousId;
 
   const closeSheet = () => setStage('banner');
-  const saveFields = (fields: Partial<Item>) =>
-    saveFiling(fields, () => updateItems(archive, [itemId], fields));
 
   function finishFiling() {
     updateOptions({lastFiledId: itemId});
@@ -39,27 +50,31 @@ export function useQuickFile(itemId: string) {
       lastFiled?.id !== itemId && lastFiled?.type ? lastFiled : null,
     labelSubject: useActiveItem(subjectId),
     closeSheet,
-    selectType: (selectedType: ItemType | null) => {
-      saveFields({type: selectedType, labelForId: null});
+    selectType: (selectedType: ItemType) => {
+      saveFiling({type: selectedType});
       setType(selectedType);
     },
+    revertType: () => {
+      saveFiling(initialFiling);
+      setType(null);
+    },
     selectCategory: (category: string) => {
-      saveFields({type, category});
+      saveFiling({type, category});
       finishFiling();
     },
+    /** Replaces the camera's project, and leaves the shot's others. */
     selectProject: (projectId: string | null) =>
-      saveFields({projectIds: projectId ? [projectId] : []}),
+      saveFiling(({projectIds}) => ({
+        projectIds: projectIds
+          .filter(id => id !== presetProjectId)
+          .concat(projectId ?? []),
+      })),
     fileLikeLast: (lastItem: Item) => {
-      saveFiling(pickRepeatedFields(lastItem), () =>
-        fileLikeItem(archive, itemId, lastItem),
-      );
+      saveFiling(current => getSameAsLastFields(lastItem, current));
       finishFiling();
     },
     fileAsLabelFor: (subject: Item) => {
-      saveFiling(
-        {type: 'graphic', category: 'graphic.label', labelForId: subject.id},
-        () => fileAsLabel(archive, itemId, subject.id),
-      );
+      fileAsLabel(subject.id);
       closeSheet();
     },
   };

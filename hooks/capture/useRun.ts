@@ -1,18 +1,14 @@
 import {useEffect} from 'react';
 
-import {useItem} from '@/hooks/useItem';
 import {useServices} from '@/hooks/useServices';
 import {getRemainingMs} from '@/services/intake/capture/runs';
-import type {Item} from '@/services/records/records';
-import {useCameraStore} from '@/store/cameraStore';
 import {useQuickFileStore} from '@/store/quickFileStore';
 
-/** The item that the current run copies, or null. Ends the run when idle. */
-export function useRun(): {keptItem: Item | null; endRun: () => void} {
+/** The current run, or null. Ends the run when idle. */
+export function useRun() {
   const {archive} = useServices();
   const run = useQuickFileStore(state => state.run);
   const endRun = useQuickFileStore(state => state.endRun);
-  const item = useItem(useCameraStore(state => state.lastFiledId));
 
   useEffect(() => {
     if (!run) return;
@@ -21,5 +17,5 @@ export function useRun(): {keptItem: Item | null; endRun: () => void} {
     return () => clearTimeout(timer);
   }, [archive, run, endRun]);
 
-  return {keptItem: run && item ? item : null, endRun};
+  return {run, endRun};
 }

@@ -1,11 +1,16 @@
+import isEqual from 'lodash/isEqual';
+
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {useProjects} from '@/hooks/useProjects';
 import {useServices} from '@/hooks/useServices';
+import {pickRunFiling} from '@/services/intake/capture/keptRun';
 import {listFilingLabels, STATUS_LABELS} from '@/services/records/filing';
 import type {Item} from '@/services/records/records';
 import {hideDisabledFields} from '@/services/records/visibleFields';
 import {useCameraStore} from '@/store/cameraStore';
 import {useQuickFileStore} from '@/store/quickFileStore';
+
+import {useLabelFiling} from './useLabelFiling';
 
 const READABLE_CATEGORIES = ['graphic.book', 'graphic.label'];
 
@@ -16,30 +21,35 @@ export function useShotBanner(item: Item) {
     useEnabledFields().enabledFields,
   );
   const presetId = useCameraStore(state => state.projectId);
-  const updateOptions = useCameraStore(state => state.updateOptions);
-  const isInRun = useQuickFileStore(state => state.run !== null);
+  const run = useQuickFileStore(state => state.run);
   const startRun = useQuickFileStore(state => state.startRun);
-  // "Same as last" can file a shot into a project that the chip does not show.
-  const otherProject = useProjects()?.find(
-    ({id}) => visibleItem.projectIds.includes(id) && id !== presetId,
-  );
+  const fileAsLabel = useLabelFiling(item.id);
+  // The chip shows only the camera's own project.
+  const otherProjectNames = (useProjects() ?? [])
+    .filter(({id}) => visibleItem.projectIds.includes(id) && id !== presetId)
+    .map(({name}) => name);
 
   const labels = listFilingLabels(visibleItem);
   if (item.status !== 'filed') labels.push(STATUS_LABELS[item.status]);
+  const isPhoto = item.kind === 'photo';
+  const isFiledLikeRun = isEqual(run?.filing, pickRunFiling(item));
 
   return {
     filingLabel: labels.join(' · '),
-    detail: [visibleItem.title, otherProject?.name].filter(Boolean).join(' · '),
-    isReadable:
-      item.kind === 'photo' &&
-      READABLE_CATEGORIES.includes(item.category ?? ''),
-    canKeep: !isInRun && item.status === 'filed' && item.labelForId === null,
-    keepFiling: () => {
-      updateOptions({
-        lastFiledId: item.id,
-        projectId: otherProject?.id ?? item.projectIds[0] ?? null,
-      });
-      startRun(archive.getTime());
+    detail: [visibleItem.title, ...otherProjectNames]
+      .filter(Boolean)
+      .join(' · '),
+    isReadable: isPhoto && READABLE_CATEGORIES.includes(item.category ?? ''),
+    canKeep:
+      !isFiledLikeRun && item.status === 'filed' && item.labelForId === null,
+    canLabelRun:
+      isPhoto &&
+      isFiledLikeRun &&
+      item.id !== run?.keptId &&
+      item.labelForId === null,
+    keepFiling: () => startRun(item, presetId, archive.getTime()),
+    fileAsRunLabel: () => {
+      if (run) fileAsLabel(run.keptId);
     },
   };
 }

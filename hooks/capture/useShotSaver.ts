@@ -1,6 +1,8 @@
+import union from 'lodash/union';
+
 import {useItem} from '@/hooks/useItem';
 import {useServices} from '@/hooks/useServices';
-import {pickRepeatedFields} from '@/services/intake/capture/runs';
+import {getRunFields} from '@/services/intake/capture/keptRun';
 import type {Item} from '@/services/records/records';
 import {useCameraStore} from '@/store/cameraStore';
 import {useQuickFileStore} from '@/store/quickFileStore';
@@ -17,7 +19,7 @@ function showSavedShot(item: Item, nowMs: number) {
   updateOptions({lastShotId: item.id});
   quickFile.setPreviousShotId(item.kind === 'photo' ? lastShotId : null);
   quickFile.setStage(item.type === null ? 'sheet' : 'banner');
-  quickFile.extendRun(nowMs);
+  quickFile.addRunShot(item.id, nowMs);
 }
 
 /** Gives each shot its project, location and run, then offers Quick File. */
@@ -25,19 +27,24 @@ export function useShotSaver(isActive: boolean) {
   const {archive} = useServices();
   const locator = useShotLocator(isActive);
   const project = useCaptureProject();
-  const lastFiledItem = useItem(useCameraStore(state => state.lastFiledId));
-  const isInRun = useQuickFileStore(state => state.run !== null);
+  const keptId = useQuickFileStore(state => state.run?.keptId ?? null);
+  const keptItem = useItem(keptId);
+  const isInRun = keptId !== null;
   const checkRun = useQuickFileStore(state => state.checkRun);
 
   // Checked at the shutter too, because timers stop while the device sleeps.
-  function getRunFields() {
+  function getShotFields(): Partial<Item> {
     checkRun(archive.getTime(), locator.getRecentFix());
     const {run} = useQuickFileStore.getState();
-    return run && lastFiledItem ? pickRepeatedFields(lastFiledItem) : {};
+    const fields = run ? getRunFields(run, keptItem ?? null) : {};
+    return {
+      ...fields,
+      projectIds: union(fields.projectIds, project && [project.id]),
+    };
   }
 
   async function saveShot(capture: ShotCapture) {
-    const fields = {...getRunFields(), projectIds: project ? [project.id] : []};
+    const fields = getShotFields();
     const item = await locator.locateShot(coordinates =>
       capture({...fields, ...coordinates}),
     );
@@ -47,7 +54,6 @@ export function useShotSaver(isActive: boolean) {
   return {
     saveShot,
     isInRun,
-    isLoaded:
-      project !== undefined && !(isInRun && lastFiledItem === undefined),
+    isLoaded: project !== undefined && !(isInRun && keptItem === undefined),
   };
 }

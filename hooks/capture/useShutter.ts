@@ -21,6 +21,9 @@ export function useShutter(isActive: boolean) {
   const {archive} = useServices();
   const {saveShot, isInRun, isLoaded} = useShotSaver(isActive);
   const readyCamera = useViewfinderStore(state => state.camera);
+  const isVideo = useViewfinderStore(state => state.mode === 'video');
+  // In a run every tap is a shot. Otherwise a second tap is a double tap.
+  const isBurstAllowed = isInRun && !isVideo;
   const pendingShotsRef = useRef(new Set<Promise<void>>());
   const isLockedRef = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
@@ -68,10 +71,8 @@ export function useShutter(isActive: boolean) {
 
   function pressShutter() {
     if (recording) return recording.abort();
-    const isVideo = useViewfinderStore.getState().mode === 'video';
     if (!readyCamera || isLockedRef.current) return;
-    // In a run every tap is a shot. Otherwise a second tap is a double tap.
-    isLockedRef.current = isVideo || !isInRun;
+    isLockedRef.current = !isBurstAllowed;
     if (isVideo) startRecording(readyCamera);
     else takePhoto(readyCamera);
   }
@@ -85,6 +86,7 @@ export function useShutter(isActive: boolean) {
   return {
     isReady: readyCamera !== null && isLoaded,
     isBusy,
+    isBurstAllowed,
     isRecording: recording !== null,
     pressShutter,
     finishShots,

@@ -5,7 +5,6 @@ import union from 'lodash/union';
 
 import type {Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
-import {updateItems} from '@/services/archive/items';
 import {findRecords, getRecords} from '@/services/database/recordRows';
 import {items} from '@/services/database/schema/records';
 import {
@@ -14,17 +13,9 @@ import {
   type RecordChange,
 } from '@/services/records/records';
 
-/** Files a shot as Graphic › Label and links it to the item it describes. */
-export async function fileAsLabel(
-  archive: Archive,
-  labelItemId: string,
-  subjectItemId: string,
-): Promise<void> {
-  await updateItems(archive, [labelItemId], {
-    type: 'graphic',
-    category: 'graphic.label',
-    labelForId: subjectItemId,
-  });
+/** Files a photo as Graphic › Label, linked to the item that it describes. */
+export function getLabelFields(subjectId: string): Partial<Item> {
+  return {type: 'graphic', category: 'graphic.label', labelForId: subjectId};
 }
 
 function listStoredLines(item: Item): string[] {

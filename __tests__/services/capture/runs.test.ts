@@ -1,6 +1,7 @@
 import {addTestItem, openTestServices} from '@/__tests__/support/testServices';
-import {getItem} from '@/services/archive/items';
-import {fileLikeItem, updateRun} from '@/services/intake/capture/runs';
+import {getItem, updateItems} from '@/services/archive/items';
+import {updateRun} from '@/services/intake/capture/runs';
+import {getSameAsLastFields} from '@/services/intake/capture/sameAsLast';
 
 const MINUTE_MS = 60_000;
 const METERS_PER_DEGREE_AT_60_NORTH = 55_597;
@@ -50,7 +51,7 @@ test('"Same as last" copies what describes the subject and nothing else', async 
   });
   const {id} = await addTestItem(archive);
 
-  await fileLikeItem(archive, id, last);
+  await updateItems(archive, [id], item => getSameAsLastFields(last, item));
 
   expect(await getItem(archive, id)).toMatchObject({
     ...subjectFields,

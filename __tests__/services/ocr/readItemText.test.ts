@@ -4,10 +4,10 @@ import {
   openTestServices,
   type TestServices,
 } from '@/__tests__/support/testServices';
-import {getItem} from '@/services/archive/items';
+import {getItem, updateItems} from '@/services/archive/items';
 import {addItem} from '@/services/intake/addItem';
 import {getDisplayFile, getMediaUri} from '@/services/media/mediaFiles';
-import {fileAsLabel} from '@/services/ocr/labels';
+import {getLabelFields} from '@/services/ocr/labels';
 import {readItemText} from '@/services/ocr/readItemText';
 import {selectEmptyFields} from '@/services/ocr/suggestions';
 import {listItemIds} from '@/services/search/timeline';
@@ -38,7 +38,7 @@ function readText(itemId: string, rows: PageRow[]) {
 
 async function addLabelledPhoto() {
   const [subject, label] = [await addPhoto(), await addPhoto()];
-  await fileAsLabel(services.archive, label.id, subject.id);
+  await updateItems(services.archive, [label.id], getLabelFields(subject.id));
   await readText(label.id, WALL_LABEL);
   return {subject, label};
 }

@@ -4,12 +4,16 @@ import debounce from 'lodash/debounce';
 import isEqual from 'lodash/isEqual';
 
 import {subscribeToChanges, type Archive} from '@/services/archive/archive';
-import type {NetworkType, SyncLocation} from '@/services/capabilities/sync';
-import {setSyncLocation, type SyncSettings} from '@/services/sync/syncSettings';
+import type {NetworkType} from '@/services/capabilities/sync';
+import type {SyncServices} from '@/services/sync/connectStore';
+import {
+  setSyncLocation,
+  type StoredLocation,
+  type SyncSettings,
+} from '@/services/sync/syncSettings';
 import {
   attemptSync,
   getPauseReason,
-  type SyncServices,
   type SyncStatus,
 } from '@/services/sync/syncStatus';
 import {CancelledError} from '@/utils/cancellation';
@@ -87,13 +91,16 @@ export function startSyncTask(
     maxWait: MAX_CHANGE_DELAY_MS,
   });
 
-  const unsubscribeFromChanges = subscribeToChanges(archive, (_, origin) => {
-    if (origin === 'sync') return;
-    if (!hasNewChange && lastStatus?.state === 'upToDate')
-      onStatus({state: 'syncing'});
-    hasNewChange = true;
-    requestDebouncedSync();
-  });
+  const unsubscribeFromChanges = subscribeToChanges(
+    archive,
+    (changes, origin) => {
+      if (origin === 'sync' || changes.length === 0) return;
+      if (!hasNewChange && lastStatus?.state === 'upToDate')
+        onStatus({state: 'syncing'});
+      hasNewChange = true;
+      requestDebouncedSync();
+    },
+  );
   const unsubscribeFromNetwork = device.network.subscribeToType(type => {
     if (type === networkType) return;
     networkType = type;
@@ -119,7 +126,7 @@ export function startSyncTask(
 /** Stops any running sync first. Null disconnects. */
 export function changeSyncLocation(
   archive: Archive,
-  location: SyncLocation | null,
+  location: StoredLocation | null,
 ): Promise<SyncSettings> {
   const {runExclusively, cancelJobs} = getSyncQueue(archive);
   cancelJobs();

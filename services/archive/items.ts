@@ -1,4 +1,13 @@
-import {and, desc, eq, isNull, not} from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  isNull,
+  not,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
 import {isOneOf} from '@/services/database/bulkSql';
 import {getRecords} from '@/services/database/recordRows';
@@ -52,6 +61,11 @@ export async function listUndevelopedIds(
     .orderBy(desc(items.importedAt))
     .limit(limit);
   return rows.map(row => row.id);
+}
+
+/** A subquery for the hash of the item whose id is `itemId`. */
+export function selectContentHash(itemId: SQLWrapper): SQL<string | null> {
+  return sql`(SELECT contentHash FROM ${items} WHERE items.id = ${itemId})`;
 }
 
 export function updateItems(

@@ -1,45 +1,37 @@
 /** Removes media files once no item names them. */
 
-import {like, or} from 'drizzle-orm';
-import differenceBy from 'lodash/differenceBy';
+import {like, sql} from 'drizzle-orm';
 
 import type {Archive} from '@/services/archive/archive';
 import {insertRows, isOneOf} from '@/services/database/bulkSql';
 import type {Database} from '@/services/database/database';
 import {items, localValues} from '@/services/database/schema/records';
+import {syncMedia} from '@/services/database/schema/sync';
 
-import {
-  getMediaPath,
-  getMediaUri,
-  listMediaFiles,
-  type MediaFile,
-} from './mediaFiles';
+import {getMediaPath, getMediaUri, type MediaFile} from './mediaFiles';
+import {getMediaShard} from './mediaTracking';
 
 const REMOVAL_KEY_PREFIX = 'mediaRemoval:';
 
-/** Those of `candidates` that no item names. Scans the table, so batch calls. */
+/**
+ * Those of `candidates` that no item names. `syncMedia` indexes the files of
+ * developed items, and two partial indexes on `items` cover the rest.
+ */
 export async function filterUnreferencedMedia(
   db: Database,
   candidates: MediaFile[],
 ): Promise<MediaFile[]> {
   if (candidates.length === 0) return [];
-  const {fileName, originalName, thumbName} = items;
-  const names = candidates.map(file => file.name);
-  const referencingItems = await db
-    .selectDistinct({fileName, originalName, thumbName})
-    .from(items)
-    .where(
-      or(
-        isOneOf(fileName, names),
-        isOneOf(originalName, names),
-        isOneOf(thumbName, names),
-      ),
-    );
-  return differenceBy(
-    candidates,
-    referencingItems.flatMap(listMediaFiles),
-    getMediaPath,
-  );
+  const keys = candidates.map(file => [getMediaShard(file), file.name]);
+  const rows = await db.values<[number]>(sql`
+    SELECT file.key FROM json_each(${JSON.stringify(keys)}) AS file
+    WHERE NOT EXISTS (SELECT 1 FROM ${syncMedia}
+      WHERE shard = file.value->>0 AND name = file.value->>1 AND state <> 'remove')
+    AND NOT EXISTS (SELECT 1 FROM ${items} INDEXED BY itemsToDevelopByFile
+      WHERE fileName = file.value->>1 AND thumbName IS NULL AND deleted = 0)
+    AND NOT EXISTS (SELECT 1 FROM ${items} INDEXED BY itemsToDevelopByOriginal
+      WHERE originalName = file.value->>1 AND thumbName IS NULL)`);
+  return rows.flatMap(([index]) => candidates[index] ?? []);
 }
 
 /** Call after the write that dropped the files, so no row lacks its file. */

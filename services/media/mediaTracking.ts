@@ -1,5 +1,6 @@
 /** Keeps `syncMedia` in step with the files that items name. */
 
+import {and, ne} from 'drizzle-orm';
 import isEqual from 'lodash/isEqual';
 
 import {insertRows, isOneOf} from '@/services/database/bulkSql';
@@ -65,4 +66,16 @@ export async function trackMediaChanges(
     .update(syncMedia)
     .set({state: 'remove', recheckCount: 0})
     .where(isOneOf(syncMedia.itemId, purgedIds));
+}
+
+/** Has the next sync compare the files of `itemIds`, or all, with the store. */
+export async function requestMediaCheck(
+  db: Database,
+  itemIds?: string[],
+): Promise<void> {
+  const isSelected = itemIds && isOneOf(syncMedia.itemId, itemIds);
+  await db
+    .update(syncMedia)
+    .set({state: 'unchecked'})
+    .where(and(ne(syncMedia.state, 'remove'), isSelected));
 }

@@ -11,6 +11,8 @@ import {
   syncMedia,
 } from '@/services/database/schema/sync';
 
+import {getSyncSettings} from './syncSettings';
+
 export type SyncBacklog = {
   /** References that would be lost with this device. */
   localOnlyCount: number;
@@ -18,7 +20,7 @@ export type SyncBacklog = {
   unsentCount: number;
   /** References that have a file to upload. */
   uploadCount: number;
-  /** References that have a file to download. */
+  /** References that have a file to download. None if that is done on demand. */
   downloadCount: number;
   /** References that have a file which is neither here nor in the store. */
   missingCount: number;
@@ -49,11 +51,14 @@ function selectRecordIds(state: 'unsupported' | 'invalid'): SQL {
 }
 
 export async function getSyncBacklog(db: Database): Promise<SyncBacklog> {
+  const {downloadsOnDemand} = await getSyncSettings(db);
   return {
     localOnlyCount: await countRows(db, LOCAL_ONLY_IDS),
     unsentCount: await db.$count(changeQueue),
     uploadCount: await countRows(db, selectItemIds('upload')),
-    downloadCount: await countRows(db, selectItemIds('download')),
+    downloadCount: downloadsOnDemand
+      ? 0
+      : await countRows(db, selectItemIds('download')),
     missingCount: await countRows(db, selectItemIds('missing')),
     unsupportedCount: await countRows(db, selectRecordIds('unsupported')),
     invalidCount: await countRows(db, selectRecordIds('invalid')),

@@ -1,7 +1,6 @@
 /** Compares media files on this device with those in the store. */
 
 import {and, eq, gt, min, ne, sql, type SQL} from 'drizzle-orm';
-import groupBy from 'lodash/groupBy';
 
 import type {StoreEntry} from '@/services/capabilities/sync';
 import type {Database} from '@/services/database/database';
@@ -13,8 +12,11 @@ import {
   type MediaState,
 } from '@/services/database/schema/sync';
 import {getMediaUri} from '@/services/media/mediaFiles';
+import {verifyMediaFile} from '@/services/media/mediaIntegrity';
+import {requestMediaCheck} from '@/services/media/mediaTracking';
 
-import {hasExpectedHash, setMediaState, type MediaRow} from './mediaRows';
+import {auditLocalMedia} from './auditLocalMedia';
+import {selectMediaRows, type MediaRow} from './mediaRows';
 import {getShardPath} from './storePaths';
 import {mapConcurrently, type SyncRun} from './syncRun';
 
@@ -24,13 +26,6 @@ const BEATEN_TOMBSTONE_RECHECK_COUNT = 30;
 const IS_RECHECKED = sql`recheckCount > 0`;
 const IS_UNRESOLVED = sql`state IN ('unchecked', 'missing')`;
 const NEEDS_CHECK = sql`(${IS_UNRESOLVED} OR ${IS_RECHECKED})`;
-
-export async function requestFullMediaCheck(db: Database): Promise<void> {
-  await db
-    .update(syncMedia)
-    .set({state: 'unchecked'})
-    .where(ne(syncMedia.state, 'remove'));
-}
 
 async function requestRechecks(db: Database) {
   // A record is published only after its files have been seen in the store.
@@ -51,11 +46,13 @@ async function determineState(
 ): Promise<MediaState> {
   const uri = getMediaUri(archive.files, row);
   const info = await archive.files.getInfo(uri);
-  if (!info) return entry ? 'download' : 'missing';
+  if (!info?.size) return entry ? 'download' : 'missing';
   if (!entry) return 'upload';
   if (entry.size === null || entry.size === info.size) return 'synced';
   // One copy is damaged, and only an intact one may replace the other.
-  return (await hasExpectedHash(archive, row, uri)) ? 'upload' : 'download';
+  return (await verifyMediaFile(archive.files, uri, row))
+    ? 'upload'
+    : 'download';
 }
 
 /** Returns whether the store has lost a file that it had. */
@@ -65,25 +62,28 @@ async function checkShard(
   condition?: SQL,
 ): Promise<boolean> {
   const {db} = run.archive;
-  const rows = await db
-    .select()
-    .from(syncMedia)
-    .where(
-      and(eq(syncMedia.shard, shard), ne(syncMedia.state, 'remove'), condition),
-    )
-    .groupBy(syncMedia.name, syncMedia.state);
+  const rows = await selectMediaRows(
+    db,
+    and(eq(syncMedia.shard, shard), ne(syncMedia.state, 'remove'), condition),
+  ).groupBy(syncMedia.name, syncMedia.state);
   const entries = await run.store.listDirectory(getShardPath(shard));
   const entriesByName = new Map(entries.map(entry => [entry.name, entry]));
 
-  const changedRows: MediaRow[] = [];
+  const updates: [name: string, state: MediaState, size?: number | null][] = [];
   for (const row of rows) {
-    const state = await determineState(run, row, entriesByName.get(row.name));
-    if (state !== row.state) changedRows.push({...row, state});
+    const entry = entriesByName.get(row.name);
+    const state = await determineState(run, row, entry);
+    if (state !== row.state) updates.push([row.name, state, entry?.size]);
   }
-  for (const [state, stateRows] of Object.entries(
-    groupBy(changedRows, 'state'),
-  )) {
-    await setMediaState(db, stateRows, state as MediaState);
+  if (updates.length > 0) {
+    await db.run(sql`
+      UPDATE ${syncMedia} SET state = found.state, size = found.size
+      FROM (
+        SELECT media.id, value->>1 AS state, value->>2 AS size
+        FROM json_each(${JSON.stringify(updates)}) CROSS JOIN ${syncMedia} AS media
+        WHERE shard = ${shard} AND name = value->>0 AND media.state <> 'remove'
+      ) AS found
+      WHERE syncMedia.id = found.id`);
   }
   return rows.some(
     ({state, name}) => state === 'synced' && !entriesByName.has(name),
@@ -121,13 +121,14 @@ async function auditNextShard(run: SyncRun): Promise<boolean> {
 export async function checkMedia(run: SyncRun): Promise<void> {
   const {db} = run.archive;
   await requestRechecks(db);
+  await auditLocalMedia(run.archive);
   const losses = [await auditNextShard(run), await checkRequestedFiles(run)];
   await db
     .update(syncMedia)
     .set({recheckCount: sql`recheckCount - 1`})
     .where(IS_RECHECKED);
   if (losses.includes(true)) {
-    await requestFullMediaCheck(db);
+    await requestMediaCheck(db);
     await checkRequestedFiles(run);
   }
 }

@@ -1,14 +1,15 @@
 /** Reads and updates `syncMedia`. Several items may name one file. */
 
-import {and, eq, gt, ne, sql, type SQL} from 'drizzle-orm';
+import {and, eq, gt, inArray, ne, sql, type SQL} from 'drizzle-orm';
 import uniqBy from 'lodash/uniqBy';
 
 import type {Archive} from '@/services/archive/archive';
+import {selectContentHash} from '@/services/archive/items';
 import type {Database} from '@/services/database/database';
-import {items} from '@/services/database/schema/records';
 import {syncMedia, type MediaState} from '@/services/database/schema/sync';
-import type {MediaDirectory} from '@/services/media/mediaFiles';
-import {verifyMediaFile} from '@/services/media/mediaIntegrity';
+import {removeUnreferencedMedia} from '@/services/media/mediaCleanup';
+import type {MediaDirectory, MediaFile} from '@/services/media/mediaFiles';
+import {getMediaShard} from '@/services/media/mediaTracking';
 
 import {runTimeSlice, type SyncRun} from './syncRun';
 
@@ -19,18 +20,34 @@ export const TRANSFER_ORDER: MediaDirectory[] = [
   'originals',
 ];
 
-const TRANSFER_BATCH_SIZE = 24;
+export const IS_FULL_SIZE = inArray(
+  syncMedia.directory,
+  TRANSFER_ORDER.slice(1),
+);
 
-export type MediaRow = typeof syncMedia.$inferSelect;
+const BATCH_SIZES = {thumbnails: 240, developed: 24, originals: 24};
 
-/** Sets `state` on every row that names the same file as one of `rows`. */
+export type MediaRow = Awaited<ReturnType<typeof selectMediaRows>>[number];
+
+export function selectMediaRows(db: Database, condition: SQL | undefined) {
+  const {id, itemId, directory, name, state} = syncMedia;
+  const contentHash = selectContentHash(itemId);
+  return db
+    .select({id, itemId, directory, name, state, contentHash})
+    .from(syncMedia)
+    .where(condition);
+}
+
+/** Sets `state` on every row that names one of `files`. */
 export async function setMediaState(
   db: Database,
-  rows: MediaRow[],
+  files: MediaFile[],
   state: MediaState,
 ): Promise<void> {
-  if (rows.length === 0) return;
-  const keys = JSON.stringify(rows.map(({shard, name}) => [shard, name]));
+  if (files.length === 0) return;
+  const keys = JSON.stringify(
+    files.map(file => [getMediaShard(file), file.name]),
+  );
   const isSameFile = sql`(shard, name) IN (SELECT value->>0, value->>1 FROM json_each(${keys}))`;
   await db
     .update(syncMedia)
@@ -38,16 +55,13 @@ export async function setMediaState(
     .where(and(isSameFile, ne(syncMedia.state, 'remove')));
 }
 
-export async function hasExpectedHash(
-  {db, files}: Archive,
-  row: MediaRow,
-  uri: string,
-): Promise<boolean> {
-  const [item] = await db
-    .select({contentHash: items.contentHash})
-    .from(items)
-    .where(eq(items.id, row.itemId));
-  return item !== undefined && verifyMediaFile(files, uri, row, item);
+export async function recordArrivals(
+  archive: Archive,
+  files: MediaFile[],
+): Promise<void> {
+  await setMediaState(archive.db, files, 'synced');
+  // An item may have been purged or adjusted while its file was on its way.
+  await removeUnreferencedMedia(archive, files);
 }
 
 /** Passes the files in `state` to `transferBatch` until it returns false. */
@@ -68,18 +82,14 @@ export async function transferMedia(
   await runTimeSlice(run, async () => {
     const [directory] = directories;
     if (directory === undefined || remainingCount <= 0) return false;
-    const rows = await db
-      .select()
-      .from(syncMedia)
-      .where(
-        and(
-          isSelected,
-          eq(syncMedia.directory, directory),
-          gt(syncMedia.id, lastId),
-        ),
-      )
+    const isNext = and(
+      isSelected,
+      eq(syncMedia.directory, directory),
+      gt(syncMedia.id, lastId),
+    );
+    const rows = await selectMediaRows(db, isNext)
       .orderBy(syncMedia.id)
-      .limit(TRANSFER_BATCH_SIZE);
+      .limit(BATCH_SIZES[directory]);
     lastId = rows.at(-1)?.id ?? 0;
     if (rows.length === 0) {
       directories.shift();

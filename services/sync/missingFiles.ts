@@ -7,8 +7,8 @@ import type {Archive} from '@/services/archive/archive';
 import {isOneOf} from '@/services/database/bulkSql';
 import type {Database} from '@/services/database/database';
 import {syncBuckets, syncFiles} from '@/services/database/schema/sync';
+import {requestMediaCheck} from '@/services/media/mediaTracking';
 
-import {requestFullMediaCheck} from './checkMedia';
 import {requeueRecords} from './recordQueries';
 import type {KnownFile} from './scanBuckets';
 
@@ -78,6 +78,6 @@ export function requestFullListing(
         ),
       );
     await tx.update(syncBuckets).set({isComplete: false});
-    await requestFullMediaCheck(tx);
+    await requestMediaCheck(tx);
   });
 }

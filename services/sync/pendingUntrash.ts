@@ -13,7 +13,8 @@ import {runInBatches} from '@/services/database/batches';
 import {isOneOf} from '@/services/database/bulkSql';
 import {items, trashEntries} from '@/services/database/schema/records';
 import {syncMedia} from '@/services/database/schema/sync';
-import {getMediaUri, getOriginalFile} from '@/services/media/mediaFiles';
+import {getOriginalFile} from '@/services/media/mediaFiles';
+import {hasMediaFile} from '@/services/media/mediaIntegrity';
 
 import {downloadMedia} from './downloadMedia';
 import type {SyncRun} from './syncRun';
@@ -23,9 +24,7 @@ async function filterIdsWithOriginal(archive: Archive, ids: readonly string[]) {
   const {files} = archive;
   const matches = await Promise.all(
     (await getItems(archive, ids)).map(async item =>
-      (await files.getInfo(getMediaUri(files, getOriginalFile(item))))
-        ? item.id
-        : [],
+      (await hasMediaFile(files, getOriginalFile(item))) ? item.id : [],
     ),
   );
   return matches.flat();

@@ -2,14 +2,20 @@
 
 import {and, eq, gt, inArray, sql, type SQL} from 'drizzle-orm';
 import uniqBy from 'lodash/uniqBy';
+import without from 'lodash/without';
 
 import {isOneOf} from '@/services/database/bulkSql';
 import type {Database} from '@/services/database/database';
 import {getRecords} from '@/services/database/recordRows';
 import {changeQueue, syncMedia} from '@/services/database/schema/sync';
-import type {ArchiveRecord, RecordType} from '@/services/records/records';
+import {
+  RECORD_TYPES,
+  type ArchiveRecord,
+  type RecordType,
+} from '@/services/records/records';
 import {hashText, serializeRecord} from '@/services/records/recordText';
 
+import {selectMediaRows} from './mediaRows';
 import {listVerifiedFiles} from './recordQueries';
 import {createRecordWriter} from './recordWriter';
 import {getMediaPath} from './storePaths';
@@ -17,7 +23,7 @@ import {runTimeSlice, type SyncRun} from './syncRun';
 import {uploadFiles} from './uploadMedia';
 
 // Items go last, because their media can take hours.
-const PUBLISH_ORDER: RecordType[] = ['settings', 'project', 'board', 'item'];
+const PUBLISH_ORDER: RecordType[] = [...without(RECORD_TYPES, 'item'), 'item'];
 const PUBLISH_BATCH_SIZE = 32;
 
 const HAS_NO_WAITING_MEDIA = sql`NOT EXISTS (
@@ -38,10 +44,10 @@ function listQueueEntries(
 }
 
 async function uploadItemMedia(run: SyncRun, ids: string[]) {
-  const rows = await run.archive.db
-    .select()
-    .from(syncMedia)
-    .where(isOneOf(syncMedia.itemId, ids));
+  const rows = await selectMediaRows(
+    run.archive.db,
+    isOneOf(syncMedia.itemId, ids),
+  );
   await uploadFiles(
     run,
     uniqBy(

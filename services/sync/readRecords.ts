@@ -5,8 +5,12 @@ import orderBy from 'lodash/orderBy';
 
 import {mergeRecords} from '@/services/archive/mergeRecords';
 import {insertRows} from '@/services/database/bulkSql';
-import {syncFiles, type SyncFileState} from '@/services/database/schema/sync';
-import type {ArchiveRecord} from '@/services/records/records';
+import {
+  receivedItems,
+  syncFiles,
+  type SyncFileState,
+} from '@/services/database/schema/sync';
+import {filterChanges, type ArchiveRecord} from '@/services/records/records';
 import {hashText} from '@/services/records/recordText';
 import {
   NewerFormatError,
@@ -18,7 +22,7 @@ import type {RecordFile} from './scanBuckets';
 import {getRecordPath} from './storePaths';
 import {deferFileError, mapConcurrently, type SyncRun} from './syncRun';
 
-const READ_BATCH_SIZE = 100;
+const READ_BATCH_SIZE = 250;
 
 type SettledFile = RecordFile & {state: SyncFileState; record?: ArchiveRecord};
 export type UnreadFile = RecordFile & {state: 'downloading' | 'torn'};
@@ -94,6 +98,11 @@ export async function readRecordFiles(
         isTombstone: file.record?.deleted ?? false,
       })),
     );
+
+    const newItems = filterChanges(changes, 'item')
+      .filter(({previous}) => previous === null)
+      .map(({next}) => ({itemId: next.id}));
+    await insertRows(run.archive.db, receivedItems, newItems);
 
     const changedIds = new Set(changes.map(({next}) => next.id));
     for (const {recordId, bucketPath} of settledFiles) {

@@ -8,7 +8,7 @@ import {isOneOf} from '@/services/database/bulkSql';
 import {pendingUploads} from '@/services/database/schema/sync';
 
 import {checkMedia} from './checkMedia';
-import {downloadMedia} from './downloadMedia';
+import {downloadKeptMedia} from './downloadMedia';
 import {handleMissingMedia} from './missingMedia';
 import {completePendingUntrash, downloadPendingUntrash} from './pendingUntrash';
 import {publishRecords} from './publishRecords';
@@ -84,7 +84,7 @@ export async function syncOnce(
   // While records are queued, their own media have the connection.
   if (!run.result.hasMoreWork) await uploadRemainingMedia(run);
   await downloadPendingUntrash(run);
-  await downloadMedia(run);
+  await downloadKeptMedia(run);
   await handleMissingMedia(run);
   await checkStoreStatus(run);
   if (run.fileErrors.length > 0) throw run.fileErrors[0];

@@ -1,6 +1,6 @@
 /** What the steps of one sync share. */
 
-import pLimit from 'p-limit';
+import times from 'lodash/times';
 
 import type {Archive} from '@/services/archive/archive';
 import {SyncPausedError, type SyncStore} from '@/services/capabilities/sync';
@@ -52,24 +52,24 @@ export type SyncRun = {
 
 /** After a failure it starts no more calls, and waits for those in flight. */
 export async function mapConcurrently<Value, Result>(
-  {signal}: SyncRun,
+  {signal}: Pick<SyncRun, 'signal'>,
   values: Value[],
   mapValue: (value: Value) => Promise<Result>,
 ): Promise<Result[]> {
-  const enqueue = pLimit(MAX_CONCURRENT_CALLS);
+  const entries = values.entries();
   const results: Result[] = [];
   const errors: unknown[] = [];
+  // The workers share one iterator, so each value is taken once.
+  async function runWorker() {
+    for (const [index, value] of entries) {
+      if (errors.length > 0) return;
+      throwIfCancelled(signal);
+      results[index] = await mapValue(value);
+    }
+  }
   await Promise.all(
-    values.map((value, index) =>
-      enqueue(async () => {
-        if (errors.length > 0) return;
-        try {
-          throwIfCancelled(signal);
-          results[index] = await mapValue(value);
-        } catch (error) {
-          errors.push(error);
-        }
-      }),
+    times(MAX_CONCURRENT_CALLS, () =>
+      runWorker().catch((error: unknown) => errors.push(error)),
     ),
   );
   if (errors.length > 0) throw errors[0];

@@ -4,18 +4,16 @@ import type {Archive} from '@/services/archive/archive';
 import {
   SyncPausedError,
   type StorePauseReason,
-  type SyncLocation,
 } from '@/services/capabilities/sync';
-import type {Services} from '@/services/services';
 import {CancelledError} from '@/utils/cancellation';
 import {isDiskFullError, logError} from '@/utils/errors';
 
 import {getSyncBacklog, type SyncBacklog} from './backlog';
+import {connectStore, type SyncServices} from './connectStore';
 import {syncOnce, type SyncOptions} from './syncOnce';
 import type {SyncProgress, SyncResult} from './syncRun';
-import {getSyncSettings} from './syncSettings';
 
-export type SyncServices = Services<'syncProvider' | 'network'>;
+export type {SyncServices};
 export type PauseReason = StorePauseReason | 'deviceFull' | 'error';
 
 export type SyncStatus =
@@ -69,44 +67,27 @@ async function describeResult(
   };
 }
 
-async function syncWithLocation(
-  {archive, device}: SyncServices,
-  location: SyncLocation,
-  allowsMobileData: boolean,
-  options: SyncOptions,
-) {
-  const networkType = await device.network.getType();
-  if (networkType === 'none') throw new SyncPausedError('offline');
-  const canTransferFullSize = networkType === 'wifi' || allowsMobileData;
-  const store = device.syncProvider.openStore(location);
-  const result = await syncOnce(archive, store, {
-    ...options,
-    canTransferFullSize,
-  });
-  return describeResult(archive, result, canTransferFullSize);
-}
-
 /** Rejects only when it is cancelled or the database fails. */
 export async function attemptSync(
   services: SyncServices,
   options: SyncOptions = {},
 ): Promise<SyncStatus> {
-  const {db} = services.archive;
-  const {location, allowsMobileData} = await getSyncSettings(db);
-  if (location === null) return {state: 'notSetUp'};
+  const {archive} = services;
   try {
-    return await syncWithLocation(
-      services,
-      location,
-      allowsMobileData,
-      options,
-    );
+    const connection = await connectStore(services);
+    if (connection === null) return {state: 'notSetUp'};
+    const {store, canTransferFullSize} = connection;
+    const result = await syncOnce(archive, store, {
+      ...options,
+      canTransferFullSize,
+    });
+    return await describeResult(archive, result, canTransferFullSize);
   } catch (error) {
     if (error instanceof CancelledError) throw error;
     return {
       state: 'paused',
       reason: getPauseReason(error),
-      backlog: await getSyncBacklog(db),
+      backlog: await getSyncBacklog(archive.db),
     };
   }
 }

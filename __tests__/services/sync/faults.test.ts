@@ -37,7 +37,7 @@ test.each(FAULT_MODES)(
         await setSyncLocation(archive, {id: 'test', name: 'Test'});
         const store = injectInto(createMemoryStore(directory, archive.files));
         const device = {
-          syncProvider: {openStore: () => store},
+          syncProviders: [{openStore: () => store}],
           network: {getType: async () => 'wifi'},
         };
         return {directory, device};

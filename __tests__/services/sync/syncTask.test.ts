@@ -23,7 +23,7 @@ beforeEach(async () => {
   task = startSyncTask(
     {
       archive: phone.archive,
-      device: {network, syncProvider: {openStore: () => phone.store}},
+      device: {network, syncProviders: [{openStore: () => phone.store}]},
     },
     {
       onMediaArrived: () => {},

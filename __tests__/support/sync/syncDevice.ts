@@ -98,6 +98,8 @@ export async function openSyncDevice(
   };
   await device.restartApp();
   await setSyncLocation(device.archive, {id: 'memory', name: 'Memory'});
+  // Tests read `localFiles` as the device's media.
+  localFiles.clear();
   return device;
 }
 

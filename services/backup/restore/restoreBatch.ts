@@ -52,7 +52,10 @@ function createStage(
       await assertFreeSpace(files);
       const isIntact =
         (await extractFile(getMediaPath(file), uri)) &&
-        (await verifyMediaFile(files, uri, file, item));
+        (await verifyMediaFile(files, uri, {
+          ...file,
+          contentHash: item.contentHash,
+        }));
       if (isIntact) stagedFiles.set(uri, file);
       return isIntact;
     },

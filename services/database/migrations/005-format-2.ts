@@ -58,6 +58,10 @@ CREATE INDEX itemsByImportedPlaces ON items (importedPlaces)
   WHERE importedPlaces IS NOT NULL;
 CREATE INDEX itemsToDevelop ON items (deleted, importedAt)
   WHERE thumbName IS NULL;
+CREATE INDEX itemsToDevelopByFile ON items (fileName)
+  WHERE thumbName IS NULL AND deleted = 0;
+CREATE INDEX itemsToDevelopByOriginal ON items (originalName)
+  WHERE thumbName IS NULL AND originalName IS NOT NULL;
 CREATE INDEX itemsToName ON items (round(lat, 2), round(lng, 2), importedAt)
   WHERE placeName IS NULL AND deletedAt IS NULL
     AND lat IS NOT NULL AND lng IS NOT NULL;
@@ -78,6 +82,9 @@ CREATE TABLE changeQueue (
 INSERT INTO changeQueue (recordType, recordId)
   SELECT recordType, recordId FROM format1ChangeQueue;
 DROP TABLE format1ChangeQueue;
+
+ALTER TABLE syncMedia ADD COLUMN size INTEGER;
+CREATE TABLE receivedItems (itemId TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;
 
 DROP TABLE revivedItems;
 DROP TABLE projectMoves;

@@ -60,6 +60,13 @@ export const syncMedia = sqliteTable('syncMedia', {
   recheckCount: integer().notNull(),
   /** Syncs that ended with the file `missing` since any file last arrived. */
   missingCount: integer().notNull(),
+  /** Of the store's copy, as listed when `state` last changed. */
+  size: integer(),
+});
+
+/** Items that another device added. Only their originals can be dropped. */
+export const receivedItems = sqliteTable('receivedItems', {
+  itemId: text().primaryKey(),
 });
 
 /** Files written to the store that its cloud has not confirmed. */

@@ -1,0 +1,13 @@
+import {create} from 'zustand';
+
+/** `zipUri` is a temporary file, which the restore removes. */
+export type BackupSource = {zipUri: string} | {directoryUri: string};
+
+type RestoreState = {
+  /** A backup that was chosen on another screen, until its restore starts. */
+  pendingSource: BackupSource | null;
+};
+
+export const useRestoreStore = create<RestoreState>(() => ({
+  pendingSource: null,
+}));

@@ -1,6 +1,7 @@
 /** Compares media files on this device with those in the store. */
 
 import {and, eq, gt, min, ne, sql, type SQL} from 'drizzle-orm';
+import groupBy from 'lodash/groupBy';
 
 import type {StoreEntry} from '@/services/capabilities/sync';
 import type {Database} from '@/services/database/database';
@@ -65,25 +66,22 @@ async function checkShard(
   const rows = await selectMediaRows(
     db,
     and(eq(syncMedia.shard, shard), ne(syncMedia.state, 'remove'), condition),
-  ).groupBy(syncMedia.name, syncMedia.state);
+  );
   const entries = await run.store.listDirectory(getShardPath(shard));
   const entriesByName = new Map(entries.map(entry => [entry.name, entry]));
 
-  const updates: [name: string, state: MediaState, size?: number | null][] = [];
-  for (const row of rows) {
-    const entry = entriesByName.get(row.name);
-    const state = await determineState(run, row, entry);
-    if (state !== row.state) updates.push([row.name, state, entry?.size]);
+  const updates = [];
+  for (const [name, fileRows] of Object.entries(groupBy(rows, 'name'))) {
+    const entry = entriesByName.get(name);
+    const state = await determineState(run, fileRows[0] as MediaRow, entry);
+    for (const row of fileRows) {
+      if (row.state !== state) updates.push([row.id, state, entry?.size]);
+    }
   }
   if (updates.length > 0) {
     await db.run(sql`
-      UPDATE ${syncMedia} SET state = found.state, size = found.size
-      FROM (
-        SELECT media.id, value->>1 AS state, value->>2 AS size
-        FROM json_each(${JSON.stringify(updates)}) CROSS JOIN ${syncMedia} AS media
-        WHERE shard = ${shard} AND name = value->>0 AND media.state <> 'remove'
-      ) AS found
-      WHERE syncMedia.id = found.id`);
+      UPDATE ${syncMedia} SET state = value->>1, size = value->>2
+      FROM json_each(${JSON.stringify(updates)}) WHERE syncMedia.id = value->>0`);
   }
   return rows.some(
     ({state, name}) => state === 'synced' && !entriesByName.has(name),

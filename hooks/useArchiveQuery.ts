@@ -1,13 +1,18 @@
 import {keepPreviousData, useQuery, type QueryKey} from '@tanstack/react-query';
 
 import type {Archive} from '@/services/archive/archive';
+import type {RecordChange} from '@/services/records/records';
 
 import {useServices} from './useServices';
+
+export type ChangeFilter = (change: RecordChange) => boolean;
 
 type Options = {
   enabled?: boolean;
   /** Shows the last result while the one for a new `queryKey` loads. */
   keepPrevious?: boolean;
+  /** Limits refetching to the writes that can change the result. */
+  isAffectedBy?: ChangeFilter;
 };
 
 /**
@@ -17,7 +22,7 @@ type Options = {
 export function useArchiveQuery<Result>(
   queryKey: QueryKey,
   read: (archive: Archive) => Promise<Result>,
-  {enabled, keepPrevious}: Options = {},
+  {enabled, keepPrevious, isAffectedBy}: Options = {},
 ) {
   const {archive} = useServices();
   return useQuery({
@@ -26,6 +31,6 @@ export function useArchiveQuery<Result>(
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     throwOnError: true,
-    meta: {readsArchive: true},
+    meta: {readsArchive: true, isAffectedBy},
   });
 }

@@ -1,4 +1,4 @@
-import {QueryClient, type QueryFilters} from '@tanstack/react-query';
+import {QueryClient, type Query} from '@tanstack/react-query';
 import throttle from 'lodash/throttle';
 import {useEffect, useState} from 'react';
 
@@ -17,26 +17,37 @@ const QUERY_DEFAULTS = {
   gcTime: 10_000,
 } as const;
 
-const ARCHIVE_QUERIES: QueryFilters = {
-  predicate: query => query.meta?.readsArchive === true,
-};
-
-async function refetchArchiveQueries(client: QueryClient) {
-  // Invalidating would reuse a first fetch that began before the write.
-  await client.cancelQueries(ARCHIVE_QUERIES);
-  await client.invalidateQueries(ARCHIVE_QUERIES);
+function isQueryAffected({meta}: Query, changes: RecordChange[]): boolean {
+  const isAffectedBy = meta?.isAffectedBy as ChangeFilter | undefined;
+  return isAffectedBy
+    ? changes.some(isAffectedBy)
+    : meta?.readsArchive === true;
 }
 
-/** A query cache whose archive queries are refetched after each write. */
+/** Empties `staleQueries`. */
+async function refetchArchiveQueries(
+  client: QueryClient,
+  staleQueries: Set<Query>,
+) {
+  const queries = new Set(staleQueries);
+  staleQueries.clear();
+  const filters = {predicate: (query: Query) => queries.has(query)};
+  // Invalidating would reuse a first fetch that began before the write.
+  await client.cancelQueries(filters);
+  await client.invalidateQueries(filters);
+}
+
+/** A query cache whose archive queries are refetched after a write that affects them. */
 export function useArchiveQueryClient(archive: Archive): QueryClient {
   const [client] = useState(
     () => new QueryClient({defaultOptions: {queries: QUERY_DEFAULTS}}),
   );
 
   useEffect(() => {
+    const staleQueries = new Set<Query>();
     // Serial, so that a stream of writes cannot keep cancelling the reads.
     const requestRefetch = createSerialRunner(
-      () => refetchArchiveQueries(client),
+      () => refetchArchiveQueries(client, staleQueries),
       error => logError('refetchArchiveQueries failed', error),
     );
     const requestThrottledRefetch = throttle(
@@ -44,6 +55,9 @@ export function useArchiveQueryClient(archive: Archive): QueryClient {
       BACKGROUND_REFETCH_INTERVAL_MS,
     );
     const unsubscribe = subscribeToChanges(archive, (changes, origin) => {
+      for (const query of client.getQueryCache().getAll()) {
+        if (isQueryAffected(query, changes)) staleQueries.add(query);
+      }
       // Inserts come in streams from an import; an edit must show at once.
       const isEdit =
         origin === 'user' && changes.some(change => change.previous);

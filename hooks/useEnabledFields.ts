@@ -7,7 +7,11 @@ const NO_FIELDS: string[] = [];
 
 /** The field switches. Every field counts as off until they have loaded. */
 export function useEnabledFields() {
-  const {data} = useArchiveQuery(['settings'], ({db}) => listEnabledFields(db));
+  const {data} = useArchiveQuery(
+    ['settings'],
+    ({db}) => listEnabledFields(db),
+    {isAffectedBy: ({next}) => next.record === 'settings'},
+  );
   const enabledFields = data ?? NO_FIELDS;
   return {
     enabledFields,

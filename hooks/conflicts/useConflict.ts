@@ -13,11 +13,21 @@ import {
   listConflictedRecords,
   type RecordReference,
 } from '@/services/database/conflictRows';
+import type {RecordChange} from '@/services/records/records';
+
+function affectsConflicts({previous, next}: RecordChange): boolean {
+  return (
+    next.record === 'settings' ||
+    [previous, next].some(record => record?.replaced.length)
+  );
+}
 
 /** Undefined while loading. */
 export function useConflictedRecords(): RecordReference[] | undefined {
-  return useArchiveQuery(['conflictedRecords'], ({db}) =>
-    listConflictedRecords(db),
+  return useArchiveQuery(
+    ['conflictedRecords'],
+    ({db}) => listConflictedRecords(db),
+    {isAffectedBy: affectsConflicts},
   ).data;
 }
 
@@ -25,8 +35,10 @@ export function useConflictedRecords(): RecordReference[] | undefined {
 export function useConflict({type, id}: RecordReference) {
   const {archive} = useServices();
   const projects = useProjects();
-  const {data: conflict} = useArchiveQuery(['conflict', type, id], ({db}) =>
-    getConflict(db, {type, id}),
+  const {data: conflict} = useArchiveQuery(
+    ['conflict', type, id],
+    ({db}) => getConflict(db, {type, id}),
+    {isAffectedBy: affectsConflicts},
   );
   if (!conflict || !projects) return null;
 

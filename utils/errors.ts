@@ -12,6 +12,8 @@ export const NOT_ENOUGH_SPACE_ADVICE =
   'Free up some space on this device, then try again.';
 
 export class NotEnoughSpaceError extends UserFacingError {
+  readonly code = DISK_FULL_CODE;
+
   constructor() {
     super('Not enough space');
   }

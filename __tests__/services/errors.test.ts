@@ -1,4 +1,4 @@
-import {isDiskFullError} from '@/utils/errors';
+import {isDiskFullError, NotEnoughSpaceError} from '@/utils/errors';
 
 test.each([
   'ENOSPC: no space left on device, write',
@@ -15,6 +15,10 @@ test('the code ERR_DISK_FULL means a full disk in any language', () => {
   expect(isDiskFullError(Object.assign(error, {code: 'ERR_DISK_FULL'}))).toBe(
     true,
   );
+});
+
+test('a failed free-space check means a full disk', () => {
+  expect(isDiskFullError(new NotEnoughSpaceError())).toBe(true);
 });
 
 test('a file name does not mean a full disk', () => {

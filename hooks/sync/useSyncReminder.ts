@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import {countGroups} from '@/services/search/groupCounts';
 import {describeLocalOnly} from '@/services/sync/statusText';
@@ -15,10 +17,7 @@ export function useSyncReminder() {
   );
   const {data: referenceCount = 0} = useArchiveQuery(
     ['syncReminder'],
-    async ({db}) => {
-      const groups = await countGroups(db, {}, ['root']);
-      return groups.find(group => group.key === 'all')?.itemCount ?? 0;
-    },
+    async ({db}) => sumBy(await countGroups(db, {}, ['month']), 'itemCount'),
     {enabled: isDue},
   );
   if (!isDue || referenceCount < MIN_REFERENCE_COUNT) return null;

@@ -20,10 +20,12 @@ const EDITOR_ID_LENGTH = 8;
 export type OpenProgress = Progress & {phase: 'records' | 'index'};
 
 // FULL makes a commit survive power loss. A negative cache size is in KiB.
+// Android has no temporary directory for large sorts.
 const CONNECTION_PRAGMAS = `
-  PRAGMA page_size = 16384;
+  PRAGMA page_size = 8192;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -32768;`;
 
 async function ensureDeviceId(db: Database, createId: () => string) {

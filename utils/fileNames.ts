@@ -32,9 +32,9 @@ export function createNameAllocator(existingNames: string[]) {
   const usedNames = new Set(existingNames.map(foldText));
   const lastSuffixes = new Map<string, number>();
 
-  return (baseName: string): string => {
+  return (baseName: string, preferredName = baseName): string => {
     let suffix = lastSuffixes.get(baseName) ?? 1;
-    let name = baseName;
+    let name = preferredName;
     while (usedNames.has(foldText(name))) {
       suffix += 1;
       name = `${baseName}-${suffix}`;

@@ -1,20 +1,19 @@
-import {View} from 'react-native';
-
 import AppText from '@/components/common/AppText';
-import Icon from '@/components/common/Icon';
 import LinkRow from '@/components/common/LinkRow';
 import RowList from '@/components/common/RowList';
 import Sheet from '@/components/common/Sheet';
 
+import LocationNotice from './LocationNotice';
+
 type Props = {
   title: string;
   description: string;
-  /** Says what happens to location, before anything is exported. */
   notice: string;
   includesLocation: boolean;
   directoryDescription: string;
   onZip: () => void;
   onDirectory: () => void;
+  onLibrary?: () => void;
   onClose: () => void;
 };
 
@@ -26,6 +25,7 @@ export default function DestinationSheet({
   directoryDescription,
   onZip,
   onDirectory,
+  onLibrary,
   onClose,
 }: Props) {
   function chooseDestination(startExport: () => void) {
@@ -36,17 +36,7 @@ export default function DestinationSheet({
   return (
     <Sheet title={title} closeLabel="Cancel" onClose={onClose}>
       <AppText tone="soft">{description}</AppText>
-      <View className="flex-row items-center gap-3 rounded-card bg-paper p-3.5">
-        <Icon
-          name={
-            includesLocation ? 'location-outline' : 'shield-checkmark-outline'
-          }
-          tone={includesLocation ? 'accent' : 'ink'}
-        />
-        <AppText variant="note" className="flex-1">
-          {notice}
-        </AppText>
-      </View>
+      <LocationNotice notice={notice} includesLocation={includesLocation} />
       <RowList>
         <LinkRow
           label="ZIP"
@@ -58,6 +48,13 @@ export default function DestinationSheet({
           description={directoryDescription}
           onPress={() => chooseDestination(onDirectory)}
         />
+        {onLibrary && (
+          <LinkRow
+            label="Save to Photos"
+            description="Copies in this device’s photo library."
+            onPress={() => chooseDestination(onLibrary)}
+          />
+        )}
       </RowList>
     </Sheet>
   );

@@ -3,19 +3,16 @@ import {useState} from 'react';
 import BarButton from '@/components/common/BarButton';
 import type {SelectionActionProps} from '@/components/selection/actionProps';
 import {useSelectionExport} from '@/hooks/export/useSelectionExport';
+import {useSharingOptions} from '@/hooks/export/useSharingOptions';
 import {formatCount} from '@/utils/format';
 
 import DestinationSheet from './DestinationSheet';
 import ExportDialogs from './ExportDialogs';
 
-const LOCATION_KEPT_NOTICE =
-  'Coordinates and place names are included, because “Keep location when sharing” is on in Settings.';
-const LOCATION_REMOVED_NOTICE =
-  'Coordinates and place names are left out, and so are keywords and titles that Spolia recognises as a place or address.';
-
 export default function ExportAction({itemIds, onDone}: SelectionActionProps) {
-  const {job, includesLocation, shareSingleItem, shareZip, exportToDirectory} =
+  const {job, shareSingleItem, shareZip, exportToDirectory, saveToLibrary} =
     useSelectionExport(itemIds, onDone);
+  const {includesLocation, notice} = useSharingOptions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isSingleItem = itemIds.length === 1;
 
@@ -31,13 +28,12 @@ export default function ExportAction({itemIds, onDone}: SelectionActionProps) {
         <DestinationSheet
           title={`Export ${formatCount(itemIds.length, 'reference')}`}
           description="Full-size files, with tags that Lightroom, Bridge and InDesign read. Notes and project names stay here."
-          notice={
-            includesLocation ? LOCATION_KEPT_NOTICE : LOCATION_REMOVED_NOTICE
-          }
+          notice={notice}
           includesLocation={includesLocation}
           directoryDescription="Separate files, in a folder you choose."
           onZip={shareZip}
           onDirectory={exportToDirectory}
+          onLibrary={saveToLibrary}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -3,6 +3,7 @@ import {useEffect, useState, type ReactNode} from 'react';
 import ProgressDialog from '@/components/common/ProgressDialog';
 import type {ExportJob} from '@/hooks/export/useExportJob';
 
+import AddressDialog from './AddressDialog';
 import ExportResultDialog from './ExportResultDialog';
 
 // One photo is ready sooner, and a dialog would only flash before the sheet.
@@ -11,6 +12,7 @@ const SINGLE_ITEM_DELAY_MS = 500;
 type Props = {job: ExportJob; isSingleItem?: boolean};
 
 export default function ExportDialogs({job, isSingleItem = false}: Props) {
+  if (job.question) return <AddressDialog question={job.question} />;
   if (job.result) {
     return <ExportResultDialog result={job.result} onClose={job.closeResult} />;
   }

@@ -1,8 +1,8 @@
 import {router} from 'expo-router';
-import {Pressable} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
+import Pressable from '@/components/common/Pressable';
 import {useLibraryAssets} from '@/hooks/import/usePhotoLibrary';
 import type {LibraryAlbum} from '@/services/capabilities/imports';
 import {formatNumber} from '@/utils/format';

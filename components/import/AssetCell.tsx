@@ -1,6 +1,7 @@
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
+import Pressable from '@/components/common/Pressable';
 import type {LibraryAsset} from '@/services/capabilities/imports';
 
 import AssetImage from './AssetImage';

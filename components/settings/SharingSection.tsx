@@ -1,7 +1,16 @@
 import Card from '@/components/common/Card';
+import LinkRow from '@/components/common/LinkRow';
 import SwitchRow from '@/components/common/SwitchRow';
+import {runAction, showToast} from '@/hooks/feedback';
+import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
+import {useServices} from '@/hooks/useServices';
+import {
+  clearAddressAnswers,
+  countAddressAnswers,
+} from '@/services/export/location/addressAnswers';
 import {useSharingStore} from '@/store/sharingStore';
+import {formatCount} from '@/utils/format';
 
 function describeSharing(shareLocation: boolean, isPlaceEnabled: boolean) {
   if (!shareLocation)
@@ -15,6 +24,17 @@ export default function SharingSection() {
   const shareLocation = useSharingStore(state => state.shareLocation);
   const setShareLocation = useSharingStore(state => state.setShareLocation);
   const {isFieldEnabled} = useEnabledFields();
+  const {archive} = useServices();
+  const {data: answerCount = 0} = useArchiveQuery(
+    ['addressAnswerCount'],
+    ({db}) => countAddressAnswers(db),
+  );
+
+  const clearAnswers = () =>
+    runAction('Your answers were not cleared', async () => {
+      await clearAddressAnswers(archive);
+      showToast('Spolia will ask again');
+    });
 
   return (
     <Card label="Sharing">
@@ -24,6 +44,14 @@ export default function SharingSection() {
         value={shareLocation}
         onChange={setShareLocation}
       />
+      {answerCount > 0 && (
+        <LinkRow
+          label="Ask about addresses again"
+          description={`Forgets ${formatCount(answerCount, 'answer')} about what may go out.`}
+          icon="refresh-outline"
+          onPress={clearAnswers}
+        />
+      )}
     </Card>
   );
 }

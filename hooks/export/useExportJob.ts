@@ -7,9 +7,15 @@ import {CancelledError} from '@/utils/cancellation';
 
 import {useJob} from '../useJob';
 import {useServices} from '../useServices';
+import {useAddressQuestion} from './useAddressQuestion';
 
 /** `directoryName` is set when the files went to a directory. */
-export type ExportResult = ExportSummary & {directoryName?: string};
+export type ExportResult = ExportSummary & {
+  directoryName?: string;
+  isInLibrary?: boolean;
+};
+
+export type RunExport = (options: ShareOptions) => Promise<ExportResult>;
 
 export type ExportJob = ReturnType<typeof useExportJob>;
 
@@ -18,18 +24,21 @@ export function useExportJob(onDone?: () => void) {
   const {device} = useServices();
   // A share sheet must not open over a screen that the user has moved on to.
   const {progress, startJob, cancelJob} = useJob({cancelsOnUnmount: true});
+  const {question, askAboutAddresses} = useAddressQuestion();
   const [isSharing, setIsSharing] = useState(false);
   const [result, setResult] = useState<ExportResult | null>(null);
 
-  function startExport(
-    runExport: (options: ShareOptions) => Promise<ExportResult>,
-  ) {
+  function startExport(runExport: RunExport) {
     startJob('The export did not finish', async options => {
       setIsSharing(false);
       const onShare = () => setIsSharing(true);
       const outcome = await runExport({...options, onShare});
       // The share sheet is its own confirmation.
-      if (outcome.skipped.length > 0 || 'directoryName' in outcome) {
+      if (
+        outcome.skipped.length > 0 ||
+        outcome.interruption ||
+        'directoryName' in outcome
+      ) {
         setResult(outcome);
       } else {
         onDone?.();
@@ -45,13 +54,15 @@ export function useExportJob(onDone?: () => void) {
 
   function closeResult() {
     setResult(null);
-    if (result?.exportedCount) onDone?.();
+    if (result?.exportedCount && !result.interruption) onDone?.();
   }
 
   return {
     isRunning: progress !== null,
     progress: isSharing ? null : progress,
     result,
+    question,
+    askAboutAddresses,
     startExport,
     pickDirectory,
     cancelJob,

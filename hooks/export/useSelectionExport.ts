@@ -1,33 +1,49 @@
 import {
   exportSelectionToDirectory,
+  saveSelectionToLibrary,
   shareItem,
   shareSelectionAsZip,
 } from '@/services/export/exportSelection';
-import {keepsLocation} from '@/services/export/itemMetadata';
-import {useSharingStore} from '@/store/sharingStore';
+import {CancelledError} from '@/utils/cancellation';
 
-import {useEnabledFields} from '../useEnabledFields';
+import {useOpenSettings} from '../capture/useOpenSettings';
+import {showToast} from '../feedback';
 import {useServices} from '../useServices';
-import {useExportJob} from './useExportJob';
+import {useExportJob, type RunExport} from './useExportJob';
+import {useSharingOptions} from './useSharingOptions';
 
 export function useSelectionExport(itemIds: string[], onDone?: () => void) {
   const services = useServices();
-  const shareLocation = useSharingStore(state => state.shareLocation);
-  const {enabledFields} = useEnabledFields();
+  const {shareLocation} = useSharingOptions();
+  const openSettings = useOpenSettings();
   const job = useExportJob(onDone);
   const selection = {itemIds, shareLocation};
 
+  function startExport(runExport: RunExport) {
+    job.startExport(async options => {
+      await job.askAboutAddresses(selection, [], options.signal);
+      return runExport(options);
+    });
+  }
+
+  async function requireLibraryAccess() {
+    const status = await services.device.permissions.request('libraryWrite');
+    if (status === 'granted') return;
+    showToast('Not saved. Allow Spolia to add photos.', {
+      label: 'Open Settings',
+      onPress: openSettings,
+    });
+    throw new CancelledError();
+  }
+
   return {
     job,
-    includesLocation: keepsLocation({shareLocation, enabledFields}),
     shareSingleItem: () =>
-      job.startExport(options => shareItem(services, selection, options)),
+      startExport(options => shareItem(services, selection, options)),
     shareZip: () =>
-      job.startExport(options =>
-        shareSelectionAsZip(services, selection, options),
-      ),
+      startExport(options => shareSelectionAsZip(services, selection, options)),
     exportToDirectory: () =>
-      job.startExport(async options => {
+      startExport(async options => {
         const {uri, name} = await job.pickDirectory();
         const summary = await exportSelectionToDirectory(
           services,
@@ -36,6 +52,18 @@ export function useSelectionExport(itemIds: string[], onDone?: () => void) {
           options,
         );
         return {...summary, directoryName: name};
+      }),
+    saveToLibrary: () =>
+      startExport(async options => {
+        await requireLibraryAccess();
+        const summary = await saveSelectionToLibrary(
+          services,
+          selection,
+          options,
+        );
+        if (summary.exportedCount === itemIds.length)
+          showToast('Saved to Photos');
+        return {...summary, isInLibrary: true};
       }),
   };
 }

@@ -1,22 +1,25 @@
-import chunk from 'lodash/chunk';
+/** The destinations of a selection: share sheet, ZIP, directory and library. */
 
 import {getItems} from '@/services/archive/items';
+import {runInBatches} from '@/services/database/batches';
 import {assertFreeSpace} from '@/services/media/freeSpace';
 import {getDisplayFile} from '@/services/media/mediaFiles';
 import {getTotalLength} from '@/services/metadata/write/encoding';
-import type {Services} from '@/services/services';
-import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';
+import {fetchOriginals} from '@/services/sync/fetchOriginals';
+import type {JobOptions} from '@/utils/cancellation';
+import {joinUri} from '@/utils/uri';
 
 import {getLocalDate} from './archiveLayout';
-import {createDirectoryDestination, writeZipFile} from './destinations';
+import {writeZipFile, type Destination} from './destinations';
+import {openDirectoryOutput} from './directoryOutput';
+import type {Selection} from './exportPolicy';
 import type {ItemPlan} from './planItem';
 import {shareTemporaryFile, type ShareOptions} from './shareTemporaryFile';
 import {runWithTemporaryUri} from './temporaryUri';
 import {
-  ITEMS_PER_PAGE,
   writeItems,
+  type ExportServices,
   type ExportSummary,
-  type Selection,
 } from './writeItems';
 import {writePlan} from './writePlan';
 import {ZIP_MIME_TYPE} from './zip/zipFormat';
@@ -24,7 +27,7 @@ import {createZipCapacityCheck} from './zipCapacity';
 
 /** Opens the share sheet for the one item of `selection`. */
 export function shareItem(
-  services: Services<'images' | 'streams' | 'shareFile'>,
+  services: ExportServices<'shareFile'>,
   selection: Selection,
   options: ShareOptions = {},
 ): Promise<ExportSummary> {
@@ -38,26 +41,28 @@ export function shareItem(
   return writeItems(services, selection, {writeItem}, options);
 }
 
-export async function shareSelectionAsZip(
-  services: Services<'images' | 'streams' | 'shareFile'>,
-  selection: Selection,
-  options: ShareOptions = {},
+/** Shares the ZIP that `fill` writes `itemIds` into, unless none was exported. */
+export async function shareZipOfItems(
+  services: ExportServices<'shareFile'>,
+  {name, itemIds}: {name: string; itemIds: string[]},
+  options: ShareOptions,
+  fill: (zip: Destination) => Promise<ExportSummary>,
 ): Promise<ExportSummary> {
   const {archive} = services;
+  const {signal} = options;
   const checkCapacity = createZipCapacityCheck(archive.files);
-  for (const ids of chunk(selection.itemIds, ITEMS_PER_PAGE)) {
-    throwIfCancelled(options.signal);
-    await checkCapacity((await getItems(archive, ids)).map(getDisplayFile));
-  }
+  await runInBatches(
+    itemIds,
+    async ids => {
+      await fetchOriginals(services, ids, {signal});
+      await checkCapacity((await getItems(archive, ids)).map(getDisplayFile));
+    },
+    {signal},
+  );
 
   return runWithTemporaryUri(archive, async uri => {
-    const summary = await writeZipFile(services, uri, options.signal, zip => {
-      const writeItem = (name: string, {plan}: ItemPlan) =>
-        zip.writeFile(name, plan);
-      return writeItems(services, selection, {writeItem}, options);
-    });
+    const summary = await writeZipFile(services, uri, signal, fill);
     if (summary.exportedCount > 0) {
-      const name = `references-${getLocalDate(archive.getTime())}.zip`;
       const file = {uri, name, mimeType: ZIP_MIME_TYPE};
       await shareTemporaryFile(services, file, options);
     }
@@ -65,26 +70,53 @@ export async function shareSelectionAsZip(
   });
 }
 
-/** Never replaces a file that is already in the directory. */
+export function shareSelectionAsZip(
+  services: ExportServices<'shareFile'>,
+  selection: Selection,
+  options: ShareOptions = {},
+): Promise<ExportSummary> {
+  const name = `references-${getLocalDate(services.archive.getTime())}.zip`;
+  return shareZipOfItems(services, {...selection, name}, options, zip => {
+    const writeItem = (path: string, {plan}: ItemPlan) =>
+      zip.writeFile(path, plan);
+    return writeItems(services, selection, {writeItem}, options);
+  });
+}
+
 export async function exportSelectionToDirectory(
-  services: Services<'images' | 'streams' | 'externalFiles'>,
+  services: ExportServices<'externalFiles'>,
   selection: Selection,
   rootUri: string,
   options: JobOptions = {},
 ): Promise<ExportSummary> {
-  const entries = await services.device.externalFiles.listDirectory(
-    rootUri,
-    '',
-  );
-  const directory = createDirectoryDestination(
+  const output = await openDirectoryOutput(services, rootUri, options.signal);
+  return writeItems(
     services,
-    {rootUri, prefix: ''},
-    options.signal,
+    selection,
+    {...output, isPermanent: true},
+    options,
   );
-  const output = {
-    existingNames: entries.map(entry => entry.name),
-    writeItem: (name: string, {plan}: ItemPlan) =>
-      directory.writeFile(name, plan),
-  };
-  return writeItems(services, selection, output, options);
+}
+
+export function saveSelectionToLibrary(
+  services: ExportServices<'photoLibrary'>,
+  selection: Selection,
+  options: JobOptions = {},
+): Promise<ExportSummary> {
+  const {archive, device} = services;
+  const writeItem = (name: string, {plan}: ItemPlan) =>
+    runWithTemporaryUri(archive, async directoryUri => {
+      const uri = joinUri(directoryUri, name);
+      // Once for this file, and once for the library's copy.
+      await assertFreeSpace(archive.files, 2 * getTotalLength(plan.parts));
+      await archive.files.createDirectory(directoryUri);
+      await writePlan(device.streams, uri, plan, options);
+      await device.photoLibrary.saveFile(uri);
+    });
+  return writeItems(
+    services,
+    selection,
+    {writeItem, isPermanent: true},
+    options,
+  );
 }

@@ -1,79 +1,79 @@
-/** The location rule. Every exported file is described and named here. */
+/** Every exported file is described and named here. */
 
 import uniq from 'lodash/uniq';
 
-import {formatKeywordPaths} from '@/services/metadata/keywordPaths';
+import {
+  formatKeywordPaths,
+  listClassificationLabels,
+} from '@/services/metadata/keywordPaths';
 import type {ItemMetadata} from '@/services/metadata/write/outputMetadata';
+import {mapXmpFields} from '@/services/metadata/xmpFields';
 import {formatCaption} from '@/services/records/caption';
-import {getTagLabel, listFilingLabels} from '@/services/records/filing';
-import type {Item, Tag} from '@/services/records/records';
-import {hideDisabledFields} from '@/services/records/visibleFields';
+import {listFilingLabels} from '@/services/records/filing';
+import type {Item} from '@/services/records/records';
 import {slugifyFileName} from '@/utils/fileNames';
+import {foldText} from '@/utils/foldText';
 
-import type {KnownPlaces} from './location/knownPlaces';
-import {createPlaceFilter} from './location/placeFilter';
+import type {ExportPolicy} from './exportPolicy';
+import {toSharedItem} from './location/sharedItem';
+import {createItemClassifiers} from './location/textRules';
 
-type ExportPolicy = {
-  shareLocation: boolean;
-  enabledFields: readonly string[];
+/** `item` is as it is shared, without what the policy withholds. */
+export type ExportDescription = {
+  item: Item;
+  metadata: ItemMetadata;
+  fileStem: string;
 };
 
-export function keepsLocation(policy: ExportPolicy): boolean {
-  return policy.shareLocation && policy.enabledFields.includes('place');
-}
-
 /** "2026-05-14-siza-serralves". Without a title, the filing and place name it. */
-function formatFileStem(item: Item, filterText = (text: string) => text) {
+function formatFileStem(item: Item) {
   const subject = item.title
     ? [item.title]
     : [listFilingLabels(item).at(-1), item.placeName];
-  const slug = slugifyFileName(filterText([item.author, ...subject].join(' ')));
+  const slug = slugifyFileName([item.author, ...subject].join(' '));
   return `${item.capturedAt.slice(0, 10)}-${slug || item.kind}`;
 }
 
-function toMetadata(item: Item, placeTags: Tag[] = []): ItemMetadata {
-  const {title, rating, capturedAt, author, year, lat, lng, placeName} = item;
+/** The imported city, state and country, unless Place now says otherwise. */
+function getArea({importedPlaces, placeName}: Item): ItemMetadata['area'] {
+  const area = importedPlaces?.area ?? {};
+  const name = foldText(area.city ?? area.state ?? area.country ?? '');
+  return placeName === null || foldText(placeName).includes(name) ? area : {};
+}
+
+function toMetadata(item: Item, policy: ExportPolicy): ItemMetadata {
+  const {title, rating, capturedAt, author, year, yearEnd, lat, lng} = item;
+  const {isPlaceName} = createItemClassifiers(item, policy.getPlaceName);
+  const placeTags = item.tags.filter(
+    ({facet, value}) => facet === 'keyword' && isPlaceName(value),
+  );
   return {
+    ...mapXmpFields(({name}) => item[name]),
     title,
     caption: formatCaption(item) || null,
-    keywords: uniq([...listFilingLabels(item), ...item.tags.map(getTagLabel)]),
+    note: item.note,
+    keywords: uniq(listClassificationLabels(item)),
     keywordPaths: formatKeywordPaths(item, placeTags),
     rating,
     capturedAt,
     author,
     year,
+    yearEnd,
     position: lat === null || lng === null ? null : {lat, lng},
-    placeName,
+    placeName: item.placeName,
+    area: getArea(item),
   };
 }
 
 export function describeForExport(
   storedItem: Item,
   policy: ExportPolicy,
-  knownPlaces: KnownPlaces,
-): {metadata: ItemMetadata; fileStem: string} {
-  const filter = createPlaceFilter(storedItem, knownPlaces);
-  const item = hideDisabledFields(storedItem, policy.enabledFields);
-  const placeTags = item.tags.filter(
-    ({facet, value}) => facet === 'keyword' && filter.isPlaceKeyword(value),
-  );
-  if (keepsLocation(policy)) {
-    return {
-      metadata: toMetadata(item, placeTags),
-      fileStem: formatFileStem(item),
-    };
-  }
-
-  const redactedItem = {
-    ...item,
-    title: item.title && filter.isPlaceTitle(item.title) ? null : item.title,
-    tags: item.tags.filter(tag => !placeTags.includes(tag)),
-    lat: null,
-    lng: null,
-    placeName: null,
-  };
+  _knownPlaces?: null,
+): ExportDescription {
+  const item = toSharedItem(storedItem, policy);
   return {
-    metadata: toMetadata(redactedItem),
-    fileStem: formatFileStem(redactedItem, filter.removePlaceNames),
+    item,
+    metadata: toMetadata(item, policy),
+    fileStem: formatFileStem(item),
   };
 }

@@ -21,6 +21,8 @@ import type {Item} from '@/services/records/records';
 import type {Services} from '@/services/services';
 import {isDiskFullError} from '@/utils/errors';
 
+import type {TextFilter} from './location/sharedItem';
+
 const CONVERSION_OPTIONS = {quality: 0.95};
 
 const CONTENT_ERRORS = [
@@ -55,7 +57,7 @@ async function convertToJpeg({device}: Services<'images'>, uri: string) {
 export async function planItem<Result>(
   services: Services<'images'>,
   item: Item,
-  metadata: ItemMetadata,
+  {metadata, filterCredit}: {metadata: ItemMetadata; filterCredit: TextFilter},
   consumePlan: (itemPlan: ItemPlan) => Promise<Result>,
 ): Promise<Result> {
   const {files} = services.archive;
@@ -77,8 +79,8 @@ export async function planItem<Result>(
       : display;
     const {parts, mimeType} = await planFile(source.reader, source.metadata, {
       ...metadata,
-      photographer,
-      copyright,
+      photographer: filterCredit(photographer),
+      copyright: filterCredit(copyright),
     });
     const {extension} = FORMATS[source.metadata.format];
     const plan = {sourceUri: source.uri, parts};

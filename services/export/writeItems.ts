@@ -1,12 +1,10 @@
 /** The one way out for photos and videos, whatever their destination. */
 
 import chunk from 'lodash/chunk';
-import mapValues from 'lodash/mapValues';
-import pLimit from 'p-limit';
 
 import {getItems} from '@/services/archive/items';
+import type {Device} from '@/services/capabilities/device';
 import type {FileStore} from '@/services/capabilities/storage';
-import {listEnabledFields} from '@/services/database/settingsRecord';
 import {
   getDisplayFile,
   getMediaUri,
@@ -15,12 +13,20 @@ import {
 import {hasAdjustments} from '@/services/pictures/edits';
 import type {Item} from '@/services/records/records';
 import type {Services} from '@/services/services';
-import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';
+import type {FetchFailure} from '@/services/sync/fetchMediaFile';
+import {FETCH_MESSAGES, fetchOriginals} from '@/services/sync/fetchOriginals';
+import {
+  CancelledError,
+  throwIfCancelled,
+  type JobOptions,
+} from '@/utils/cancellation';
 import {logError} from '@/utils/errors';
 import {createNameAllocator, removeExtension} from '@/utils/fileNames';
 
-import {describeForExport} from './itemMetadata';
-import {getKnownPlaces} from './location/knownPlaces';
+import {getExportPolicy, type Selection} from './exportPolicy';
+import {runTasks, type ExportTask} from './exportTasks';
+import {describeForExport, type ExportDescription} from './itemMetadata';
+import {createTextFilter} from './location/sharedItem';
 import {isContentError, planItem, type ItemPlan} from './planItem';
 import {
   describeSkippedItem,
@@ -28,24 +34,34 @@ import {
   type SkipReason,
 } from './skippedItems';
 
-export const ITEMS_PER_PAGE = 100;
+const ITEMS_PER_PAGE = 100;
 
-// Each running task may hold a temporary copy, and a video's is large.
-const CONCURRENCY_BY_KIND = {photo: 4, video: 1};
+export type ExportServices<Capability extends keyof Device = never> = Services<
+  'images' | 'streams' | 'syncProviders' | 'network' | Capability
+>;
 
-export type Selection = {itemIds: string[]; shareLocation: boolean};
-export type ExportSummary = {exportedCount: number; skipped: SkippedItem[]};
-
-type Output = {
-  existingNames?: string[];
-  writeItem: (name: string, itemPlan: ItemPlan) => Promise<void>;
+export type ExportSummary = {
+  exportedCount: number;
+  skipped: SkippedItem[];
+  /** Set when a permanent output was cancelled, or failed, part of the way. */
+  interruption?: {error: unknown; total: number};
 };
 
-type Task = {kind: Item['kind']; run: () => Promise<void>};
+export type Output = {
+  /** Its files stay when the export stops, so the summary must count them. */
+  isPermanent?: boolean;
+  /** Calls overlap. */
+  writeItem: (
+    name: string,
+    itemPlan: ItemPlan,
+    description: ExportDescription,
+  ) => Promise<void>;
+};
 
 async function findUnavailableReason(files: FileStore, item: Item) {
   for (const file of [getDisplayFile(item), getOriginalFile(item)]) {
-    if (!(await files.getInfo(getMediaUri(files, file)))) return 'waiting';
+    const info = await files.getInfo(getMediaUri(files, file));
+    if (!info?.size) return info ? 'damaged' : 'waiting';
   }
   // Until then, the file still shows what the user has cropped away.
   const isDeveloping = item.thumbName === null && hasAdjustments(item);
@@ -58,45 +74,44 @@ function toSkipReason(error: unknown): SkipReason {
   return 'uncleanable';
 }
 
-/**
- * Plans the next photos while the native side writes earlier ones. Rejects only
- * once nothing is running, so that the caller can remove a partial file.
- */
-async function runTasks(tasks: Task[]) {
-  const queues = mapValues(CONCURRENCY_BY_KIND, limit => pLimit(limit));
-  let hasFailed = false;
-  const outcomes = tasks.map(({kind, run}) =>
-    queues[kind](() => (hasFailed ? undefined : run())),
-  );
-  try {
-    await Promise.all(outcomes);
-  } catch (error) {
-    hasFailed = true;
-    await Promise.allSettled(outcomes);
-    throw error;
-  }
+function describeSkip(
+  item: Item,
+  reason: SkipReason,
+  fetchFailure: FetchFailure | null,
+): SkippedItem {
+  const skippedItem = describeSkippedItem(item, reason);
+  return reason === 'waiting' && fetchFailure
+    ? {...skippedItem, reason: FETCH_MESSAGES[fetchFailure]}
+    : skippedItem;
 }
 
 export async function writeItems(
-  services: Services<'images'>,
-  {itemIds, shareLocation}: Selection,
-  {existingNames = [], writeItem}: Output,
+  services: ExportServices,
+  selection: Selection,
+  {isPermanent, writeItem}: Output,
   {signal, onProgress}: JobOptions,
 ): Promise<ExportSummary> {
   const {archive} = services;
-  const enabledFields = await listEnabledFields(archive.db);
-  const policy = {shareLocation, enabledFields};
-  const knownPlaces = await getKnownPlaces(archive.db);
+  const total = selection.itemIds.length;
+  const policy = await getExportPolicy(archive, selection);
+  // A file's own credits are never asked about, so only a refusal withholds them.
+  const filterCredit = createTextFilter({
+    ...policy,
+    isApproved: text => policy.isApproved?.(text) ?? true,
+  });
   // Stems are unique, or Lightroom would pair a photo with an unrelated video.
-  const allocateStem = createNameAllocator(existingNames.map(removeExtension));
+  const allocateStem = createNameAllocator([]);
   const summary: ExportSummary = {exportedCount: 0, skipped: []};
 
-  function createTask(item: Item): Task {
-    const {metadata, fileStem} = describeForExport(item, policy, knownPlaces);
-    const stem = allocateStem(fileStem);
+  function createTask(
+    item: Item,
+    fetchFailure: FetchFailure | null,
+  ): ExportTask {
+    const description = describeForExport(item, policy);
+    const stem = allocateStem(description.fileStem);
     const exportItem = () =>
-      planItem(services, item, metadata, itemPlan =>
-        writeItem(`${stem}.${itemPlan.extension}`, itemPlan),
+      planItem(services, item, {...description, filterCredit}, itemPlan =>
+        writeItem(`${stem}.${itemPlan.extension}`, itemPlan, description),
       );
 
     async function run() {
@@ -104,16 +119,26 @@ export async function writeItems(
       const reason =
         (await findUnavailableReason(archive.files, item)) ??
         (await exportItem().then(() => null, toSkipReason));
-      if (reason) summary.skipped.push(describeSkippedItem(item, reason));
+      if (reason)
+        summary.skipped.push(describeSkip(item, reason, fetchFailure));
       else summary.exportedCount += 1;
       const completed = summary.exportedCount + summary.skipped.length;
-      onProgress?.({completed, total: itemIds.length});
+      onProgress?.({completed, total});
     }
     return {kind: item.kind, run};
   }
 
-  for (const ids of chunk(itemIds, ITEMS_PER_PAGE)) {
-    await runTasks((await getItems(archive, ids)).map(createTask));
+  try {
+    for (const ids of chunk(selection.itemIds, ITEMS_PER_PAGE)) {
+      const fetchFailure = await fetchOriginals(services, ids, {signal});
+      const items = await getItems(archive, ids);
+      await runTasks(items.map(item => createTask(item, fetchFailure)));
+    }
+  } catch (error) {
+    if (!isPermanent) throw error;
+    if (!(error instanceof CancelledError))
+      logError('An export stopped', error);
+    summary.interruption = {error, total};
   }
   return summary;
 }

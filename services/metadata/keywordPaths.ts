@@ -1,7 +1,7 @@
 /**
  * Filing and tags as `lr:hierarchicalSubject` paths of labels, and back:
  * "Building|Civic|Atrium", "Room|Atrium", "Materials|Timber", "Keywords|oak",
- * "Places|Porto".
+ * "Typology|Civic", "Places|Porto".
  */
 
 import {TAG_FACETS} from '@/constants/fields';
@@ -14,8 +14,9 @@ import {
 } from '@/constants/vocabulary';
 import {
   getTagLabel,
+  listContextIds,
   listFilingLabels,
-  type Filing,
+  type FilingWithTypology,
 } from '@/services/records/filing';
 import type {Tag} from '@/services/records/records';
 
@@ -25,6 +26,7 @@ export const CREATOR_TOOL = 'Spolia';
 export const PATH_SEPARATOR = '|';
 
 const ROOM_ROOT = 'Room';
+const TYPOLOGY_ROOT = 'Typology';
 const PLACE_ROOT = 'Places';
 const TAG_ROOTS: Record<Tag['facet'], string> = {
   material: 'Materials',
@@ -33,20 +35,45 @@ const TAG_ROOTS: Record<Tag['facet'], string> = {
 };
 
 /** The roots that only group their children, and are not keywords themselves. */
-export const GROUP_ROOTS = [ROOM_ROOT, ...Object.values(TAG_ROOTS)];
+export const GROUP_ROOTS = [
+  ROOM_ROOT,
+  TYPOLOGY_ROOT,
+  ...Object.values(TAG_ROOTS),
+];
 
-export const UNFILED: Filing = {
+export const UNFILED: FilingWithTypology = {
   type: null,
   category: null,
   value: null,
+  typology: null,
   room: null,
 };
 
-export type Classification = Filing & {tags: Tag[]};
+export type Classification = FilingWithTypology & {tags: Tag[]};
+
+export function listClassificationLabels(item: Classification): string[] {
+  return [
+    ...listFilingLabels(item),
+    ...listContextIds(item).map(getTermLabel),
+    ...item.tags.map(getTagLabel),
+  ];
+}
 
 /** The labels of another tool's path. */
 export function splitKeywordPath(path: string): string[] {
   return path.split(PATH_SEPARATOR).map(label => label.trim());
+}
+
+function listFilingPaths(filing: FilingWithTypology): string[][] {
+  const {type, category, typology, room} = filing;
+  // Anywhere else in the type's path, the room would read as a category or value.
+  if (type === 'building' && category !== null)
+    return [listFilingLabels(filing)];
+  return [
+    listFilingLabels({...filing, room: null}),
+    typology ? [TYPOLOGY_ROOT, getTermLabel(typology)] : [],
+    room ? [ROOM_ROOT, getTermLabel(room)] : [],
+  ];
 }
 
 /** `placeTags` are the keywords, among the item's tags, that name a place. */
@@ -54,14 +81,6 @@ export function formatKeywordPaths(
   item: Classification,
   placeTags: Tag[] = [],
 ): string[] {
-  // Without a category, the room would read as one.
-  const filingPaths =
-    item.room !== null && item.category === null
-      ? [
-          listFilingLabels({...item, room: null}),
-          [ROOM_ROOT, getTermLabel(item.room)],
-        ]
-      : [listFilingLabels(item)];
   // Other tools nest places, so under that root a separator starts a new level.
   const isPlace = (tag: Tag) =>
     placeTags.includes(tag) && !tag.value.includes(PATH_SEPARATOR);
@@ -69,7 +88,7 @@ export function formatKeywordPaths(
     isPlace(tag) ? PLACE_ROOT : TAG_ROOTS[tag.facet],
     getTagLabel(tag),
   ]);
-  return [...filingPaths, ...tagPaths]
+  return [...listFilingPaths(item), ...tagPaths]
     .filter(labels => labels.length > 0)
     .map(labels => labels.join(PATH_SEPARATOR));
 }
@@ -78,11 +97,15 @@ function findTermId(terms: Term[], label: string | undefined): string | null {
   return terms.find(term => term.label === label)?.id ?? null;
 }
 
-function parseFilingPath(labels: string[]): Partial<Filing> | null {
+function parseFilingPath(labels: string[]): Partial<FilingWithTypology> | null {
   const [root, secondLabel, thirdLabel] = labels;
   if (root === ROOM_ROOT) {
     const room = findTermId(listTerms('room'), secondLabel);
     return room === null ? null : {room};
+  }
+  if (root === TYPOLOGY_ROOT) {
+    const typology = findTermId(listChildTerms('building'), secondLabel);
+    return typology === null ? null : {typology};
   }
   const type = ITEM_TYPES.find(id => getTermLabel(id) === root);
   if (!type) return null;

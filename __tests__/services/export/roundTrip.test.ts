@@ -25,7 +25,11 @@ const KEPT_FIELDS = [
   'type',
   'category',
   'value',
+  'typology',
   'room',
+  'yearEnd',
+  'sourceText',
+  'credit',
   'tags',
   'title',
   'author',
@@ -90,6 +94,16 @@ test('keywords that overflow a JPEG segment survive', async () => {
 test.each([
   {year: -447},
   {year: 537},
+  {year: 1959, yearEnd: 1973},
+  {year: -447, yearEnd: -432},
+  {year: -27, yearEnd: 14},
+  {sourceText: 'https://example.org/a?b=1&c=<2>', credit: 'Hélène Studio'},
+  {
+    type: 'graphic',
+    category: 'graphic.plan',
+    typology: 'building.residential',
+    room: 'room.kitchen',
+  },
   {capturedAt: '2026-01-31T23:30:00'},
   {capturedAt: '1962-01-31T23:30:00-03:30'},
   {

@@ -87,7 +87,7 @@ test('an item whose file has not arrived is left out', async () => {
   const {services, items, firstUri} = await createSelection();
   await services.archive.files.remove(firstUri);
   await expect(shareTestItem(services, items[0])).rejects.toThrow(
-    /not on this device yet/,
+    /not on this device/,
   );
 });
 

@@ -10,7 +10,7 @@ import {
 const arbitraryTermId = (...facets) =>
   fc.constantFrom(...facets.flatMap(listTerms).map(term => term.id));
 
-function toFiling(termId: string | null, room: string | null) {
+function toFiling(termId: string | null, room: string | null, typology = null) {
   const segments = termId?.split('.') ?? [];
   const getLevel = depth =>
     segments.length >= depth ? segments.slice(0, depth).join('.') : null;
@@ -18,7 +18,8 @@ function toFiling(termId: string | null, room: string | null) {
     type: getLevel(1),
     category: getLevel(2),
     value: getLevel(3),
-    room: segments[0] === 'building' ? room : null,
+    typology: segments[0] === 'building' ? null : typology,
+    room,
   };
 }
 
@@ -38,8 +39,9 @@ test('parsing inverts formatting for any filing and tags', () => {
     fc.option(fc.oneof(arbitraryTermId('type'), arbitraryTermId('category'))),
     fc.option(arbitraryTermId('room')),
     fc.array(arbitraryTag),
-    (termId, room, tags) => {
-      const item = {...toFiling(termId, room), tags};
+    fc.option(fc.constant('building.civic')),
+    (termId, room, tags, typology) => {
+      const item = {...toFiling(termId, room, typology), tags};
       const placeTags = tags.filter(({facet}) => facet === 'keyword').slice(1);
       expect(parseKeywordPaths(formatKeywordPaths(item, placeTags))).toEqual(
         item,

@@ -7,17 +7,14 @@ import type {Term} from '@/constants/vocabulary';
 import {
   CREATOR_TOOL,
   GROUP_ROOTS,
+  listClassificationLabels,
   parseKeywordPaths,
   splitKeywordPath,
   UNFILED,
   type Classification,
 } from '@/services/metadata/keywordPaths';
 import type {MetadataFields} from '@/services/metadata/read/fields';
-import {
-  getTagLabel,
-  listFilingLabels,
-  type Filing,
-} from '@/services/records/filing';
+import {listFilingLabels, type Filing} from '@/services/records/filing';
 import type {Tag} from '@/services/records/records';
 import {foldText} from '@/utils/foldText';
 
@@ -58,11 +55,9 @@ function addKeywords(
   ignoredLabels: string[] = [],
 ): Classification {
   const knownLabels = new Set(
-    [
-      ...listFilingLabels(classification),
-      ...classification.tags.map(getTagLabel),
-      ...ignoredLabels,
-    ].map(foldText),
+    [...listClassificationLabels(classification), ...ignoredLabels].map(
+      foldText,
+    ),
   );
   const keywordTags = uniqBy(keywords, foldText)
     .filter(keyword => keyword !== '' && !knownLabels.has(foldText(keyword)))
@@ -88,7 +83,11 @@ export function classifyKeywords(metadata: MetadataFields): Classification {
   const groupRoots = GROUP_ROOTS.filter(root =>
     paths.some(path => path.length > 1 && path[0] === root),
   );
-  return addKeywords({...resolveFiling(terms), tags}, paths.flat(), groupRoots);
+  return addKeywords(
+    {...UNFILED, ...resolveFiling(terms), tags},
+    paths.flat(),
+    groupRoots,
+  );
 }
 
 /** Leaves the item untagged, and keeps the filing searchable as keywords. */

@@ -1,5 +1,6 @@
 import {CREATOR_TOOL} from '@/services/metadata/keywordPaths';
 import type {MetadataFields} from '@/services/metadata/read/fields';
+import {mapXmpFields} from '@/services/metadata/xmpFields';
 import type {Item} from '@/services/records/records';
 
 import {classifyKeywords, removeFiling} from './classifyKeywords';
@@ -24,5 +25,7 @@ export function toItemFields(
     rating: metadata.rating ?? 0,
     author: metadata.artworkCreator ?? null,
     year: metadata.artworkYear ?? null,
+    yearEnd: metadata.artworkYearEnd ?? null,
+    ...mapXmpFields(({name}) => metadata[name] ?? null),
   };
 }

@@ -74,6 +74,11 @@ export function parseXmp(text: string): MetadataFields {
   const listValues = (name: XmpName) => properties.get(name);
   const getText = (name: XmpName) => listValues(name)?.[0];
   const texts = mapXmpFields(field => properties.get(field.xmpProperty)?.[0]);
+  const keywordPaths = HIERARCHIES.flatMap(([name, separator]) =>
+    (listValues(name) ?? []).map(path =>
+      path.replaceAll(separator, PATH_SEPARATOR),
+    ),
+  );
   const circaDate = getText('Iptc4xmpExt:AOCircaDateCreated');
   return {
     ...texts,
@@ -95,11 +100,7 @@ export function parseXmp(text: string): MetadataFields {
     userComment: getText('exif:UserComment'),
     rating: parseRating(getText('xmp:Rating')),
     keywords: listValues('dc:subject'),
-    keywordPaths: HIERARCHIES.flatMap(([name, separator]) =>
-      (listValues(name) ?? []).map(path =>
-        path.replaceAll(separator, PATH_SEPARATOR),
-      ),
-    ),
+    keywordPaths: keywordPaths.length > 0 ? keywordPaths : undefined,
     photographer: listValues('dc:creator')?.join('; '),
     copyright: getText('dc:rights'),
     creatorTool: getText('xmp:CreatorTool'),

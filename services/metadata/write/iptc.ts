@@ -23,6 +23,11 @@ const DATASETS = {
   dateCreated: {record: 2, id: 55, maxLength: 8},
   timeCreated: {record: 2, id: 60, maxLength: 11},
   byline: {record: 2, id: 80, maxLength: 32},
+  city: {record: 2, id: 90, maxLength: 32},
+  state: {record: 2, id: 95, maxLength: 32},
+  country: {record: 2, id: 101, maxLength: 64},
+  credit: {record: 2, id: 110, maxLength: 32},
+  source: {record: 2, id: 115, maxLength: 32},
   copyright: {record: 2, id: 116, maxLength: 128},
   caption: {record: 2, id: 120, maxLength: 2000},
 };
@@ -37,7 +42,7 @@ const MAX_KEYWORD_BYTES = 60_000;
 
 type DatasetName = keyof typeof DATASETS;
 
-function encodeDataset(name: DatasetName, text: string | null) {
+function encodeDataset(name: DatasetName, text?: string | null) {
   if (!text) return new Uint8Array(0);
   const {record, id, maxLength} = DATASETS[name];
   const value = truncateUtf8(text, maxLength);
@@ -45,11 +50,17 @@ function encodeDataset(name: DatasetName, text: string | null) {
   return concatBytes([header, encodeUint16(value.length), value]);
 }
 
+/** Empty if `text` would be truncated. */
+function encodeWholeDataset(name: DatasetName, text: string | null) {
+  const fits = encodeUtf8(text ?? '').length <= DATASETS[name].maxLength;
+  return encodeDataset(name, fits ? text : null);
+}
+
 function encodeKeywords(keywords: string[]) {
   // A truncated keyword would be read as a second one beside XMP's.
-  const datasets = keywords
-    .filter(keyword => encodeUtf8(keyword).length <= DATASETS.keyword.maxLength)
-    .map(keyword => encodeDataset('keyword', keyword));
+  const datasets = keywords.map(keyword =>
+    encodeWholeDataset('keyword', keyword),
+  );
   let byteCount = 0;
   return takeWhile(
     datasets,
@@ -70,6 +81,11 @@ function encodeIptc(metadata: OutputMetadata) {
     encodeDataset('dateCreated', date.replaceAll('-', '')),
     encodeDataset('timeCreated', zonedTime),
     encodeDataset('byline', metadata.photographer),
+    encodeDataset('city', metadata.area.city),
+    encodeDataset('state', metadata.area.state),
+    encodeDataset('country', metadata.area.country),
+    encodeDataset('credit', metadata.credit),
+    encodeWholeDataset('source', metadata.sourceText),
     encodeDataset('copyright', metadata.copyright),
     encodeDataset('caption', metadata.caption),
   ]);

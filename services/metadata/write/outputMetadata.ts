@@ -1,17 +1,21 @@
-import type {Position} from '../read/fields';
+import type {MetadataFields, Position} from '../read/fields';
+import type {XmpField} from '../xmpFields';
 
 /** What the archive says about an item, once the location rule is applied. */
-export type ItemMetadata = {
+export type ItemMetadata = Record<XmpField, string | null> & {
   title: string | null;
   caption: string | null;
+  note: string | null;
   keywords: string[];
   keywordPaths: string[];
   rating: number;
   capturedAt: string;
   author: string | null;
   year: number | null;
+  yearEnd: number | null;
   position: Position | null;
   placeName: string | null;
+  area: Pick<MetadataFields, 'city' | 'state' | 'country'>;
 };
 
 /** The only texts that are carried over from a source file's own metadata. */

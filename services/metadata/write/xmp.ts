@@ -5,6 +5,7 @@ import {formatYear} from '@/services/records/caption';
 import {CREATOR_TOOL} from '../keywordPaths';
 import type {Position} from '../read/fields';
 import {XMP_NAMESPACES} from '../read/xmpProperties';
+import {XMP_FIELDS} from '../xmpFields';
 import {encodeUtf8} from './encoding';
 import {splitTimestamp, type OutputMetadata} from './outputMetadata';
 
@@ -24,7 +25,7 @@ function formatElement(name: string, content: string, attributes = '') {
 
 export function formatXmpText(
   name: string,
-  text: string | null,
+  text: string | null | undefined,
   attributes?: string,
 ): string {
   const content = escape(text?.replace(ILLEGAL_IN_XML, ''));
@@ -44,17 +45,23 @@ function formatLocalizedText(name: string, text: string | null) {
   return formatElement(name, formatElement('rdf:Alt', entry));
 }
 
-function formatArtworkYear(year: number) {
-  // An XMP date needs a four-digit year.
-  return /^\d{4}$/.test(String(year))
-    ? formatXmpText('Iptc4xmpExt:AODateCreated', String(year))
-    : formatXmpText('Iptc4xmpExt:AOCircaDateCreated', formatYear(year));
+function formatArtworkYears(year: number, yearEnd: number | null) {
+  // An XMP date needs a four-digit year, and cannot be a range.
+  const date = /^\d{4}$/.test(String(year)) ? String(year) : null;
+  const text = [year, yearEnd]
+    .filter(value => value !== null)
+    .map(formatYear)
+    .join('–');
+  return (
+    formatXmpText('Iptc4xmpExt:AODateCreated', date) +
+    formatXmpText('Iptc4xmpExt:AOCircaDateCreated', text === date ? null : text)
+  );
 }
 
-function formatArtwork({author, year}: OutputMetadata) {
+function formatArtwork({author, year, yearEnd}: OutputMetadata) {
   const fields =
     formatList('Iptc4xmpExt:AOCreator', 'Seq', author ? [author] : []) +
-    (year === null ? '' : formatArtworkYear(year));
+    (year === null ? '' : formatArtworkYears(year, yearEnd));
   const entry = formatElement('rdf:li', fields, ' rdf:parseType="Resource"');
   return formatElement(
     'Iptc4xmpExt:ArtworkOrObject',
@@ -81,7 +88,7 @@ function formatPosition({lat, lng}: Position) {
 export function listXmpProperties(metadata: OutputMetadata): string[] {
   const {date, time, utcOffset} = splitTimestamp(metadata.capturedAt);
   const timestamp = `${date}T${time}${utcOffset}`;
-  const {rating, position} = metadata;
+  const {rating, position, area} = metadata;
   return [
     formatXmpText('xmp:CreatorTool', CREATOR_TOOL),
     formatXmpText('xmp:CreateDate', timestamp),
@@ -94,7 +101,14 @@ export function listXmpProperties(metadata: OutputMetadata): string[] {
     formatList('lr:hierarchicalSubject', 'Bag', metadata.keywordPaths),
     formatList('dc:creator', 'Seq', metadata.photographer?.split('; ') ?? []),
     formatLocalizedText('dc:rights', metadata.copyright),
+    formatLocalizedText('exif:UserComment', metadata.note),
+    ...XMP_FIELDS.map(field =>
+      formatXmpText(field.xmpProperty, metadata[field.name]),
+    ),
     formatArtwork(metadata),
+    formatXmpText('photoshop:City', area.city),
+    formatXmpText('photoshop:State', area.state),
+    formatXmpText('photoshop:Country', area.country),
     formatXmpText('Iptc4xmpCore:Location', metadata.placeName),
     ...(position ? formatPosition(position) : []),
   ].filter(Boolean);

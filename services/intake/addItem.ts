@@ -6,6 +6,8 @@ import {getRecords} from '@/services/database/recordRows';
 import {getMediaUri, getOriginalFile} from '@/services/media/mediaFiles';
 import {createBlankRecord, type Item} from '@/services/records/records';
 
+import {runWithShotJournal} from './shotJournal';
+
 export type NewItemFields = Pick<Item, 'kind' | 'source' | 'capturedAt'> &
   Partial<Item>;
 
@@ -58,13 +60,17 @@ export async function addItems(
   return changes.map(change => change.next);
 }
 
+/** Adds one shot from the camera. */
 export async function addItem(
   archive: Archive,
   file: StagedFile,
   fields: NewItemFields,
 ): Promise<Item> {
   const pendingItem = createPendingItem(archive, file, fields);
-  const [item] = await addItems(archive, [pendingItem]);
-  if (!item) throw new Error(`Item ${pendingItem.item.id} was not inserted`);
+  const {id} = pendingItem.item;
+  const [item] = await runWithShotJournal(archive.files, id, fields, () =>
+    addItems(archive, [pendingItem]),
+  );
+  if (!item) throw new Error(`Item ${id} was not inserted`);
   return item;
 }

@@ -1,12 +1,14 @@
 /** An original is saved before its row, so a crash can leave it without one. */
 
-import {eq, or, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import chunk from 'lodash/chunk';
 
 import {getTimestamp, type Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
 import type {Database} from '@/services/database/database';
+import {getRecords} from '@/services/database/recordRows';
 import {items} from '@/services/database/schema/records';
+import {filterUnreferencedMedia} from '@/services/media/mediaCleanup';
 import {getMediaDirectoryUri, getMediaUri} from '@/services/media/mediaFiles';
 import {openByteReader} from '@/services/metadata/containers/byteReader';
 import {FORMATS} from '@/services/metadata/formats';
@@ -14,6 +16,9 @@ import {readMetadata} from '@/services/metadata/readMetadata';
 import {createBlankRecord, type Item} from '@/services/records/records';
 import {toLocalTimestamp} from '@/utils/dates';
 import {logError} from '@/utils/errors';
+
+import {toItemFields} from './import/itemFields';
+import {readShotJournal} from './shotJournal';
 
 // Small enough that a shot's insert never waits long behind one statement.
 const NAMES_PER_STATEMENT = 2000;
@@ -39,34 +44,33 @@ export async function listOrphanedFiles({
 
 /** True for a tombstone's id too, so that a deleted item does not return. */
 async function isClaimed(db: Database, id: string, name: string) {
-  const rows = await db
-    .select({id: items.id})
-    .from(items)
-    .where(
-      or(
-        eq(items.id, id),
-        eq(items.fileName, name),
-        eq(items.originalName, name),
-      ),
-    )
-    .limit(1);
-  return rows.length > 0;
+  if ((await getRecords(db, 'item', [id])).length > 0) return true;
+  const file = {directory: 'originals', name} as const;
+  return (await filterUnreferencedMedia(db, [file])).length === 0;
 }
 
-async function recoverOrphanedFile(
+/** Undefined for a file that the archive did not name. */
+export function parseOriginalId(name: string): string | undefined {
+  return ORIGINAL_NAME.exec(name)?.[1];
+}
+
+/**
+ * An unsaved item with what the original called `name` says of itself. Null if
+ * the file is gone, or was written at or after `cutoffMs`.
+ */
+export async function readOrphanedItem(
   archive: Archive,
-  name: string,
-  launchedAtMs: number,
-): Promise<void> {
-  const id = ORIGINAL_NAME.exec(name)?.[1];
-  if (id === undefined || (await isClaimed(archive.db, id, name))) return;
+  {id, name}: {id: string; name: string},
+  cutoffMs = Infinity,
+): Promise<Item | null> {
   const uri = getMediaUri(archive.files, {directory: 'originals', name});
   const info = await archive.files.getInfo(uri);
-  if (!info || info.modifiedAtMs >= launchedAtMs) return;
+  if (!info || info.modifiedAtMs >= cutoffMs) return null;
 
   const metadata = await readMetadata(await openByteReader(archive.files, uri));
-  const item: Item = {
+  return {
     ...createBlankRecord('item', id),
+    ...toItemFields(metadata, 'import'),
     ...metadata.position,
     kind: FORMATS[metadata.format].kind,
     source: 'camera',
@@ -75,7 +79,19 @@ async function recoverOrphanedFile(
     height: metadata.height,
     capturedAt: metadata.capturedAt ?? toLocalTimestamp(info.modifiedAtMs),
     importedAt: getTimestamp(archive),
+    ...(await readShotJournal(archive.files, id)),
   };
+}
+
+async function recoverOrphanedFile(
+  archive: Archive,
+  name: string,
+  launchedAtMs: number,
+): Promise<void> {
+  const id = parseOriginalId(name);
+  if (id === undefined || (await isClaimed(archive.db, id, name))) return;
+  const item = await readOrphanedItem(archive, {id, name}, launchedAtMs);
+  if (item === null) return;
   // A background stamp loses to the real record, should a restore bring one.
   await commitChanges(archive, 'background', async tx =>
     (await isClaimed(tx, id, name)) ? [] : [{previous: null, next: item}],
@@ -83,7 +99,7 @@ async function recoverOrphanedFile(
 }
 
 /**
- * Adds the originals called `names` as Untagged. A file written since
+ * Adds the originals called `names`. A file written since
  * `launchedAtMs` is left to the import, restore or sync that is adding it.
  */
 export async function recoverOrphanedFiles(

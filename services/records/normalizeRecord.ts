@@ -59,7 +59,10 @@ export function normalizeRecord<Value extends ArchiveRecord>(
   record: Value,
 ): Value {
   if (record.record === 'item') {
-    return deriveFields({...record, ...normalizeFiling(record)});
+    const filing = normalizeFiling(record);
+    const labelForId =
+      filing.category === 'graphic.label' ? record.labelForId : null;
+    return deriveFields({...record, ...filing, labelForId});
   }
   if (record.record === 'board') {
     const itemIds = uniq(record.itemIds);

@@ -8,6 +8,18 @@ export type SqlConnection = {
   close(): Promise<void>;
 };
 
+/** The files behind `openDatabase`, by name. They may be damaged, but not open. */
+export type DatabaseFiles = {
+  /** SQLite's own name for the file, as `VACUUM INTO` takes it. */
+  getPath(fileName: string): string;
+  /** Null for a missing database. An open one is accepted. */
+  getSize(fileName: string): Promise<number | null>;
+  /** Moves the journals too, and replaces the destination and its journals. */
+  move(sourceName: string, destinationName: string): Promise<void>;
+  /** Removes the journals too, and accepts a missing database. */
+  remove(fileName: string): Promise<void>;
+};
+
 export type FileInfo = {size: number; modifiedAtMs: number};
 export type ByteRange = {offset: number; length: number};
 
@@ -43,6 +55,7 @@ export type KeyValueStore = {
 
 export type StorageCapabilities = {
   openDatabase: (fileName: string) => Promise<SqlConnection>;
+  databaseFiles?: DatabaseFiles;
   /** A random UUID. */
   createId: () => string;
   files: FileStore;

@@ -3,7 +3,9 @@ import path from 'node:path';
 import {openNodeDatabase} from '../../support/nodeDatabase';
 import {sandboxDirectory} from '../phoneState';
 
-export const openDatabaseAsync = jest.fn(async fileName => {
+export const defaultDatabaseDirectory = sandboxDirectory;
+
+export const openDatabaseAsync = jest.fn(async (fileName, _options) => {
   const connection = openNodeDatabase(path.join(sandboxDirectory, fileName));
   return {
     execAsync: connection.execute,

@@ -18,6 +18,10 @@ import {
 import {updateIndex} from '@/services/search/updateIndex';
 
 import {getTimestamp, type Archive, type ChangeOrigin} from './archive';
+import {listSubjectChanges} from './labelText';
+
+const isMerge = (origin: ChangeOrigin) =>
+  origin === 'sync' || origin === 'restore';
 
 function stampChange(
   {previous, next}: RecordChange,
@@ -38,7 +42,7 @@ function finalizeChanges(
   changes: RecordChange[],
 ): RecordChange[] {
   // A merged record keeps the stamps and content that it arrived with.
-  if (origin === 'sync' || origin === 'restore') return changes;
+  if (isMerge(origin)) return changes;
   const context = {origin, editor: archive.editorId, nowMs: archive.getTime()};
   return changes.flatMap(change => stampChange(change, context));
 }
@@ -62,9 +66,26 @@ async function updateTrashEntries(
   await insertRows(tx, trashEntries, entries);
 }
 
+async function writeChanges(
+  archive: Archive,
+  tx: Database,
+  origin: ChangeOrigin,
+  changes: RecordChange[],
+) {
+  if (changes.length === 0) return;
+  const records = changes.map(({next}) => next);
+  const itemChanges = filterChanges(changes, 'item');
+  await storeChanges(tx, changes);
+  await updateIndex(tx, changes);
+  await updateTrashEntries(tx, itemChanges, getTimestamp(archive));
+  await trackMediaChanges(tx, itemChanges);
+  if (origin !== 'sync') await enqueueRecords(tx, records);
+}
+
 /**
  * In one transaction, runs `prepareChanges`, then stamps, stores, indexes and
  * queues its result. Returns what was stored, without changes that were no-ops.
+ * The text of a changed label's subject is updated too, but not returned.
  */
 export async function commitChanges<Value extends ArchiveRecord>(
   archive: Archive,
@@ -73,19 +94,21 @@ export async function commitChanges<Value extends ArchiveRecord>(
     tx: Database,
   ) => RecordChange<Value>[] | Promise<RecordChange<Value>[]>,
 ): Promise<RecordChange<Value>[]> {
-  const committed = await archive.runTransaction(async tx => {
+  const {changes, subjectChanges} = await archive.runTransaction(async tx => {
     const changes = finalizeChanges(archive, origin, await prepareChanges(tx));
-    const records = changes.map(({next}) => next);
-    const itemChanges = filterChanges(changes, 'item');
-    await storeChanges(tx, changes);
-    await updateIndex(tx, changes);
-    await updateTrashEntries(tx, itemChanges, getTimestamp(archive));
-    await trackMediaChanges(tx, itemChanges);
-    if (origin !== 'sync') await enqueueRecords(tx, records);
-    return changes;
+    await writeChanges(archive, tx, origin, changes);
+    if (isMerge(origin)) return {changes, subjectChanges: []};
+    const subjectChanges = finalizeChanges(
+      archive,
+      'background',
+      await listSubjectChanges(tx, filterChanges(changes, 'item')),
+    );
+    await writeChanges(archive, tx, origin, subjectChanges);
+    return {changes, subjectChanges};
   });
-  if (committed.length > 0) {
-    archive.changeListeners.forEach(listener => listener(committed, origin));
+  if (changes.length > 0) {
+    const allChanges = [...changes, ...subjectChanges];
+    archive.changeListeners.forEach(listener => listener(allChanges, origin));
   }
-  return committed as RecordChange<Value>[];
+  return changes as RecordChange<Value>[];
 }

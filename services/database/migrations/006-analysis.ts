@@ -6,4 +6,6 @@ CREATE TABLE pictureAnalyses (
   colours TEXT NOT NULL,
   isDrawing INTEGER NOT NULL
 ) WITHOUT ROWID;
+CREATE INDEX itemThumbnails ON items (id, thumbName, width, height)
+  WHERE thumbName IS NOT NULL;
 `;

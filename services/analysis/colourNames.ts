@@ -1,0 +1,63 @@
+/** Names a pixel's colour by its lightness, chroma and hue in OKLCH. */
+
+import {oklch} from 'culori';
+
+import type {Colour} from '@/constants/colours';
+
+/** Channels are cut to their top five bits, so that names can be cached. */
+const DROPPED_BIT_COUNT = 3;
+const LEVEL_COUNT = 256 >> DROPPED_BIT_COUNT;
+
+const cachedNames = new Map<number, Colour>();
+
+function nameNeutral(lightness: number): Colour {
+  if (lightness < 0.32) return 'black';
+  return lightness > 0.81 ? 'white' : 'grey';
+}
+
+/** Brown has no hue of its own: it is a dark or dull red, orange or yellow. */
+function nameWarmColour(
+  lightness: number,
+  chroma: number,
+  hue: number,
+): Colour {
+  if (hue < 42 || hue > 320) return chroma > 0.065 ? 'red' : 'brown';
+  if (hue < 76) return chroma > 0.115 && lightness > 0.58 ? 'orange' : 'brown';
+  return chroma > 0.065 && lightness > 0.66 ? 'yellow' : 'brown';
+}
+
+function nameColour(lightness: number, chroma: number, hue: number): Colour {
+  if (lightness < 0.2) return 'black';
+  const isGreen = hue >= 108 && hue < 200;
+  // Shade tints stone blue and lamps tint plaster warm, but nothing tints it green.
+  const minChroma = isGreen ? 0.025 : 0.018 + 0.028 * lightness;
+  if (chroma < minChroma) return nameNeutral(lightness);
+  if (isGreen) return 'green';
+  return hue >= 200 && hue <= 320
+    ? 'blue'
+    : nameWarmColour(lightness, chroma, hue);
+}
+
+/** `offset` is the index of the pixel's red byte in the sRGB `data`. */
+export function namePixel(data: Uint8Array, offset: number): Colour {
+  const red = (data[offset] ?? 0) >> DROPPED_BIT_COUNT;
+  const green = (data[offset + 1] ?? 0) >> DROPPED_BIT_COUNT;
+  const blue = (data[offset + 2] ?? 0) >> DROPPED_BIT_COUNT;
+  const key = (red * LEVEL_COUNT + green) * LEVEL_COUNT + blue;
+  let name = cachedNames.get(key);
+  if (!name) {
+    const {
+      l,
+      c,
+      h = 0,
+    } = oklch({
+      mode: 'rgb',
+      r: (red + 0.5) / LEVEL_COUNT,
+      g: (green + 0.5) / LEVEL_COUNT,
+      b: (blue + 0.5) / LEVEL_COUNT,
+    });
+    name = nameColour(l, c, h);
+    cachedNames.set(key, name);
+  }
+  return name;
+}

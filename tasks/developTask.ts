@@ -11,6 +11,8 @@ import type {BackgroundTask} from './taskRunner';
 
 const ADVICE =
   'Its original is kept, and Spolia will try again. If it never appears, the file is damaged.';
+const LOW_SPACE_ADVICE =
+  'Its original is safe. Free up some space, and Spolia will finish it.';
 
 export const developTask: BackgroundTask = {
   name: 'develop',
@@ -43,9 +45,10 @@ export const developTask: BackgroundTask = {
       return logError(`Item ${itemId} failed to develop again`, error);
     }
     showError(
-      'A picture could not be developed',
+      'A picture is saved, but could not be developed',
+      // With a full disk as its cause, the message would be that of an unsaved shot.
       isDiskFullError(error)
-        ? error
+        ? new UserFacingError(LOW_SPACE_ADVICE)
         : new UserFacingError(ADVICE, {cause: error}),
     );
     await setLocalValue(archive.db, key, String(error));

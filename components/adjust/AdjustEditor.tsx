@@ -1,20 +1,22 @@
 import {ScrollView, View} from 'react-native';
 
 import LookPicker from '@/components/capture/LookPicker';
-import Button from '@/components/common/Button';
-import EmptyState from '@/components/common/EmptyState';
+import ToastSlot from '@/components/common/ToastSlot';
+import OriginalDownload from '@/components/sync/OriginalDownload';
 import {useAdjustments} from '@/hooks/adjust/useAdjustments';
+import {useAlignmentGrid} from '@/hooks/adjust/useAlignmentGrid';
+import {useAutoStraighten} from '@/hooks/adjust/useAutoStraighten';
 import {usePreviewSource} from '@/hooks/adjust/usePreviewSource';
 import {useWindowShape} from '@/hooks/useWindowShape';
-import {setPerspective} from '@/services/pictures/edits';
-import type {Item} from '@/services/records/records';
-import {describeError} from '@/utils/errors';
+import type {Edits, Item} from '@/services/records/records';
 
 import AdjustHeader from './AdjustHeader';
 import AdjustPreview from './AdjustPreview';
+import AutoRow from './AutoRow';
 import BusyCover from './BusyCover';
 import CropControls from './CropControls';
-import StraightenSlider from './StraightenSlider';
+import PreviewError from './PreviewError';
+import StraightenSliders from './StraightenSliders';
 
 type Props = {item: Item};
 
@@ -22,50 +24,54 @@ export default function AdjustEditor({item}: Props) {
   const {isLandscape} = useWindowShape();
   const {source, error, isWaitingForSync, retry} = usePreviewSource(item);
   const {look, edits, setEdits, ...editor} = useAdjustments(item);
+  const {isGridShown, showGrid, setIsSliding} = useAlignmentGrid();
+  const auto = useAutoStraighten(item, edits, straightenPicture);
+
+  function straightenPicture(nextEdits: Edits) {
+    setEdits(nextEdits);
+    showGrid();
+  }
 
   return (
     <View className="flex-1">
       <AdjustHeader
-        disabled={!source || editor.isSaving}
+        disabled={!source || editor.isSaving || auto.isRunning}
         hasChanges={editor.hasChanges && !editor.isSaving}
         onSave={editor.saveAdjustments}
         onRevert={editor.canRevert ? editor.revertToOriginal : undefined}
       />
       <View className={`flex-1 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
         {isWaitingForSync && (
-          <EmptyState
-            icon="hourglass-outline"
-            title="Waiting for the original"
-            message="You can adjust this photo once it has synced to this device."
-          />
+          <View className="flex-1 justify-center">
+            <OriginalDownload itemId={item.id} />
+          </View>
         )}
-        {error && (
-          <EmptyState
-            icon="alert-circle-outline"
-            title="This photo could not be opened"
-            message={describeError(error)}
-          >
-            <Button label="Retry" onPress={retry} />
-          </EmptyState>
-        )}
+        {error && <PreviewError error={error} onRetry={retry} />}
         {source && (
           <>
             <AdjustPreview
               source={source}
               look={look}
               edits={edits}
+              isGridShown={isGridShown}
               onCropChange={crop => setEdits({...edits, crop})}
             />
+            {!isLandscape && <ToastSlot />}
             <ScrollView
               alwaysBounceVertical={false}
               className={`grow-0 ${isLandscape ? 'w-[390px] max-w-[55%]' : 'max-h-[55%]'}`}
               contentContainerClassName="w-full max-w-[480px] grow justify-center gap-1 self-center pb-3"
             >
-              <StraightenSlider
-                value={edits.perspective}
-                onChange={value =>
-                  setEdits(setPerspective(source, edits, value))
-                }
+              <AutoRow
+                outcome={auto.outcome}
+                isRunning={auto.isRunning}
+                onPress={auto.startAuto}
+              />
+              <StraightenSliders
+                source={source}
+                edits={edits}
+                onChange={straightenPicture}
+                onSlidingChange={setIsSliding}
               />
               <CropControls source={source} edits={edits} onChange={setEdits} />
               <LookPicker look={look} onChange={editor.setLook} />
@@ -74,6 +80,10 @@ export default function AdjustEditor({item}: Props) {
         )}
         {!source && !error && !isWaitingForSync && (
           <BusyCover label="Opening" />
+        )}
+        {/* Auto's result would overwrite a change made while it runs. */}
+        {auto.isRunning && (
+          <View collapsable={false} className="absolute inset-0" />
         )}
         {editor.isSaving && <BusyCover label="Saving" />}
       </View>

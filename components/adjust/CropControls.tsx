@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 
 import TextOption from '@/components/capture/TextOption';
-import Chip from '@/components/common/Chip';
+import Button from '@/components/common/Button';
 import IconButton from '@/components/common/IconButton';
 import {ASPECTS} from '@/constants/aspects';
 import {useWindowShape} from '@/hooks/useWindowShape';
@@ -17,7 +17,14 @@ type Props = {source: Size; edits: Edits; onChange: (edits: Edits) => void};
 
 export default function CropControls({source, edits, onChange}: Props) {
   const selectedAspect = getCropAspect(source, edits);
-  const RotateButton = useWindowShape().isNarrow ? IconButton : Chip;
+  const {isNarrow} = useWindowShape();
+  const rotateProps = {
+    label: 'Rotate',
+    icon: 'refresh-outline',
+    isRepeatable: true,
+    onPress: () => onChange(rotateClockwise(edits)),
+  } as const;
+
   return (
     <View
       role="group"
@@ -37,11 +44,11 @@ export default function CropControls({source, edits, onChange}: Props) {
           onPress={() => onChange(setCropAspect(source, edits, aspect))}
         />
       ))}
-      <RotateButton
-        label="Rotate"
-        icon="refresh-outline"
-        onPress={() => onChange(rotateClockwise(source, edits))}
-      />
+      {isNarrow ? (
+        <IconButton {...rotateProps} />
+      ) : (
+        <Button {...rotateProps} variant="compact" />
+      )}
     </View>
   );
 }

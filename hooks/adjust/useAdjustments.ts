@@ -26,7 +26,10 @@ export function useAdjustments(item: Item) {
   const look = chosenLook === undefined ? item.look : chosenLook;
   const edits = chosenEdits ?? item.edits ?? NO_EDITS;
   const draft = {look, edits: normalizeEdits(edits)};
-  const hasChanges = !isEqual(draft, {look: item.look, edits: item.edits});
+  const hasChanges = !isEqual(draft, {
+    look: item.look,
+    edits: normalizeEdits(item.edits ?? NO_EDITS),
+  });
 
   // A save carries on if the user leaves, and must not close another screen.
   function closeScreen() {

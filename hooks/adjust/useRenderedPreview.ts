@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
-import {useEffect, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 
-import {runAction} from '@/hooks/feedback';
 import {useServices} from '@/hooks/useServices';
 import type {ImageFile} from '@/services/capabilities/media';
 import {renderWithSkia} from '@/services/pictures/renderAdjustments';
@@ -10,29 +9,46 @@ import {logError} from '@/utils/errors';
 
 const enqueuePreview = pLimit(1);
 
+/** Empty until the first attempt has ended. */
+type PreviewState = {preview?: ImageFile; error?: unknown};
+
 /** `source` drawn as saving would draw it, but without the crop. */
 export function useRenderedPreview(
   source: ImageFile,
   look: string | null,
-  {rotation, perspective}: Edits,
-): ImageFile | null {
+  {rotation, horizon, perspective, focalLength, perspectiveRotation}: Edits,
+) {
   const services = useServices();
-  const [preview, setPreview] = useState<ImageFile | null>(null);
+  const [{preview, error}, setState] = useState<PreviewState>({});
+  const [retryCount, setRetryCount] = useState(0);
+  const edits = useMemo(
+    () => ({
+      rotation,
+      horizon,
+      perspective,
+      focalLength,
+      perspectiveRotation,
+      crop: null,
+    }),
+    [rotation, horizon, perspective, focalLength, perspectiveRotation],
+  );
 
   useEffect(() => {
     let isSuperseded = false;
-    const edits = {rotation, horizon: 0, perspective, crop: null};
-    runAction('The preview could not be drawn', () =>
-      enqueuePreview(async () => {
-        // A slider outruns Skia, so only the latest waiting value is drawn.
-        if (isSuperseded) return;
-        setPreview(await renderWithSkia(services, source, {look, edits}));
-      }),
-    );
+    enqueuePreview(async () => {
+      // A slider outruns Skia, so only the latest waiting value is drawn.
+      if (isSuperseded) return;
+      setState({
+        preview: await renderWithSkia(services, source, {look, edits}),
+      });
+    }).catch((error: unknown) => {
+      logError('Preview was not rendered', error);
+      setState({error});
+    });
     return () => {
       isSuperseded = true;
     };
-  }, [services, source, look, rotation, perspective]);
+  }, [services, source, look, edits, retryCount]);
 
   useEffect(() => {
     if (!preview) return;
@@ -43,5 +59,10 @@ export function useRenderedPreview(
     };
   }, [services, preview]);
 
-  return preview;
+  function retryPreview() {
+    setState({});
+    setRetryCount(retryCount + 1);
+  }
+
+  return {preview, error, retryPreview};
 }

@@ -31,8 +31,7 @@ export function isSameCrop(first: Rect, second: Rect): boolean {
 }
 
 /** The aspect whose centred crop is `crop`, if there is one. */
-export function findCropAspect(size: Size, crop: Rect | null): Aspect | null {
-  if (!crop) return null;
+export function findCropAspect(size: Size, crop: Rect): Aspect | null {
   return (
     ASPECTS.find(aspect => isSameCrop(crop, getAspectCrop(size, aspect))) ??
     null

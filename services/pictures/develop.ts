@@ -15,8 +15,9 @@ import {
 } from '@/services/media/mediaFiles';
 import type {Item, RecordChange} from '@/services/records/records';
 import type {Services} from '@/services/services';
+import {findAutoEdits} from '@/services/straighten/autoEdits';
 
-import {hasAdjustments, type Adjustments} from './edits';
+import {hasAdjustments, normalizeEdits, type Adjustments} from './edits';
 import {readImageSize} from './readImageSize';
 import {renderAdjustments} from './renderAdjustments';
 import {createThumbnail} from './thumbnail';
@@ -110,12 +111,20 @@ function removeUnusedFiles(
   );
 }
 
+/** The edits of `item`, with the straightening that the camera asked for. */
+async function resolveEdits(services: DevelopServices, item: Item) {
+  if (!item.edits?.isAutoPending) return item.edits;
+  const {edits} = await findAutoEdits(services, item, item.edits);
+  return normalizeEdits(edits);
+}
+
 /** Develops a queued item. An adjustment or sync made meanwhile wins. */
 export async function developItem(
   services: DevelopServices,
   item: Item,
 ): Promise<void> {
-  const developed = await developFiles(services, item);
+  const edits = await resolveEdits(services, item);
+  const developed = await developFiles(services, {...item, edits});
   const isStillQueued = (current: Item) =>
     current.thumbName === null &&
     current.look === item.look &&
@@ -123,7 +132,7 @@ export async function developItem(
   const [change] = await updateItems(
     services.archive,
     [item.id],
-    current => (isStillQueued(current) ? developed : {}),
+    current => (isStillQueued(current) ? {...developed, edits} : {}),
     'background',
   );
   await removeUnusedFiles(services, developed, change);

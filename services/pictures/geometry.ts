@@ -2,35 +2,133 @@
 
 import unzip from 'lodash/unzip';
 
+import type {Point} from '@/services/capabilities/capture';
 import type {Rect, Size} from '@/services/capabilities/media';
 import type {Edits} from '@/services/records/records';
+import {toRadians} from '@/utils/angles';
 
 import {FULL_CROP, toPixelRect} from './crop';
+import {getKeystone, type Keystone} from './keystone';
+import {findLargestCrop} from './largestCrop';
 
-/** How much narrower the converging edge is at the end of the slider. */
-const MAX_CONVERGENCE = 0.5;
+/** Rows are magnified by 1 / depth. A very wide lens sees beyond depth 0. */
+const MIN_DEPTH = 0.3;
+/** Keeps floating-point error from adding a pixel to a whole number. */
+const SIZE_TOLERANCE_PX = 0.001;
 
-/** Homogeneous coordinates: the point is (x / w, y / w). */
-type Vector = [x: number, y: number, w: number];
+/** Homogeneous coordinates: the point is (x / depth, y / depth). */
+type Vector = [x: number, y: number, depth: number];
 
-/** The source trapezoid that becomes a rectangle, as fractions of the width. */
-function getEdgeWidths(perspective: number) {
+function rotateSize({width, height}: Size, rotation: number): Size {
+  return rotation % 180 === 0
+    ? {width, height}
+    : {width: height, height: width};
+}
+
+/** Turns the unit square clockwise. */
+function applyRotation([x, y, depth]: Vector, rotation: number): Vector {
+  return rotation === 0
+    ? [x, y, depth]
+    : applyRotation([depth - y, x, depth], rotation - 90);
+}
+
+/** The outline through `corners`, without the part that is below `MIN_DEPTH`. */
+function projectOutline(corners: Vector[]): Point[] {
+  return corners.flatMap(([x, y, depth], index) => {
+    const [nextX, nextY, nextDepth] = corners[index + 1] ??
+      corners[0] ?? [x, y, depth];
+    const fraction = (MIN_DEPTH - depth) / (nextDepth - depth);
+    const points = depth >= MIN_DEPTH ? [{x: x / depth, y: y / depth}] : [];
+    if (fraction > 0 && fraction < 1) {
+      points.push({
+        x: (x + fraction * (nextX - x)) / MIN_DEPTH,
+        y: (y + fraction * (nextY - y)) / MIN_DEPTH,
+      });
+    }
+    return points;
+  });
+}
+
+function findBounds(corners: Vector[], {convergence, stretch}: Keystone): Rect {
+  const getDepth = (y: number) => 1 / (1 - (convergence * y) / stretch);
+  // A row's share of the source is its depth cubed, and this is the integral.
+  return findLargestCrop(projectOutline(corners), (top, bottom) => {
+    const upper = getDepth(top);
+    const lower = getDepth(bottom);
+    return (bottom - top) * upper * lower * (upper + lower);
+  });
+}
+
+export function isStraightened({horizon, perspective}: Edits): boolean {
+  return horizon !== 0 || perspective !== 0;
+}
+
+/** Levels, keystones and crops a picture of `size`, from unit square to unit square. */
+function planStraightening(size: Size, edits: Edits) {
+  if (!isStraightened(edits))
+    return {size, mapVector: (vector: Vector) => vector};
+  const diagonal = Math.hypot(size.width, size.height);
+  const keystone = getKeystone(size, edits);
+  const cos = Math.cos(toRadians(edits.horizon));
+  const sin = Math.sin(toRadians(edits.horizon));
+
+  function levelCamera([unitX, unitY, depth]: Vector): Vector {
+    const x = ((unitX - depth / 2) * size.width) / diagonal;
+    const y = ((unitY - depth / 2) * size.height) / diagonal;
+    const levelY = x * sin + y * cos;
+    return [
+      x * cos - y * sin,
+      keystone.stretch * levelY,
+      depth + keystone.convergence * levelY,
+    ];
+  }
+
+  // prettier-ignore
+  const corners: Vector[] = [[0, 0, 1], [1, 0, 1], [1, 1, 1], [0, 1, 1]];
+  const bounds = findBounds(corners.map(levelCamera), keystone);
+  // The centre keeps its scale, unless that needs more pixels than the source has.
+  const scale = Math.min(
+    diagonal,
+    Math.sqrt((size.width * size.height) / (bounds.width * bounds.height)),
+  );
+  const toPixels = (length: number) =>
+    Math.max(1, Math.ceil(length * scale - SIZE_TOLERANCE_PX));
+
+  function mapVector(vector: Vector): Vector {
+    const [x, y, depth] = levelCamera(vector);
+    return [
+      (x - bounds.x * depth) / bounds.width,
+      (y - bounds.y * depth) / bounds.height,
+      depth,
+    ];
+  }
   return {
-    top: 1 - MAX_CONVERGENCE * Math.max(0, perspective),
-    bottom: 1 - MAX_CONVERGENCE * Math.max(0, -perspective),
+    size: {width: toPixels(bounds.width), height: toPixels(bounds.height)},
+    mapVector,
   };
 }
 
-/**
- * The size after rotation and straightening. Straightening narrows the picture
- * instead of stretching it, so a building keeps its height and proportions.
- */
+/** Everything but the user's crop. */
+function planCorrection(source: Size, edits: Edits) {
+  const rotationAfter = edits.perspectiveRotation ?? 0;
+  const rotationBefore = (edits.rotation - rotationAfter + 360) % 360;
+  const {size, mapVector} = planStraightening(
+    rotateSize(source, rotationBefore),
+    edits,
+  );
+  return {
+    size: rotateSize(size, rotationAfter),
+    mapVector: (vector: Vector) =>
+      applyRotation(
+        mapVector(applyRotation(vector, rotationBefore)),
+        rotationAfter,
+      ),
+  };
+}
+
+/** The size after rotation and straightening, which leaves no empty corner. */
 export function getCorrectedSize(source: Size, edits: Edits): Size {
-  const isSideways = edits.rotation % 180 !== 0;
-  const width = isSideways ? source.height : source.width;
-  const height = isSideways ? source.width : source.height;
-  const {top, bottom} = getEdgeWidths(edits.perspective);
-  return {width: Math.ceil((width * (top + bottom)) / 2), height};
+  return planCorrection(source, edits).size;
 }
 
 /** The crop in pixels of the corrected picture. */
@@ -38,29 +136,18 @@ export function getOutputRect(source: Size, edits: Edits): Rect {
   return toPixelRect(edits.crop ?? FULL_CROP, getCorrectedSize(source, edits));
 }
 
-/** Turns the unit square clockwise. */
-function applyRotation([x, y, w]: Vector, rotation: number): Vector {
-  return rotation === 0
-    ? [x, y, w]
-    : applyRotation([w - y, x, w], rotation - 90);
-}
-
-/** From the trapezoid to the unit square. */
-function applyPerspective([x, y, w]: Vector, perspective: number): Vector {
-  const {top, bottom} = getEdgeWidths(perspective);
-  const depth = top * w + (bottom - top) * y;
-  return [x - w / 2 + depth / 2, bottom * y, depth];
-}
-
 /** The row-major 3×3 matrix from source pixels to output pixels. */
 export function getTransform(source: Size, edits: Edits): number[] {
-  const {width, height} = getCorrectedSize(source, edits);
-  const crop = getOutputRect(source, edits);
+  const {size, mapVector} = planCorrection(source, edits);
+  const crop = toPixelRect(edits.crop ?? FULL_CROP, size);
 
   function mapToOutput(fractions: Vector): Vector {
-    const rotated = applyRotation(fractions, edits.rotation);
-    const [x, y, w] = applyPerspective(rotated, edits.perspective);
-    return [x * width - crop.x * w, y * height - crop.y * w, w];
+    const [x, y, depth] = mapVector(fractions);
+    return [
+      x * size.width - crop.x * depth,
+      y * size.height - crop.y * depth,
+      depth,
+    ];
   }
 
   // The mapping is linear, so its columns are the images of the basis vectors.

@@ -4,7 +4,7 @@ import type {Services} from '@/services/services';
 
 import {enqueueDecode} from './decodeQueue';
 import {NO_EDITS, type Adjustments} from './edits';
-import {getOutputRect} from './geometry';
+import {getOutputRect, isStraightened} from './geometry';
 import {readImageSize} from './readImageSize';
 import {createRenderPlan, DEVELOPED_QUALITY} from './renderPlan';
 
@@ -38,7 +38,7 @@ export async function renderAdjustments(
   const edits = adjustments.edits ?? NO_EDITS;
 
   // Cropping and rotating bypass Skia, and so keep the full size.
-  if (adjustments.look === null && edits.perspective === 0) {
+  if (adjustments.look === null && !isStraightened(edits)) {
     const crop = getOutputRect(await readImageSize(files, originalUri), edits);
     const options = {
       rotation: edits.rotation,

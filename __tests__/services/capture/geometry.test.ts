@@ -138,7 +138,7 @@ test('any sequence of edits is a valid record with a crop inside the picture', (
     crop: change(edits.crop ?? FULL_CROP, ...args),
   });
   const step = fc.oneof(
-    fc.constant(edits => rotateClockwise(size, edits)),
+    fc.constant(edits => rotateClockwise(edits)),
     fraction.map(value => edits => setPerspective(size, edits, value)),
     fc.tuple(offset).map(changeCrop(moveCrop)),
     fc.tuple(corner, offset).map(changeCrop(resizeCrop)),

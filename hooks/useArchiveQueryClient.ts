@@ -3,8 +3,11 @@ import throttle from 'lodash/throttle';
 import {useEffect, useState} from 'react';
 
 import {subscribeToChanges, type Archive} from '@/services/archive/archive';
+import type {RecordChange} from '@/services/records/records';
 import {logError} from '@/utils/errors';
 import {createSerialRunner} from '@/utils/serialRunner';
+
+import type {ChangeFilter} from './useArchiveQuery';
 
 const BACKGROUND_REFETCH_INTERVAL_MS = 400;
 

@@ -17,7 +17,7 @@ export function createBookmarkedTrees(
   }
 
   return {
-    pickTree: async () => (await files.pickDirectory()) ?? null,
+    pickTree: () => files.pickDirectory(),
     refreshTree: async treeUri => Boolean(await files.resolveBookmark(treeUri)),
 
     async listDirectory(treeUri, path) {

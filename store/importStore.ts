@@ -1,13 +1,24 @@
 import {create} from 'zustand';
 
 import type {ImportSummary} from '@/services/intake/import/outcomes';
+import type {OpenPdf} from '@/services/intake/import/sources/pdfPages';
 import type {Progress} from '@/utils/cancellation';
+
+export type PageQuestion = {
+  pdf: OpenPdf;
+  /** How many more PDFs the import will ask about. */
+  remainingCount: number;
+  /** Null skips those too. */
+  answer: (pageIndexes: number[] | null) => void;
+};
 
 type ImportState = {
   isSourceSheetOpen: boolean;
   /** Null while no import runs. */
   progress: Progress | null;
   isCancelling: boolean;
+  /** Set while the running import waits for the user to choose pages. */
+  pageQuestion: PageQuestion | null;
   /** The finished imports that the user has not dismissed, oldest first. */
   summaries: ImportSummary[];
   isSummaryOpen: boolean;
@@ -22,6 +33,7 @@ export const useImportStore = create<ImportState>(set => ({
   isSourceSheetOpen: false,
   progress: null,
   isCancelling: false,
+  pageQuestion: null,
   summaries: [],
   isSummaryOpen: false,
   openSourceSheet: () => set({isSourceSheetOpen: true}),

@@ -1,34 +1,42 @@
+import union from 'lodash/union';
 import {create} from 'zustand';
 
-import type {Progress} from '@/utils/cancellation';
-
-export type IncomingShare =
-  {status: 'saving'; progress: Progress} | {status: 'saved'; itemIds: string[]};
-
 type IncomingShareState = {
-  /** The latest share, until the user has filed it or chosen Later. */
-  share: IncomingShare | null;
-  /** Counts shares, so that an earlier one cannot update a later one's sheet. */
-  shareId: number;
-  openShare: (fileCount: number) => number;
-  /** False when that share's sheet is no longer open. */
-  updateShare: (shareId: number, share: IncomingShare | null) => boolean;
-  closeShare: () => void;
+  /** True until the user has filed the shares or chosen Later. */
+  isOpen: boolean;
+  /** What has been saved since the sheet opened. A second share joins the first. */
+  itemIds: string[];
+  /** The files that are still being saved. */
+  pendingCount: number;
+  startSaving: (fileCount: number) => void;
+  finishSaving: (fileCount: number, itemIds: string[]) => void;
+  /** Removes `itemIds` from the sheet, which closes unless more have arrived. */
+  removeItems: (itemIds: string[]) => void;
+  closeSheet: () => void;
 };
 
-export const useIncomingShareStore = create<IncomingShareState>((set, get) => ({
-  share: null,
-  shareId: 0,
-  openShare(fileCount) {
-    const shareId = get().shareId + 1;
-    const progress = {completed: 0, total: fileCount};
-    set({shareId, share: {status: 'saving', progress}});
-    return shareId;
-  },
-  updateShare(shareId, share) {
-    const isOpen = get().shareId === shareId && get().share !== null;
-    if (isOpen) set({share});
-    return isOpen;
-  },
-  closeShare: () => set({share: null}),
-}));
+export const useIncomingShareStore = create<IncomingShareState>((set, get) => {
+  function setContents(itemIds: string[], pendingCount: number) {
+    const isOpen = get().isOpen && itemIds.length + pendingCount > 0;
+    set({isOpen, itemIds: isOpen ? itemIds : [], pendingCount});
+  }
+
+  return {
+    isOpen: false,
+    itemIds: [],
+    pendingCount: 0,
+    startSaving: fileCount =>
+      set({isOpen: true, pendingCount: get().pendingCount + fileCount}),
+    finishSaving: (fileCount, itemIds) =>
+      setContents(
+        union(get().itemIds, itemIds),
+        get().pendingCount - fileCount,
+      ),
+    removeItems: itemIds =>
+      setContents(
+        get().itemIds.filter(id => !itemIds.includes(id)),
+        get().pendingCount,
+      ),
+    closeSheet: () => set({isOpen: false, itemIds: []}),
+  };
+});

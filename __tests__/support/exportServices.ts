@@ -4,7 +4,6 @@ import {existsSync, mkdirSync, readdirSync, readFileSync} from 'node:fs';
 import {copyFile} from 'node:fs/promises';
 import path from 'node:path';
 
-import {openPlainDirectory} from '@/dev/server/plainDirectory';
 import type {ExternalFiles} from '@/services/capabilities/exports';
 import {shareItem} from '@/services/export/exportSelection';
 import {addItem} from '@/services/intake/addItem';
@@ -13,6 +12,7 @@ import {openByteReader} from '@/services/metadata/containers/byteReader';
 import {readMetadata} from '@/services/metadata/readMetadata';
 import type {Item} from '@/services/records/records';
 
+import {listEntries} from './listEntries';
 import {toPath, toUri} from './nodeFiles';
 import {nodeStreams} from './nodeStreams';
 import {createTemporaryDirectory} from './temporaryDirectory';
@@ -40,8 +40,8 @@ const nodeExternalFiles: ExternalFiles = {
     const directory = createTemporaryDirectory();
     return {uri: toUri(directory), name: path.basename(directory)};
   },
-  listDirectory: (rootUri, entryPath) =>
-    openPlainDirectory(toPath(rootUri)).listDirectory(entryPath),
+  listDirectory: async (rootUri, entryPath) =>
+    listEntries(path.join(toPath(rootUri), entryPath)),
   async readFile(rootUri, entryPath, destinationUri) {
     const filePath = path.join(toPath(rootUri), entryPath);
     if (!existsSync(filePath)) return false;

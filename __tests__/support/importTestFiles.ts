@@ -44,13 +44,17 @@ export function toImportServices({archive, device}: TestServices) {
   return {archive, device: {videos: {extractFrame}, ...device}};
 }
 
-/** Returns the summary. */
+/** Returns the summary. `filePaths` may name directories. */
 export function runTestImport(
   services: TestServices,
   filePaths: string[],
   options = {},
 ) {
-  const sources = filePaths.map(toIncomingFile);
+  const sources = filePaths.map(filePath =>
+    statSync(filePath).isDirectory()
+      ? {directory: toIncomingFile(filePath)}
+      : toIncomingFile(filePath),
+  );
   return importFiles(toImportServices(services), sources, {
     origin: 'import',
     ...options,

@@ -3,8 +3,8 @@ import {FlashList} from '@shopify/flash-list';
 import SafeView from '@/components/common/SafeView';
 import ScreenHeader from '@/components/common/ScreenHeader';
 import AlbumRow from '@/components/import/AlbumRow';
-import LibraryAccessNote from '@/components/import/LibraryAccessNote';
 import LibraryPlaceholder from '@/components/import/LibraryPlaceholder';
+import LimitedAccessNote from '@/components/import/LimitedAccessNote';
 import {useLibraryAlbums} from '@/hooks/import/usePhotoLibrary';
 
 export default function AlbumsRoute() {
@@ -16,7 +16,7 @@ export default function AlbumsRoute() {
         <FlashList
           data={[{title: 'All photos'}, ...albums]}
           renderItem={({item}) => <AlbumRow album={item} />}
-          ListFooterComponent={<LibraryAccessNote />}
+          ListHeaderComponent={<LimitedAccessNote />}
         />
       ) : (
         <LibraryPlaceholder status={status} onRetry={() => void refetch()} />

@@ -1,21 +1,17 @@
 import xor from 'lodash/xor';
 import {useState} from 'react';
 
-import Button from '@/components/common/Button';
 import Dialog from '@/components/common/Dialog';
-import RowList from '@/components/common/RowList';
+import PagedRowList, {ROWS_PER_PAGE} from '@/components/common/PagedRowList';
 import SwitchRow from '@/components/common/SwitchRow';
 import type {AddressQuestion} from '@/hooks/export/useAddressQuestion';
-import {formatNumber} from '@/utils/format';
-
-const TEXTS_PER_PAGE = 30;
 
 type Props = {question: AddressQuestion};
 
 /** A text that was never shown is left out, and asked about the next time. */
 export default function AddressDialog({question: {texts, answer}}: Props) {
   const [includedTexts, setIncludedTexts] = useState<string[]>([]);
-  const [visibleCount, setVisibleCount] = useState(TEXTS_PER_PAGE);
+  const [visibleCount, setVisibleCount] = useState(ROWS_PER_PAGE);
   const answers = texts
     .slice(0, visibleCount)
     .map(text => ({text, isIncluded: includedTexts.includes(text)}));
@@ -29,24 +25,19 @@ export default function AddressDialog({question: {texts, answer}}: Props) {
       actions={[{label: 'Continue', onPress: () => answer(answers)}]}
       onClose={() => answer(null)}
     >
-      <RowList>
-        {answers.map(({text, isIncluded}) => (
+      <PagedRowList
+        values={texts}
+        onShowMore={setVisibleCount}
+        renderRow={text => (
           <SwitchRow
             key={text}
             label={text}
-            description={isIncluded ? 'Included' : 'Left out'}
-            value={isIncluded}
+            description={includedTexts.includes(text) ? 'Included' : 'Left out'}
+            value={includedTexts.includes(text)}
             onChange={() => setIncludedTexts(current => xor(current, [text]))}
           />
-        ))}
-      </RowList>
-      {texts.length > visibleCount && (
-        <Button
-          label={`${formatNumber(texts.length - visibleCount)} more`}
-          variant="link"
-          onPress={() => setVisibleCount(visibleCount + TEXTS_PER_PAGE)}
-        />
-      )}
+        )}
+      />
     </Dialog>
   );
 }

@@ -5,6 +5,7 @@ import Pressable from '@/components/common/Pressable';
 import type {LibraryAsset} from '@/services/capabilities/imports';
 
 import AssetImage from './AssetImage';
+import CheckBadge from './CheckBadge';
 
 type Props = {
   asset: LibraryAsset;
@@ -27,11 +28,7 @@ export default function AssetCell({asset, isSelected, onToggle}: Props) {
           <Icon name="videocam" size={14} tone="white" />
         </View>
       )}
-      <View
-        className={`absolute right-2 top-2 h-6 w-6 items-center justify-center rounded-full border-2 border-white ${isSelected ? 'bg-accent' : 'bg-black/20'}`}
-      >
-        {isSelected && <Icon name="checkmark" size={15} tone="paper" />}
-      </View>
+      <CheckBadge isSelected={isSelected} />
     </Pressable>
   );
 }

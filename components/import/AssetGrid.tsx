@@ -4,7 +4,7 @@ import {useWindowDimensions} from 'react-native';
 import type {LibraryAsset} from '@/services/capabilities/imports';
 
 import AssetCell from './AssetCell';
-import LibraryAccessNote from './LibraryAccessNote';
+import LimitedAccessNote from './LimitedAccessNote';
 
 const MAX_CELL_WIDTH = 150;
 
@@ -29,7 +29,7 @@ export default function AssetGrid({assets, selectedIds, onToggle}: Props) {
           onToggle={onToggle}
         />
       )}
-      ListFooterComponent={<LibraryAccessNote />}
+      ListHeaderComponent={<LimitedAccessNote />}
     />
   );
 }

@@ -23,13 +23,29 @@ const SOURCES = [
   {
     action: 'chooseFiles',
     label: 'Files',
-    description: 'Scans, Lightroom exports and sidecars',
+    description: 'Pictures and sidecars, ZIPs and PDFs',
+    icon: 'document-outline',
+  },
+  {
+    action: 'chooseDirectory',
+    label: 'Folder',
+    description: 'A whole folder, with its subfolders',
     icon: 'folder-outline',
+  },
+  {
+    action: 'pastePicture',
+    label: 'Paste',
+    description: 'A picture that you have copied',
+    icon: 'clipboard-outline',
   },
 ] as const;
 
 export default function ImportSourceSheet() {
   const sources = useImportSources();
+  const hint =
+    sources.problem === 'nothingCopied'
+      ? 'There is no picture to paste. Copy one in another app first.'
+      : 'Dates, places and keywords come along.';
   return (
     <Sheet title="Import from" closeLabel="Cancel" onClose={sources.closeSheet}>
       <View className="gap-2">
@@ -43,13 +59,11 @@ export default function ImportSourceSheet() {
         ))}
       </View>
       <View aria-live="polite">
-        {sources.isLibraryDenied && !sources.isWaiting ? (
+        {sources.problem === 'libraryDenied' && !sources.isWaiting ? (
           <LibraryAccessNote message="Albums need access to your photo library. Photos and Files work without it." />
         ) : (
           <AppText variant="note" tone="soft" className="text-center">
-            {sources.isWaiting
-              ? 'Waiting for your selection…'
-              : 'Dates, places and keywords come along.'}
+            {sources.isWaiting ? 'Waiting for your selection…' : hint}
           </AppText>
         )}
       </View>

@@ -69,7 +69,9 @@ function RunningStatus({progress}: {progress: Progress}) {
             {isCancelling ? 'Stopping…' : 'Importing'}
           </AppText>
           <AppText variant="mono" tone="soft">
-            {`${formatNumber(progress.completed)} of ${formatNumber(progress.total)}`}
+            {progress.total === 0
+              ? 'Preparing'
+              : `${formatNumber(progress.completed)} of ${formatNumber(progress.total)}`}
           </AppText>
         </View>
         <ProgressBar label="Importing" progress={progress} />

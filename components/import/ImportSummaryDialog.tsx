@@ -3,7 +3,9 @@ import {useUndoImport} from '@/hooks/import/useUndoImport';
 import type {ImportSummary} from '@/services/intake/import/outcomes';
 import {useImportStore} from '@/store/importStore';
 
+import LibraryAccessNote from './LibraryAccessNote';
 import OutcomeRow from './OutcomeRow';
+import SuggestedProjects from './SuggestedProjects';
 import {getSummaryMessage, getSummaryTitle, groupOutcomes} from './summaryText';
 
 type Props = {summary: ImportSummary};
@@ -29,6 +31,10 @@ export default function ImportSummaryDialog({summary}: Props) {
       {groupOutcomes(summary).map(group => (
         <OutcomeRow key={`${group.status}:${group.reason}`} group={group} />
       ))}
+      {summary.hasLostLocations && (
+        <LibraryAccessNote message="Android removes locations from photos chosen this way. Allow access to photos to keep them." />
+      )}
+      <SuggestedProjects summary={summary} />
     </Dialog>
   );
 }

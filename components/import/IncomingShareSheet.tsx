@@ -1,24 +1,22 @@
 import times from 'lodash/times';
-import {View} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
-import ProgressBar from '@/components/common/ProgressBar';
 import Sheet from '@/components/common/Sheet';
 import Thumbnail from '@/components/common/Thumbnail';
 import TypeButtons from '@/components/filing/TypeButtons';
 import {MAX_PREVIEW_COUNT, useShareFiling} from '@/hooks/import/useShareFiling';
-import type {IncomingShare} from '@/store/incomingShareStore';
+import {usePalette} from '@/hooks/usePalette';
 import {formatCount} from '@/utils/format';
 
-type Props = {share: IncomingShare};
-
-export default function IncomingShareSheet({share}: Props) {
-  const {itemCount, previewItems, fileShare, finishShare} =
-    useShareFiling(share);
+export default function IncomingShareSheet() {
+  const {itemCount, isSaving, previewItems, fileShare, postponeFiling} =
+    useShareFiling();
+  const palette = usePalette();
   const pictureCount = formatCount(itemCount, 'picture');
 
   return (
-    <Sheet title="File as" closeLabel="Later" onClose={finishShare}>
+    <Sheet title="File as" closeLabel="Later" onClose={postponeFiling}>
       <View className="flex-row justify-center gap-0.5">
         {times(Math.min(itemCount, MAX_PREVIEW_COUNT), index => (
           <Thumbnail
@@ -29,13 +27,13 @@ export default function IncomingShareSheet({share}: Props) {
         ))}
       </View>
       <AppText role="status" variant="note" tone="soft" className="text-center">
-        {share.status === 'saving'
+        {isSaving
           ? `Saving ${pictureCount}…`
           : `${pictureCount} added to your archive`}
       </AppText>
       <View className="min-h-[116px] justify-center">
-        {share.status === 'saving' ? (
-          <ProgressBar label="Saving" progress={share.progress} />
+        {isSaving ? (
+          <ActivityIndicator aria-label="Saving" color={palette.soft} />
         ) : (
           <TypeButtons onSelect={fileShare} />
         )}

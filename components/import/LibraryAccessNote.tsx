@@ -4,14 +4,9 @@ import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import {useOpenSettings} from '@/hooks/capture/useOpenSettings';
 
-const LIMITED_ACCESS_MESSAGE =
-  'Missing some photos? Spolia sees only those you have allowed.';
+type Props = {message: string};
 
-type Props = {message?: string};
-
-export default function LibraryAccessNote({
-  message = LIMITED_ACCESS_MESSAGE,
-}: Props) {
+export default function LibraryAccessNote({message}: Props) {
   const openSettings = useOpenSettings();
   return (
     <View className="items-center px-5 pt-3">

@@ -5,7 +5,7 @@ import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import {usePalette} from '@/hooks/usePalette';
 
-import LibraryAccessNote from './LibraryAccessNote';
+import LimitedAccessNote from './LimitedAccessNote';
 
 type Props = {status: QueryStatus; onRetry: () => void};
 
@@ -30,7 +30,7 @@ export default function LibraryPlaceholder({status, onRetry}: Props) {
       message="Try again, or go back and import from Files."
     >
       <Button label="Retry" variant="secondary" onPress={onRetry} />
-      <LibraryAccessNote />
+      <LimitedAccessNote />
     </EmptyState>
   );
 }

@@ -14,6 +14,8 @@ const NAMES_PER_PAGE = 50;
 const STATUS_ICONS: Record<OutcomeGroup['status'], IconName> = {
   added: 'checkmark-circle-outline',
   restored: 'arrow-undo-circle-outline',
+  updated: 'refresh-circle-outline',
+  repaired: 'build-outline',
   skipped: 'remove-circle-outline',
   failed: 'alert-circle-outline',
 };

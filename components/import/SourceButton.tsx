@@ -26,7 +26,7 @@ export default function SourceButton({
       accessibilityHint={description}
       disabled={disabled}
       onPress={onPress}
-      className={`min-h-[72px] flex-row items-center gap-4 rounded-card bg-stone px-4 py-3 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
+      className={`min-h-[62px] flex-row items-center gap-4 rounded-card bg-stone px-4 py-2.5 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
       <Icon name={icon} size={26} />
       <View className="flex-1">

@@ -5,6 +5,8 @@ import type {ShareOptions} from '@/services/export/shareTemporaryFile';
 import type {ExportSummary} from '@/services/export/writeItems';
 import {CancelledError} from '@/utils/cancellation';
 
+import {useOpenSettings} from '../capture/useOpenSettings';
+import {showToast} from '../feedback';
 import {useJob} from '../useJob';
 import {useServices} from '../useServices';
 import {useAddressQuestion} from './useAddressQuestion';
@@ -25,6 +27,7 @@ export function useExportJob(onDone?: () => void) {
   // A share sheet must not open over a screen that the user has moved on to.
   const {progress, startJob, cancelJob} = useJob({cancelsOnUnmount: true});
   const {question, askAboutAddresses} = useAddressQuestion();
+  const openSettings = useOpenSettings();
   const [isSharing, setIsSharing] = useState(false);
   const [result, setResult] = useState<ExportResult | null>(null);
 
@@ -52,6 +55,16 @@ export function useExportJob(onDone?: () => void) {
     return directory;
   }
 
+  async function requireLibraryAccess() {
+    const status = await device.permissions.request('libraryWrite');
+    if (status === 'granted') return;
+    showToast('Not saved. Allow Spolia to add photos.', {
+      label: 'Open Settings',
+      onPress: openSettings,
+    });
+    throw new CancelledError();
+  }
+
   function closeResult() {
     setResult(null);
     if (result?.exportedCount && !result.interruption) onDone?.();
@@ -65,6 +78,7 @@ export function useExportJob(onDone?: () => void) {
     askAboutAddresses,
     startExport,
     pickDirectory,
+    requireLibraryAccess,
     cancelJob,
     closeResult,
   };

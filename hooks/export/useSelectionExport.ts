@@ -4,9 +4,7 @@ import {
   shareItem,
   shareSelectionAsZip,
 } from '@/services/export/exportSelection';
-import {CancelledError} from '@/utils/cancellation';
 
-import {useOpenSettings} from '../capture/useOpenSettings';
 import {showToast} from '../feedback';
 import {useServices} from '../useServices';
 import {useExportJob, type RunExport} from './useExportJob';
@@ -15,7 +13,6 @@ import {useSharingOptions} from './useSharingOptions';
 export function useSelectionExport(itemIds: string[], onDone?: () => void) {
   const services = useServices();
   const {shareLocation} = useSharingOptions();
-  const openSettings = useOpenSettings();
   const job = useExportJob(onDone);
   const selection = {itemIds, shareLocation};
 
@@ -24,16 +21,6 @@ export function useSelectionExport(itemIds: string[], onDone?: () => void) {
       await job.askAboutAddresses(selection, [], options.signal);
       return runExport(options);
     });
-  }
-
-  async function requireLibraryAccess() {
-    const status = await services.device.permissions.request('libraryWrite');
-    if (status === 'granted') return;
-    showToast('Not saved. Allow Spolia to add photos.', {
-      label: 'Open Settings',
-      onPress: openSettings,
-    });
-    throw new CancelledError();
   }
 
   return {
@@ -55,7 +42,7 @@ export function useSelectionExport(itemIds: string[], onDone?: () => void) {
       }),
     saveToLibrary: () =>
       startExport(async options => {
-        await requireLibraryAccess();
+        await job.requireLibraryAccess();
         const summary = await saveSelectionToLibrary(
           services,
           selection,

@@ -30,6 +30,7 @@ export function useAssetSelection() {
     startImport(
       services,
       assets.filter(asset => ids.size === 0 || ids.has(asset.assetId)),
+      {albumTitle: albumId && title},
     );
     router.dismissTo('/');
   }

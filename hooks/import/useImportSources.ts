@@ -3,22 +3,24 @@ import {useState} from 'react';
 
 import {useJob} from '@/hooks/useJob';
 import {useServices} from '@/hooks/useServices';
-import type {IncomingFile} from '@/services/capabilities/imports';
+import type {ImportInput} from '@/services/intake/import/sources/expandInputs';
 import {useImportStore} from '@/store/importStore';
 
 import {startImport} from './importJob';
+import {receiveShare} from './receiveShare';
 
-/** The three ways in. The sheet stays open until something has been chosen. */
+/** The ways in. The sheet stays open until something has been chosen. */
 export function useImportSources() {
   const services = useServices();
-  const {pickers, permissions} = services.device;
+  const {pickers, permissions, externalFiles, pasteImage} = services.device;
   const closeSheet = useImportStore(state => state.closeSourceSheet);
-  const [isLibraryDenied, setIsLibraryDenied] = useState(false);
+  const [problem, setProblem] = useState<'libraryDenied' | 'nothingCopied'>();
   const {progress, startJob} = useJob();
 
-  function importPickedFiles(files: IncomingFile[]) {
-    if (files.length > 0) closeSheet();
-    startImport(services, files);
+  function importInputs(inputs: ImportInput[], hasLostLocations = false) {
+    setProblem(undefined);
+    if (inputs.length > 0) closeSheet();
+    startImport(services, inputs, {hasLostLocations});
   }
 
   /** False when the permission is refused. */
@@ -30,24 +32,35 @@ export function useImportSources() {
   }
 
   return {
-    isLibraryDenied,
+    problem,
     /** A picker copies, and may download, its files before it returns them. */
     isWaiting: progress !== null,
     closeSheet,
     choosePhotos: () =>
       startJob('Photos did not open', async () => {
-        const usesLibrary =
-          !pickers.photoPickerKeepsLocation &&
-          (await openLibrary('/import/photos'));
-        if (!usesLibrary) importPickedFiles(await pickers.pickPhotos());
+        const losesLocations = !pickers.photoPickerKeepsLocation;
+        if (losesLocations && (await openLibrary('/import/photos'))) return;
+        importInputs(await pickers.pickPhotos(), losesLocations);
       }),
     chooseAlbum: () =>
-      startJob('Your albums did not open', async () =>
-        setIsLibraryDenied(!(await openLibrary('/import/albums'))),
-      ),
+      startJob('Your albums did not open', async () => {
+        if (!(await openLibrary('/import/albums'))) setProblem('libraryDenied');
+      }),
     chooseFiles: () =>
       startJob('Files did not open', async () =>
-        importPickedFiles(await pickers.pickFiles()),
+        importInputs(await pickers.pickFiles()),
       ),
+    chooseDirectory: () =>
+      startJob('That folder did not open', async () => {
+        const directory = await externalFiles.pickDirectory('read');
+        importInputs(directory ? [{directory}] : []);
+      }),
+    pastePicture: () =>
+      startJob('That picture was not saved', async () => {
+        const file = await pasteImage();
+        if (!file) return setProblem('nothingCopied');
+        closeSheet();
+        await receiveShare(services, [file]);
+      }),
   };
 }

@@ -22,3 +22,13 @@ export function useLibraryAssets(albumId?: string, limit?: number) {
     queryFn: () => photoLibrary.listAssets({albumId, limit}),
   });
 }
+
+export function useIsLibraryLimited(): boolean {
+  const {photoLibrary} = useServices().device;
+  const {data: isLimited = false} = useQuery({
+    ...NO_CACHE,
+    queryKey: ['isLibraryLimited'],
+    queryFn: () => photoLibrary.isAccessLimited(),
+  });
+  return isLimited;
+}

@@ -3,39 +3,39 @@ import {runAction, showToast} from '@/hooks/feedback';
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import {useServices} from '@/hooks/useServices';
 import {getItems, updateItems} from '@/services/archive/items';
-import {
-  useIncomingShareStore,
-  type IncomingShare,
-} from '@/store/incomingShareStore';
+import {fileByKeywords} from '@/services/intake/import/classifyKeywords';
+import {useIncomingShareStore} from '@/store/incomingShareStore';
 
 export const MAX_PREVIEW_COUNT = 3;
 
-export function useShareFiling(share: IncomingShare) {
+export function useShareFiling() {
   const {archive} = useServices();
-  const closeShare = useIncomingShareStore(state => state.closeShare);
-  const itemIds = share.status === 'saved' ? share.itemIds : [];
+  const {itemIds, pendingCount, removeItems, closeSheet} =
+    useIncomingShareStore();
   const previewIds = itemIds.slice(0, MAX_PREVIEW_COUNT);
   const {data: previewItems = []} = useArchiveQuery(
     ['sharedItems', previewIds],
     () => getItems(archive, previewIds),
+    {keepPrevious: true},
   );
-
-  function finishShare() {
-    closeShare();
-    if (share.status === 'saved') showToast('Saved');
-  }
+  const isSaving = pendingCount > 0;
 
   return {
-    itemCount: share.status === 'saved' ? itemIds.length : share.progress.total,
+    itemCount: itemIds.length + pendingCount,
+    isSaving,
     previewItems,
-    finishShare,
+    postponeFiling: () => {
+      closeSheet();
+      if (!isSaving) showToast('Saved');
+    },
     fileShare: (type: ItemType) =>
       runAction('It is saved, but was not filed', async () => {
         // An item restored from the trash keeps the filing that it had.
-        await updateItems(archive, itemIds, item => ({
-          type: item.type ?? type,
-        }));
-        finishShare();
+        await updateItems(archive, itemIds, item =>
+          item.type ? {} : fileByKeywords(item, type),
+        );
+        removeItems(itemIds);
+        showToast('Saved');
       }),
   };
 }

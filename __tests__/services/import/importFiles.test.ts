@@ -109,7 +109,9 @@ test('a file with no capture date takes its modification time', async () => {
 
 test('a library asset with no capture date takes the library’s', async () => {
   const [filePath] = await writePhoto();
-  services.device.photoLibrary = {getFileUri: async () => toUri(filePath)};
+  services.device.photoLibrary = {
+    getFile: async () => toIncomingFile(filePath),
+  };
   const asset = {assetId: '1', name: 'a.jpg', createdAtMs: DATE.getTime()};
   expect(new Date((await importSource(asset)).capturedAt)).toEqual(DATE);
 });

@@ -40,12 +40,26 @@ test('a sidecar saved on Windows reads like a clean one', async () => {
   expect(item.title).toBe('Säynätsalo');
 });
 
+test('a sidecar in UTF-16 reads like a clean one', async () => {
+  const item = await importPair(Buffer.from(`\ufeff${SIDECAR}`, 'utf16le'));
+  expect(item.title).toBe('Säynätsalo');
+});
+
+test('a sidecar of 2.7 MB is read', async () => {
+  expect((await importPair(SIDECAR.padEnd(2.7e6))).title).toBe('Säynätsalo');
+});
+
+test('a sidecar over 8 MB is refused for its size', async () => {
+  const paths = await writePair(SIDECAR.padEnd(9e6));
+  const {outcomes} = await runTestImport(await openTestServices(), paths);
+  expect(outcomes[0].reason).toBe(REASONS.sidecarTooLarge);
+});
+
 test.each([
   ['empty', ''],
   ['truncated', SIDECAR.slice(0, -40)],
   ['not XMP', '<html></html>'],
   ['Latin-1', Buffer.from(SIDECAR, 'latin1')],
-  ['UTF-16', Buffer.from(`\ufeff${SIDECAR}`, 'utf16le')],
 ])('a sidecar that is %s fails its photo by name', async (_name, sidecar) => {
   const paths = await writePair(sidecar);
   const {outcomes} = await runTestImport(await openTestServices(), paths);

@@ -1,7 +1,7 @@
 /** Lists a ZIP file from its central directory, without reading its entries. */
 
 import type {ByteRange, FileStore} from '@/services/capabilities/storage';
-import {decodeUtf8, toDataView} from '@/services/metadata/containers/bytes';
+import {toDataView} from '@/services/metadata/containers/bytes';
 
 import {
   CENTRAL_HEADER,
@@ -10,6 +10,7 @@ import {
   ZIP64_END_RECORD,
   ZIP64_LOCATOR,
 } from './zipFormat';
+import {decodeDosTime, decodeEntryName} from './zipText';
 
 const MAX_COMMENT_LENGTH = 0xffff;
 const MAX_DIRECTORY_BYTES = 128 * 1024 * 1024;
@@ -24,6 +25,8 @@ export type ZipEntry = {
   size: number;
   compressedSize: number;
   headerOffset: number;
+  /** Undefined where the writer had no date. */
+  modifiedAtMs?: number;
 };
 
 export class ZipFormatError extends Error {}
@@ -90,10 +93,10 @@ function* readZip64Values(view: DataView, start: number, end: number) {
   throw new ZipFormatError(`The extra field at ${start} lacks a ZIP64 value`);
 }
 
-function parseDirectory(view: DataView): ZipEntry[] {
+function parseDirectory(view: DataView, maxCount: number): ZipEntry[] {
   const bytes = new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
   const entries: ZipEntry[] = [];
-  for (let start = 0; start < bytes.length;) {
+  for (let start = 0; start < bytes.length && entries.length < maxCount;) {
     if (view.getUint32(start, true) !== CENTRAL_HEADER.signature) {
       throw new ZipFormatError(`No central header at offset ${start}`);
     }
@@ -106,7 +109,8 @@ function parseDirectory(view: DataView): ZipEntry[] {
       return value === ZIP64_MARKER ? Number(zip64Values.next().value) : value;
     };
     entries.push({
-      path: decodeUtf8(bytes.subarray(nameStart, nameEnd)),
+      path: decodeEntryName(bytes.subarray(nameStart, nameEnd)),
+      modifiedAtMs: decodeDosTime(view.getUint32(start + 12, true)),
       isEncrypted: (view.getUint16(start + 8, true) & FLAG_ENCRYPTED) !== 0,
       method: view.getUint16(start + 10, true),
       crc32: view.getUint32(start + 16, true),
@@ -120,9 +124,11 @@ function parseDirectory(view: DataView): ZipEntry[] {
   return entries;
 }
 
+/** At most the first `maxCount` entries. */
 export async function listZipEntries(
   files: FileStore,
   uri: string,
+  maxCount = Infinity,
 ): Promise<ZipEntry[]> {
   const range = await locateDirectory(files, uri);
   if (range.length > MAX_DIRECTORY_BYTES) {
@@ -130,7 +136,7 @@ export async function listZipEntries(
   }
   const view = await readZipRange(files, uri, range);
   try {
-    return parseDirectory(view);
+    return parseDirectory(view, maxCount);
   } catch (cause) {
     throw new ZipFormatError('The central directory is malformed', {cause});
   }

@@ -10,5 +10,6 @@ export const METHOD_STORED = 0;
 export const METHOD_DEFLATED = 8;
 export const FLAG_ENCRYPTED = 0x0001;
 export const FLAG_UTF8_NAME = 0x0800;
+export const DOS_EPOCH_YEAR = 1980;
 
 export const ZIP_MIME_TYPE = 'application/zip';

@@ -15,6 +15,7 @@ import {UserFacingError} from '@/utils/errors';
 import {planBytes, writePlan} from '../writePlan';
 import {
   CENTRAL_HEADER,
+  DOS_EPOCH_YEAR,
   END_RECORD,
   FLAG_UTF8_NAME,
   LOCAL_HEADER,
@@ -27,7 +28,6 @@ const VERSION = 20;
 // Info-ZIP converts the names of an archive made on DOS, even UTF-8 ones.
 const MADE_ON_UNIX = 0x0300;
 const REGULAR_FILE_MODE = 0o100644;
-const DOS_EPOCH_YEAR = 1980;
 
 export function assertFitsInZip(byteCount: number, entryCount: number): void {
   if (byteCount > MAX_ZIP_BYTES || entryCount > MAX_ENTRY_COUNT) {

@@ -1,9 +1,10 @@
 /** Turns a file's keywords into filing and tags. */
 
+import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
-import type {Term} from '@/constants/vocabulary';
+import {getTermLabel, type ItemType, type Term} from '@/constants/vocabulary';
 import {
   CREATOR_TOOL,
   GROUP_ROOTS,
@@ -15,7 +16,7 @@ import {
 } from '@/services/metadata/keywordPaths';
 import type {MetadataFields} from '@/services/metadata/read/fields';
 import {listFilingLabels, type Filing} from '@/services/records/filing';
-import type {Tag} from '@/services/records/records';
+import type {Item, Tag} from '@/services/records/records';
 import {foldText} from '@/utils/foldText';
 
 import {getTypeId, matchPathTerms} from './termMatching';
@@ -44,7 +45,7 @@ function resolveFiling(terms: Term[]): Filing {
     type,
     category,
     value: category && getUniqueValue(values.map(term => term.id)),
-    room: type === 'building' ? getUniqueValue(rooms.map(({id}) => id)) : null,
+    room: type && getUniqueValue(rooms.map(({id}) => id)),
   };
 }
 
@@ -65,7 +66,19 @@ function addKeywords(
   return {...classification, tags: [...classification.tags, ...keywordTags]};
 }
 
-export function classifyKeywords(metadata: MetadataFields): Classification {
+/** "stair, handrail" is a list, and "Aalto, Alvar" is one name. */
+function splitCommaList(keyword: string): string[] {
+  const parts = keyword.split(',').map(part => part.trim());
+  return parts.length > 1 && matchPathTerms(parts).length > 0
+    ? parts
+    : [keyword];
+}
+
+/** `usedLabels` went into other fields, and do not become keywords. */
+export function classifyKeywords(
+  metadata: MetadataFields,
+  usedLabels: string[] = [],
+): Classification {
   const {keywords = [], keywordPaths = []} = metadata;
   if (metadata.creatorTool === CREATOR_TOOL) {
     // A flat keyword that is in no path was added later by another tool.
@@ -73,9 +86,9 @@ export function classifyKeywords(metadata: MetadataFields): Classification {
   }
 
   const paths = [
-    ...keywords.map(keyword => [keyword]),
+    ...keywords.flatMap(splitCommaList).map(keyword => [keyword]),
     ...keywordPaths.map(splitKeywordPath),
-  ];
+  ].map(path => path.filter(label => !usedLabels.includes(label)));
   const terms = uniq(paths.flatMap(matchPathTerms));
   const tags = terms.flatMap(({facet, id}) =>
     facet === 'material' || facet === 'concept' ? [{facet, value: id}] : [],
@@ -93,7 +106,20 @@ export function classifyKeywords(metadata: MetadataFields): Classification {
 /** Leaves the item untagged, and keeps the filing searchable as keywords. */
 export function removeFiling(classification: Classification): Classification {
   return addKeywords(
-    {...classification, ...UNFILED},
+    {...classification, type: null, category: null, value: null},
     listFilingLabels(classification),
   );
+}
+
+/** Files an untagged item as `type`, as deep as its keywords agree. */
+export function fileByKeywords(item: Item, type: ItemType): Partial<Item> {
+  const [keywordTags, tags] = partition(item.tags, {facet: 'keyword'});
+  const keywords = keywordTags.map(tag => tag.value);
+  // Beside its type's own name, a word such as "Public" is not ambiguous.
+  const parents = keywords.filter(keyword => keyword === getTermLabel(type));
+  const terms = keywords
+    .flatMap(keyword => matchPathTerms([...parents, keyword]))
+    .filter(term => getTypeId(term) === type);
+  const {category, value} = resolveFiling(terms);
+  return addKeywords({...item, type, category, value, tags}, keywords);
 }

@@ -1,73 +1,72 @@
-import {sql} from 'drizzle-orm';
-import isEqual from 'lodash/isEqual';
-import pick from 'lodash/pick';
+/** A file that the archive has already can still restore, repair or complete its item. */
+
+import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
 
 import type {Archive} from '@/services/archive/archive';
-import {getItems, updateItems} from '@/services/archive/items';
-import {items} from '@/services/database/schema/records';
-import {
-  isActiveRecord,
-  createBlankRecord,
-  type Item,
-} from '@/services/records/records';
+import {updateItems} from '@/services/archive/items';
+import type {Item, RecordChange} from '@/services/records/records';
+import {diffRegisters} from '@/services/records/registers';
 
+import type {ImportedDate} from './inspectFile';
+import {fillMissingFields} from './missingFields';
 import {REASONS, type ImportOutcome} from './outcomes';
 
-const IMPORTED_ID_LENGTH = 32;
-
-const DESCRIPTIVE_FIELDS: (keyof Item)[] = [
+/** A change to these alone is not worth reporting. */
+const BOOKKEEPING_KEYS = [
   'importedName',
+  'importedFolder',
   'importedPlaces',
-  'type',
-  'category',
-  'value',
-  'room',
-  'tags',
-  'title',
-  'note',
-  'author',
-  'year',
-  'rating',
+  'originId',
 ];
 
-function hasNoMetadata(item: Item): boolean {
-  return isEqual(
-    pick(item, DESCRIPTIVE_FIELDS),
-    pick(createBlankRecord('item', item.id), DESCRIPTIVE_FIELDS),
+export type Duplicate = {
+  itemId: string;
+  fields: Partial<Item>;
+  date: ImportedDate;
+  isRepaired?: boolean;
+};
+
+type DuplicateOutcome = Omit<ImportOutcome, 'name'>;
+
+function describeChange({
+  previous,
+  next,
+}: RecordChange<Item>): DuplicateOutcome | undefined {
+  if (!previous) return undefined;
+  if (previous.deletedAt) return {status: 'restored', reason: REASONS.restored};
+  const isVisible = diffRegisters(previous, next).some(
+    ({key}) => !BOOKKEEPING_KEYS.includes(key),
   );
+  return isVisible ? {status: 'updated', reason: REASONS.updated} : undefined;
 }
 
-/** One file has one id, so importing it on two devices makes one record. */
-export function toImportedId(contentHash: string): string {
-  return contentHash.slice(0, IMPORTED_ID_LENGTH);
-}
-
-/** Selects ids first, because most files match nothing. */
-async function findItemsByHash(archive: Archive, contentHash: string) {
-  const rows = await archive.db.values<[string]>(
-    sql`SELECT id FROM ${items}
-      WHERE contentHash = ${contentHash} OR id = ${toImportedId(contentHash)}`,
-  );
-  const ids = rows.flat();
-  return ids.length > 0 ? getItems(archive, ids) : [];
-}
-
-/** Skips or restores the item that has `contentHash`. Null if there is none. */
-export async function resolveDuplicate(
+/** Applies `duplicates` in one transaction, and returns the outcome of each. */
+export async function applyDuplicates(
   archive: Archive,
-  contentHash: string,
-  fields: Partial<Item>,
-): Promise<Omit<ImportOutcome, 'name'> | null> {
-  const matches = await findItemsByHash(archive, contentHash);
-  const item = matches.find(isActiveRecord) ?? matches[0];
-  if (!item) return null;
+  duplicates: Duplicate[],
+): Promise<DuplicateOutcome[]> {
+  if (duplicates.length === 0) return [];
+  const groups = groupBy(duplicates, 'itemId');
+  const changes = await updateItems(archive, Object.keys(groups), stored =>
+    (groups[stored.id] ?? []).reduce<Item>(
+      (item, {fields, date}) => ({
+        ...item,
+        ...fillMissingFields(item, fields, date),
+      }),
+      {...stored, deletedAt: null},
+    ),
+  );
+  const changesById = keyBy(changes, change => change.next.id);
 
-  // A crash inside `addItem` leaves an original that is recovered with no metadata.
-  if (hasNoMetadata(item)) {
-    await updateItems(archive, [item.id], pick(fields, DESCRIPTIVE_FIELDS));
-  }
-  if (isActiveRecord(item))
-    return {status: 'skipped', reason: REASONS.duplicate};
-  await updateItems(archive, [item.id], {deletedAt: null});
-  return {status: 'restored', reason: REASONS.restored, itemId: item.id};
+  return duplicates.map(duplicate => {
+    const {itemId, isRepaired} = duplicate;
+    const change =
+      groups[itemId]?.[0] === duplicate ? changesById[itemId] : undefined;
+    const outcome = change && describeChange(change);
+    if (isRepaired && outcome?.status !== 'restored') {
+      return {status: 'repaired', reason: REASONS.repaired};
+    }
+    return outcome ?? {status: 'skipped', reason: REASONS.duplicate};
+  });
 }

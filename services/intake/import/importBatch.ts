@@ -1,51 +1,61 @@
 /** Files are prepared one at a time, and a batch of them shares one commit. */
 
 import type {Archive} from '@/services/archive/archive';
+import {findItemByHash} from '@/services/archive/importedItems';
+import {repairOriginal} from '@/services/media/repairOriginal';
 import type {Services} from '@/services/services';
 
-import {resolveDuplicate} from './duplicates';
+import type {ImportEntry} from './companions';
+import {applyDuplicates, type Duplicate} from './duplicates';
 import {inspectFile} from './inspectFile';
 import {toItemFields} from './itemFields';
 import {describeFailure, REASONS, type ImportOutcome} from './outcomes';
 import {prepareItem, type PreparedItem} from './prepareItem';
 import {saveItems} from './saveItems';
-import {isSidecar, type ImportEntry} from './sidecars';
 import type {StagingArea} from './stagingArea';
 
-export type ImportServices = Services<'images' | 'videos' | 'photoLibrary'>;
 export type ImportOrigin = 'import' | 'share';
 
-/** A file whose outcome is known, or one that waits for the commit. */
-export type BatchEntry = ImportOutcome | (PreparedItem & {name: string});
+/** A file that waits for the commit. Without `prepared`, its item exists. */
+type PendingEntry = Duplicate &
+  Pick<ImportOutcome, 'name' | 'directoryPath'> & {prepared?: PreparedItem};
 
-/** Never rejects, so one bad file does not stop the rest. */
+export type BatchEntry = ImportOutcome | PendingEntry;
+
 export async function prepareEntry(
-  services: ImportServices,
+  services: Services<'images' | 'videos'>,
   entry: ImportEntry,
   origin: ImportOrigin,
   staging: StagingArea,
 ): Promise<BatchEntry> {
-  const {name} = entry.source;
-  if (isSidecar(entry.source)) {
-    return {name, status: 'skipped', reason: REASONS.unpairedSidecar};
-  }
-  if (entry.isAmbiguous) {
+  const {archive} = services;
+  const {name, directoryPath, existingId} = entry.source;
+  if (entry.isAmbiguous)
     return {name, status: 'failed', reason: REASONS.ambiguousSidecar};
+  const file = await inspectFile(archive, entry, staging);
+  if (entry.hasStill && (file.metadata.livePhotoId || /\.mp$/i.test(name))) {
+    return {name, status: 'skipped', reason: REASONS.motionPart};
   }
-  try {
-    const file = await inspectFile(services, entry, staging);
-    const fields = {
-      ...toItemFields(file.metadata, origin),
-      importedName: name,
-      source: origin,
+
+  const fields = {
+    ...toItemFields(file.metadata, origin),
+    importedName: name,
+    importedFolder: directoryPath ?? null,
+    ...entry.source.fields,
+    source: origin,
+  };
+  const pending = {name, directoryPath, fields, date: file.date};
+  if (existingId) return {...pending, itemId: existingId};
+  const item = await findItemByHash(archive, file.contentHash);
+  if (item) {
+    return {
+      ...pending,
+      itemId: item.id,
+      isRepaired: await repairOriginal(archive, item, file.uri),
     };
-    const result =
-      (await resolveDuplicate(services.archive, file.contentHash, fields)) ??
-      (await prepareItem(services, file, fields, staging));
-    return {...result, name};
-  } catch (error) {
-    return {name, status: 'failed', reason: describeFailure(error)};
   }
+  const prepared = await prepareItem(services, file, fields, staging);
+  return {...pending, itemId: prepared.item.id, prepared};
 }
 
 /** Never rejects: a failed commit fails the entries that were waiting for it. */
@@ -54,24 +64,37 @@ export async function commitBatch(
   batch: BatchEntry[],
   staging: StagingArea,
 ): Promise<ImportOutcome[]> {
-  const preparedItems = batch.filter(entry => 'item' in entry);
-  let savedItems: PreparedItem[] = [];
-  let unsavedOutcome: Omit<ImportOutcome, 'name'>;
+  const pendingEntries = batch.filter(entry => 'fields' in entry);
+  const results = new Map<
+    BatchEntry,
+    Omit<ImportOutcome, 'name'> | undefined
+  >();
+  let failureReason: string | undefined;
   try {
-    savedItems = await saveItems(archive, preparedItems);
-    unsavedOutcome = {status: 'skipped', reason: REASONS.duplicate};
+    const savedItems = await saveItems(
+      archive,
+      pendingEntries.flatMap(entry => entry.prepared ?? []),
+    );
+    for (const entry of pendingEntries) {
+      if (!entry.prepared || !savedItems.includes(entry.prepared)) continue;
+      results.set(entry, {status: 'added'});
+      staging.temporaryUris.delete(entry.prepared.stagedUri);
+      staging.temporaryUris.delete(entry.prepared.thumbnailUri);
+    }
+    // These include new files whose content was stored since they were prepared.
+    const duplicates = pendingEntries.filter(entry => !results.has(entry));
+    const outcomes = await applyDuplicates(archive, duplicates);
+    duplicates.forEach((entry, index) => results.set(entry, outcomes[index]));
   } catch (error) {
-    unsavedOutcome = {status: 'failed', reason: describeFailure(error)};
-  }
-  for (const {stagedUri, thumbnailUri} of savedItems) {
-    staging.temporaryUris.delete(stagedUri);
-    staging.temporaryUris.delete(thumbnailUri);
+    failureReason = describeFailure(error);
   }
 
   return batch.map(entry => {
-    if (!('item' in entry)) return entry;
-    return savedItems.includes(entry)
-      ? {name: entry.name, status: 'added', itemId: entry.item.id}
-      : {name: entry.name, ...unsavedOutcome};
+    if (!('fields' in entry)) return entry;
+    const {name, directoryPath, itemId} = entry;
+    const result = results.get(entry);
+    return result
+      ? {...result, name, directoryPath, itemId}
+      : {name, status: 'failed', reason: failureReason};
   });
 }

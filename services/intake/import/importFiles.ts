@@ -1,90 +1,74 @@
-/** Imports any number of files in level memory. */
+/** The one way in for everything but the camera. */
 
-import type {ImportSource} from '@/services/capabilities/imports';
-import type {JobOptions} from '@/utils/cancellation';
+import type {Services} from '@/services/services';
 
-import {
-  commitBatch,
-  prepareEntry,
-  type BatchEntry,
-  type ImportOrigin,
-  type ImportServices,
-} from './importBatch';
-import {hasSpaceForImport} from './importSpace';
+import {pairCompanions} from './companions';
+import {importEntries, type EntryOptions} from './importEntries';
 import {REASONS, type ImportOutcome, type ImportSummary} from './outcomes';
-import {pairSidecars} from './sidecars';
-import {createStagingArea} from './stagingArea';
+import {readSentProjects} from './sentProjects/readSentProjects';
+import {saveSentProject} from './sentProjects/saveSentProject';
+import {
+  expandInputs,
+  type ImportInput,
+  type InputOptions,
+} from './sources/expandInputs';
+import {createStagingArea, type StagingArea} from './stagingArea';
 import {runWithTemporaryFiles} from './temporaryFiles';
 
-type ImportOptions = JobOptions & {origin: ImportOrigin};
+type ImportServices = Services<
+  'images' | 'videos' | 'photoLibrary' | 'externalFiles' | 'streams' | 'pdfs'
+>;
 
-// A commit costs more than reading a photo. These limits keep the grid live.
-const MAX_BATCH_SIZE = 50;
-const MAX_BATCH_DURATION_MS = 1000;
+export type ImportOptions = EntryOptions & InputOptions;
 
-/** One large video may not fit. This many in a row mean that the disk is full. */
-const MAX_CONSECUTIVE_SPACE_FAILURES = 3;
-
-function isSpaceFailure(entry: BatchEntry): boolean {
-  return 'reason' in entry && entry.reason === REASONS.noSpace;
-}
-
-function isDiskFull(outcomes: ImportOutcome[]): boolean {
-  const latestOutcomes = outcomes.slice(-MAX_CONSECUTIVE_SPACE_FAILURES);
-  const failureCount = latestOutcomes.filter(isSpaceFailure).length;
-  return failureCount === MAX_CONSECUTIVE_SPACE_FAILURES;
-}
-
-async function importSources(
+async function importInputs(
   services: ImportServices,
-  sources: ImportSource[],
-  {origin, signal, onProgress}: ImportOptions,
-): Promise<ImportSummary> {
-  const {archive} = services;
-  const entries = pairSidecars(sources);
-  const total = entries.length;
-  const outcomes: ImportOutcome[] = [];
-  const createSummary = (stopReason: ImportSummary['stopReason']) => ({
-    outcomes,
-    stopReason,
-    remainingCount: total - outcomes.length,
-  });
-
-  async function importNextBatch(temporaryUris: Set<string>) {
-    const staging = createStagingArea(archive, temporaryUris);
-    const start = outcomes.length;
-    const deadlineMs = archive.getTime() + MAX_BATCH_DURATION_MS;
-    const batch: BatchEntry[] = [];
-    for (const entry of entries.slice(start, start + MAX_BATCH_SIZE)) {
-      const result = await prepareEntry(services, entry, origin, staging);
-      batch.push(result);
-      onProgress?.({completed: start + batch.length, total});
-      const isPastDeadline = archive.getTime() >= deadlineMs;
-      if (isPastDeadline || signal?.aborted || isSpaceFailure(result)) break;
-    }
-    outcomes.push(...(await commitBatch(archive, batch, staging)));
-  }
-
-  onProgress?.({completed: 0, total});
-  const hasSpace = await hasSpaceForImport(archive, sources);
-  while (outcomes.length < total) {
-    if (signal?.aborted) return createSummary('cancelled');
-    if (!hasSpace || isDiskFull(outcomes)) return createSummary('noSpace');
-    await runWithTemporaryFiles(archive.files, importNextBatch);
-  }
-  return createSummary(null);
-}
-
-/** Removes every temporary source, whether or not it was imported. */
-export function importFiles(
-  services: ImportServices,
-  sources: ImportSource[],
+  inputs: ImportInput[],
+  staging: StagingArea,
   options: ImportOptions,
 ): Promise<ImportSummary> {
-  return runWithTemporaryFiles(services.archive.files, temporaryUris => {
-    for (const source of sources) {
-      if ('uri' in source && source.isTemporary) temporaryUris.add(source.uri);
+  const {archive} = services;
+  const listing = await expandInputs(services, inputs, staging, options);
+  const {files, refusals, manifests} = await readSentProjects(
+    archive,
+    listing,
+    staging,
+  );
+  const {entries, unpairedSidecars} = pairCompanions(files);
+  const summary = await importEntries(services, entries, options);
+
+  const projects: ImportSummary['projects'] = [];
+  for (const manifest of summary.stopReason ? [] : manifests) {
+    projects.push(await saveSentProject(archive, manifest));
+  }
+  const sidecarOutcomes = unpairedSidecars.map(({name}): ImportOutcome => ({
+    name,
+    status: 'skipped',
+    reason: REASONS.unpairedSidecar,
+  }));
+  return {
+    ...summary,
+    outcomes: summary.outcomes.concat(refusals, sidecarOutcomes),
+    projects,
+  };
+}
+
+/** Removes every temporary input, whether or not it was imported. */
+export function importFiles(
+  services: ImportServices,
+  inputs: ImportInput[],
+  options: ImportOptions,
+): Promise<ImportSummary> {
+  const {archive} = services;
+  return runWithTemporaryFiles(archive.files, temporaryUris => {
+    for (const input of inputs) {
+      if ('uri' in input && input.isTemporary) temporaryUris.add(input.uri);
     }
-    return importSources(services, sources, options);
+    return importInputs(
+      services,
+      inputs,
+      createStagingArea(archive, temporaryUris),
+      options,
+    );
   });
 }

@@ -1,78 +1,75 @@
-/** Everything that is known about a file before it is copied or decoded. */
+/** Everything that is known about a file before it is stored or decoded. */
 
 import type {Archive} from '@/services/archive/archive';
-import type {
-  ImportSource,
-  IncomingFile,
-  PhotoLibrary,
-} from '@/services/capabilities/imports';
+import type {IncomingFile} from '@/services/capabilities/imports';
 import {openByteReader} from '@/services/metadata/containers/byteReader';
+import type {DateSource} from '@/services/metadata/read/captureDate';
 import {readMetadata, type Metadata} from '@/services/metadata/readMetadata';
-import type {Services} from '@/services/services';
+import type {Item} from '@/services/records/records';
 import {toLocalTimestamp} from '@/utils/dates';
 import {UserFacingError} from '@/utils/errors';
 
+import type {ImportEntry} from './companions';
+import {parseFileNameDate} from './fileNameDate';
 import {REASONS} from './outcomes';
-import {readSidecar, type ImportEntry} from './sidecars';
+import {readSidecars} from './sidecars';
+import {assertSizeLimit} from './sources/sourceFile';
 import type {StagingArea} from './stagingArea';
 
-const MAX_FILE_BYTES = 4 * 1024 ** 3;
 const MAX_PIXEL_COUNT = 200_000_000;
+
+export type ImportedDate = Pick<Item, 'capturedAt' | 'isDateEstimated'> & {
+  dateSource: DateSource | 'name' | 'file';
+};
 
 export type InspectedFile = IncomingFile & {
   size: number;
   metadata: Metadata;
   contentHash: string;
-  capturedAt: string;
+  date: ImportedDate;
 };
 
-async function resolveSource(
-  photoLibrary: PhotoLibrary,
-  source: ImportSource,
-): Promise<IncomingFile> {
-  if ('uri' in source) return source;
-  const {assetId, name, createdAtMs} = source;
-  const uri = await photoLibrary.getFileUri(assetId).catch((cause: unknown) => {
-    throw new UserFacingError(REASONS.unavailable, {cause});
-  });
-  return {name, uri, modifiedAtMs: createdAtMs, isTemporary: false};
-}
-
-function assertSizeLimit(size = 0): void {
-  if (size > MAX_FILE_BYTES) throw new UserFacingError(REASONS.tooManyBytes);
-}
-
-/** Android's content providers may serve a pipe, so their files are copied. */
-async function ensureSeekable(
+async function findDate(
+  archive: Archive,
   file: IncomingFile,
-  staging: StagingArea,
-): Promise<IncomingFile> {
-  if (!file.uri.startsWith('content:')) return file;
-  assertSizeLimit(file.size);
-  return {...file, uri: await staging.stageFile(file), isTemporary: true};
-}
-
-async function getFileDate(archive: Archive, file: IncomingFile) {
+  {capturedAt, dateSource}: Metadata,
+): Promise<ImportedDate> {
+  if (capturedAt && dateSource)
+    return {capturedAt, dateSource, isDateEstimated: false};
+  const nameDate = parseFileNameDate(file.name, archive.getTime());
+  if (nameDate) {
+    return {
+      capturedAt: nameDate.capturedAt,
+      dateSource: 'name',
+      isDateEstimated: !nameDate.hasTime,
+    };
+  }
   // Providers report an unknown date as 0.
   const modifiedAtMs =
     file.modifiedAtMs || (await archive.files.getInfo(file.uri))?.modifiedAtMs;
-  return toLocalTimestamp(modifiedAtMs || archive.getTime());
+  return {
+    capturedAt: toLocalTimestamp(modifiedAtMs || archive.getTime()),
+    dateSource: 'file',
+    isDateEstimated: true,
+  };
 }
 
 export async function inspectFile(
-  {archive, device}: Services<'photoLibrary'>,
-  {source, sidecar}: ImportEntry,
+  archive: Archive,
+  {source, sidecars}: ImportEntry,
   staging: StagingArea,
 ): Promise<InspectedFile> {
   const {files} = archive;
-  const incomingFile = await resolveSource(device.photoLibrary, source);
-  const file = await ensureSeekable(incomingFile, staging);
+  assertSizeLimit(source.copySize);
+  const file = await source.open(staging);
   const reader = await openByteReader(files, file.uri);
   if (reader.size === 0) throw new UserFacingError(REASONS.empty);
   assertSizeLimit(reader.size);
 
-  const sidecarFields = sidecar && (await readSidecar(files, sidecar));
-  const metadata = await readMetadata(reader, sidecarFields);
+  const metadata = await readMetadata(
+    reader,
+    await readSidecars(files, sidecars, staging),
+  );
   if (metadata.width * metadata.height > MAX_PIXEL_COUNT) {
     throw new UserFacingError(REASONS.tooManyPixels);
   }
@@ -82,6 +79,6 @@ export async function inspectFile(
     size: reader.size,
     metadata,
     contentHash: await files.computeHash(file.uri),
-    capturedAt: metadata.capturedAt ?? (await getFileDate(archive, file)),
+    date: await findDate(archive, file, metadata),
   };
 }

@@ -2,8 +2,7 @@ import uniqBy from 'lodash/uniqBy';
 import pLimit from 'p-limit';
 
 import type {Archive} from '@/services/archive/archive';
-import {isOneOf} from '@/services/database/bulkSql';
-import {items} from '@/services/database/schema/records';
+import {filterStoredValues} from '@/services/archive/importedItems';
 import {
   removeScheduledMedia,
   removeUnreferencedMedia,
@@ -17,13 +16,12 @@ import type {PreparedItem} from './prepareItem';
 const enqueueSave = pLimit(1);
 
 /** Drops content that is stored already, or that comes earlier in the list. */
-async function filterNewContent({db}: Archive, preparedItems: PreparedItem[]) {
+async function filterNewContent(
+  archive: Archive,
+  preparedItems: PreparedItem[],
+) {
   const hashes = preparedItems.flatMap(({item}) => item.contentHash ?? []);
-  const rows = await db
-    .select({hash: items.contentHash})
-    .from(items)
-    .where(isOneOf(items.contentHash, hashes));
-  const storedHashes = new Set(rows.map(row => row.hash));
+  const storedHashes = await filterStoredValues(archive, 'contentHash', hashes);
   return uniqBy(preparedItems, ({item}) => item.contentHash).filter(
     ({item}) => !storedHashes.has(item.contentHash),
   );
@@ -43,7 +41,7 @@ async function addWithThumbnails(archive: Archive, newItems: PreparedItem[]) {
         uri,
       );
     }
-    await addItems(archive, newItems);
+    return await addItems(archive, newItems);
   } catch (error) {
     const mediaFiles = newItems.flatMap(({item}) => listMediaFiles(item));
     await removeUnreferencedMedia(archive, mediaFiles);
@@ -59,7 +57,9 @@ export async function saveItems(
   if (preparedItems.length === 0) return [];
   return enqueueSave(async () => {
     const newItems = await filterNewContent(archive, preparedItems);
-    await addWithThumbnails(archive, newItems);
-    return newItems;
+    const addedIds = (await addWithThumbnails(archive, newItems)).map(
+      ({id}) => id,
+    );
+    return newItems.filter(({item}) => addedIds.includes(item.id));
   });
 }

@@ -1,72 +1,67 @@
-import groupBy from 'lodash/groupBy';
-import partition from 'lodash/partition';
+import {textDecode} from '@borewit/text-codec';
 
-import type {ImportSource, IncomingFile} from '@/services/capabilities/imports';
 import type {FileStore} from '@/services/capabilities/storage';
+import {hasSignature} from '@/services/metadata/containers/bytes';
 import type {MetadataFields} from '@/services/metadata/read/fields';
-import {MAX_XMP_BYTES, parseXmp} from '@/services/metadata/read/xmp';
+import {coalesceFields} from '@/services/metadata/read/mergeFields';
+import {parseTakeoutSidecar} from '@/services/metadata/read/takeout';
+import {parseXmp} from '@/services/metadata/read/xmp';
 import {UserFacingError} from '@/utils/errors';
-import {removeExtension} from '@/utils/fileNames';
-import {getExtension} from '@/utils/uri';
 
 import {REASONS} from './outcomes';
+import {getFileKind} from './sources/fileKinds';
+import type {SourceFile} from './sources/sourceFile';
+import type {StagingArea} from './stagingArea';
 
-export type ImportEntry = {
-  source: ImportSource;
-  sidecar?: IncomingFile;
-  /** Files of one name came from several directories, so the pairing is unknown. */
-  isAmbiguous?: boolean;
+// Lightroom's masks and brush strokes make sidecars of several megabytes.
+const MAX_SIDECAR_BYTES = 8 * 1024 * 1024;
+
+const FORMATS = {
+  xmp: {parse: parseXmp, reason: REASONS.malformedSidecar},
+  json: {parse: parseTakeoutSidecar, reason: REASONS.malformedJsonSidecar},
 };
 
-export function isSidecar(source: ImportSource): source is IncomingFile {
-  return 'uri' in source && getExtension(source.name) === 'xmp';
+function assertSidecarSize(size = 0) {
+  if (size > MAX_SIDECAR_BYTES)
+    throw new UserFacingError(REASONS.sidecarTooLarge);
 }
 
-/** File systems differ in case and in Unicode normalisation. */
-function toNameKey(name: string): string {
-  return name.normalize().toLowerCase();
+/** UTF-8, unless a byte order mark declares the UTF-16 that Windows saves. */
+function decodeSidecar(bytes: Uint8Array): string {
+  return hasSignature(bytes, '\xff\xfe')
+    ? textDecode(bytes.subarray(2), 'utf-16le')
+    : new TextDecoder('utf-8', {fatal: true}).decode(bytes);
 }
 
-/**
- * Gives IMG_1.jpg its IMG_1.jpg.xmp (darktable, digiKam) or IMG_1.xmp
- * (Lightroom). A sidecar that no file takes stays an entry of its own.
- */
-export function pairSidecars(sources: ImportSource[]): ImportEntry[] {
-  const [sidecars, mediaSources] = partition(sources, isSidecar);
-  const getKey = (source: ImportSource) => toNameKey(source.name);
-  const sidecarsByName = new Map(Object.entries(groupBy(sidecars, getKey)));
-  const mediaByName = groupBy(mediaSources, getKey);
-  const pairedSidecars = new Set<IncomingFile>();
-  const entries = mediaSources.map((source): ImportEntry => {
-    const name = getKey(source);
-    const matches =
-      sidecarsByName.get(`${name}.xmp`) ??
-      sidecarsByName.get(`${removeExtension(name)}.xmp`);
-    if (!matches) return {source};
-    matches.forEach(sidecar => pairedSidecars.add(sidecar));
-    const isAmbiguous = matches.length > 1 || mediaByName[name]?.length !== 1;
-    return {source, sidecar: matches[0], isAmbiguous};
-  });
-  const unpairedSidecars = sidecars.filter(file => !pairedSidecars.has(file));
-  return [...entries, ...unpairedSidecars.map(source => ({source}))];
-}
-
-/**
- * A bad sidecar fails its photo. Imported without its keywords, the photo
- * would be skipped as a duplicate once the sidecar was repaired.
- */
-export async function readSidecar(
+async function readSidecar(
   files: FileStore,
-  {uri}: IncomingFile,
-): Promise<MetadataFields> {
-  const info = await files.getInfo(uri);
-  if (!info || info.size > MAX_XMP_BYTES) {
-    throw new UserFacingError(REASONS.malformedSidecar);
-  }
+  sidecar: SourceFile,
+  staging: StagingArea,
+) {
+  const {parse, reason} =
+    FORMATS[getFileKind(sidecar.name) === 'json' ? 'json' : 'xmp'];
+  assertSidecarSize(sidecar.copySize);
+  const {uri} = await sidecar.open(staging);
+  assertSidecarSize((await files.getInfo(uri))?.size);
   const bytes = await files.readBytes(uri);
   try {
-    return parseXmp(new TextDecoder('utf-8', {fatal: true}).decode(bytes));
+    return parse(decodeSidecar(bytes));
   } catch (cause) {
-    throw new UserFacingError(REASONS.malformedSidecar, {cause});
+    throw new UserFacingError(reason, {cause});
   }
+}
+
+/**
+ * A bad sidecar fails its photo. A later import only fills empty fields, so it
+ * could not put the sidecar's values in place of the photo's own.
+ */
+export async function readSidecars(
+  files: FileStore,
+  sidecars: SourceFile[],
+  staging: StagingArea,
+): Promise<MetadataFields> {
+  const sources: MetadataFields[] = [];
+  for (const sidecar of sidecars)
+    sources.push(await readSidecar(files, sidecar, staging));
+  return coalesceFields(sources);
 }

@@ -8,6 +8,8 @@ import {NotEnoughSpaceError} from '@/utils/errors';
 export type StagingArea = {
   /** Removed when the batch ends. */
   temporaryUris: Set<string>;
+  /** An unused URI for a file of `size` bytes. Rejects if that will not fit. */
+  reserveUri(size: number): Promise<string>;
   /** Moves a temporary file in, or copies any other. Returns its new URI. */
   stageFile(file: IncomingFile, suffix?: string): Promise<string>;
 };
@@ -23,21 +25,24 @@ export function createStagingArea(
   // Queried once for the batch, and then counted down.
   let availableBytes: number | undefined;
 
-  async function reserveSpace(size = 0) {
+  async function reserveUri(size = 0, suffix?: string) {
     availableBytes ??= await getAvailableBytes(archive);
-    if (size > availableBytes) throw new NotEnoughSpaceError();
+    if (size > Math.max(0, availableBytes)) throw new NotEnoughSpaceError();
     availableBytes -= size;
+    const uri = createTemporaryUri(archive, suffix);
+    temporaryUris.add(uri);
+    return uri;
   }
 
   return {
     temporaryUris,
+    reserveUri,
     async stageFile(file, suffix) {
-      const uri = createTemporaryUri(archive, suffix);
-      temporaryUris.add(uri);
+      const uri = await reserveUri(file.isTemporary ? 0 : file.size, suffix);
       if (file.isTemporary) {
         await archive.files.move(file.uri, uri);
+        temporaryUris.delete(file.uri);
       } else {
-        await reserveSpace(file.size);
         await archive.files.copy(file.uri, uri);
       }
       return uri;

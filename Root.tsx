@@ -7,6 +7,10 @@ import {preventAutoHideAsync} from 'expo-splash-screen';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import RecoveredScreen from '@/components/backup/RecoveredScreen';
+import RecoveringScreen from '@/components/backup/RecoveringScreen';
+import RecoveryScreen from '@/components/backup/RecoveryScreen';
+import RetrashedDialog from '@/components/backup/RetrashedDialog';
 import AppProviders from '@/components/shell/AppProviders';
 import AppTheme from '@/components/shell/AppTheme';
 import ErrorScreen from '@/components/shell/ErrorScreen';
@@ -20,7 +24,8 @@ void preventAutoHideAsync();
 type Props = {loadServices: ServicesLoader};
 
 export default function Root({loadServices}: Props) {
-  const startup = useStartup(loadServices);
+  const {startup, retryStartup, startRecovery, openApp} =
+    useStartup(loadServices);
 
   return (
     <GestureHandlerRootView>
@@ -33,12 +38,29 @@ export default function Root({loadServices}: Props) {
             <ErrorScreen
               title="Your archive could not be opened"
               error={startup.error}
-              onRetry={startup.retry}
+              onRetry={retryStartup}
             />
           )}
-          {startup.status === 'ready' && (
+          {startup.status === 'recovering' && (
+            <RecoveringScreen progress={startup.progress} />
+          )}
+          {startup.status === 'damaged' && (
+            <RecoveryScreen
+              error={startup.error}
+              onRecover={startRecovery}
+              onRetry={retryStartup}
+            />
+          )}
+          {startup.status === 'ready' && startup.recovery && (
+            <RecoveredScreen
+              summary={startup.recovery}
+              onContinue={() => openApp(startup.services)}
+            />
+          )}
+          {startup.status === 'ready' && !startup.recovery && (
             <AppProviders services={startup.services}>
               <ExpoRoot context={routeContext} />
+              <RetrashedDialog />
             </AppProviders>
           )}
         </AppTheme>

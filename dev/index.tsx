@@ -17,9 +17,9 @@ import {startFileServiceWorker} from './standIns/storage/opfs';
 const parameters = new URLSearchParams(location.search);
 const openServices = createServicesLoader(browserDevice);
 
-const loadServices: ServicesLoader = async onProgress => {
+const loadServices: ServicesLoader = async options => {
   await Promise.all([startFileServiceWorker(), runRequestedReset()]);
-  const services = await openServices(onProgress);
+  const services = await openServices(options);
   const itemCount = Number(parameters.get('sample'));
   if (itemCount > 0) {
     const seed = Number(parameters.get('seed') ?? 1);

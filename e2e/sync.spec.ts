@@ -141,11 +141,13 @@ test('the sync stand-ins meet their contracts', async ({
   await openApp(page);
   await selectSyncDirectory(page, directoryName);
   const device = await getBrowserDevice(page);
-  const location = await device.syncProvider.chooseLocation();
+  const location = await page.evaluate(() =>
+    window.spolia.device.syncProviders[0].chooseLocation(),
+  );
   const callStore = (name, args) =>
     page.evaluate(
       call =>
-        window.spolia.device.syncProvider
+        window.spolia.device.syncProviders[0]
           .openStore(call.location)
           [call.name](...call.args),
       {location, name, args},

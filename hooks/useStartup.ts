@@ -9,13 +9,17 @@ import {hide as hideSplashScreen} from 'expo-splash-screen';
 import {useEffect, useState} from 'react';
 
 import type {OpenProgress} from '@/services/archive/openArchive';
+import type {RecoverySummary} from '@/services/backup/recovery/rebuildArchive';
 import type {KeyValueStore} from '@/services/capabilities/storage';
-import type {Services, ServicesLoader} from '@/services/services';
+import type {LoadOptions, Services, ServicesLoader} from '@/services/services';
 import {useAppearanceStore} from '@/store/appearanceStore';
 import {useCameraStore} from '@/store/cameraStore';
+import {reportDamage, useDamageStore} from '@/store/damageStore';
 import {useGridStore} from '@/store/gridStore';
 import {setPreferenceStorage} from '@/store/persistence';
 import {useSharingStore} from '@/store/sharingStore';
+import type {Progress} from '@/utils/cancellation';
+import {logError} from '@/utils/errors';
 
 import {showError} from './feedback';
 
@@ -33,8 +37,10 @@ const MIN_COUNT_FOR_PROGRESS = 1000;
 
 type Startup =
   | {status: 'loading'; progress?: OpenProgress}
-  | {status: 'ready'; services: Services}
-  | {status: 'failed'; error: unknown; retry: () => void};
+  | {status: 'recovering'; progress: Progress}
+  | {status: 'ready'; services: Services; recovery?: RecoverySummary}
+  | {status: 'failed'; error: unknown}
+  | {status: 'damaged'; error?: unknown};
 
 const PERSISTED_STORES = [
   useAppearanceStore,
@@ -60,36 +66,59 @@ async function loadPreferences(preferences: KeyValueStore) {
 
 async function prepareApp(
   loadServices: ServicesLoader,
-  onProgress: (progress: OpenProgress) => void,
+  options: LoadOptions,
 ): Promise<Services> {
   const fontsLoaded = loadFonts(FONTS);
   // The error screen needs the fonts too.
-  const services = await loadServices(onProgress).finally(() => fontsLoaded);
+  const services = await loadServices(options).finally(() => fontsLoaded);
   await loadPreferences(services.device.preferences);
   return services;
 }
 
 /** Loads fonts, the archive and preferences behind the splash screen. */
-export function useStartup(loadServices: ServicesLoader): Startup {
+export function useStartup(loadServices: ServicesLoader) {
   const [startup, setStartup] = useState<Startup>({status: 'loading'});
-  const isLoading = startup.status === 'loading';
+  const isDamaged = useDamageStore(state => state.isDamaged);
+  const isRecovering = startup.status === 'recovering';
+  const isLoading = startup.status === 'loading' || isRecovering;
 
   useEffect(() => {
     if (!isLoading) {
       hideSplashScreen();
       return;
     }
-    const retry = () => setStartup({status: 'loading'});
-    function showProgress(progress: OpenProgress) {
+    function onProgress(progress: OpenProgress) {
       if (progress.total < MIN_COUNT_FOR_PROGRESS) return;
       setStartup({status: 'loading', progress});
       hideSplashScreen();
     }
-    prepareApp(loadServices, showProgress).then(
-      services => setStartup({status: 'ready', services}),
-      (error: unknown) => setStartup({status: 'failed', error, retry}),
+    let summary: RecoverySummary | undefined;
+    const recovery: LoadOptions['recovery'] = {
+      onProgress: progress => setStartup({status: 'recovering', progress}),
+      onDone: result => (summary = result),
+    };
+    const options = isRecovering ? {recovery} : {onProgress};
+    prepareApp(loadServices, {...options, onDamage: reportDamage}).then(
+      services => setStartup({status: 'ready', services, recovery: summary}),
+      (error: unknown) => {
+        if (isRecovering) logError('Recovery failed', error);
+        setStartup({status: isRecovering ? 'damaged' : 'failed', error});
+      },
     );
-  }, [isLoading, loadServices]);
+  }, [isLoading, isRecovering, loadServices]);
 
-  return startup;
+  function restartWith(next: Startup) {
+    useDamageStore.setState({isDamaged: false});
+    setStartup(next);
+  }
+
+  const shown: Startup =
+    isDamaged && !isLoading ? {status: 'damaged'} : startup;
+  return {
+    startup: shown,
+    retryStartup: () => restartWith({status: 'loading'}),
+    startRecovery: () =>
+      restartWith({status: 'recovering', progress: {completed: 0, total: 0}}),
+    openApp: (services: Services) => setStartup({status: 'ready', services}),
+  };
 }

@@ -1,4 +1,4 @@
-import {purgeExpiredItems} from '@/services/archive/trash';
+import {purgeExpiredRecords} from '@/services/archive/trashExpiry';
 import {removeScheduledMedia} from '@/services/media/mediaCleanup';
 import type {SyncStatus} from '@/services/sync/syncStatus';
 
@@ -21,7 +21,9 @@ export const trashTask: BackgroundTask = {
     canPurge(getSyncStatus()) ? 'items' : 'files',
   ],
   async runStep({archive}, key) {
-    await (key === 'items' ? purgeExpiredItems : removeScheduledMedia)(archive);
+    await (key === 'items' ? purgeExpiredRecords : removeScheduledMedia)(
+      archive,
+    );
     return false;
   },
   reportFailure: async ({showError}, _key, error) =>

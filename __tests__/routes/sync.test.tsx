@@ -1,17 +1,27 @@
+import {rmSync} from 'node:fs';
+
 import {act, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 
 import {
   BackgroundTaskResult,
   runRegisteredTasks,
 } from '../fakes/packages/expo-background-task';
 import {setNetworkStateType} from '../fakes/packages/expo-network';
+import {directorySelection} from '../fakes/pickerState';
 import {pressButton, renderPhoneApp} from '../support/renderPhoneApp';
+import {launchApp, pressButtons} from '../support/routeSteps';
+import {createTemporaryDirectory} from '../support/temporaryDirectory';
+
+afterEach(() => setNetworkStateType('WIFI'));
 
 test('sync is set up, paused and disconnected from Settings', async () => {
   await renderPhoneApp();
   await pressButton('Settings');
   await pressButton('Set up sync');
-  await pressButton(/^(Use iCloud Drive|Choose folder)$/);
+  await pressButton(
+    Platform.OS === 'ios' ? 'Use iCloud Drive' : 'Choose folder',
+  );
   expect(await screen.findByText('Up to date')).toBeOnTheScreen();
   expect(await runRegisteredTasks()).toEqual([BackgroundTaskResult.Success]);
 
@@ -23,4 +33,19 @@ test('sync is set up, paused and disconnected from Settings', async () => {
   await pressButton('Disconnect');
   await screen.findByText('One archive everywhere');
   expect(await runRegisteredTasks()).toEqual([]);
+});
+
+test('a sync folder that is gone marks Settings, where it is chosen again', async () => {
+  const directory = createTemporaryDirectory();
+  directorySelection.push(directory);
+  await launchApp();
+  await pressButtons('Settings', 'Set up sync', 'Choose folder');
+  await screen.findByText('Up to date');
+
+  rmSync(directory, {recursive: true});
+  await pressButtons('Sync now', 'Back', 'Back');
+  await screen.findByRole('img', {name: 'Settings needs attention'});
+  await pressButtons('Settings', 'Choose folder');
+
+  expect(await screen.findByText('Up to date')).toBeOnTheScreen();
 });

@@ -22,6 +22,8 @@ type FaultScenario<Context> = {
     injectInto: <Target>(target: Target) => Target,
   ) => Promise<Context>;
   act: (services: TestServices, context: Context) => Promise<unknown>;
+  /** Replaces the restart, for an `act` that closes the archive itself. */
+  relaunch?: (services: TestServices) => Promise<TestServices>;
   /** Runs after a restart, without faults. */
   assert: (
     services: TestServices,
@@ -35,8 +37,8 @@ function createFaultInjector(failingCall: number, mode: string) {
   const wrapMethod =
     (method, name) =>
     async (...args) => {
-      // SQLite can always roll back, because that needs no new write.
-      if (state.isArmed && args[0] !== 'ROLLBACK') {
+      // SQLite can always roll back, and a dying process closes its files.
+      if (state.isArmed && args[0] !== 'ROLLBACK' && name !== 'close') {
         state.callCount += 1;
         const shouldFail =
           mode === 'once'
@@ -90,7 +92,7 @@ export async function runWithEachFault<Context>(
     ]);
     state.isArmed = false;
 
-    const restarted = await restartServices(services);
+    const restarted = await (scenario.relaunch ?? restartServices)(services);
     await disableDiskFlushes(restarted);
     try {
       await scenario.assert(restarted, context, outcome);

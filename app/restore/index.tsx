@@ -5,14 +5,17 @@ import LinkRow from '@/components/common/LinkRow';
 import ScrollScreen from '@/components/common/ScrollScreen';
 import RestoreFromSyncRow from '@/components/sync/RestoreFromSyncRow';
 import {useRestore} from '@/hooks/backup/useRestore';
+import {useServices} from '@/hooks/useServices';
 
 export default function RestoreScreen() {
   const restore = useRestore();
+  const {syncProviders} = useServices().device;
   return (
     <ScrollScreen title="Restore my archive">
       <AppText tone="soft">
         Your references, projects and Boards join what is already on this
-        device. Where both have the same one, the latest change is kept.
+        device. Nothing is deleted, and you can take back what you have deleted
+        or changed since.
       </AppText>
       <Card label="Restore from">
         <LinkRow
@@ -25,7 +28,9 @@ export default function RestoreScreen() {
           description="An exported folder, or a ZIP that you have unzipped."
           onPress={restore.restoreDirectory}
         />
-        <RestoreFromSyncRow />
+        {syncProviders.map(provider => (
+          <RestoreFromSyncRow key={provider.kind} provider={provider} />
+        ))}
       </Card>
       <RestoreDialogs restore={restore} />
     </ScrollScreen>

@@ -1,17 +1,26 @@
 import {useState} from 'react';
 
+import Dialog from '@/components/common/Dialog';
 import LinkRow from '@/components/common/LinkRow';
 import DestinationSheet from '@/components/export/DestinationSheet';
 import ExportDialogs from '@/components/export/ExportDialogs';
+import SkippedItemList from '@/components/export/SkippedItemList';
 import {useArchiveExport} from '@/hooks/backup/useArchiveExport';
+import {formatCount} from '@/utils/format';
 
-export default function ExportEverythingRow() {
-  const {job, shareZip, exportToDirectory} = useArchiveExport();
+type Props = {description?: string};
+
+export default function ExportEverythingRow({description}: Props) {
+  const {job, prompt, shareZip, exportToDirectory} = useArchiveExport();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
-      <LinkRow label="Export everything" onPress={() => setIsSheetOpen(true)} />
+      <LinkRow
+        label="Export everything"
+        description={description}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <DestinationSheet
           title="Export everything"
@@ -24,7 +33,19 @@ export default function ExportEverythingRow() {
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-      <ExportDialogs job={job} />
+      {prompt ? (
+        <Dialog
+          title={`This backup would lack ${formatCount(prompt.question.length, 'original')}`}
+          actions={[
+            {label: 'Export anyway', onPress: () => prompt.submitAnswer(true)},
+          ]}
+          onClose={() => prompt.submitAnswer(false)}
+        >
+          <SkippedItemList items={prompt.question} />
+        </Dialog>
+      ) : (
+        <ExportDialogs job={job} />
+      )}
     </>
   );
 }

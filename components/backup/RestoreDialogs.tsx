@@ -2,13 +2,15 @@ import Dialog from '@/components/common/Dialog';
 import ProgressDialog from '@/components/common/ProgressDialog';
 import SkippedItemList from '@/components/export/SkippedItemList';
 import {RESTORE_FAILED_TITLE, type useRestore} from '@/hooks/backup/useRestore';
-import type {RestoreSummary} from '@/services/backup/restore/restoreArchive';
-import {formatCount} from '@/utils/format';
+import {describeRestore} from '@/services/backup/restore/restoreSummary';
+
+import RestoreChoiceDialog from './RestoreChoiceDialog';
 
 type Props = {restore: ReturnType<typeof useRestore>};
 
 export default function RestoreDialogs({restore}: Props) {
-  const {progress, summary, failureMessage} = restore;
+  const {progress, prompt, summary, failureMessage} = restore;
+  if (prompt) return <RestoreChoiceDialog {...prompt} />;
   if (progress) {
     return (
       <ProgressDialog
@@ -31,7 +33,18 @@ export default function RestoreDialogs({restore}: Props) {
   return (
     summary && (
       <Dialog
-        {...describeSummary(summary)}
+        {...describeRestore(summary)}
+        actions={
+          summary.reversions.length > 0
+            ? [
+                {
+                  label: 'Undo',
+                  variant: 'secondary',
+                  onPress: restore.undoReverting,
+                },
+              ]
+            : []
+        }
         closeLabel="Done"
         onClose={restore.closeSummary}
       >
@@ -39,29 +52,4 @@ export default function RestoreDialogs({restore}: Props) {
       </Dialog>
     )
   );
-}
-
-function describeSummary({
-  restoredCount,
-  changeCount,
-  skipped,
-}: RestoreSummary) {
-  const title = `${formatCount(restoredCount, 'reference')} restored`;
-  if (skipped.length > 0) {
-    return {
-      title,
-      message: `Left out ${formatCount(skipped.length, 'reference')}:`,
-    };
-  }
-  if (changeCount === 0) {
-    return {
-      title: 'Already up to date',
-      message:
-        'This device has everything in that archive, or a later version of it.',
-    };
-  }
-  return {
-    title: restoredCount > 0 ? title : 'Archive restored',
-    message: 'Your tags, projects and Boards are back too.',
-  };
 }

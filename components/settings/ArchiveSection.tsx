@@ -3,11 +3,11 @@ import {router} from 'expo-router';
 import ExportEverythingRow from '@/components/backup/ExportEverythingRow';
 import Card from '@/components/common/Card';
 import LinkRow from '@/components/common/LinkRow';
-import {useTrashCount} from '@/hooks/trash/useTrashCount';
+import {useTrashContents} from '@/hooks/trash/useTrashContents';
 import {formatNumber} from '@/utils/format';
 
 export default function ArchiveSection() {
-  const trashCount = useTrashCount();
+  const trashCount = useTrashContents()?.totalCount;
 
   return (
     <Card label="Archive">
@@ -15,6 +15,10 @@ export default function ArchiveSection() {
         label="Recently deleted"
         detail={trashCount ? formatNumber(trashCount) : undefined}
         onPress={() => router.navigate('/settings/recently-deleted')}
+      />
+      <LinkRow
+        label="Storage"
+        onPress={() => router.navigate('/settings/storage')}
       />
       <ExportEverythingRow />
       <LinkRow

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {View} from 'react-native';
 
 import Card from '@/components/common/Card';
 import Dialog from '@/components/common/Dialog';
@@ -6,14 +7,20 @@ import LinkRow from '@/components/common/LinkRow';
 import SwitchRow from '@/components/common/SwitchRow';
 import {useSyncActions} from '@/hooks/sync/useSyncActions';
 import {useSyncStatus} from '@/hooks/sync/useSyncStatus';
+import {useServices} from '@/hooks/useServices';
+import type {SyncSettings} from '@/services/sync/syncSettings';
 
+import OnDemandSwitch from './OnDemandSwitch';
 import {PROVIDER_TEXT} from './providerText';
+import SyncFixButton from './SyncFixButton';
 import SyncStatusText from './SyncStatusText';
 
-type Props = {locationName: string; allowsMobileData: boolean};
+type Props = {locationName: string; settings: SyncSettings};
 
-export default function SyncOptions({locationName, allowsMobileData}: Props) {
-  const {requestSync, ...status} = useSyncStatus();
+export default function SyncOptions({locationName, settings}: Props) {
+  const {allowsMobileData, downloadsOnDemand} = settings;
+  const {syncProviders} = useServices().device;
+  const {requestSync, fix, ...status} = useSyncStatus();
   const actions = useSyncActions();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -25,7 +32,10 @@ export default function SyncOptions({locationName, allowsMobileData}: Props) {
   return (
     <>
       <Card>
-        <SyncStatusText {...status} />
+        <View>
+          <SyncStatusText {...status} />
+          {fix && <SyncFixButton fix={fix} />}
+        </View>
         <LinkRow
           label={status.state === 'paused' ? 'Retry' : 'Sync now'}
           icon="refresh-outline"
@@ -43,14 +53,27 @@ export default function SyncOptions({locationName, allowsMobileData}: Props) {
           value={allowsMobileData}
           onChange={value => actions.savePreferences({allowsMobileData: value})}
         />
+        <OnDemandSwitch value={downloadsOnDemand} />
       </Card>
       <Card label="Storage">
-        <LinkRow
-          label={PROVIDER_TEXT[actions.providerKind].changeLabel}
-          description={`Syncing through “${locationName}”.`}
-          disabled={actions.isBusy}
-          onPress={() => actions.connectSync()}
-        />
+        {syncProviders.map(provider => {
+          const {changeLabel, connectLabel, devices} =
+            PROVIDER_TEXT[provider.kind];
+          const isInUse = provider === actions.provider;
+          return (
+            <LinkRow
+              key={provider.kind}
+              label={isInUse ? changeLabel : connectLabel}
+              description={
+                isInUse
+                  ? `Syncing through “${locationName}”. ${devices}`
+                  : devices
+              }
+              disabled={actions.isBusy}
+              onPress={() => actions.connectSync(provider)}
+            />
+          );
+        })}
         <LinkRow
           label="Disconnect"
           disabled={actions.isBusy}
@@ -60,7 +83,7 @@ export default function SyncOptions({locationName, allowsMobileData}: Props) {
       {isConfirming && (
         <Dialog
           title="Disconnect sync?"
-          message={`Nothing is deleted, here or in “${locationName}”. New references and edits stay on this device only, and pictures that have not arrived yet keep waiting.`}
+          message={`Nothing is deleted, here or in “${locationName}”. New references and edits stay on this device only, and ${downloadsOnDemand ? 'originals that you have not downloaded cannot be opened' : 'pictures that have not arrived yet keep waiting'}.`}
           actions={[
             {
               label: 'Disconnect',

@@ -1,12 +1,14 @@
 import {router} from 'expo-router';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import Icon from '@/components/common/Icon';
+import Pressable from '@/components/common/Pressable';
 import {useSyncStatus} from '@/hooks/sync/useSyncStatus';
 import {useFontScale} from '@/hooks/useFontScale';
 
+import SyncFixButton from './SyncFixButton';
 import SyncStatusText from './SyncStatusText';
 
 const MIN_STATUS_WIDTH = 170;
@@ -14,9 +16,10 @@ const MIN_STATUS_WIDTH = 170;
 const openSyncScreen = () => router.navigate('/settings/sync');
 
 export default function SyncSection() {
-  const {requestSync, ...status} = useSyncStatus();
+  const {requestSync, fix, ...status} = useSyncStatus();
   const fontScale = useFontScale();
-  const hasAction = status.state === 'paused' || status.state === 'notSetUp';
+  const canRetry = status.state === 'paused' && fix === null;
+  const hasAction = canRetry || status.state === 'notSetUp';
 
   return (
     <Card>
@@ -33,7 +36,7 @@ export default function SyncSection() {
           </View>
           {!hasAction && <Icon name="chevron-forward" size={16} />}
         </Pressable>
-        {status.state === 'paused' && (
+        {canRetry && (
           <Button
             label="Retry"
             variant="link"
@@ -48,6 +51,11 @@ export default function SyncSection() {
             onPress={openSyncScreen}
             className="-mr-2"
           />
+        )}
+        {fix && (
+          <View className="w-full">
+            <SyncFixButton fix={fix} />
+          </View>
         )}
       </View>
     </Card>

@@ -6,6 +6,7 @@ import Card from '@/components/common/Card';
 import Icon from '@/components/common/Icon';
 import RowText from '@/components/common/RowText';
 import {useSyncActions} from '@/hooks/sync/useSyncActions';
+import {useServices} from '@/hooks/useServices';
 
 import {PROVIDER_TEXT} from './providerText';
 
@@ -28,12 +29,15 @@ const BENEFITS = [
 ] as const;
 
 export default function SyncSetup() {
-  const {providerKind, isBusy, connectSync} = useSyncActions();
-  const text = PROVIDER_TEXT[providerKind];
+  const {isBusy, connectSync} = useSyncActions();
+  const {syncProviders} = useServices().device;
 
   return (
     <>
-      <AppText tone="soft">{text.introduction}</AppText>
+      <AppText tone="soft">
+        Spolia syncs through your own storage. There is no Spolia account or
+        server.
+      </AppText>
       <Card>
         {BENEFITS.map(({icon, label, description}) => (
           <View key={label} className="flex-row items-center gap-3 py-3">
@@ -42,14 +46,26 @@ export default function SyncSetup() {
           </View>
         ))}
       </Card>
-      <Button
-        label={text.connectLabel}
-        disabled={isBusy}
-        onPress={() => connectSync()}
-      />
-      <AppText variant="note" tone="soft">
-        {text.joiningAdvice}
-      </AppText>
+      {syncProviders.map((provider, index) => {
+        const text = PROVIDER_TEXT[provider.kind];
+        return (
+          <Card key={provider.kind} label={text.name}>
+            <View className="gap-1 py-4">
+              <AppText variant="strong">{text.devices}</AppText>
+              <AppText variant="note" tone="soft">
+                {text.joiningAdvice}
+              </AppText>
+              <Button
+                label={text.connectLabel}
+                variant={index === 0 ? 'primary' : 'secondary'}
+                disabled={isBusy}
+                onPress={() => connectSync(provider)}
+                className="mt-3"
+              />
+            </View>
+          </Card>
+        );
+      })}
     </>
   );
 }

@@ -4,18 +4,11 @@ import {formatCount} from '@/utils/format';
 
 type Props = {
   itemCount: number;
-  /** For items that are already in Recently deleted. */
-  isPermanent?: boolean;
   onConfirm: () => void;
   onClose: () => void;
 };
 
-export default function DeleteDialog({
-  itemCount,
-  isPermanent = false,
-  onConfirm,
-  onClose,
-}: Props) {
+export default function DeleteDialog({itemCount, onConfirm, onClose}: Props) {
   const [subject, pronoun] =
     itemCount === 1
       ? ['this reference', 'it']
@@ -28,12 +21,8 @@ export default function DeleteDialog({
 
   return (
     <Dialog
-      title={`Delete ${subject}${isPermanent ? ' for good' : ''}?`}
-      message={
-        isPermanent
-          ? `This removes ${pronoun} from every device that syncs this archive, and cannot be undone.`
-          : `This takes ${pronoun} off any Boards. Recently deleted keeps ${pronoun} for ${TRASH_RETENTION_DAYS} days.`
-      }
+      title={`Delete ${subject}?`}
+      message={`This takes ${pronoun} off any Boards. Recently deleted keeps ${pronoun} for ${TRASH_RETENTION_DAYS} days.`}
       actions={[{label: 'Delete', variant: 'danger', onPress: confirmDelete}]}
       onClose={onClose}
     />

@@ -1,28 +1,42 @@
 import {FlashList} from '@shopify/flash-list';
+import countBy from 'lodash/countBy';
 import range from 'lodash/range';
 import {useMemo} from 'react';
 import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
+import Card from '@/components/common/Card';
 import {TRASH_RETENTION_DAYS} from '@/constants/limits';
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import {useIsTablet} from '@/hooks/useIsTablet';
 import {useWindowShape} from '@/hooks/useWindowShape';
+import {describeCounts} from '@/services/archive/recordCounts';
 import {listTrashedItems} from '@/services/archive/trash';
-import {formatCount} from '@/utils/format';
+import type {TrashedCollection} from '@/services/archive/trashedCollections';
 
 import TrashCell from './TrashCell';
+import TrashedCollectionRow from './TrashedCollectionRow';
 
 const NARROW_COLUMN_COUNT = 3;
 const WIDE_COLUMN_COUNT = 6;
 // A multiple of both column counts, so that no row spans two pages.
 const PAGE_SIZE = 60;
 
-type SelectionProps = {selectedIds: string[]; onToggle: (id: string) => void};
+type SelectionProps = {
+  selectedIds: string[];
+  onToggle: (ids: string[]) => void;
+};
 type RowProps = SelectionProps & {firstIndex: number; columnCount: number};
-type Props = SelectionProps & {itemCount: number};
+type Props = SelectionProps & {
+  itemCount: number;
+  collections: TrashedCollection[];
+};
 
-export default function TrashGrid({itemCount, ...selection}: Props) {
+export default function TrashGrid({
+  itemCount,
+  collections,
+  ...selection
+}: Props) {
   const isTablet = useIsTablet();
   const {isLandscape} = useWindowShape();
   const columnCount =
@@ -37,10 +51,27 @@ export default function TrashGrid({itemCount, ...selection}: Props) {
       data={firstIndexes}
       maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={
-        <AppText variant="note" tone="soft" className="px-5 pb-3">
-          {formatCount(itemCount, 'reference')}. Each is kept for{' '}
-          {TRASH_RETENTION_DAYS} days, then deleted for good.
-        </AppText>
+        <View className="gap-3 px-5 pb-4">
+          <AppText variant="note" tone="soft">
+            {describeCounts({...countBy(collections, 'type'), item: itemCount})}
+            . Each is kept for {TRASH_RETENTION_DAYS} days, then deleted for
+            good.
+          </AppText>
+          {collections.length > 0 && (
+            <Card>
+              {collections.map(collection => (
+                <TrashedCollectionRow
+                  key={collection.ids[0]}
+                  collection={collection}
+                  isSelected={collection.ids.some(id =>
+                    selection.selectedIds.includes(id),
+                  )}
+                  onPress={() => selection.onToggle(collection.ids)}
+                />
+              ))}
+            </Card>
+          )}
+        </View>
       }
       renderItem={({item: firstIndex}) => (
         <TrashRow
@@ -71,7 +102,7 @@ function TrashRow({firstIndex, columnCount, selectedIds, onToggle}: RowProps) {
               <TrashCell
                 {...entry}
                 isSelected={selectedIds.includes(entry.item.id)}
-                onPress={() => onToggle(entry.item.id)}
+                onPress={() => onToggle([entry.item.id])}
               />
             )}
           </View>

@@ -1,7 +1,7 @@
 import {runAction} from '@/hooks/feedback';
 import {useJob} from '@/hooks/useJob';
 import {useServices} from '@/hooks/useServices';
-import type {SyncLocation} from '@/services/capabilities/sync';
+import type {SyncLocation, SyncProvider} from '@/services/capabilities/sync';
 import {
   setSyncPreferences,
   type SyncPreferences,
@@ -9,20 +9,27 @@ import {
 import {useSyncStore} from '@/store/syncStore';
 import {changeSyncLocation} from '@/tasks/syncTask';
 
+import {useSyncProvider} from './useSyncProvider';
+
 export function useSyncActions() {
-  const {archive, device} = useServices();
+  const {archive} = useServices();
+  const provider = useSyncProvider();
   const setSettings = useSyncStore(state => state.setSettings);
   const {progress, startJob} = useJob();
 
   return {
-    providerKind: device.syncProvider.kind,
+    provider,
     isBusy: progress !== null,
 
-    connectSync: (onConnected?: (location: SyncLocation) => Promise<void>) =>
+    connectSync: (
+      chosenProvider: SyncProvider,
+      onConnected?: (location: SyncLocation) => Promise<void>,
+    ) =>
       startJob('Sync could not be set up', async () => {
-        const location = await device.syncProvider.chooseLocation();
+        const location = await chosenProvider.chooseLocation();
         if (location === null) return;
-        setSettings(await changeSyncLocation(archive, location));
+        const {kind} = chosenProvider;
+        setSettings(await changeSyncLocation(archive, {...location, kind}));
         await onConnected?.(location);
       }),
 

@@ -6,88 +6,92 @@ import {runAction, showToast} from '@/hooks/feedback';
 import {useJob} from '@/hooks/useJob';
 import {useServices} from '@/hooks/useServices';
 import {subscribeToChanges} from '@/services/archive/archive';
-import {deleteItemsNow, listTrashedIds} from '@/services/archive/trash';
-import {runInBatches} from '@/services/database/batches';
-import {filterChanges} from '@/services/records/records';
-import {listDeletableIds, requestUntrash} from '@/services/sync/pendingUntrash';
-import {formatCount} from '@/utils/format';
+import {describeCounts} from '@/services/archive/recordCounts';
+import {listTrashedIds} from '@/services/archive/trash';
+import {isActiveRecord} from '@/services/records/records';
+import {listDeletableIds} from '@/services/sync/pendingUntrash';
 
-import {useTrashCount} from './useTrashCount';
+import {
+  countTargets,
+  purgeTargets,
+  untrashTargets,
+  type TrashTargets,
+} from './trashTargets';
+import {useTrashContents} from './useTrashContents';
 
 export type TrashState = ReturnType<typeof useTrash>;
 
-function describeRestore(restoredCount: number, pendingCount: number) {
-  const restoredText = `Restored ${formatCount(restoredCount, 'reference')}`;
-  if (pendingCount === 0) return restoredText;
-  const pendingText =
-    pendingCount === 1
-      ? '1 reference will be restored when its original arrives'
-      : `${formatCount(pendingCount, 'reference')} will be restored when their originals arrive`;
-  return restoredCount === 0 ? pendingText : `${restoredText}. ${pendingText}.`;
-}
-
-/** Each action applies to the selected items, or to all if none is selected. */
+/** Each action applies to what is selected, or to everything if nothing is. */
 export function useTrash() {
   const {archive} = useServices();
-  const itemCount = useTrashCount();
+  const contents = useTrashContents();
   const {progress, startJob, cancelJob} = useJob();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   // Fixed before asking, so an item that syncs in meanwhile is not deleted unseen.
-  const [idsToDelete, setIdsToDelete] = useState<string[] | null>(null);
+  const [targetsToDelete, setTargetsToDelete] = useState<TrashTargets | null>(
+    null,
+  );
 
   useEffect(
     () =>
       subscribeToChanges(archive, changes => {
-        const removedIds = filterChanges(changes, 'item')
-          .filter(({next}) => next.deletedAt === null)
+        const removedIds = changes
+          .filter(({next}) => next.deleted || isActiveRecord(next))
           .map(({next}) => next.id);
         setSelectedIds(ids => difference(ids, removedIds));
       }),
     [archive],
   );
 
-  const hasSelection = selectedIds.length > 0;
+  const collections = contents?.collections ?? [];
+  const selection: TrashTargets = {
+    itemIds: difference(
+      selectedIds,
+      collections.flatMap(({ids}) => ids),
+    ),
+    collections: collections.filter(({ids}) =>
+      ids.some(id => selectedIds.includes(id)),
+    ),
+  };
+  const selectedCount = selection.itemIds.length + selection.collections.length;
+
+  const getTargets = async (listAllIds: typeof listTrashedIds) =>
+    selectedCount > 0
+      ? selection
+      : {itemIds: await listAllIds(archive), collections};
 
   function restoreTargets() {
     startJob('Not everything was restored', async options => {
-      const ids = hasSelection ? selectedIds : await listTrashedIds(archive);
-      let pendingCount = 0;
-      await runInBatches(
-        ids,
-        async batch => {
-          pendingCount += await requestUntrash(archive, batch);
-        },
-        options,
-      );
+      const targets = await getTargets(listTrashedIds);
+      showToast(await untrashTargets(archive, targets, options));
       setSelectedIds([]);
-      showToast(describeRestore(ids.length - pendingCount, pendingCount));
     });
   }
 
   function requestDelete() {
     runAction('Nothing was deleted', async () =>
-      setIdsToDelete(
-        hasSelection ? selectedIds : await listDeletableIds(archive),
-      ),
+      setTargetsToDelete(await getTargets(listDeletableIds)),
     );
   }
 
-  function confirmDelete(ids: string[]) {
+  function confirmDelete(targets: TrashTargets) {
     startJob('Not everything was deleted', async options => {
-      await deleteItemsNow(archive, ids, options);
-      showToast(`Deleted ${formatCount(ids.length, 'reference')} for good`);
+      await purgeTargets(archive, targets, options);
+      showToast(`Deleted ${describeCounts(countTargets(targets))} for good`);
     });
   }
 
   return {
-    itemCount,
+    contents,
     selectedIds,
-    toggleItem: (id: string) => setSelectedIds(ids => xor(ids, [id])),
+    selectedCount,
+    toggleIds: (toggledIds: string[]) =>
+      setSelectedIds(ids => xor(ids, toggledIds)),
     restoreTargets,
-    idsToDelete,
+    targetsToDelete,
     requestDelete,
     confirmDelete,
-    closeDeleteDialog: () => setIdsToDelete(null),
+    closeDeleteDialog: () => setTargetsToDelete(null),
     progress,
     cancelJob,
   };

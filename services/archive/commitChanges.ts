@@ -1,10 +1,8 @@
 /** The one write path: every record change passes through `commitChanges`. */
 
-import {insertRows, isOneOf} from '@/services/database/bulkSql';
 import {enqueueRecords} from '@/services/database/changeQueue';
 import type {Database} from '@/services/database/database';
 import {storeChanges} from '@/services/database/recordRows';
-import {trashEntries} from '@/services/database/schema/records';
 import {trackMediaChanges} from '@/services/media/mediaTracking';
 import {stampRecord, type EditContext} from '@/services/merge/stampRecord';
 import {normalizeRecord} from '@/services/records/normalizeRecord';
@@ -12,13 +10,13 @@ import {
   assertValidRecord,
   filterChanges,
   type ArchiveRecord,
-  type Item,
   type RecordChange,
 } from '@/services/records/records';
 import {updateIndex} from '@/services/search/updateIndex';
 
 import {getTimestamp, type Archive, type ChangeOrigin} from './archive';
 import {listSubjectChanges} from './labelText';
+import {updateTrashEntries} from './trashEntries';
 
 const isMerge = (origin: ChangeOrigin) =>
   origin === 'sync' || origin === 'restore';
@@ -47,25 +45,6 @@ function finalizeChanges(
   return changes.flatMap(change => stampChange(change, context));
 }
 
-async function updateTrashEntries(
-  tx: Database,
-  changes: RecordChange<Item>[],
-  seenAt: string,
-) {
-  const getTrashTime = (item: Item | null) =>
-    item && !item.deleted ? item.deletedAt : null;
-  const movedItems = changes
-    .filter(({previous, next}) => getTrashTime(previous) !== getTrashTime(next))
-    .map(({next}) => next);
-  if (movedItems.length === 0) return;
-  const ids = movedItems.map(item => item.id);
-  await tx.delete(trashEntries).where(isOneOf(trashEntries.itemId, ids));
-  const entries = movedItems
-    .filter(getTrashTime)
-    .map(item => ({itemId: item.id, seenAt}));
-  await insertRows(tx, trashEntries, entries);
-}
-
 async function writeChanges(
   archive: Archive,
   tx: Database,
@@ -74,11 +53,10 @@ async function writeChanges(
 ) {
   if (changes.length === 0) return;
   const records = changes.map(({next}) => next);
-  const itemChanges = filterChanges(changes, 'item');
   await storeChanges(tx, changes);
   await updateIndex(tx, changes);
-  await updateTrashEntries(tx, itemChanges, getTimestamp(archive));
-  await trackMediaChanges(tx, itemChanges);
+  await updateTrashEntries(tx, changes, getTimestamp(archive));
+  await trackMediaChanges(tx, filterChanges(changes, 'item'));
   if (origin !== 'sync') await enqueueRecords(tx, records);
 }
 

@@ -10,19 +10,14 @@ import {
 } from 'drizzle-orm';
 
 import {isOneOf} from '@/services/database/bulkSql';
-import {getRecords} from '@/services/database/recordRows';
+import type {Database} from '@/services/database/database';
+import {findRecords, getRecords} from '@/services/database/recordRows';
 import {items} from '@/services/database/schema/records';
-import {
-  removeScheduledMedia,
-  scheduleMediaRemoval,
-} from '@/services/media/mediaCleanup';
-import {listMediaFiles} from '@/services/media/mediaFiles';
 import type {EditOrigin} from '@/services/merge/stampRecord';
 import {type Item, type RecordChange} from '@/services/records/records';
-import {createTombstone} from '@/services/records/tombstone';
 
 import {getTimestamp, type Archive} from './archive';
-import {commitChanges} from './commitChanges';
+import {purgeTrashedRecords} from './purge';
 import {updateRecords, type Patch} from './recordEdits';
 
 /** In the order of `ids`, with trashed items and without tombstones. */
@@ -63,6 +58,22 @@ export async function listUndevelopedIds(
   return rows.map(row => row.id);
 }
 
+/** The active items whose original's content is stored under several names. */
+export function findSameContentItems(db: Database): Promise<Item[]> {
+  return findRecords(
+    db,
+    'item',
+    sql`deletedAt IS NULL AND contentHash IN (
+      SELECT contentHash FROM ${items} WHERE deletedAt IS NULL GROUP BY contentHash
+      HAVING count(DISTINCT coalesce(originalName, fileName)) > 1)`,
+  );
+}
+
+/** The items that are the label of one of `ids`. */
+export function findLabelItems(db: Database, ids: string[]): Promise<Item[]> {
+  return findRecords(db, 'item', isOneOf(items.labelForId, ids));
+}
+
 /** A subquery for the hash of the item whose id is `itemId`. */
 export function selectContentHash(itemId: SQLWrapper): SQL<string | null> {
   return sql`(SELECT contentHash FROM ${items} WHERE items.id = ${itemId})`;
@@ -87,26 +98,9 @@ export function trashItems(
   }));
 }
 
-/** Replaces those of `ids` still in the trash with tombstones, files and all. */
-export async function purgeItems(
+export function purgeItems(
   archive: Archive,
   ids: readonly string[],
-  origin: EditOrigin = 'user',
 ): Promise<void> {
-  await commitChanges(archive, origin, async tx => {
-    const records = await getRecords(tx, 'item', ids);
-    const trashedItems = records.filter(
-      // An item that is waiting to be restored does not expire.
-      item =>
-        !item.deleted &&
-        item.deletedAt !== null &&
-        (origin === 'user' || !item.isRestorePending),
-    );
-    await scheduleMediaRemoval(tx, trashedItems.flatMap(listMediaFiles));
-    return trashedItems.map(previous => ({
-      previous,
-      next: createTombstone(previous),
-    }));
-  });
-  await removeScheduledMedia(archive);
+  return purgeTrashedRecords(archive, 'item', ids);
 }

@@ -11,7 +11,11 @@ import {
   removeScheduledMedia,
   scheduleMediaRemoval,
 } from '@/services/media/mediaCleanup';
-import {getMediaPath, listMediaFiles} from '@/services/media/mediaFiles';
+import {
+  getMediaPath,
+  listMediaFiles,
+  type MediaFile,
+} from '@/services/media/mediaFiles';
 import {mergeVersions} from '@/services/merge/mergeVersions';
 import {
   filterChanges,
@@ -25,6 +29,7 @@ import {createTombstone} from '@/services/records/tombstone';
 
 import type {Archive} from './archive';
 import {commitChanges} from './commitChanges';
+import {keepRestoredRecords, markRestored} from './restoredRecords';
 
 /** Returns `stored` or `incoming` itself when the other adds nothing to it. */
 function mergeIntoStored(
@@ -64,7 +69,8 @@ async function prepareMerges(
   return [...changesById.values()];
 }
 
-function listReplacedFiles(changes: RecordChange[]) {
+/** The files that `changes` stop naming. */
+export function listReplacedFiles(changes: RecordChange[]): MediaFile[] {
   const itemChanges = filterChanges(changes, 'item').filter(
     ({previous}) => previous,
   );
@@ -105,9 +111,13 @@ export async function mergeRecords(
     for (const type of RECORD_TYPES) {
       changes = changes.concat(await prepareMerges(tx, type, records));
     }
-    await scheduleMediaRemoval(tx, listReplacedFiles(changes));
-    if (origin === 'sync')
+    if (origin === 'sync') {
+      changes = await keepRestoredRecords(archive, tx, changes);
       await updateChangeQueue(tx, changes, new Set(records));
+    } else {
+      await markRestored(tx, changes);
+    }
+    await scheduleMediaRemoval(tx, listReplacedFiles(changes));
     return changes;
   });
   await removeScheduledMedia(archive);

@@ -38,7 +38,11 @@ async function ensureDeviceId(db: Database, createId: () => string) {
 
 /** Rejects if the database cannot be opened, and never recreates it. */
 export async function openArchive(
-  {openDatabase, files, createId}: Omit<StorageCapabilities, 'preferences'>,
+  {
+    openDatabase,
+    files,
+    createId,
+  }: Pick<StorageCapabilities, 'openDatabase' | 'files' | 'createId'>,
   getTime = () => Date.now(),
   onProgress?: (progress: OpenProgress) => void,
 ): Promise<Archive> {

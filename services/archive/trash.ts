@@ -1,42 +1,40 @@
-/** Recently deleted. Retention counts from when this device saw a deletion. */
+/** The items in Recently deleted. */
 
-import {desc, lte, type SQL} from 'drizzle-orm';
-import clamp from 'lodash/clamp';
+import {desc, eq, sql} from 'drizzle-orm';
 
-import {TRASH_RETENTION_DAYS} from '@/constants/limits';
 import {runInBatches} from '@/services/database/batches';
-import {trashEntries} from '@/services/database/schema/records';
-import {removeScheduledMedia} from '@/services/media/mediaCleanup';
+import {items, trashEntries} from '@/services/database/schema/records';
 import type {EditOrigin} from '@/services/merge/stampRecord';
 import type {Item, RecordChange} from '@/services/records/records';
 import type {JobOptions} from '@/utils/cancellation';
 
 import type {Archive} from './archive';
 import {getItems, purgeItems, updateItems} from './items';
+import {getRemainingDays} from './trashExpiry';
 
-const MS_PER_DAY = 86_400_000;
-const RETENTION_MS = TRASH_RETENTION_DAYS * MS_PER_DAY;
+const IS_ITEM = eq(trashEntries.recordType, 'item');
 
 export type TrashedItem = {item: Item; remainingDays: number};
 
 export async function countTrashedItems({db}: Archive): Promise<number> {
-  return db.$count(trashEntries);
+  return db.$count(trashEntries, IS_ITEM);
 }
 
-export async function listTrashedIds(
-  {db}: Archive,
-  condition?: SQL,
-): Promise<string[]> {
+export async function listTrashedIds({db}: Archive): Promise<string[]> {
   const rows = await db
-    .select({id: trashEntries.itemId})
+    .select({id: trashEntries.recordId})
     .from(trashEntries)
-    .where(condition);
+    .where(IS_ITEM)
+    .orderBy(trashEntries.recordId);
   return rows.map(row => row.id);
 }
 
-function getRemainingDays(archive: Archive, seenAt: string): number {
-  const remainingMs = Date.parse(seenAt) + RETENTION_MS - archive.getTime();
-  return clamp(Math.ceil(remainingMs / MS_PER_DAY), 0, TRASH_RETENTION_DAYS);
+/** The items that leave the trash once their original arrives. */
+export async function listPendingIds({db}: Archive): Promise<string[]> {
+  const rows = await db.values<[string]>(sql`
+    SELECT id FROM ${trashEntries} CROSS JOIN ${items} ON id = recordId
+    WHERE otherFields->>'isRestorePending'`);
+  return rows.flat();
 }
 
 /** The most recently deleted first. */
@@ -47,15 +45,16 @@ export async function listTrashedItems(
   const entries = await archive.db
     .select()
     .from(trashEntries)
-    .orderBy(desc(trashEntries.seenAt), trashEntries.itemId)
+    .where(IS_ITEM)
+    .orderBy(desc(trashEntries.seenAt), trashEntries.recordId)
     .limit(limit)
     .offset(offset);
   const trashedItems = await getItems(
     archive,
-    entries.map(entry => entry.itemId),
+    entries.map(entry => entry.recordId),
   );
-  return entries.flatMap(({itemId, seenAt}) => {
-    const item = trashedItems.find(({id}) => id === itemId);
+  return entries.flatMap(({recordId, seenAt}) => {
+    const item = trashedItems.find(({id}) => id === recordId);
     return item ? {item, remainingDays: getRemainingDays(archive, seenAt)} : [];
   });
 }
@@ -81,12 +80,4 @@ export function deleteItemsNow(
   options?: JobOptions,
 ): Promise<void> {
   return runInBatches(ids, batch => purgeItems(archive, batch), options);
-}
-
-/** Also removes the files that an interrupted purge left behind. */
-export async function purgeExpiredItems(archive: Archive): Promise<void> {
-  const cutoff = new Date(archive.getTime() - RETENTION_MS).toISOString();
-  const ids = await listTrashedIds(archive, lte(trashEntries.seenAt, cutoff));
-  await runInBatches(ids, batch => purgeItems(archive, batch, 'background'));
-  await removeScheduledMedia(archive);
 }

@@ -1,20 +1,34 @@
 /** The media files and XMP sidecars of an exported archive. */
 
 import {OPTIONAL_FIELDS} from '@/constants/fields';
-import type {FileStore} from '@/services/capabilities/storage';
 import {getLocalDate, getSidecarPath} from '@/services/export/archiveLayout';
 import type {Destination} from '@/services/export/destinations';
 import {describeForExport} from '@/services/export/itemMetadata';
-import {NO_KNOWN_PLACES} from '@/services/export/location/knownPlaces';
+import {
+  describeSkippedItem,
+  type SkippedItem,
+} from '@/services/export/skippedItems';
+import {runWithTemporaryUri} from '@/services/export/temporaryUri';
 import {planBytes} from '@/services/export/writePlan';
 import {
   getMediaPath,
   getMediaUri,
-  listMediaFiles,
   type MediaFile,
 } from '@/services/media/mediaFiles';
+import {
+  hasIntactFile,
+  listHashedFiles,
+  type HashedFile,
+} from '@/services/media/mediaIntegrity';
 import {encodeXmp} from '@/services/metadata/write/xmp';
 import type {Item} from '@/services/records/records';
+import type {SyncServices} from '@/services/sync/connectStore';
+import {
+  fetchMediaFile,
+  type FetchFailure,
+} from '@/services/sync/fetchMediaFile';
+import {FETCH_MESSAGES} from '@/services/sync/fetchOriginals';
+import {getSyncSettings} from '@/services/sync/syncSettings';
 
 const COMPLETE_POLICY = {shareLocation: true, enabledFields: OPTIONAL_FIELDS};
 
@@ -26,22 +40,30 @@ export type ArchiveOutput = {
   startDate: string;
 };
 
+/** A file that no sync folder holds either is lost. Any other is only late. */
+function describeAbsence(item: Item, failure: FetchFailure): SkippedItem {
+  const skippedItem = describeSkippedItem(item, 'damaged');
+  const isLost = failure === 'notSetUp' || failure === 'notInStore';
+  return isLost
+    ? skippedItem
+    : {...skippedItem, reason: FETCH_MESSAGES[failure]};
+}
+
 /**
- * Returns a function that writes an item's files. It resolves to false if this
- * device lacks the original, from which the other files can be made again.
+ * Returns a function that writes an item's files, and describes the item if its
+ * original cannot be had. The other files can be made again from that.
  */
 export function createMediaWriter(
-  files: FileStore,
+  services: SyncServices,
   {destination, existingSizes, startDate}: ArchiveOutput,
+  signal?: AbortSignal,
 ) {
+  const {archive} = services;
+  const {files} = archive;
   const writtenPaths = new Set<string>();
 
   async function writeSidecar(item: Item, file: MediaFile) {
-    const {metadata} = describeForExport(
-      item,
-      COMPLETE_POLICY,
-      NO_KNOWN_PLACES,
-    );
+    const {metadata} = describeForExport(item, COMPLETE_POLICY);
     // The untouched original keeps its own credits.
     const bytes = encodeXmp({...metadata, photographer: null, copyright: null});
     const path = getSidecarPath(file);
@@ -51,21 +73,40 @@ export function createMediaWriter(
     if (!isCurrent) await destination.writeFile(path, planBytes(bytes));
   }
 
-  return async (item: Item): Promise<boolean> => {
-    for (const file of listMediaFiles(item)) {
-      const path = getMediaPath(file);
-      if (writtenPaths.has(path)) continue;
-      const uri = getMediaUri(files, file);
-      const info = await files.getInfo(uri);
-      if (!info && file.directory === 'originals') return false;
-      if (!info) continue;
-      writtenPaths.add(path);
-      // A file never changes under its name, so one of equal size is complete.
-      if (existingSizes.get(path) !== info.size) {
-        await destination.copyFile(path, uri, info.size);
-      }
+  async function copyFile(path: string, uri: string) {
+    const size = (await files.getInfo(uri))?.size ?? 0;
+    // A file never changes under its name, so one of equal size is complete.
+    if (existingSizes.get(path) !== size)
+      await destination.copyFile(path, uri, size);
+    return null;
+  }
+
+  async function writeFile(file: HashedFile): Promise<FetchFailure | null> {
+    const path = getMediaPath(file);
+    const uri = getMediaUri(files, file);
+    if (await hasIntactFile(files, file)) return copyFile(path, uri);
+    const {downloadsOnDemand} = await getSyncSettings(archive.db);
+    return runWithTemporaryUri(archive, async temporaryUri => {
+      // Such a device may have no room to keep what it exports.
+      const destinationUri = downloadsOnDemand ? temporaryUri : undefined;
+      const failure = await fetchMediaFile(services, file, {
+        signal,
+        destinationUri,
+      });
+      return failure ?? copyFile(path, destinationUri ?? uri);
+    });
+  }
+
+  return async (item: Item): Promise<SkippedItem | null> => {
+    for (const file of listHashedFiles(item)) {
+      if (writtenPaths.has(getMediaPath(file))) continue;
+      const failure = await writeFile(file);
+      if (failure && file.directory === 'originals')
+        return describeAbsence(item, failure);
+      if (failure) continue;
+      writtenPaths.add(getMediaPath(file));
       if (file.directory !== 'thumbnails') await writeSidecar(item, file);
     }
-    return true;
+    return null;
   };
 }

@@ -22,18 +22,23 @@ import {ZIP_MIME_TYPE} from '@/services/export/zip/zipFormat';
 import {createZipCapacityCheck} from '@/services/export/zipCapacity';
 import {listMediaFiles} from '@/services/media/mediaFiles';
 import type {Services} from '@/services/services';
-import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';
+import {throwIfCancelled} from '@/utils/cancellation';
 import {createNameAllocator} from '@/utils/fileNames';
 
-import {writeArchive} from './writeArchive';
+import {recordBackup} from './lastBackup';
+import {
+  writeArchive,
+  type BackupCapability,
+  type BackupOptions,
+} from './writeArchive';
 
 const ARCHIVE_NAME = new RegExp(
   `^${ARCHIVE_NAME_PREFIX}(\\d{4}-\\d\\d-\\d\\d)(-\\d+)?$`,
 );
 
 export async function shareArchiveAsZip(
-  services: Services<'streams' | 'shareFile'>,
-  options: ShareOptions = {},
+  services: Services<BackupCapability | 'shareFile'>,
+  options: ShareOptions & BackupOptions = {},
 ): Promise<ExportSummary> {
   const {archive} = services;
   const {signal} = options;
@@ -52,6 +57,7 @@ export async function shareArchiveAsZip(
     const name = `${ARCHIVE_NAME_PREFIX}${startDate}.zip`;
     const file = {uri, name, mimeType: ZIP_MIME_TYPE};
     await shareTemporaryFile(services, file, options);
+    await recordBackup(archive);
     return summary;
   });
 }
@@ -78,9 +84,9 @@ async function chooseTarget(
 
 /** Resumes an unfinished export in `root`, and never changes a finished one. */
 export async function exportArchiveToDirectory(
-  services: Services<'streams' | 'externalFiles'>,
+  services: Services<BackupCapability | 'externalFiles'>,
   root: ExternalDirectory,
-  options: JobOptions = {},
+  options: BackupOptions = {},
 ): Promise<ExportSummary & {directoryName: string}> {
   const {externalFiles} = services.device;
   const today = getLocalDate(services.archive.getTime());
@@ -109,8 +115,7 @@ export async function exportArchiveToDirectory(
     options.signal,
   );
   const output = {destination, existingSizes, startDate};
-  return {
-    ...(await writeArchive(services, output, options)),
-    directoryName: name,
-  };
+  const summary = await writeArchive(services, output, options);
+  await recordBackup(services.archive);
+  return {...summary, directoryName: name};
 }

@@ -1,36 +1,56 @@
-import {eq} from 'drizzle-orm';
-
+import {countActiveRecords} from '@/services/archive/recordCounts';
 import {forEachPage} from '@/services/database/recordRows';
-import {items} from '@/services/database/schema/records';
 import {RECORDS_FILE_NAME} from '@/services/export/archiveLayout';
-import {describeSkippedItem} from '@/services/export/skippedItems';
+import type {SkippedItem} from '@/services/export/skippedItems';
 import {runWithTemporaryUri} from '@/services/export/temporaryUri';
 import type {ExportSummary} from '@/services/export/writeItems';
 import {planBytes, writePlan} from '@/services/export/writePlan';
 import {encodeUtf8} from '@/services/metadata/write/encoding';
-import {RECORD_TYPES, type Item} from '@/services/records/records';
+import {
+  isActiveRecord,
+  RECORD_TYPES,
+  type Item,
+} from '@/services/records/records';
 import {serializeRecord} from '@/services/records/recordText';
 import type {Services} from '@/services/services';
-import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';
+import {
+  CancelledError,
+  throwIfCancelled,
+  type JobOptions,
+} from '@/utils/cancellation';
 
 import {createMediaWriter, type ArchiveOutput} from './archiveMedia';
 
-/** Writes the records last, so that their file marks a finished export. */
+export type BackupCapability = 'streams' | 'syncProviders' | 'network';
+
+export type BackupOptions = JobOptions & {
+  /** Asked before a backup that lacks originals is finished. False cancels. */
+  confirmSkipped?: (items: SkippedItem[]) => Promise<boolean>;
+};
+
+/**
+ * Writes the records last, so that their file marks a finished export. Items in
+ * Recently deleted are written, and not counted.
+ */
 export async function writeArchive(
-  {archive, device}: Services<'streams'>,
+  services: Services<BackupCapability>,
   output: ArchiveOutput,
-  {signal, onProgress}: JobOptions,
+  {signal, onProgress, confirmSkipped}: BackupOptions,
 ): Promise<ExportSummary> {
-  const total = await archive.db.$count(items, eq(items.deleted, false));
+  const {archive, device} = services;
+  const {item: total = 0} = await countActiveRecords(archive.db);
   const summary: ExportSummary = {exportedCount: 0, skipped: []};
-  const writeMediaFiles = createMediaWriter(archive.files, output);
+  const writeMediaFiles = createMediaWriter(services, output, signal);
+  let completed = 0;
 
   async function writeItem(item: Item) {
-    const completed = summary.exportedCount + summary.skipped.length;
     onProgress?.({completed, total});
     throwIfCancelled(signal);
-    if (await writeMediaFiles(item)) summary.exportedCount += 1;
-    else summary.skipped.push(describeSkippedItem(item, 'waiting'));
+    const skippedItem = await writeMediaFiles(item);
+    if (skippedItem) summary.skipped.push(skippedItem);
+    if (!isActiveRecord(item)) return;
+    completed += 1;
+    if (!skippedItem) summary.exportedCount += 1;
   }
 
   await runWithTemporaryUri(archive, async recordsUri => {
@@ -48,6 +68,9 @@ export async function writeArchive(
         });
       });
     }
+    const {skipped} = summary;
+    if (skipped.length > 0 && (await confirmSkipped?.(skipped)) === false)
+      throw new CancelledError();
     await output.destination.copyFile(RECORDS_FILE_NAME, recordsUri, position);
   });
   return summary;

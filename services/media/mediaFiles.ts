@@ -95,3 +95,16 @@ export async function prepareDirectories(files: FileStore): Promise<void> {
     await files.createDirectory(getMediaDirectoryUri(files, directory));
   }
 }
+
+/** Every media file on this device, whether or not an item names it. */
+export async function listLocalMedia(files: FileStore): Promise<MediaFile[]> {
+  const listings = await Promise.all(
+    MEDIA_DIRECTORIES.map(async directory => {
+      const names = await files.listNames(
+        getMediaDirectoryUri(files, directory),
+      );
+      return names.map(name => ({directory, name}));
+    }),
+  );
+  return listings.flat();
+}

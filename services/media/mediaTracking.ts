@@ -1,6 +1,6 @@
 /** Keeps `syncMedia` in step with the files that items name. */
 
-import {and, ne} from 'drizzle-orm';
+import {and, eq, ne} from 'drizzle-orm';
 import isEqual from 'lodash/isEqual';
 
 import {insertRows, isOneOf} from '@/services/database/bulkSql';
@@ -78,4 +78,22 @@ export async function requestMediaCheck(
     .update(syncMedia)
     .set({state: 'unchecked'})
     .where(and(ne(syncMedia.state, 'remove'), isSelected));
+}
+
+/** An item that is still developing has no row, and its id is in the name. */
+export async function findItemIdByFile(
+  db: Database,
+  file: MediaFile,
+): Promise<string> {
+  const [row] = await db
+    .select({itemId: syncMedia.itemId})
+    .from(syncMedia)
+    .where(
+      and(
+        eq(syncMedia.shard, getMediaShard(file)),
+        eq(syncMedia.name, file.name),
+      ),
+    )
+    .limit(1);
+  return row?.itemId ?? getMediaStem(file.name);
 }

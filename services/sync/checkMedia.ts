@@ -81,7 +81,8 @@ async function checkShard(
   if (updates.length > 0) {
     await db.run(sql`
       UPDATE ${syncMedia} SET state = value->>1, size = value->>2
-      FROM json_each(${JSON.stringify(updates)}) WHERE syncMedia.id = value->>0`);
+      FROM json_each(${JSON.stringify(updates)})
+      WHERE syncMedia.id = value->>0 AND state <> 'remove'`);
   }
   return rows.some(
     ({state, name}) => state === 'synced' && !entriesByName.has(name),

@@ -8,6 +8,7 @@ import {assertFreeSpace} from '@/services/media/freeSpace';
 import {downloadFile, type DownloadOutcome} from './downloadFile';
 import {
   IS_FULL_SIZE,
+  IS_RECEIVED,
   recordArrivals,
   setMediaState,
   transferMedia,
@@ -75,11 +76,13 @@ export async function downloadMedia(
   run.result.transferringCount += startedCount;
 }
 
-/** Every file, or only thumbnails on a device that downloads on demand. */
+/** A device that downloads on demand keeps thumbnails, and what it added. */
 export async function downloadKeptMedia(run: SyncRun): Promise<void> {
   const {downloadsOnDemand} = await getSyncSettings(run.archive.db);
   await downloadMedia(
     run,
-    downloadsOnDemand ? eq(syncMedia.directory, 'thumbnails') : undefined,
+    downloadsOnDemand
+      ? sql`NOT (${IS_FULL_SIZE} AND ${IS_RECEIVED})`
+      : undefined,
   );
 }

@@ -6,7 +6,11 @@ import uniqBy from 'lodash/uniqBy';
 import type {Archive} from '@/services/archive/archive';
 import {selectContentHash} from '@/services/archive/items';
 import type {Database} from '@/services/database/database';
-import {syncMedia, type MediaState} from '@/services/database/schema/sync';
+import {
+  receivedItems,
+  syncMedia,
+  type MediaState,
+} from '@/services/database/schema/sync';
 import {removeUnreferencedMedia} from '@/services/media/mediaCleanup';
 import type {MediaDirectory, MediaFile} from '@/services/media/mediaFiles';
 import {getMediaShard} from '@/services/media/mediaTracking';
@@ -24,6 +28,8 @@ export const IS_FULL_SIZE = inArray(
   syncMedia.directory,
   TRANSFER_ORDER.slice(1),
 );
+
+export const IS_RECEIVED = sql`itemId IN (SELECT itemId FROM ${receivedItems})`;
 
 const BATCH_SIZES = {thumbnails: 240, developed: 24, originals: 24};
 

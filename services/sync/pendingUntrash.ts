@@ -3,15 +3,17 @@
  * the trash only through a device that has its original and can send it again.
  */
 
-import {sql} from 'drizzle-orm';
 import difference from 'lodash/difference';
 
 import type {Archive} from '@/services/archive/archive';
 import {getItems, updateItems} from '@/services/archive/items';
-import {listTrashedIds, untrashItems} from '@/services/archive/trash';
+import {
+  listPendingIds,
+  listTrashedIds,
+  untrashItems,
+} from '@/services/archive/trash';
 import {runInBatches} from '@/services/database/batches';
 import {isOneOf} from '@/services/database/bulkSql';
-import {items, trashEntries} from '@/services/database/schema/records';
 import {syncMedia} from '@/services/database/schema/sync';
 import {getOriginalFile} from '@/services/media/mediaFiles';
 import {hasMediaFile} from '@/services/media/mediaIntegrity';
@@ -45,13 +47,6 @@ export async function requestUntrash(
     item.deletedAt === null ? {} : {isRestorePending: true},
   );
   return pendingIds.length;
-}
-
-async function listPendingIds({db}: Archive): Promise<string[]> {
-  const rows = await db.values<[string]>(sql`
-    SELECT id FROM ${trashEntries} CROSS JOIN ${items} ON id = itemId
-    WHERE otherFields->>'isRestorePending'`);
-  return rows.flat();
 }
 
 /** What Delete all deletes: pending restores only if nothing else is left. */

@@ -2,6 +2,7 @@
 
 import type {Archive} from '@/services/archive/archive';
 import {mergeSameNamedProjects} from '@/services/archive/projectMerge';
+import {markRestoredAsJoined} from '@/services/archive/restoredRecords';
 import {insertRows} from '@/services/database/bulkSql';
 import {setLocalValue} from '@/services/database/localValues';
 import {syncBuckets} from '@/services/database/schema/sync';
@@ -69,6 +70,7 @@ export async function pullRecords(run: SyncRun): Promise<void> {
   }
   await markCompleteBuckets(run, scans, retriedFiles);
   await reportUnreadFiles(run, retriedFiles);
+  if (run.downloadingHashes.size === 0) await markRestoredAsJoined(archive);
   // Also moves items that were filed here into a project merged meanwhile.
   await mergeSameNamedProjects(archive);
 }

@@ -29,6 +29,19 @@ const PAUSE_MESSAGES: Record<PauseReason, string> = {
   error: 'Something could not be read or saved.',
 };
 
+const PROVIDER_PAUSE_MESSAGES: Record<
+  ProviderKind,
+  Partial<typeof PAUSE_MESSAGES>
+> = {
+  icloud: {
+    full: 'iCloud Drive is full.',
+    directoryGone: 'Spolia’s folder in iCloud Drive is gone.',
+  },
+  directory: {
+    offline: 'You are offline, or the folder’s app is not responding.',
+  },
+};
+
 const PROGRESS_WORDS: Record<SyncProgress['phase'], [string, string]> = {
   receiving: ['Receiving', 'change'],
   preparing: ['Preparing', 'change'],
@@ -37,6 +50,18 @@ const PROGRESS_WORDS: Record<SyncProgress['phase'], [string, string]> = {
   downloading: ['Downloading', 'file'],
   transferring: ['Transferring', 'file'],
 };
+
+export type SyncFix = 'reconnect' | 'downloadOnDemand';
+
+/** What ends the pause, where trying again does not. */
+export function getSyncFix(status: SyncStatus): SyncFix | null {
+  if (status.state !== 'paused') return null;
+  const {reason, backlog} = status;
+  if (reason === 'directoryGone' || reason === 'signedOut') return 'reconnect';
+  return reason === 'deviceFull' && backlog?.downloadCount
+    ? 'downloadOnDemand'
+    : null;
+}
 
 /** "1 reference is", "41 references are" */
 function formatSubject(count: number, noun: string): string {
@@ -98,13 +123,14 @@ function listSentences(status: SyncStatus, kind: ProviderKind) {
           `${formatSubject(downloadCount, 'original')} waiting to download.`,
       ];
     }
-    case 'paused': {
-      const isICloudFull = kind === 'icloud' && status.reason === 'full';
+    case 'paused':
       return [
-        isICloudFull ? 'iCloud Drive is full.' : PAUSE_MESSAGES[status.reason],
+        PROVIDER_PAUSE_MESSAGES[kind][status.reason] ??
+          PAUSE_MESSAGES[status.reason],
+        getSyncFix(status) === 'downloadOnDemand' &&
+          'Your archive’s originals will not fit.',
         status.backlog && describeUnsent(status.backlog),
       ];
-    }
     case 'upToDate':
       return describeUpToDate(status, kind);
   }

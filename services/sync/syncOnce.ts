@@ -14,22 +14,16 @@ import {completePendingUntrash, downloadPendingUntrash} from './pendingUntrash';
 import {publishRecords} from './publishRecords';
 import {pullRecords} from './pullRecords';
 import {removeDeletedFiles} from './removeDeleted';
-import {BUCKET_SIZE} from './storePaths';
-import {runUntilFull, type SyncResult, type SyncRun} from './syncRun';
+import {
+  createSyncRun,
+  runUntilFull,
+  type SyncOptions,
+  type SyncResult,
+  type SyncRun,
+} from './syncRun';
 import {uploadRemainingMedia} from './uploadMedia';
 
 const STATUS_BATCH_SIZE = 500;
-
-export type SyncOptions = Partial<
-  Pick<
-    SyncRun,
-    | 'canTransferFullSize'
-    | 'bucketSize'
-    | 'signal'
-    | 'onProgress'
-    | 'onMediaArrived'
-  >
->;
 
 /** A cloud can refuse a file long after the write to the store succeeded. */
 async function checkStoreStatus(run: SyncRun): Promise<void> {
@@ -57,24 +51,7 @@ export async function syncOnce(
   store: SyncStore,
   options: SyncOptions = {},
 ): Promise<SyncResult> {
-  const run: SyncRun = {
-    archive,
-    store,
-    canTransferFullSize: true,
-    bucketSize: BUCKET_SIZE,
-    ...options,
-    unreadRecordIds: new Set(),
-    downloadingHashes: new Set(),
-    hasMediaArrived: false,
-    fileErrors: [],
-    result: {
-      isStoreFull: false,
-      hasMoreWork: false,
-      transferringCount: 0,
-      tornRecordCount: 0,
-    },
-  };
-
+  const run = createSyncRun(archive, store, options);
   await checkStoreStatus(run);
   await pullRecords(run);
   await completePendingUntrash(archive);

@@ -7,6 +7,8 @@ import {SyncPausedError, type SyncStore} from '@/services/capabilities/sync';
 import {throwIfCancelled} from '@/utils/cancellation';
 import {isDiskFullError} from '@/utils/errors';
 
+import {BUCKET_SIZE} from './storePaths';
+
 const MAX_CONCURRENT_CALLS = 6;
 const TIME_SLICE_MS = 30_000;
 
@@ -49,6 +51,41 @@ export type SyncRun = {
   fileErrors: unknown[];
   result: SyncResult;
 };
+
+export type SyncOptions = Partial<
+  Pick<
+    SyncRun,
+    | 'canTransferFullSize'
+    | 'bucketSize'
+    | 'signal'
+    | 'onProgress'
+    | 'onMediaArrived'
+  >
+>;
+
+export function createSyncRun(
+  archive: Archive,
+  store: SyncStore,
+  options: SyncOptions = {},
+): SyncRun {
+  return {
+    archive,
+    store,
+    canTransferFullSize: true,
+    bucketSize: BUCKET_SIZE,
+    ...options,
+    unreadRecordIds: new Set(),
+    downloadingHashes: new Set(),
+    hasMediaArrived: false,
+    fileErrors: [],
+    result: {
+      isStoreFull: false,
+      hasMoreWork: false,
+      transferringCount: 0,
+      tornRecordCount: 0,
+    },
+  };
+}
 
 /** After a failure it starts no more calls, and waits for those in flight. */
 export async function mapConcurrently<Value, Result>(

@@ -10,8 +10,8 @@ import {isDiskFullError, logError} from '@/utils/errors';
 
 import {getSyncBacklog, type SyncBacklog} from './backlog';
 import {connectStore, type SyncServices} from './connectStore';
-import {syncOnce, type SyncOptions} from './syncOnce';
-import type {SyncProgress, SyncResult} from './syncRun';
+import {syncOnce} from './syncOnce';
+import type {SyncOptions, SyncProgress, SyncResult} from './syncRun';
 
 export type {SyncServices};
 export type PauseReason = StorePauseReason | 'deviceFull' | 'error';

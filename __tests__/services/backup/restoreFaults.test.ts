@@ -9,7 +9,12 @@ import {
 } from '@/__tests__/support/faults';
 import {allowLoggedErrors} from '@/__tests__/support/loggedErrors';
 import {toUri} from '@/__tests__/support/nodeFiles';
-import {shareArchiveAsZip} from '@/services/backup/exportEverything';
+import {purgeItems, trashItems} from '@/services/archive/items';
+import {createProject, renameProject} from '@/services/archive/projects';
+import {
+  exportArchiveToDirectory,
+  shareArchiveAsZip,
+} from '@/services/backup/exportEverything';
 import {
   restoreFromDirectory,
   restoreFromZip,
@@ -50,6 +55,39 @@ test.each(FAULT_MODES)(
     });
   },
 );
+
+test('after any call fails, a second restore brings back and reverts the rest', () => {
+  const options = {
+    getChoices: async () => ({
+      bringsBackDeleted: true,
+      usesBackupVersion: true,
+    }),
+  };
+  return runWithEachFault('permanently', {
+    async arrange(testServices) {
+      const services = toExportServices(testServices);
+      const {archive} = services;
+      await addDevelopedItem(services, 'purged');
+      const projectId = await createProject(archive, 'Baths');
+      const root = await services.device.externalFiles.pickDirectory('write');
+      await exportArchiveToDirectory(services, root);
+      await renameProject(archive, projectId, 'Mistake');
+      await trashItems(archive, ['purged']);
+      await purgeItems(archive, ['purged']);
+      return root.uri;
+    },
+    act: (services, uri) =>
+      restoreFromDirectory(toExportServices(services), uri, options),
+    async assert(services, uri) {
+      await expectConsistentArchive(services);
+      await restoreFromDirectory(toExportServices(services), uri, options);
+      expect((await takeSnapshot(services)).records).toMatchObject([
+        {name: 'Baths'},
+        {id: 'purged', deletedAt: null},
+      ]);
+    },
+  });
+});
 
 test('a directory that cannot be read gets a clear message', async () => {
   const {root} = await createExportedDirectory();

@@ -83,7 +83,7 @@ export async function createExportedDirectory() {
   };
 }
 
-/** Every record, and the hash of every media file. */
+/** Every record but the tombstones, and the hash of every media file. */
 export async function takeSnapshot({archive: {db, files}}) {
   const records = await Promise.all(
     RECORD_TYPES.map(type => findRecords(db, type)),
@@ -98,5 +98,11 @@ export async function takeSnapshot({archive: {db, files}}) {
       );
     }
   }
-  return {records: sortBy(records.flat(), 'id'), hashes};
+  return {
+    records: sortBy(
+      records.flat().filter(({deleted}) => !deleted),
+      'id',
+    ),
+    hashes,
+  };
 }

@@ -7,9 +7,9 @@ import {
   countTrashedItems,
   deleteItemsNow,
   listTrashedItems,
-  purgeExpiredItems,
   untrashItems,
 } from '@/services/archive/trash';
+import {purgeExpiredRecords} from '@/services/archive/trashExpiry';
 import {listOrphanedFiles} from '@/services/intake/orphanedFiles';
 import {getMediaDirectoryUri} from '@/services/media/mediaFiles';
 import {listItemIds} from '@/services/search/timeline';
@@ -49,13 +49,29 @@ describe('a deleted item', () => {
 
   test('is kept until 30 days have passed', async () => {
     nowMs += 30 * DAY_MS - 1;
-    await purgeExpiredItems(archive);
+    await purgeExpiredRecords(archive);
     expect(await countTrashedItems(archive)).toBe(1);
   });
 
-  test('loses its record and files after 30 days', async () => {
-    nowMs += 30 * DAY_MS;
-    await purgeExpiredItems(archive);
+  async function purgeAfterDays(...dayCounts: number[]) {
+    for (const dayCount of dayCounts) {
+      nowMs += dayCount * DAY_MS;
+      await purgeExpiredRecords(archive);
+    }
+  }
+
+  test('is kept on the day that the clock jumps 40 days', async () => {
+    await purgeAfterDays(40, 0.9);
+    expect(await countTrashedItems(archive)).toBe(1);
+  });
+
+  test('gets a new day of grace when a corrected clock jumps again', async () => {
+    await purgeAfterDays(40, -40, 45);
+    expect(await countTrashedItems(archive)).toBe(1);
+  });
+
+  test('loses its record and files when it is still due a day later', async () => {
+    await purgeAfterDays(30, 1);
     expect(await getItem(archive, item.id)).toBeNull();
     expect(await listOriginalNames(archive)).toEqual([]);
   });
@@ -67,10 +83,10 @@ describe('a deleted item', () => {
       {previous: null, next: syncedItem},
     ]);
 
-    await purgeExpiredItems(archive);
+    await purgeAfterDays(0, 1);
 
     expect(await listTrashedItems(archive, FIRST_PAGE)).toMatchObject([
-      {item: {id: 'synced'}, remainingDays: 30},
+      {item: {id: 'synced'}, remainingDays: 29},
     ]);
   });
 
@@ -104,7 +120,7 @@ test.each(FAULT_MODES)(
       assert: async ({archive}, {keptId, trashedIds}, outcome) => {
         // Launch recovers unknown originals, perhaps before the purge has run.
         expect(await listOrphanedFiles(archive)).toEqual([]);
-        await purgeExpiredItems(archive);
+        await purgeExpiredRecords(archive);
 
         const remainingItems = await getItems(archive, [keptId, ...trashedIds]);
         expect(await listOriginalNames(archive)).toEqual(

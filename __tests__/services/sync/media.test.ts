@@ -120,3 +120,19 @@ describe('without Wi-Fi', () => {
     expect(await listAbsentMedia(tablet.archive, item)).toEqual(['originals']);
   });
 });
+
+test.each([
+  ['missing', uri => phone.localFiles.delete(uri)],
+  ['empty', uri => phone.localFiles.set(uri, '')],
+])(
+  'an original that is %s on the device is repaired by the next sync',
+  async (_name, damageFile) => {
+    await addDevelopedItem(phone.archive);
+    await syncInOrder(phone, phone);
+    const uri = `documents/originals/${item.fileName}`;
+    const expectedText = phone.localFiles.get(uri);
+    damageFile(uri);
+    await phone.runSync();
+    expect(phone.localFiles.get(uri)).toBe(expectedText);
+  },
+);

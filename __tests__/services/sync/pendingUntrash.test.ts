@@ -13,7 +13,7 @@ import {
   trashItems,
   updateItems,
 } from '@/services/archive/items';
-import {purgeExpiredItems} from '@/services/archive/trash';
+import {purgeExpiredRecords} from '@/services/archive/trashExpiry';
 import {isActiveRecord} from '@/services/records/records';
 import {listDeletableIds, requestUntrash} from '@/services/sync/pendingUntrash';
 import {setSyncLocation} from '@/services/sync/syncSettings';
@@ -91,7 +91,9 @@ describe('a restore on a device without the original', () => {
 
   test('does not expire', async () => {
     clock.nowMs += 31 * DAY_MS;
-    await purgeExpiredItems(tablet.archive);
+    await purgeExpiredRecords(tablet.archive);
+    tablet.clockOffsetMs += DAY_MS;
+    await purgeExpiredRecords(tablet.archive);
     expect(await getItem(tablet.archive, item.id)).not.toBeNull();
   });
 

@@ -9,6 +9,8 @@ import {
   listAllRecords,
 } from '@/__tests__/support/sync/testItems';
 import {getItem, updateItems} from '@/services/archive/items';
+import {insertRecord} from '@/services/archive/recordEdits';
+import {createBlankRecord} from '@/services/records/records';
 import {hashText} from '@/services/records/recordText';
 import {getSyncBacklog} from '@/services/sync/backlog';
 import {setSyncLocation} from '@/services/sync/syncSettings';
@@ -46,6 +48,12 @@ test('an item that is still developing is not published', async () => {
   await addDevelopedItem(phone.archive, {thumbName: null});
   await phone.runSync();
   expect(directory.size).toBe(0);
+});
+
+test('a saved search is published', async () => {
+  await insertRecord(phone.archive, createBlankRecord('savedSearch', 'stairs'));
+  await phone.runSync();
+  expect(directory.findPaths('.stairs.')).toHaveLength(1);
 });
 
 test('an edit made during a sync is published by the next one', async () => {

@@ -21,6 +21,10 @@ export function createMemoryFiles(textByUri: Map<string, string>) {
       textByUri.has(uri)
         ? {size: Buffer.byteLength(readText(uri)), modifiedAtMs: 0}
         : null,
+    listNames: async directoryUri =>
+      [...textByUri.keys()]
+        .filter(uri => uri.startsWith(`${directoryUri}/`))
+        .map(uri => uri.slice(directoryUri.length + 1)),
     createDirectory: async () => {},
     readBytes: async uri => Buffer.from(readText(uri)),
     write: async (uri, text) => void textByUri.set(uri, text),

@@ -6,6 +6,7 @@ import {createRandom} from '@/dev/sample/random';
 import {subscribeToChanges} from '@/services/archive/archive';
 import {createBoard} from '@/services/boards/boardRecords';
 import {setLocalValue} from '@/services/database/localValues';
+import {setSyncPreferences} from '@/services/sync/syncSettings';
 
 import {publishFormat1Item} from './format1Device';
 import {assertNoEditLost} from './lostEditChecks';
@@ -96,6 +97,10 @@ async function runScenario(simulation) {
   for (const device of devices) {
     // A device that is seldom on Wi-Fi acts on items without their originals.
     const hasWifi = device === devices[0] || random.nextBoolean();
+    device.downloadsOnDemand = random.nextBoolean(0.4);
+    await setSyncPreferences(device.archive, {
+      downloadsOnDemand: device.downloadsOnDemand,
+    });
     device.wifiProbability = hasWifi ? 0.85 : 0.1;
     await runReliableSync(simulation, device, {canTransferFullSize: hasWifi});
   }
@@ -125,6 +130,7 @@ export async function runSimulation(seed: number) {
     clock: {nowMs: START_MS},
     devices: [],
     itemIds: [],
+    creatorsById: new Map(),
     edits: [],
     tombstones: [],
     mediaByUri: new Map(),

@@ -40,13 +40,22 @@ function assertStaysDeleted(simulation, item, originalUri) {
   assert(item.deletedAt !== null, `${item.id} is back without its original`);
 }
 
-function assertMediaEverywhere({cloud, devices, mediaByUri}, item) {
+function assertMediaEverywhere(
+  {cloud, devices, mediaByUri, creatorsById},
+  item,
+) {
   assert(!item.isRestorePending, `The restore of ${item.id} never finished`);
   for (const file of listMediaFiles(item)) {
     const uri = getMediaUri(devices[0].archive.files, file);
     assert.equal(cloud.files.get(getMediaPath(file)), mediaByUri.get(uri));
-    for (const device of devices)
+    for (const device of devices) {
+      const isOptional =
+        device.downloadsOnDemand &&
+        file.directory !== 'thumbnails' &&
+        creatorsById.get(item.id) !== device;
+      if (isOptional && !device.localFiles.has(uri)) continue;
       assert.equal(device.localFiles.get(uri), mediaByUri.get(uri));
+    }
   }
 }
 

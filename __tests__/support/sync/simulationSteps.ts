@@ -20,8 +20,11 @@ import {
 } from '@/services/archive/projects';
 import {listTrashedIds, untrashItems} from '@/services/archive/trash';
 import {listBoards, updateBoard} from '@/services/boards/boardRecords';
+import {getMediaStem} from '@/services/media/mediaTracking';
 import {toggleTag} from '@/services/records/filing';
 import {isActiveRecord} from '@/services/records/records';
+import {fetchOriginals} from '@/services/sync/fetchOriginals';
+import {dropOriginals} from '@/services/sync/offloadedMedia';
 import {requestUntrash} from '@/services/sync/pendingUntrash';
 
 import {resolveAnyConflict} from './conflicts';
@@ -34,12 +37,13 @@ import {crashDuringSync, runUnreliableSync} from './unreliableSync';
 const MAX_ITEM_COUNT = 4;
 const PROJECT_NAMES = ['Thesis', 'Baths'];
 
-export async function captureItem({random, itemIds}, {archive}) {
+export async function captureItem({random, itemIds, creatorsById}, device) {
   if (itemIds.length === MAX_ITEM_COUNT) return;
   // Two shards in each directory keep the rotating audit short.
   const id = random.pickOne(['aa', 'bb']) + random.nextUuid().slice(2);
   itemIds.push(id);
-  await addDevelopedItem(archive, {id});
+  creatorsById.set(id, device);
+  await addDevelopedItem(device.archive, {id});
 }
 
 async function editProjects({random}, {archive}, itemId) {
@@ -107,7 +111,31 @@ async function trashAndUndo(_simulation, {archive}, itemId) {
   await untrashItems(archive, [itemId]);
 }
 
+function viewItem(_simulation, device, itemId) {
+  // A request makes the cloud download its placeholders.
+  device.directory.placeholderPaths.clear();
+  return fetchOriginals(device.getServices(), [itemId]);
+}
+
+async function dropDownloads({creatorsById}, device) {
+  if (!device.downloadsOnDemand) return;
+  const previousFiles = new Map(device.localFiles);
+  await dropOriginals(device.archive, device.store);
+  const storedTexts = new Set(device.directory.values());
+  for (const [uri, text] of previousFiles) {
+    if (device.localFiles.has(uri)) continue;
+    const itemId = getMediaStem(uri.split('/').at(-1));
+    assert(
+      creatorsById.get(itemId) !== device,
+      `${uri} was dropped by the device that added it`,
+    );
+    assert(storedTexts.has(text), `${uri} was dropped without a stored copy`);
+  }
+}
+
 const WEIGHTED_STEPS = [
+  [6, viewItem],
+  [6, dropDownloads],
   [30, runUnreliableSync],
   [7, crashDuringSync],
   [3, captureItem],

@@ -6,7 +6,8 @@ import mapValues from 'lodash/mapValues';
 
 import {applySyncMode, type SyncMode} from '@/dev/standIns/sync/syncModes';
 import {openArchive} from '@/services/archive/openArchive';
-import {syncOnce, type SyncOptions} from '@/services/sync/syncOnce';
+import {syncOnce} from '@/services/sync/syncOnce';
+import type {SyncOptions} from '@/services/sync/syncRun';
 import {setSyncLocation} from '@/services/sync/syncSettings';
 
 import {createMemoryConnection, createMemoryFiles} from './memoryStorage';
@@ -63,6 +64,7 @@ export async function openSyncDevice(
     directory,
     localFiles,
     mode: 'normal' as SyncMode,
+    networkType: 'wifi',
     clockOffsetMs: 0,
     /** Runs before each store, file and database call, and may throw. */
     beforeCall: null as ((name: string, args) => void) | null,
@@ -88,6 +90,13 @@ export async function openSyncDevice(
         ...options,
       });
     },
+    getServices: () => ({
+      archive: device.archive,
+      device: {
+        syncProviders: [{openStore: () => device.store}],
+        network: {getType: async () => device.networkType},
+      },
+    }),
     async restartApp() {
       device.archive = await openArchive(
         storage,

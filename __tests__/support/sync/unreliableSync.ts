@@ -1,6 +1,6 @@
 /** A simulation's syncs, with late files, a failing store and crashes. */
 
-import {purgeExpiredItems} from '@/services/archive/trash';
+import {purgeExpiredRecords} from '@/services/archive/trashExpiry';
 import {SyncPausedError} from '@/services/capabilities/sync';
 
 import {developQueuedItems} from './testItems';
@@ -17,7 +17,7 @@ export async function runUnreliableSync({random, cloud}, device) {
     await device.runSync({
       canTransferFullSize: random.nextBoolean(device.wifiProbability),
     });
-    await purgeExpiredItems(device.archive);
+    await purgeExpiredRecords(device.archive);
   } catch (error) {
     const isCrash =
       error instanceof SimulatedCrash || error.cause instanceof SimulatedCrash;

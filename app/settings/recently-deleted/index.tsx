@@ -1,6 +1,7 @@
 import EmptyState from '@/components/common/EmptyState';
 import SafeView from '@/components/common/SafeView';
 import ScreenHeader from '@/components/common/ScreenHeader';
+import ToastSlot from '@/components/common/ToastSlot';
 import TrashActions from '@/components/trash/TrashActions';
 import TrashGrid from '@/components/trash/TrashGrid';
 import {TRASH_RETENTION_DAYS} from '@/constants/limits';
@@ -8,25 +9,27 @@ import {useTrash} from '@/hooks/trash/useTrash';
 
 export default function RecentlyDeletedRoute() {
   const trash = useTrash();
-  const {itemCount} = trash;
+  const {contents} = trash;
 
   return (
     <SafeView className="flex-1 bg-paper">
       <ScreenHeader title="Recently deleted" />
-      {itemCount === 0 && (
+      {contents?.totalCount === 0 && (
         <EmptyState
           icon="trash-outline"
           title="Nothing here"
-          message={`References that you delete stay here for ${TRASH_RETENTION_DAYS} days, in case you want them back.`}
+          message={`References, projects and Boards that you delete stay here for ${TRASH_RETENTION_DAYS} days, in case you want them back.`}
         />
       )}
-      {itemCount !== undefined && itemCount > 0 && (
+      {contents && contents.totalCount > 0 && (
         <>
           <TrashGrid
-            itemCount={itemCount}
+            itemCount={contents.itemCount}
+            collections={contents.collections}
             selectedIds={trash.selectedIds}
-            onToggle={trash.toggleItem}
+            onToggle={trash.toggleIds}
           />
+          <ToastSlot />
           <TrashActions trash={trash} />
         </>
       )}

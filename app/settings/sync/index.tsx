@@ -14,7 +14,7 @@ export default function SyncScreen() {
       {settings?.location && (
         <SyncOptions
           locationName={settings.location.name}
-          allowsMobileData={settings.allowsMobileData}
+          settings={settings}
         />
       )}
     </ScrollScreen>

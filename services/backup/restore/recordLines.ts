@@ -11,7 +11,7 @@ import {
 } from '@/services/records/upgradeRecord';
 import {UserFacingError} from '@/utils/errors';
 
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 const MAX_LINE_LENGTH = 4 * 1024 * 1024;
 
 // A CR that ends a chunk may be half of a CRLF, so it waits for the next one.

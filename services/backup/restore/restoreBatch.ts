@@ -1,143 +1,113 @@
-import differenceBy from 'lodash/differenceBy';
-import intersectionBy from 'lodash/intersectionBy';
-
 import type {Archive} from '@/services/archive/archive';
 import {mergeRecords} from '@/services/archive/mergeRecords';
-import {getRecords} from '@/services/database/recordRows';
-import {runWithTemporaryUri} from '@/services/export/temporaryUri';
-import {assertFreeSpace} from '@/services/media/freeSpace';
-import {removeUnreferencedMedia} from '@/services/media/mediaCleanup';
-import {
-  getMediaPath,
-  getMediaUri,
-  getUndevelopedNames,
-  listMediaFiles,
-  type MediaFile,
-} from '@/services/media/mediaFiles';
-import {verifyMediaFile} from '@/services/media/mediaIntegrity';
-import {mergeVersions} from '@/services/merge/mergeVersions';
-import {
-  filterChanges,
-  type ArchiveRecord,
-  type Item,
-  type RecordChange,
-} from '@/services/records/records';
+import {describeSkippedItem} from '@/services/export/skippedItems';
+import {getMediaPath, getUndevelopedNames} from '@/services/media/mediaFiles';
+import {listHashedFiles} from '@/services/media/mediaIntegrity';
+import {requestMediaCheck} from '@/services/media/mediaTracking';
+import type {ArchiveRecord, Item} from '@/services/records/records';
+import {listUndownloadedPaths} from '@/services/sync/offloadedMedia';
+import {getSyncSettings} from '@/services/sync/syncSettings';
 import {throwIfCancelled} from '@/utils/cancellation';
-import {joinUri} from '@/utils/uri';
 
-import type {ExtractFile} from './sources';
+import {compareRecords, type Comparison} from './compareVersions';
+import type {MediaStage} from './mediaStage';
+import {addChanges, type RestoreSummary} from './restoreSummary';
+import {
+  commitEdits,
+  copyRegisters,
+  reviveRecord,
+  type RecordEdit,
+} from './revertRecords';
 
-type BatchOptions = {
-  extractFile: ExtractFile;
-  signal?: AbortSignal;
-  /** Called for each item that is not a tombstone, once its files are read. */
-  onItem: (item: Item, isDamaged: boolean) => void;
+export type RestoreChoices = {
+  bringsBackDeleted: boolean;
+  usesBackupVersion: boolean;
 };
 
-/** Verified files wait in `directoryUri` until their records can be merged. */
-function createStage(
-  archive: Archive,
-  directoryUri: string,
-  extractFile: ExtractFile,
-) {
-  const {files} = archive;
-  const stagedFiles = new Map<string, MediaFile>();
-  return {
-    stagedFiles,
-    /** True if the file is staged or this device already has it. */
-    async addFile(file: MediaFile, item: Item) {
-      const uri = joinUri(directoryUri, `${file.directory}-${file.name}`);
-      if (stagedFiles.has(uri)) return true;
-      if (await files.getInfo(getMediaUri(files, file))) return true;
-      await assertFreeSpace(files);
-      const isIntact =
-        (await extractFile(getMediaPath(file), uri)) &&
-        (await verifyMediaFile(files, uri, {
-          ...file,
-          contentHash: item.contentHash,
-        }));
-      if (isIntact) stagedFiles.set(uri, file);
-      return isIntact;
-    },
-  };
+type BatchContext = {
+  stage: MediaStage;
+  choices: RestoreChoices;
+  /** Each batch adds to it. */
+  summary: RestoreSummary;
+  signal?: AbortSignal;
+  onRecordRead: (record: ArchiveRecord) => void;
+};
+
+type Edit = typeof reviveRecord;
+
+/** The edit that the user's choices make on top of the merge, if any. */
+function chooseEdit(
+  {isDeletedSince, reversals}: Comparison,
+  {bringsBackDeleted, usesBackupVersion}: RestoreChoices,
+): Edit | null {
+  if (isDeletedSince) return bringsBackDeleted ? reviveRecord : null;
+  if (reversals.length === 0 || !usesBackupVersion) return null;
+  const keys = reversals.map(({key}) => key);
+  return (backup, current) =>
+    current.deleted ? current : copyRegisters(backup, current, keys);
 }
 
-/** The version to merge, or null if the original is missing or damaged. */
+/**
+ * Stages what this device lacks of `target`. Returns the backup's version to
+ * use, or null if that would add an item without its original.
+ */
 async function stageItem(
-  stage: ReturnType<typeof createStage>,
-  item: Item,
-  storedItem: Item | undefined,
-): Promise<Item | null> {
-  const merged = storedItem ? mergeVersions(storedItem, item) : item;
-  if (merged.deleted) return item;
-  // An older version can still supply a file that this device has lost.
-  const mediaFiles = intersectionBy(
-    listMediaFiles(item),
-    listMediaFiles(merged),
-    getMediaPath,
+  {stage, summary}: BatchContext,
+  {backup, stored}: Comparison,
+  target: Item,
+  offloadedPaths: Set<string>,
+): Promise<ArchiveRecord | null> {
+  const storedFiles = stored?.record === 'item' ? listHashedFiles(stored) : [];
+  for (const file of listHashedFiles(target)) {
+    if (offloadedPaths.has(getMediaPath(file))) continue;
+    const isOriginal = file.directory === 'originals';
+    const isKnown = storedFiles.some(({name}) => name === file.name);
+    const outcome = await stage.addFile(file);
+    if (outcome === 'staged' && isKnown) summary.repairedIds.add(target.id);
+    if (outcome !== 'damaged') continue;
+    if (isOriginal)
+      summary.skipped.push(describeSkippedItem(target, 'damagedInBackup'));
+    if (!isKnown)
+      return isOriginal ? null : {...backup, ...getUndevelopedNames(target)};
+  }
+  return backup;
+}
+
+export async function restoreBatch(
+  archive: Archive,
+  records: ArchiveRecord[],
+  context: BatchContext,
+): Promise<void> {
+  const {db} = archive;
+  const {stage, choices, summary} = context;
+  const ids = records.map(({id}) => id);
+  const {downloadsOnDemand} = await getSyncSettings(db);
+  const offloadedPaths = await listUndownloadedPaths(
+    db,
+    downloadsOnDemand ? ids : [],
   );
-  for (const file of mediaFiles) {
-    if (await stage.addFile(file, item)) continue;
-    if (file.directory === 'originals') return null;
-    if (merged.thumbName !== storedItem?.thumbName)
-      return {...item, ...getUndevelopedNames(item)};
+  const versions: ArchiveRecord[] = [];
+  const edits: RecordEdit[] = [];
+
+  for (const comparison of await compareRecords(db, records)) {
+    throwIfCancelled(context.signal);
+    const {backup, stored, merged} = comparison;
+    const edit = chooseEdit(comparison, choices);
+    const target = edit?.(backup, merged) ?? merged;
+    const version =
+      target.record === 'item'
+        ? await stageItem(context, comparison, target, offloadedPaths)
+        : backup;
+    context.onRecordRead(backup);
+    if (version === null) continue;
+    if (merged !== stored) versions.push(version);
+    if (edit) edits.push([version.id, current => edit(version, current)]);
   }
-  return item;
-}
 
-/** Merges `records` after their files are in place, so no row lacks a file. */
-async function commitStage(
-  archive: Archive,
-  stagedFiles: Map<string, MediaFile>,
-  records: ArchiveRecord[],
-) {
-  let changes: RecordChange[] = [];
-  try {
-    for (const [uri, file] of stagedFiles) {
-      await archive.files.move(uri, getMediaUri(archive.files, file));
-    }
-    changes = await mergeRecords(archive, records, 'restore');
-    return changes;
-  } finally {
-    const mergedItems = filterChanges(changes, 'item').map(({next}) => next);
-    await removeUnreferencedMedia(
-      archive,
-      differenceBy(
-        [...stagedFiles.values()],
-        mergedItems.flatMap(listMediaFiles),
-        getMediaPath,
-      ),
-    );
-  }
-}
-
-export function restoreBatch(
-  archive: Archive,
-  records: ArchiveRecord[],
-  {extractFile, signal, onItem}: BatchOptions,
-): Promise<RecordChange[]> {
-  const {db, files} = archive;
-  return runWithTemporaryUri(archive, async directoryUri => {
-    await files.createDirectory(directoryUri);
-    const stage = createStage(archive, directoryUri, extractFile);
-    const storedItems = await getRecords(
-      db,
-      'item',
-      records.map(({id}) => id),
-    );
-    const storedById = new Map(storedItems.map(item => [item.id, item]));
-    const readyRecords: ArchiveRecord[] = [];
-    for (const record of records) {
-      throwIfCancelled(signal);
-      if (record.record !== 'item' || record.deleted) {
-        readyRecords.push(record);
-        continue;
-      }
-      const item = await stageItem(stage, record, storedById.get(record.id));
-      if (item) readyRecords.push(item);
-      onItem(record, item === null);
-    }
-
-    return commitStage(archive, stage.stagedFiles, readyRecords);
+  await stage.commitFiles(async () => {
+    const merges = await mergeRecords(archive, versions, 'restore');
+    addChanges(summary, merges, await commitEdits(archive, edits));
   });
+  const repairedIds = ids.filter(id => summary.repairedIds.has(id));
+  if (repairedIds.length > 0) await requestMediaCheck(db, repairedIds);
 }

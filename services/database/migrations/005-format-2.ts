@@ -83,6 +83,24 @@ INSERT INTO changeQueue (recordType, recordId)
   SELECT recordType, recordId FROM format1ChangeQueue;
 DROP TABLE format1ChangeQueue;
 
+ALTER TABLE trashEntries RENAME COLUMN itemId TO recordId;
+ALTER TABLE trashEntries ADD COLUMN recordType TEXT NOT NULL DEFAULT 'item';
+ALTER TABLE trashEntries ADD COLUMN dueAt TEXT;
+CREATE INDEX trashEntriesInOrder
+  ON trashEntries (recordType, seenAt DESC, recordId);
+
+CREATE TABLE restoredRecords (
+  recordId TEXT PRIMARY KEY NOT NULL,
+  joinedAt TEXT
+) WITHOUT ROWID;
+CREATE INDEX restoredRecordsToJoin ON restoredRecords (joinedAt)
+  WHERE joinedAt IS NULL;
+
+CREATE TABLE mediaSizes (
+  path TEXT PRIMARY KEY NOT NULL,
+  size INTEGER NOT NULL
+) WITHOUT ROWID;
+
 ALTER TABLE syncMedia ADD COLUMN size INTEGER;
 CREATE TABLE receivedItems (itemId TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;
 

@@ -69,10 +69,27 @@ export const RECORD_TABLES = {
   unknown: sqliteTable('unknownRecords', createCommonColumns()),
 } satisfies Record<RecordType, unknown>;
 
-/** When this device first saw each item in Recently deleted. */
+/** One row for each record in Recently deleted. */
 export const trashEntries = sqliteTable('trashEntries', {
-  itemId: text().primaryKey(),
+  recordId: text().primaryKey(),
+  recordType: text().$type<RecordType>().notNull(),
+  /** When this device first saw the record there. */
   seenAt: text().notNull(),
+  /** When this device first found that its retention had ended. */
+  dueAt: text(),
+});
+
+/** The records that a restore from a backup added. */
+export const restoredRecords = sqliteTable('restoredRecords', {
+  recordId: text().primaryKey(),
+  /** When a sync first read the whole store afterwards. */
+  joinedAt: text(),
+});
+
+/** A cache of the sizes of this device's media files. */
+export const mediaSizes = sqliteTable('mediaSizes', {
+  path: text().primaryKey(),
+  size: integer().notNull(),
 });
 
 /** Values that belong to this database and never sync. */

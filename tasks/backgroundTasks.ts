@@ -2,6 +2,7 @@ import {analysisTask} from './analysisTask';
 import {developTask} from './developTask';
 import {orphanedFilesTask} from './orphanedFilesTask';
 import {placeNameTask} from './placeNameTask';
+import {snapshotTask} from './snapshotTask';
 import type {BackgroundTask} from './taskRunner';
 import {thumbnailTask} from './thumbnailTask';
 import {trashTask} from './trashTask';
@@ -14,4 +15,5 @@ export const BACKGROUND_TASKS: BackgroundTask[] = [
   orphanedFilesTask,
   placeNameTask,
   trashTask,
+  snapshotTask,
 ];

@@ -11,6 +11,7 @@ import {createTemporaryUri} from '@/services/media/mediaFiles';
 import type {Item} from '@/services/records/records';
 
 import {openNodeDatabase} from './nodeDatabase';
+import {createNodeDatabaseFiles} from './nodeDatabaseFiles';
 import {createNodeFiles} from './nodeFiles';
 import {createNodeImages, rasterizeSvg} from './nodeImages';
 import {createTemporaryDirectory} from './temporaryDirectory';
@@ -20,6 +21,7 @@ export function createTestDevice(rootDirectory = createTemporaryDirectory()) {
   return {
     rootDirectory,
     files,
+    databaseFiles: createNodeDatabaseFiles(rootDirectory),
     images: createNodeImages(files.cacheUri),
     createId: (): string => randomUUID(),
     openDatabase: async (fileName: string) =>

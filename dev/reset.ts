@@ -1,9 +1,6 @@
 /** A reset runs after a reload, because SQLite locks its files while open. */
 
-import {deleteDatabaseAsync} from 'expo-sqlite';
-
-import {DATABASE_NAME} from '@/services/archive/openArchive';
-
+import {removeAllDatabases} from './standIns/storage/database';
 import {files} from './standIns/storage/files';
 
 const RESET_KEY = 'dev.reset';
@@ -16,7 +13,7 @@ export function requestReset(nextPath: string): void {
 
 export async function runRequestedReset(): Promise<void> {
   if (sessionStorage.getItem(RESET_KEY) === null) return;
-  await deleteDatabaseAsync(DATABASE_NAME);
+  await removeAllDatabases();
   await files.remove(files.documentUri);
   await files.remove(files.cacheUri);
   sessionStorage.removeItem(RESET_KEY);

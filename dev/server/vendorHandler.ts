@@ -8,6 +8,13 @@ import type {LoopbackHandler} from './handler';
 const NODE_MODULES = path.resolve(__dirname, '../../node_modules');
 
 const VENDOR_FILES = [
+  '@journeyapps/wa-sqlite/dist/wa-sqlite.mjs',
+  '@journeyapps/wa-sqlite/dist/wa-sqlite.wasm',
+  '@journeyapps/wa-sqlite/src/FacadeVFS.js',
+  '@journeyapps/wa-sqlite/src/VFS.js',
+  '@journeyapps/wa-sqlite/src/examples/AccessHandlePoolVFS.js',
+  '@journeyapps/wa-sqlite/src/sqlite-api.js',
+  '@journeyapps/wa-sqlite/src/sqlite-constants.js',
   '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
   'canvaskit-wasm/bin/full/canvaskit.js',
   'canvaskit-wasm/bin/full/canvaskit.wasm',

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {randomUUID} from 'expo-crypto';
 
-import {openDatabase} from '@/device/storage/database';
 import type {StorageCapabilities} from '@/services/capabilities/storage';
 
+import {openDatabase} from './database';
 import {files} from './files';
 
 export const storageCapabilities: StorageCapabilities = {

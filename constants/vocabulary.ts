@@ -12,14 +12,25 @@ export type Term = {
   facet: 'type' | 'category' | 'room' | 'material' | 'concept';
   parentId: string | null;
   label: string;
+  /** The term that this is a kind of: Plywood is Timber. */
+  broaderId?: string;
+  /** Other words for the same thing: "wood" for Timber. */
+  synonyms: string[];
+  /** Kinds of it that have no term of their own: "oak" for Timber. */
+  narrowerWords: string[];
+  /** Both of those: every word that is filed under this term. */
   aliases: string[];
 };
 
-export const TERMS = vocabulary as Term[];
+export const TERMS = vocabulary.map(term => ({
+  ...term,
+  aliases: [...term.synonyms, ...term.narrowerWords],
+})) as Term[];
 
 const TERMS_BY_ID = new Map(TERMS.map(term => [term.id, term]));
 const TERMS_BY_FACET = groupBy(TERMS, term => term.facet);
 const CATEGORIES_BY_PARENT = groupBy(TERMS_BY_FACET.category, 'parentId');
+const TERMS_BY_BROADER_ID = groupBy(TERMS, 'broaderId');
 
 export function getTerm(id: string): Term | undefined {
   return TERMS_BY_ID.get(id);
@@ -37,4 +48,10 @@ export function listTerms(facet: Term['facet']): Term[] {
 /** The categories of a type, or the values of an Element category. */
 export function listChildTerms(parentId: string): Term[] {
   return CATEGORIES_BY_PARENT[parentId] ?? [];
+}
+
+/** `id` and the ids of all terms that are kinds of it. */
+export function expandTerm(id: string): string[] {
+  const narrowerTerms = TERMS_BY_BROADER_ID[id] ?? [];
+  return [id, ...narrowerTerms.flatMap(term => expandTerm(term.id))];
 }

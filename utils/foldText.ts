@@ -38,3 +38,8 @@ export function foldText(text: string): string {
     .replace(REPLACED_CHARACTERS, match => REPLACEMENTS[match] ?? match)
     .normalize('NFC');
 }
+
+/** Equal for spellings that differ only in case, accents or spacing. */
+export function toNameKey(name: string): string {
+  return foldText(name).trim().replace(/\s+/g, ' ');
+}

@@ -23,7 +23,7 @@ test('a long press enters select mode with that item selected', async () => {
 test('a minimum rating of 4 keeps two of the items rated 2, 4 and 5', async () => {
   await launchApp({items: [2, 4, 5].map(rating => ({rating}))});
   await pressButtons('Filter', '4 stars', 'Done');
-  await screen.findByText('2 references');
+  await screen.findByLabelText('2 references');
   await expectCellCount(2);
 
   await pressButtons('Remove filter: 4 stars and up');

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import BarTextScope from '@/components/common/BarTextScope';
 import SafeView from '@/components/common/SafeView';
+import ToastSlot from '@/components/common/ToastSlot';
 import SelectionBar from '@/components/selection/SelectionBar';
 import SyncReminder from '@/components/sync/SyncReminder';
 import {useBrowseModes} from '@/hooks/browse/useBrowseModes';
@@ -34,18 +35,16 @@ export default function BrowseFrame({children}: Props) {
   const {isLandscape, isShort} = useWindowShape();
   // A phone on its side has no height for a footer.
   const hasButtonsInTabs = isLandscape && isShort;
+  const hasFooter =
+    !isSelecting && !isTablet && !hasButtonsInTabs && showsAddButtons;
 
   return (
     <SafeView edges={['left', 'right']} className="flex-1 flex-row bg-paper">
       {isActiveModeDisabled && <Redirect href="/" />}
-      {isTablet && (
-        <BarTextScope>
-          <Sidebar {...tabs} showsAddButtons={showsAddButtons} />
-        </BarTextScope>
-      )}
+      {isTablet && <Sidebar {...tabs} showsAddButtons={showsAddButtons} />}
       <View className="flex-1 bg-sheet">
         <BarTextScope>
-          <BrowseTopBar onStartSelecting={showTime} />
+          <BrowseTopBar hasFooter={hasFooter} onStartSelecting={showTime} />
           {!isTablet && (
             <FolderTabs {...tabs}>
               {hasButtonsInTabs && !isSelecting && showsAddButtons && (
@@ -55,10 +54,11 @@ export default function BrowseFrame({children}: Props) {
           )}
         </BarTextScope>
         <View className="flex-1">{children}</View>
+        {(isSelecting || hasFooter) && <ToastSlot />}
         {isSelecting ? <SelectionBar /> : <SyncReminder />}
-        {!isSelecting && !isTablet && !hasButtonsInTabs && showsAddButtons && (
+        {hasFooter && (
           <BarTextScope>
-            <BrowseFooter itemCount={itemCount} />
+            <BrowseFooter />
           </BarTextScope>
         )}
       </View>

@@ -1,9 +1,10 @@
 import {router} from 'expo-router';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
 import IconButton from '@/components/common/IconButton';
+import Pressable from '@/components/common/Pressable';
 import Wordmark from '@/components/common/Wordmark';
 import SettingsDot from '@/components/settings/SettingsDot';
 

@@ -2,22 +2,26 @@ import isEmpty from 'lodash/isEmpty';
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 
-import AppText from '@/components/common/AppText';
+import BarTextScope from '@/components/common/BarTextScope';
 import EmptyState from '@/components/common/EmptyState';
 import SafeView from '@/components/common/SafeView';
 import ScreenHeader from '@/components/common/ScreenHeader';
+import ToastSlot from '@/components/common/ToastSlot';
+import CollectionSummary from '@/components/search/CollectionSummary';
+import FilterScope from '@/components/search/FilterScope';
+import SearchBar from '@/components/search/SearchBar';
 import SelectableGrid from '@/components/selection/SelectableGrid';
 import SelectButton from '@/components/selection/SelectButton';
 import SelectionBar from '@/components/selection/SelectionBar';
-import {useActiveQuery} from '@/hooks/browse/useActiveQuery';
+import {useActiveQuery, useScopedQuery} from '@/hooks/browse/useActiveQuery';
+import {useCollectionTabs} from '@/hooks/browse/useBrowseModes';
+import {useIsTablet} from '@/hooks/useIsTablet';
 import type {ItemQuery} from '@/services/search/itemQuery';
-import {useFilterStore} from '@/store/filterStore';
 import {useSelectionStore} from '@/store/selectionStore';
 
 import NoMatches from './NoMatches';
-import RemovableChip from './RemovableChip';
-import ResultSummary from './ResultSummary';
 import ScreenFocusProvider from './ScreenFocusProvider';
+import Sidebar from './Sidebar';
 
 type Props = {
   title: string;
@@ -27,21 +31,14 @@ type Props = {
   headerButton?: ReactNode;
   /** Shown above the grid. */
   notice?: ReactNode;
+  /** A saved search opens without Browse's search and filters. */
+  savedSearchId?: string;
 };
 
-/** A grid of the items in `scope`, under the active search and filters. */
-export default function CollectionScreen({
-  title,
-  scope,
-  emptyMessage,
-  headerButton,
-  notice,
-}: Props) {
-  const activeQuery = useActiveQuery();
-  const updateFilters = useFilterStore(state => state.updateFilters);
+function CollectionGrid({emptyMessage}: Pick<Props, 'emptyMessage'>) {
+  const query = useScopedQuery();
   const isSelecting = useSelectionStore(state => state.isSelecting);
-  const query = {...activeQuery, ...scope};
-  const emptyState = isEmpty(activeQuery) ? (
+  const emptyState = isEmpty(useActiveQuery()) ? (
     <EmptyState
       icon="images-outline"
       title="Nothing here yet"
@@ -50,37 +47,67 @@ export default function CollectionScreen({
   ) : (
     <NoMatches />
   );
+  return (
+    <>
+      <View className="flex-1 bg-sheet">
+        <SelectableGrid query={query} emptyState={emptyState} />
+      </View>
+      {isSelecting && <ToastSlot />}
+      {isSelecting && <SelectionBar scope={query} />}
+    </>
+  );
+}
+
+/** A grid of the items in `scope`, with a search and filters of its own. */
+export default function CollectionScreen({
+  title,
+  scope,
+  emptyMessage,
+  headerButton,
+  notice,
+  savedSearchId,
+}: Props) {
+  const isTablet = useIsTablet();
+  const tabs = useCollectionTabs(scope);
+  const fill = isTablet ? 'bg-paper' : 'bg-sheet';
+  const header = (
+    <View className="min-w-[220px] max-w-full grow-[24]">
+      <ScreenHeader title={title} titleVariant={isTablet ? 'title' : 'heading'}>
+        {!isTablet && headerButton}
+      </ScreenHeader>
+    </View>
+  );
 
   return (
     <ScreenFocusProvider>
-      <SafeView edges={['top', 'left', 'right']} className="flex-1 bg-paper">
-        <ScreenHeader>
-          {headerButton}
-          <SelectButton fillClassName="bg-sheet" />
-        </ScreenHeader>
-        <AppText
-          role="heading"
-          variant="title"
-          numberOfLines={2}
-          className="px-5"
-        >
-          {title}
-        </AppText>
-        <ResultSummary query={query}>
-          {activeQuery.text !== undefined && (
-            <RemovableChip
-              label={`“${activeQuery.text}”`}
-              onRemove={() => updateFilters({text: ''})}
-            />
-          )}
-        </ResultSummary>
-        {notice !== undefined && (
-          <ScrollView className="max-h-[50%] grow-0">{notice}</ScrollView>
+      <SafeView edges={['left', 'right']} className="flex-1 flex-row bg-paper">
+        {isTablet && (
+          <Sidebar {...tabs} activeSearchId={savedSearchId} showsAddButtons />
         )}
-        <View className="flex-1 bg-sheet">
-          <SelectableGrid query={query} emptyState={emptyState} />
-        </View>
-        {isSelecting && <SelectionBar scope={scope} />}
+        <FilterScope scope={scope} inheritsFilters={!savedSearchId}>
+          <SafeView
+            edges={['top']}
+            className={`flex-1 ${isTablet ? 'bg-sheet' : 'bg-paper'}`}
+          >
+            <BarTextScope>
+              <View className={isTablet ? 'pb-1 pt-3' : 'pb-1'}>
+                <SearchBar
+                  label={`Search this ${scope.projectId ? 'project' : 'collection'}`}
+                  fillClassName={fill}
+                  header={header}
+                >
+                  <SelectButton fillClassName={fill} />
+                  {isTablet && headerButton}
+                </SearchBar>
+                <CollectionSummary />
+              </View>
+            </BarTextScope>
+            {notice !== undefined && (
+              <ScrollView className="max-h-[50%] grow-0">{notice}</ScrollView>
+            )}
+            <CollectionGrid emptyMessage={emptyMessage} />
+          </SafeView>
+        </FilterScope>
       </SafeView>
     </ScreenFocusProvider>
   );

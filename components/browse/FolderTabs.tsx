@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
+import Pressable from '@/components/common/Pressable';
 import type {ModeTabsProps} from '@/hooks/browse/useBrowseModes';
 
 type Props = ModeTabsProps & {

@@ -3,6 +3,7 @@ import {useEffect, useRef, useState} from 'react';
 import {Keyboard, View} from 'react-native';
 
 import SafeView from '@/components/common/SafeView';
+import SavedSearchList from '@/components/search/SavedSearchList';
 import type {ReferenceTree, TreeRow} from '@/services/browse/referenceTree';
 import {useTreeStore} from '@/store/treeStore';
 
@@ -35,6 +36,7 @@ export default function ReferenceList({tree}: Props) {
       keyExtractor={row => row.id}
       ListHeaderComponent={
         <View className="pt-2">
+          <SavedSearchList className="mx-1.5 mt-3" />
           {tree.unfiledCount > 0 && <ToFileRow itemCount={tree.unfiledCount} />}
         </View>
       }

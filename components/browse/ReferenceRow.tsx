@@ -1,11 +1,12 @@
 import {memo} from 'react';
-import {Pressable, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
+import Pressable from '@/components/common/Pressable';
 import {openCollection} from '@/hooks/browse/openCollection';
 import type {TreeRow} from '@/services/browse/referenceTree';
-import type {ItemQuery} from '@/services/search/itemQuery';
+import {combineQueries, type ItemQuery} from '@/services/search/itemQuery';
 import {useTreeStore} from '@/store/treeStore';
 import {formatCount, formatNumber} from '@/utils/format';
 
@@ -77,7 +78,7 @@ function ReferenceRow({row, query}: Props) {
           </AppText>
           {previewCount > 0 && (
             <NodePreviews
-              query={{...query, ...row.scope}}
+              query={combineQueries(query, row.scope)}
               previewCount={previewCount}
             />
           )}

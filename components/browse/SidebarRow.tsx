@@ -1,7 +1,6 @@
-import {Pressable} from 'react-native';
-
 import AppText from '@/components/common/AppText';
 import Icon, {type IconName} from '@/components/common/Icon';
+import Pressable from '@/components/common/Pressable';
 
 type Props = {
   label: string;

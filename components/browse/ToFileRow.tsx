@@ -1,7 +1,7 @@
 import {router} from 'expo-router';
-import {Pressable} from 'react-native';
 
 import AppText from '@/components/common/AppText';
+import Pressable from '@/components/common/Pressable';
 import {formatCount, formatNumber} from '@/utils/format';
 
 type Props = {itemCount: number};

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
-import type {GridItem} from '@/services/browse/gridItems';
+import type {GridItem} from '@/services/search/cells';
 import {formatDuration} from '@/utils/format';
 
 type Props = {

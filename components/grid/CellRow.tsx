@@ -7,6 +7,7 @@ import type {GridRow} from '@/services/browse/gridRows';
 import type {Selection} from '@/services/browse/selection';
 
 import ItemCell from './ItemCell';
+import WholePictureRow from './WholePictureRow';
 
 const MIN_LABELLED_CELL_WIDTH = 80;
 
@@ -49,6 +50,15 @@ export default function CellRow({
     );
   }
 
+  if (row.shape) {
+    return (
+      <WholePictureRow
+        shape={row.shape}
+        items={items}
+        renderCell={renderCell}
+      />
+    );
+  }
   return (
     <View
       className="w-full flex-row gap-0.5 pb-0.5"

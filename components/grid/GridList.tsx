@@ -8,8 +8,8 @@ import {useGridList, type GridListOptions} from '@/hooks/browse/useGridList';
 import type {GridRow} from '@/services/browse/gridRows';
 
 import CellRow from './CellRow';
-import MonthHeader from './MonthHeader';
-import MonthSelectButton from './MonthSelectButton';
+import SectionHeader from './SectionHeader';
+import SectionSelectButton from './SectionSelectButton';
 import YearJumpButton from './YearJumpButton';
 import YearScrubber from './YearScrubber';
 
@@ -26,7 +26,7 @@ function GridList(props: Props) {
   const {list, setList, layout, scrubberRef, ...grid} = useGridList(props);
 
   function renderRow({item: row, index, target}: ListRenderItemInfo<GridRow>) {
-    if (row.kind === 'cells' && grid.isResizing) {
+    if (row.kind === 'cells' && !row.shape && grid.isResizing) {
       // These rows are only scrolled past, so they load and mount no cells.
       const style = {aspectRatio: layout.columnCount};
       return <View className="w-full bg-stone" style={style} />;
@@ -43,21 +43,27 @@ function GridList(props: Props) {
         />
       );
     }
+    const label = layout.formatSection(row.section);
     const isSticky = target === 'StickyHeader';
     return (
-      <MonthHeader row={row} isCovered={index === 0 && !isSticky}>
+      <SectionHeader
+        label={label}
+        itemCount={row.itemCount}
+        isCovered={index === 0 && !isSticky}
+      >
         {isSticky && layout.yearStarts.length > 1 && (
           <YearJumpButton list={list} yearStarts={layout.yearStarts} />
         )}
         {selectedIds && onChangeSelection && (
-          <MonthSelectButton
+          <SectionSelectButton
             query={results.query}
-            month={row.month}
+            section={row.section}
+            label={label}
             selectedIds={selectedIds}
             onChangeSelection={onChangeSelection}
           />
         )}
-      </MonthHeader>
+      </SectionHeader>
     );
   }
 

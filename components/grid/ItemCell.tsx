@@ -1,11 +1,12 @@
 import {memo} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
+import Pressable from '@/components/common/Pressable';
 import Thumbnail from '@/components/common/Thumbnail';
 import {getToggleProps} from '@/components/common/toggleProps';
-import type {GridItem} from '@/services/browse/gridItems';
 import {describeItem} from '@/services/records/itemDescription';
+import type {GridItem} from '@/services/search/cells';
 
 import CellBadge from './CellBadge';
 

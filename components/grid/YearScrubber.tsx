@@ -9,7 +9,6 @@ import {FLOATING_SHADOW} from '@/constants/theme';
 import type {GridListHandle} from '@/hooks/browse/gridGeometry';
 import {useScrubber, type ScrubberHandle} from '@/hooks/browse/useScrubber';
 import {placeYearLabels, type GridLayout} from '@/services/browse/gridRows';
-import {formatMonth} from '@/utils/dates';
 
 const THUMB_HEIGHT = 48;
 const MIN_LABEL_SPACING = 26;
@@ -68,7 +67,7 @@ export default function YearScrubber({ref, list, layout}: Props) {
                     tone="paper"
                     maxFontSizeMultiplier={1.4}
                   >
-                    {formatMonth(draggedRow.month)}
+                    {layout.formatSection(draggedRow.section)}
                   </AppText>
                 </View>
               )}

@@ -2,6 +2,7 @@ import type {FlashListRef} from '@shopify/flash-list';
 import clamp from 'lodash/clamp';
 
 import type {GridLayout, GridRow} from '@/services/browse/gridRows';
+import {findCellIndex} from '@/services/browse/justifyRows';
 
 export type GridListHandle = FlashListRef<GridRow>;
 
@@ -19,9 +20,7 @@ export function findCellAt(
 ): CellPosition | null {
   const {startIndex, endIndex} = list.computeVisibleIndices();
   const scrollOffset = list.getAbsoluteLastScrollOffset();
-  const columnIndex = Math.floor(
-    (point.x / list.getWindowSize().width) * columnCount,
-  );
+  const fraction = point.x / list.getWindowSize().width;
 
   let cell: CellPosition | null = null;
   for (let rowIndex = startIndex; rowIndex <= endIndex; rowIndex += 1) {
@@ -30,6 +29,9 @@ export function findCellAt(
     if (row?.kind !== 'cells' || !rowLayout) continue;
     const y = rowLayout.y - scrollOffset;
     if (cell && y > point.y) break;
+    const columnIndex = row.shape
+      ? findCellIndex(row.shape, fraction)
+      : Math.floor(fraction * columnCount);
     cell = {
       itemIndex: row.itemIndex + clamp(columnIndex, 0, row.itemCount - 1),
       y,

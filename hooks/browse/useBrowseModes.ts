@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import {useBackButton} from '@/hooks/useBackButton';
 import {listEnabledFields} from '@/services/database/settingsRecord';
+import type {ItemQuery} from '@/services/search/itemQuery';
 import {useSelectionStore} from '@/store/selectionStore';
 
 const BROWSE_MODES = [
@@ -23,7 +24,7 @@ const BROWSE_MODES = [
   {label: 'Place', href: '/place', icon: 'map-outline', field: 'place'},
 ] as const;
 
-const [TIME_MODE] = BROWSE_MODES;
+const [TIME_MODE, REFERENCE_MODE, PROJECT_MODE, PLACE_MODE] = BROWSE_MODES;
 
 type BrowseMode = (typeof BROWSE_MODES)[number];
 
@@ -33,16 +34,38 @@ export type ModeTabsProps = {
   onSelectMode: (mode: BrowseMode) => void;
 };
 
-export function useBrowseModes() {
-  const isFocused = useIsFocused();
-  const isSelecting = useSelectionStore(state => state.isSelecting);
+function useEnabledModes(): BrowseMode[] {
   const {data: enabledFields} = useArchiveQuery(['settings'], ({db}) =>
     listEnabledFields(db),
   );
   // Until the switches load every mode shows, so the tabs do not shift at launch.
-  const modes = BROWSE_MODES.filter(
+  return BROWSE_MODES.filter(
     ({field}) => !field || !enabledFields || enabledFields.includes(field),
   );
+}
+
+function getScopeMode(scope: ItemQuery): BrowseMode {
+  if (scope.projectId) return PROJECT_MODE;
+  const isPlace = scope.placeName ?? scope.areas ?? scope.withoutLocation;
+  return isPlace ? PLACE_MODE : REFERENCE_MODE;
+}
+
+/** The sidebar's tabs beside a collection. Each one returns to Browse. */
+export function useCollectionTabs(scope: ItemQuery): ModeTabsProps {
+  return {
+    modes: useEnabledModes(),
+    activeMode: getScopeMode(scope),
+    onSelectMode(mode) {
+      if (router.canDismiss()) router.dismissAll();
+      router.replace(mode.href);
+    },
+  };
+}
+
+export function useBrowseModes() {
+  const isFocused = useIsFocused();
+  const isSelecting = useSelectionStore(state => state.isSelecting);
+  const modes = useEnabledModes();
 
   // The pathname is the top screen's, so a covered Browse keeps its last mode.
   const pathname = usePathname();

@@ -29,18 +29,19 @@ export type GridListOptions = {
 
 /** The rows, gestures and scroll position of a grid. */
 export function useGridList({
-  results: {query, months},
+  results,
   restoresPosition = false,
   selectedIds,
   onChangeSelection,
   onPressItem,
 }: GridListOptions) {
+  const {query} = results;
   const [list, setList] = useState<GridListHandle | null>(null);
   const scrubberRef = useRef<ScrubberHandle>(null);
   const {columnCount} = useGridColumns();
   const layout = useMemo(
-    () => buildGridLayout(months, columnCount),
-    [months, columnCount],
+    () => buildGridLayout(results, columnCount),
+    [results, columnCount],
   );
   // True until the renders that scroll back to the anchor are over.
   const isResizing = useDeferredValue(columnCount) !== columnCount;
@@ -64,10 +65,10 @@ export function useGridList({
   // queries or column counts. The top rows are keyed by index, so a new month
   // shows at once and they keep their views while a search is typed.
   const getRowKey = useCallback(
-    ({kind, kindIndex, month, monthOffset}: GridRow, rowIndex: number) =>
+    ({kind, kindIndex, section, sectionOffset}: GridRow, rowIndex: number) =>
       rowIndex < TOP_ROW_COUNT
         ? `${kind} ${kindIndex}`
-        : `${month} ${monthOffset} ${kind} ${columnCount} ${queryHash}`,
+        : `${section} ${sectionOffset} ${kind} ${columnCount} ${queryHash}`,
     [columnCount, queryHash],
   );
 

@@ -1,26 +1,26 @@
 import {
-  listMonthPage,
+  listSectionPage,
   PAGE_SIZE,
-  type GridItem,
   type GridResults,
 } from '@/services/browse/gridItems';
 import type {GridRow} from '@/services/browse/gridRows';
+import type {GridItem} from '@/services/search/cells';
 
 import {useBrowseQuery} from './useBrowseQuery';
 
 /** Empty until the row's page has loaded. The rows of a page share one query. */
 export function useRowItems(
   {query, leadingItems}: GridResults,
-  {month, monthOffset, itemIndex, itemCount}: GridRow,
+  {section, sectionOffset, itemIndex, itemCount}: GridRow,
 ): GridItem[] {
   const isLeading = itemIndex + itemCount <= leadingItems.length;
-  const pageIndex = Math.floor(monthOffset / PAGE_SIZE);
+  const pageIndex = Math.floor(sectionOffset / PAGE_SIZE);
   const {data: pageItems = []} = useBrowseQuery(
-    ['monthPage', query, month, pageIndex],
-    archive => listMonthPage(archive, query, month, pageIndex),
+    ['sectionPage', query, section, pageIndex],
+    archive => listSectionPage(archive, query, section, pageIndex),
     {enabled: !isLeading},
   );
-  const startIndex = isLeading ? itemIndex : monthOffset % PAGE_SIZE;
+  const startIndex = isLeading ? itemIndex : sectionOffset % PAGE_SIZE;
   const items = isLeading ? leadingItems : pageItems;
   return items.slice(startIndex, startIndex + itemCount);
 }

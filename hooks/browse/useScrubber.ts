@@ -14,7 +14,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import type {GridListHandle} from './gridGeometry';
 
 const HIDE_DELAY_MS = 2000;
-const SCROLL_INTERVAL_MS = 200;
+const SCROLL_INTERVAL_MS = 60;
 
 export type ScrubberHandle = {reportScroll: () => void};
 
@@ -39,7 +39,11 @@ export function useScrubber({ref, list, rowCount, trackLength}: Options) {
   const scrollToRow = useMemo(
     () =>
       throttle(
-        (index: number) => void list.scrollToIndex({index, animated: false}),
+        (index: number) => {
+          // `scrollToIndex` would render several screens on the way.
+          const offset = list.getLayout(index)?.y ?? 0;
+          list.scrollToOffset({offset, animated: false});
+        },
         SCROLL_INTERVAL_MS,
         {leading: false},
       ),

@@ -11,8 +11,10 @@ import {openCollection} from './openCollection';
 /** Opens the term's grid, above the Reference tree unfolded to the term. */
 function jumpToTerm({id, title, scope, ancestorIds}: TermLocation) {
   Keyboard.dismiss();
-  // Either would hide the term: an alias is in no item, and types exclude.
-  useFilterStore.getState().updateFilters({text: '', type: undefined});
+  // The text or a chosen type could hide the term's items.
+  const {filters, updateFilters} = useFilterStore.getState();
+  const clauses = filters.clauses?.filter(({filter}) => filter !== 'type');
+  updateFilters({text: '', clauses});
   useTreeStore.getState().revealNode(id, ancestorIds);
   router.replace('/reference');
   openCollection(title, scope);

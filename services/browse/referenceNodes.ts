@@ -1,11 +1,8 @@
 /** Builds the nodes of the Reference tree from grouped counts. */
 
-import groupBy from 'lodash/groupBy';
-import orderBy from 'lodash/orderBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
-import {FIELD_LABELS} from '@/constants/fields';
 import {
   getTermLabel,
   ITEM_TYPES,
@@ -13,14 +10,34 @@ import {
   type ItemType,
 } from '@/constants/vocabulary';
 import {STATUS_LABELS} from '@/services/records/filing';
-import type {GroupCount, Grouping} from '@/services/search/groupCounts';
+import {
+  mergeSpellings,
+  type Grouping,
+  type KeyCount,
+} from '@/services/search/groupings';
 import type {ItemQuery} from '@/services/search/itemQuery';
-import {foldText} from '@/utils/foldText';
+import {toNameKey} from '@/utils/foldText';
 
+import {NAME_KINDS, type NameKind} from './sharedNames';
 import {locateTerm} from './termLocation';
 
-export const FIELD_ROOTS = ['materials', 'concepts', 'author'] as const;
+export const FIELD_ROOTS = [
+  'materials',
+  'concepts',
+  'title',
+  'author',
+  'keywords',
+] as const;
 type FieldRoot = (typeof FIELD_ROOTS)[number];
+
+const FIELD_BRANCHES: Record<FieldRoot, {label: string; nameKind?: NameKind}> =
+  {
+    materials: {label: 'Materials'},
+    concepts: {label: 'Concepts'},
+    title: {label: 'Works', nameKind: 'work'},
+    author: {label: 'Authors', nameKind: 'author'},
+    keywords: {label: 'Keywords', nameKind: 'keyword'},
+  };
 
 const TERM_INDEXES = new Map(TERMS.map((term, index) => [term.id, index]));
 
@@ -35,12 +52,9 @@ export type ReferenceNode = {
   children: ReferenceNode[];
 };
 
-export type CountsByGrouping = Partial<Record<Grouping, GroupCount[]>>;
+export type CountsByGrouping = Partial<Record<Grouping, KeyCount[]>>;
 
-export function getCount(
-  groups: GroupCount[] | undefined,
-  key: string,
-): number {
+export function getCount(groups: KeyCount[] | undefined, key: string): number {
   return groups?.find(group => group.key === key)?.itemCount ?? 0;
 }
 
@@ -58,76 +72,74 @@ function createTermNode(id: string, itemCount: number): ReferenceNode {
 }
 
 /** In vocabulary order, with terms of a newer vocabulary last. */
-function createTermNodes(groups: GroupCount[] = []): ReferenceNode[] {
+function createTermNodes(groups: KeyCount[] = []): ReferenceNode[] {
   return sortBy(groups, [({key}) => TERM_INDEXES.get(key), 'key']).map(group =>
     createTermNode(group.key, group.itemCount),
   );
 }
 
 // A room occurs under every Building category, so its node names both.
-function scopeRoomNode(room: ReferenceNode, category: string): ReferenceNode {
-  return {
-    ...room,
-    id: `${category}/${room.id}`,
-    title: `${getTermLabel(category)} · ${room.label}`,
-    scope: {...room.scope, category},
-  };
-}
-
-function createSubcategoryNodes(category: string, groups: GroupCount[] = []) {
+function createRoomNodes(category: string, groups: KeyCount[] = []) {
   const prefix = `${category}/`;
-  const termGroups = groups
+  const roomGroups = groups
     .filter(({key}) => key.startsWith(prefix))
     .map(group => ({...group, key: group.key.slice(prefix.length)}));
-  return createTermNodes(termGroups).map(node =>
-    node.scope.room ? scopeRoomNode(node, category) : node,
+  return createTermNodes(roomGroups).map(room => ({
+    ...room,
+    id: prefix + room.id,
+    title: `${getTermLabel(category)} · ${room.label}`,
+    scope: {...room.scope, category},
+  }));
+}
+
+/** The categories of a type, or the values and rooms of a category. */
+function createChildNodes(
+  parentId: string,
+  counts: CountsByGrouping,
+): ReferenceNode[] {
+  const groups = counts.filing?.filter(
+    ({key}) => key.slice(0, key.lastIndexOf('.')) === parentId,
   );
+  return [
+    ...createTermNodes(groups).map(node => ({
+      ...node,
+      children: createChildNodes(node.id, counts),
+    })),
+    ...createRoomNodes(parentId, counts.buildingRoom),
+  ];
 }
 
 function createTypeNode(
   type: ItemType,
   counts: CountsByGrouping,
-  isRoomEnabled: boolean,
 ): ReferenceNode {
-  const children = createTermNodes(
-    counts.category?.filter(({key}) => key.startsWith(`${type}.`)),
-  ).map(node => ({
-    ...node,
-    children: createSubcategoryNodes(node.id, counts.subcategory).filter(
-      child => isRoomEnabled || !child.scope.room,
-    ),
-  }));
+  const itemCount = getCount(counts.type, type);
+  const children = createChildNodes(type, counts);
   const partialNode: ReferenceNode = {
     id: `${type}/partial`,
     kind: 'partial',
     label: STATUS_LABELS.partial,
     title: `${getTermLabel(type)} · ${STATUS_LABELS.partial}`,
     scope: {type, withoutCategory: true},
-    itemCount: getCount(counts.category, type),
+    itemCount: itemCount - sumBy(children, 'itemCount'),
     children: [],
   };
   if (partialNode.itemCount > 0) children.push(partialNode);
-  return {...createTermNode(type, getCount(counts.root, type)), children};
+  return {...createTermNode(type, itemCount), children};
 }
 
-/** Spellings that differ only in case or accents share the commonest one. */
-function createAuthorNodes(groups: GroupCount[] = []): ReferenceNode[] {
-  const commonestFirst = orderBy(groups, ['itemCount', 'key'], ['desc', 'asc']);
-  const groupsByName = groupBy(commonestFirst, ({key}) => foldText(key));
-  const nodes = Object.entries(groupsByName).map(
-    ([name, spellings]): ReferenceNode => {
-      const authors = spellings.map(({key}) => key);
-      const [label = name] = authors;
-      return {
-        id: `author/${name}`,
-        kind: 'term',
-        label,
-        title: label,
-        scope: {authors},
-        itemCount: sumBy(spellings, 'itemCount'),
-        children: [],
-      };
-    },
+/** In alphabetical order, one for all the spellings of a name. */
+function createNameNodes(kind: NameKind, groups: KeyCount[] = []) {
+  const nodes = mergeSpellings(groups).map(
+    ({key: name, itemCount}): ReferenceNode => ({
+      id: `${kind}/${toNameKey(name)}`,
+      kind: 'term',
+      label: name,
+      title: name,
+      scope: NAME_KINDS[kind].toScope(name),
+      itemCount,
+      children: [],
+    }),
   );
   return sortBy(nodes, 'id');
 }
@@ -136,16 +148,18 @@ function createFieldNode(
   field: FieldRoot,
   counts: CountsByGrouping,
 ): ReferenceNode {
-  const isAuthor = field === 'author';
-  const label = isAuthor ? 'Authors' : FIELD_LABELS[field];
+  const {label, nameKind} = FIELD_BRANCHES[field];
   return {
     id: field,
     kind: 'field',
     label,
     title: label,
     scope: {withField: field},
-    itemCount: getCount(counts.root, field),
-    children: (isAuthor ? createAuthorNodes : createTermNodes)(counts[field]),
+    itemCount:
+      sumBy(counts.kind, 'itemCount') - getCount(counts.missing, field),
+    children: nameKind
+      ? createNameNodes(nameKind, counts[field])
+      : createTermNodes(counts[field]),
   };
 }
 
@@ -153,9 +167,8 @@ export function createRootNodes(
   counts: CountsByGrouping,
   enabledFields: readonly string[],
 ): ReferenceNode[] {
-  const isRoomEnabled = enabledFields.includes('room');
   return [
-    ...ITEM_TYPES.map(type => createTypeNode(type, counts, isRoomEnabled)),
+    ...ITEM_TYPES.map(type => createTypeNode(type, counts)),
     ...FIELD_ROOTS.filter(field => enabledFields.includes(field)).map(field =>
       createFieldNode(field, counts),
     ),

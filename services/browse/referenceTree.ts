@@ -1,11 +1,13 @@
 /** The visible rows of the Reference tree, with their counts. */
 
 import groupBy from 'lodash/groupBy';
+import sumBy from 'lodash/sumBy';
 
 import {ITEM_TYPES} from '@/constants/vocabulary';
 import type {Archive} from '@/services/archive/archive';
 import {listEnabledFields} from '@/services/database/settingsRecord';
-import {countGroups, type Grouping} from '@/services/search/groupCounts';
+import {countGroups} from '@/services/search/groupCounts';
+import type {Grouping} from '@/services/search/groupings';
 import type {ItemQuery} from '@/services/search/itemQuery';
 
 import {
@@ -29,13 +31,18 @@ export type ReferenceTree = {
   rows: TreeRow[];
 };
 
-/** Under a filter each grouping is a scan, so collapsed roots are left out. */
-function listRequiredGroupings(expandedIds: readonly string[]): Grouping[] {
+/** Under a filter each grouping is a sort, so collapsed roots are left out. */
+function listRequiredGroupings(
+  expandedIds: readonly string[],
+  enabledFields: readonly string[],
+): Grouping[] {
   const isExpanded = (id: string) => expandedIds.includes(id);
-  const filingGroupings: Grouping[] = ITEM_TYPES.some(isExpanded)
-    ? ['category', 'subcategory']
-    : [];
-  return ['root', ...filingGroupings, ...FIELD_ROOTS.filter(isExpanded)];
+  const groupings: Grouping[] = ['kind', 'type', 'missing'];
+  if (ITEM_TYPES.some(isExpanded)) groupings.push('filing');
+  if (isExpanded('building') && enabledFields.includes('room')) {
+    groupings.push('buildingRoom');
+  }
+  return [...groupings, ...FIELD_ROOTS.filter(isExpanded)];
 }
 
 function flattenNodes(
@@ -63,13 +70,13 @@ export async function loadReferenceTree(
   const groups = await countGroups(
     db,
     query,
-    listRequiredGroupings(expandedIds),
+    listRequiredGroupings(expandedIds, enabledFields),
   );
   const counts: CountsByGrouping = groupBy(groups, 'grouping');
   return {
     query,
-    itemCount: getCount(counts.root, 'all'),
-    unfiledCount: getCount(counts.root, 'unfiled'),
+    itemCount: sumBy(counts.kind, 'itemCount'),
+    unfiledCount: getCount(counts.missing, 'category'),
     rows: flattenNodes(createRootNodes(counts, enabledFields), expandedIds),
   };
 }

@@ -1,107 +1,82 @@
-/**
- * Item counts by month, tree node and project. One SQL definition per grouping
- * both answers a filtered query and keeps the stored unfiltered counts current.
- */
+/** How many of a query's results have each value of a grouping. */
 
-import {eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {sql, type SQL} from 'drizzle-orm';
+import partition from 'lodash/partition';
+import sumBy from 'lodash/sumBy';
 
-import {ITEM_TYPES} from '@/constants/vocabulary';
+import type {SqlValue} from '@/services/capabilities/storage';
 import {isOneOf} from '@/services/database/bulkSql';
 import type {Database} from '@/services/database/database';
 import {groupCounts, itemIndex} from '@/services/database/schema/search';
 
+import {GROUPINGS, type Grouping, type KeyCount} from './groupings';
 import {buildItemCondition, type ItemQuery} from './itemQuery';
+import {COUNTED_COLUMNS} from './storedCounts';
 
-/** Selects `groupKey` and `itemCount` over the items that meet `condition`. */
-type CountSelect = (condition: SQL) => SQL;
+export type GroupCount = KeyCount & {grouping: Grouping};
 
-function countByKey(key: SQLWrapper): CountSelect {
-  return condition => sql`
-    SELECT ${key} AS groupKey, count(*) AS itemCount FROM ${itemIndex}
-    WHERE ${condition} GROUP BY 1`;
+const STORED_GROUPINGS = new Set<Grouping>(COUNTED_COLUMNS);
+
+function selectGroups(grouping: Grouping): SQL {
+  const column = sql.identifier(grouping);
+  const groups = sql`
+    SELECT ${grouping} AS grouping, ${column} AS groupKey, count(*) AS itemCount
+    FROM matches WHERE ${column} NOTNULL GROUP BY 2`;
+  // Equal lists are counted first, so each distinct one is parsed only once.
+  return GROUPINGS[grouping].isList
+    ? sql`SELECT grouping, atom, sum(itemCount)
+        FROM (${groups}), json_each(groupKey) GROUP BY 2`
+    : groups;
 }
 
-function countByTerm(termIdsJson: SQLWrapper): CountSelect {
-  return condition => sql`
-    SELECT term.value AS groupKey, count(*) AS itemCount
-    FROM ${itemIndex}, json_each(${termIdsJson}) AS term
-    WHERE ${condition} GROUP BY 1`;
-}
-
-const TYPE_COUNTS = sql.raw(
-  ITEM_TYPES.map(type => `'${type}', sum(type = '${type}')`).join(),
-);
-
-// The roots overlap, so they are aggregates of one scan and not a GROUP BY.
-const countByRoot: CountSelect = condition => sql`
-  SELECT key AS groupKey, value AS itemCount FROM json_each((
-    SELECT json_object(
-      'all', count(*), 'unfiled', sum(category IS NULL), ${TYPE_COUNTS},
-      'materials', count(materials), 'concepts', count(concepts),
-      'author', count(author))
-    FROM ${itemIndex} WHERE ${condition}))`;
-
-const COUNT_SELECTS = {
-  month: countByKey(itemIndex.month),
-  root: countByRoot,
-  /** The key of a partially tagged item is its type. */
-  category: countByKey(sql`coalesce(category, type)`),
-  /** The key is "category/value" or "category/room". */
-  subcategory: countByKey(sql`category || '/' || coalesce(value, room)`),
-  materials: countByTerm(itemIndex.materials),
-  concepts: countByTerm(itemIndex.concepts),
-  author: countByKey(itemIndex.author),
-  project: countByTerm(itemIndex.projectIds),
-};
-
-export type Grouping = keyof typeof COUNT_SELECTS;
-export type GroupCount = {grouping: Grouping; key: string; itemCount: number};
-
-const GROUPINGS = Object.keys(COUNT_SELECTS) as Grouping[];
-
-function selectCounts(groupings: Grouping[], condition: SQL): SQL {
-  const selects = groupings.map(
-    grouping => sql`
-      SELECT ${grouping} AS grouping, groupKey, itemCount
-      FROM (${COUNT_SELECTS[grouping](condition)})
-      WHERE groupKey IS NOT NULL AND itemCount > 0`,
+// SQLite scans for `matches` once, however many groupings read it.
+function selectCounts(groupings: Grouping[], condition = sql`TRUE`): SQL {
+  const columns = groupings.map(
+    name => sql`${GROUPINGS[name].expression} AS ${sql.identifier(name)}`,
   );
-  return sql.join(selects, sql` UNION ALL `);
+  return sql`
+    WITH matches AS (
+      SELECT ${sql.join(columns, sql`, `)} FROM ${itemIndex} WHERE ${condition})
+    ${sql.join(groupings.map(selectGroups), sql` UNION ALL `)}`;
+}
+
+function selectStoredCounts(groupings: Grouping[]): SQL {
+  return sql`SELECT grouping, groupKey, itemCount FROM ${groupCounts}
+    WHERE ${isOneOf(groupCounts.grouping, groupings)}`;
 }
 
 /** In no particular order, without empty groups. */
 export async function countGroups(
   db: Database,
   query: ItemQuery,
-  groupings: Grouping[],
+  groupings: readonly Grouping[],
 ): Promise<GroupCount[]> {
   const condition = buildItemCondition(query);
-  const rows = await db.values<[Grouping, string, number]>(
-    condition
-      ? selectCounts(groupings, condition)
-      : sql`SELECT grouping, groupKey, itemCount FROM ${groupCounts}
-          WHERE ${isOneOf(groupCounts.grouping, groupings)}`,
+  const [stored, scanned] = partition(
+    groupings,
+    grouping => !condition && STORED_GROUPINGS.has(grouping),
   );
-  return rows.map(([grouping, key, itemCount]) => ({grouping, key, itemCount}));
+  const selects = [
+    ...(stored.length > 0 ? [selectStoredCounts(stored)] : []),
+    ...(scanned.length > 0 ? [selectCounts(scanned, condition)] : []),
+  ];
+  const results = await Promise.all(
+    selects.map(select => db.values<[Grouping, SqlValue, number]>(select)),
+  );
+  return results
+    .flat()
+    .map(([grouping, key, itemCount]) => ({
+      grouping,
+      key: String(key),
+      itemCount,
+    }));
 }
 
-function addStoredCounts(tx: Database, itemIds: string[], sign: 1 | -1) {
-  const counts = selectCounts(GROUPINGS, isOneOf(itemIndex.itemId, itemIds));
-  // Without a WHERE, SQLite parses ON CONFLICT as a join constraint.
-  return tx.run(sql`
-    INSERT INTO ${groupCounts}
-    SELECT grouping, groupKey, ${sign} * itemCount FROM (${counts}) WHERE TRUE
-    ON CONFLICT DO UPDATE SET itemCount = itemCount + excluded.itemCount`);
-}
-
-/** Updates the stored counts for the index rows that `replaceRows` changes. */
-export async function updateStoredCounts(
-  tx: Database,
-  itemIds: string[],
-  replaceRows: () => Promise<void>,
-): Promise<void> {
-  await addStoredCounts(tx, itemIds, -1);
-  await replaceRows();
-  await addStoredCounts(tx, itemIds, 1);
-  await tx.delete(groupCounts).where(eq(groupCounts.itemCount, sql`0`));
+export async function countItems(
+  db: Database,
+  query: ItemQuery,
+): Promise<number> {
+  const condition = buildItemCondition(query);
+  if (condition) return db.$count(itemIndex, condition);
+  return sumBy(await countGroups(db, {}, ['kind']), 'itemCount');
 }

@@ -1,71 +1,77 @@
 /**
  * The tables that are derived from records. They need no migrations: any change
- * to this text, `INDEX_REVISION` included, rebuilds them at the next launch.
+ * to these statements or to `INDEX_REVISION` rebuilds them at the next launch.
  */
 
+import {COLUMN_NAMES, INDEX_COLUMNS} from './indexColumns';
+import {TOKEN_SYMBOLS} from './searchText';
+import {TEXT_COLUMNS} from './textColumns';
+
 /** Raise it when the same tables get different content. */
-export const INDEX_REVISION = 1;
+export const INDEX_REVISION = 2;
+
+const ITEM_COLUMNS = COLUMN_NAMES.map(
+  name => `"${name}" ${INDEX_COLUMNS[name].type.replace('LIST', 'TEXT')}`,
+);
+
+// Pictures are analysed outside the write path, so triggers copy their colours.
+const createColourTrigger = (event: string, row: string, colours: string) => [
+  `DROP TRIGGER IF EXISTS copyColoursOn${event}`,
+  `CREATE TRIGGER copyColoursOn${event} AFTER ${event} ON pictureAnalyses BEGIN
+    UPDATE itemIndex SET colours = ${colours} WHERE itemId = ${row}.itemId;
+  END`,
+];
 
 export const INDEX_TABLES = {
   itemIndex: [
     `CREATE TABLE itemIndex (
-      month TEXT NOT NULL,
-      sortKey TEXT NOT NULL,
-      itemId TEXT NOT NULL UNIQUE,
-      initialBits INTEGER NOT NULL,
-      prefixBits INTEGER NOT NULL,
-      projectIds TEXT,
-      searchText TEXT NOT NULL,
-      type TEXT,
-      category TEXT,
-      rating INTEGER NOT NULL,
-      favourite INTEGER NOT NULL,
-      lat REAL,
-      lng REAL,
-      placeName TEXT,
-      value TEXT,
-      room TEXT,
-      author TEXT,
-      materials TEXT,
-      concepts TEXT,
-      PRIMARY KEY (month, sortKey, itemId)
+      searchId INTEGER NOT NULL,
+      colours TEXT,
+      ${ITEM_COLUMNS.join()},
+      PRIMARY KEY (month, sortKey, itemId),
+      UNIQUE (itemId)
     ) WITHOUT ROWID`,
-    // Covers a search's month counts, which then read half as many pages.
-    `CREATE INDEX itemIndexForSearch
-      ON itemIndex (month, initialBits, prefixBits, searchText)`,
-    // Queries use an expression index only if they repeat its expressions exactly.
-    `CREATE INDEX itemIndexByMapCell ON itemIndex (
-      CAST(lat + 90 AS INTEGER), CAST(lng + 180 AS INTEGER), lat, lng
-    ) WHERE lat + lng IS NOT NULL`,
+    `CREATE INDEX itemIndexByYear ON itemIndex (yearEnd, year, searchId)
+      WHERE year IS NOT NULL`,
+    `CREATE INDEX itemIndexByColours ON itemIndex (colours, searchId)
+      WHERE colours IS NOT NULL`,
+    `CREATE INDEX itemIndexByTitle ON itemIndex (titleKey)
+      WHERE titleKey IS NOT NULL`,
+    `CREATE INDEX itemIndexByMapCell ON itemIndex (mapCell, lat, lng)
+      WHERE mapCell IS NOT NULL`,
+    ...createColourTrigger('Insert', 'new', 'new.colours'),
+    ...createColourTrigger('Update', 'new', 'new.colours'),
+    ...createColourTrigger('Delete', 'old', 'NULL'),
   ],
+  itemText: [
+    `CREATE VIRTUAL TABLE itemText USING fts5(
+      ${Object.keys(TEXT_COLUMNS).join()},
+      content = '', contentless_delete = 1, prefix = 1,
+      tokenize = "ascii tokenchars '${TOKEN_SYMBOLS}'"
+    )`,
+  ],
+  itemWords: ['CREATE VIRTUAL TABLE itemWords USING fts5vocab(itemText, row)'],
   itemTags: [
-    `CREATE TABLE itemTags (
-      itemId TEXT NOT NULL,
-      facet TEXT NOT NULL,
-      value TEXT NOT NULL,
-      PRIMARY KEY (itemId, facet, value)
-    ) WITHOUT ROWID`,
-    'CREATE INDEX itemTagsByValue ON itemTags (facet, value)',
-  ],
-  itemProjects: [
-    `CREATE TABLE itemProjects (
-      itemId TEXT NOT NULL,
-      projectId TEXT NOT NULL,
-      PRIMARY KEY (itemId, projectId)
-    ) WITHOUT ROWID`,
-    'CREATE INDEX itemProjectsByProject ON itemProjects (projectId)',
+    `CREATE VIEW itemTags AS ${['material', 'concept', 'keyword']
+      .map(
+        facet => `SELECT itemId, '${facet}' AS facet, tag.value AS value
+          FROM itemIndex, json_each(${facet}s) AS tag`,
+      )
+      .join(' UNION ALL ')}`,
   ],
   projectIndex: [
     `CREATE TABLE projectIndex (
       projectId TEXT PRIMARY KEY NOT NULL,
-      searchText TEXT NOT NULL
+      token TEXT NOT NULL,
+      searchText TEXT
     ) WITHOUT ROWID`,
   ],
-  disabledFields: [
-    `CREATE TABLE disabledFields (
-      field TEXT PRIMARY KEY NOT NULL,
-      marker TEXT NOT NULL
-    ) WITHOUT ROWID`,
+  boardIndex: [
+    'CREATE TABLE boardIndex (boardId TEXT PRIMARY KEY NOT NULL, itemIds TEXT)',
+  ],
+  columnFilter: [
+    'CREATE TABLE columnFilter (expression TEXT NOT NULL)',
+    `INSERT INTO columnFilter VALUES ('')`,
   ],
   groupCounts: [
     `CREATE TABLE groupCounts (
@@ -76,4 +82,6 @@ export const INDEX_TABLES = {
     ) WITHOUT ROWID`,
     'CREATE INDEX emptyGroupCounts ON groupCounts (itemCount) WHERE itemCount = 0',
   ],
+  // Only release 1.0.0 used this, so a rebuild drops it and creates nothing.
+  disabledFields: [],
 };

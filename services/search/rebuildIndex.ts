@@ -7,6 +7,7 @@ import {RECORD_TYPES, type ArchiveRecord} from '@/services/records/records';
 import {hashText} from '@/services/records/recordText';
 import type {JobOptions} from '@/utils/cancellation';
 
+import {INDEX_COLUMNS} from './indexColumns';
 import {INDEX_REVISION, INDEX_TABLES} from './indexSchema';
 import {updateIndex} from './updateIndex';
 
@@ -14,7 +15,7 @@ const SIGNATURE_KEY = 'indexSignature';
 const RECORDS_PER_TRANSACTION = 2000;
 
 const computeSignature = () =>
-  hashText(JSON.stringify([INDEX_REVISION, INDEX_TABLES]));
+  hashText(JSON.stringify([INDEX_REVISION, INDEX_TABLES, INDEX_COLUMNS]));
 
 /**
  * Derives the index from the records again. Nothing else may write meanwhile.
@@ -28,7 +29,10 @@ export async function rebuildIndex(
   await database.runTransaction(async tx => {
     await setLocalValue(tx, SIGNATURE_KEY, '');
     for (const [name, statements] of Object.entries(INDEX_TABLES)) {
-      await tx.run(sql`DROP TABLE IF EXISTS ${sql.identifier(name)}`);
+      const [type] = await tx.values<[string]>(
+        sql`SELECT type FROM sqlite_schema WHERE name = ${name}`,
+      );
+      if (type) await tx.run(`DROP ${type[0]} ${name}`);
       for (const statement of statements) await tx.run(statement);
     }
   });

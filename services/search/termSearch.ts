@@ -5,14 +5,15 @@ import sortBy from 'lodash/sortBy';
 
 import {TERMS, type Term} from '@/constants/vocabulary';
 
-import {parseSearchWords} from './searchText';
+import {tokenizeText} from './searchText';
 
 type TermNames = {term: Term; label: string; aliases: string[]};
 
 /** Folded, with one space before each token: " brise soleil". */
 export function toWordSearchText(name: string): string {
-  const tokens = parseSearchWords(name.replaceAll('-', ' ')).flat();
-  return tokens.map(token => ` ${token}`).join('');
+  return tokenizeText(name)
+    .map(token => ` ${token}`)
+    .join('');
 }
 
 const listTermNames = once((): TermNames[] =>

@@ -1,4 +1,4 @@
-/** Query results in capture order, newest first. */
+/** Query results in the order of their sort. */
 
 import {and, asc, desc, eq, sql, type SQL} from 'drizzle-orm';
 import orderBy from 'lodash/orderBy';
@@ -8,52 +8,86 @@ import {itemIndex} from '@/services/database/schema/search';
 
 import {countGroups} from './groupCounts';
 import {buildItemCondition, type ItemQuery} from './itemQuery';
+import {selectMonthCounts} from './searchIds';
+import {getSort, SORTS, type Section} from './sorts';
+import {selectTextMatches} from './textMatches';
 
-export type MonthCount = {month: string; itemCount: number};
+export type SectionCount = {section: Section; itemCount: number};
 
-const ORDER_COLUMNS = [itemIndex.month, itemIndex.sortKey, itemIndex.itemId];
-const OLDEST_FIRST = ORDER_COLUMNS.map(asc);
-export const NEWEST_FIRST = ORDER_COLUMNS.map(desc);
+export const getOrder = (query: ItemQuery) => getSort(query).keys.map(desc);
 
-export async function countItemsByMonth(
-  archive: Archive,
-  query: ItemQuery,
-): Promise<MonthCount[]> {
-  const groups = await countGroups(archive.db, query, ['month']);
-  const months = groups.map(({key, itemCount}) => ({month: key, itemCount}));
-  return orderBy(months, 'month', 'desc');
+async function readSectionCounts({db}: Archive, query: ItemQuery) {
+  const {text = '', ...filters} = query;
+  const sort = getSort(query);
+  if (sort !== SORTS.captured || buildItemCondition(filters)) {
+    return db.values<[Section, number]>(sql`
+      SELECT ${sort.keys[0]}, count(*) FROM ${itemIndex}
+      WHERE ${buildItemCondition(query) ?? sql`TRUE`} GROUP BY 1`);
+  }
+  const matches = selectTextMatches(text);
+  if (matches) return db.values<[Section, number]>(selectMonthCounts(matches));
+  const groups = await countGroups(db, {}, ['month']);
+  return groups.map(({key, itemCount}) => [key, itemCount] as const);
 }
 
-// One JSON value crosses from SQLite far faster than a row per id.
-async function selectItemIds(
+/** The sections are months of capture, unless `query` has another sort. */
+export async function countItemsBySection(
+  archive: Archive,
+  query: ItemQuery,
+): Promise<SectionCount[]> {
+  const rows = await readSectionCounts(archive, query);
+  const sections = rows.map(([section, itemCount]) => ({section, itemCount}));
+  return orderBy(sections, 'section', 'desc');
+}
+
+type Range = {condition?: SQL; order: SQL[]; limit: number; offset?: number};
+
+export function selectRange(
+  expression: SQL,
+  {condition = sql`TRUE`, order, limit, offset = 0}: Range,
+): SQL {
+  return sql`SELECT ${expression} AS result FROM ${itemIndex} WHERE ${condition}
+    ORDER BY ${sql.join(order, sql`, `)} LIMIT ${limit} OFFSET ${offset}`;
+}
+
+/** `expression` for each row. One JSON value crosses from SQLite far faster than rows. */
+export async function listRange<Value>(
   {db}: Archive,
-  condition: SQL | undefined,
-  order: SQL[],
-  limit: number,
-): Promise<string[]> {
-  const matches = db
-    .select({itemId: itemIndex.itemId})
-    .from(itemIndex)
-    .where(condition)
-    .orderBy(...order)
-    .limit(limit);
-  const [idsJson] = await db.get<[string]>(
-    sql`SELECT json_group_array(itemId) FROM ${matches}`,
+  expression: SQL,
+  range: Range,
+): Promise<Value[]> {
+  const [json] = await db.get<[string]>(
+    sql`SELECT json_group_array(result) FROM (${selectRange(expression, range)})`,
   );
-  return JSON.parse(idsJson) as string[];
+  return JSON.parse(json) as Value[];
+}
+
+/** `expression` for each of the first `limit` results, or for all of them. */
+export function listResults<Value>(
+  archive: Archive,
+  query: ItemQuery,
+  expression: SQL,
+  limit = -1,
+): Promise<Value[]> {
+  const condition = buildItemCondition(query);
+  return listRange(archive, expression, {
+    condition,
+    order: getOrder(query),
+    limit,
+  });
 }
 
 /** Without `limit`, every matching id. */
 export function listItemIds(
   archive: Archive,
   query: ItemQuery,
-  limit = -1,
+  limit?: number,
 ): Promise<string[]> {
-  return selectItemIds(archive, buildItemCondition(query), NEWEST_FIRST, limit);
+  return listResults(archive, query, sql`itemId`, limit);
 }
 
 /**
- * `itemId` between up to `radius` newer and `radius` older matches. It is
+ * `itemId` between up to `radius` matches before it and `radius` after it. It is
  * included even if it no longer matches. A deleted item has no neighbours.
  */
 export async function listItemIdsAround(
@@ -62,19 +96,19 @@ export async function listItemIdsAround(
   itemId: string,
   radius: number,
 ): Promise<string[]> {
-  const [origin] = await archive.db
-    .select({month: itemIndex.month, sortKey: itemIndex.sortKey})
-    .from(itemIndex)
-    .where(eq(itemIndex.itemId, itemId));
-  if (!origin) return [itemId];
-
-  const rowKey = sql`(${sql.join(ORDER_COLUMNS, sql`, `)})`;
-  const originKey = sql`(${origin.month}, ${origin.sortKey}, ${itemId})`;
+  const {keys} = getSort(query);
+  const rowKey = sql.join(keys, sql`, `);
+  const originKey = sql`(
+    SELECT ${rowKey} FROM ${itemIndex} WHERE ${eq(itemIndex.itemId, itemId)})`;
   const listNeighbours = (side: SQL, order: SQL[]) =>
-    selectItemIds(archive, and(side, buildItemCondition(query)), order, radius);
-  const [newerIds, olderIds] = await Promise.all([
-    listNeighbours(sql`${rowKey} > ${originKey}`, OLDEST_FIRST),
-    listNeighbours(sql`${rowKey} < ${originKey}`, NEWEST_FIRST),
+    listRange<string>(archive, sql`itemId`, {
+      condition: and(side, buildItemCondition(query)),
+      order,
+      limit: radius,
+    });
+  const [precedingIds, followingIds] = await Promise.all([
+    listNeighbours(sql`(${rowKey}) > ${originKey}`, keys.map(asc)),
+    listNeighbours(sql`(${rowKey}) < ${originKey}`, keys.map(desc)),
   ]);
-  return [...newerIds.reverse(), itemId, ...olderIds];
+  return [...precedingIds.reverse(), itemId, ...followingIds];
 }

@@ -3,19 +3,31 @@ import range from 'lodash/range';
 import sum from 'lodash/sum';
 
 import {parseCollectionParams} from '@/services/browse/collectionParams';
+import {chooseColumnCount} from '@/services/browse/compareLayout';
 import {PAGE_SIZE} from '@/services/browse/gridItems';
 import {
   buildGridLayout,
   findRowIndex,
   placeYearLabels,
 } from '@/services/browse/gridRows';
+import {justifyRows} from '@/services/browse/justifyRows';
 import {setSelected, toggleRange} from '@/services/browse/selection';
 
-const createMonths = itemCounts =>
-  itemCounts.map((itemCount, index) => ({
-    month: `${2026 - index}-05`,
+function createResults(itemCounts, showsWholePictures = false) {
+  const itemCount = sum(itemCounts);
+  const ratios = [1.5, 0.66, 0, 9, 1, 0.1, 1.33];
+  return {
+    query: {},
     itemCount,
-  }));
+    sections: itemCounts.map((count, index) => ({
+      section: `${2026 - index}-05`,
+      itemCount: count,
+    })),
+    aspectRatios: showsWholePictures
+      ? range(itemCount).map(index => ratios[index % ratios.length])
+      : null,
+  };
+}
 
 describe('grid rows', () => {
   function assertForAnyLayout(check) {
@@ -24,8 +36,12 @@ describe('grid rows', () => {
       fc.property(
         itemCounts,
         fc.constantFrom(3, 4, 6, 8),
-        (counts, columnCount) => {
-          const {rows} = buildGridLayout(createMonths(counts), columnCount);
+        fc.boolean(),
+        (counts, columnCount, showsWholePictures) => {
+          const {rows} = buildGridLayout(
+            createResults(counts, showsWholePictures),
+            columnCount,
+          );
           check({
             rows,
             cellRows: rows.filter(row => row.kind === 'cells'),
@@ -50,7 +66,7 @@ describe('grid rows', () => {
     assertForAnyLayout(({cellRows}) => {
       expect(
         cellRows.filter(
-          row => (row.monthOffset % PAGE_SIZE) + row.itemCount > PAGE_SIZE,
+          row => (row.sectionOffset % PAGE_SIZE) + row.itemCount > PAGE_SIZE,
         ),
       ).toEqual([]);
     });
@@ -66,12 +82,45 @@ describe('grid rows', () => {
 });
 
 test('a year label that would overlap the one above is omitted', () => {
-  const layout = buildGridLayout(createMonths([300, 3, 300]), 3);
+  const layout = buildGridLayout(createResults([300, 3, 300]), 3);
   expect(placeYearLabels(layout, 500, 26).map(({year}) => year)).toEqual([
     '2026',
     '2025',
   ]);
 });
+
+describe('whole pictures', () => {
+  test('three pictures fill the width of a tablet', () => {
+    expect(justifyRows([1.5, 0.5, 1], 6)).toMatchObject([
+      {cells: {length: 3}, width: 3},
+    ]);
+  });
+
+  test('one portrait is not enlarged to the full width', () => {
+    expect(justifyRows([0.5], 6)[0].width).toBeGreaterThan(2);
+  });
+
+  test('the last row is as full as the others', () => {
+    const rows = justifyRows(Array(7).fill(1.5), 6);
+    expect(rows.map(row => row.cells.length)).toEqual([2, 3, 2]);
+  });
+});
+
+test.each([
+  ['two landscapes on a phone', [1.5, 1.5], {width: 390, height: 844}, 1],
+  ['two landscapes on a tablet', [1.5, 1.5], {width: 1180, height: 760}, 2],
+  [
+    'four portraits on a phone',
+    [0.7, 0.7, 0.7, 0.7],
+    {width: 390, height: 844},
+    2,
+  ],
+])(
+  'Compare chooses the columns for %s',
+  (_name, aspectRatios, area, columnCount) => {
+    expect(chooseColumnCount(aspectRatios, area)).toBe(columnCount);
+  },
+);
 
 describe('selection', () => {
   const RESULT_IDS = ['a', 'b', 'c', 'd'];

@@ -1,12 +1,14 @@
+import orderBy from 'lodash/orderBy';
 import range from 'lodash/range';
 
 import {openSampleServices} from '@/__tests__/support/testServices';
 import {getItems, updateItems} from '@/services/archive/items';
 import {
-  listMonthPage,
+  listSectionPage,
   loadGridResults,
   PAGE_SIZE,
 } from '@/services/browse/gridItems';
+import {SORT_IDS} from '@/services/search/sorts';
 import {listItemIds, listItemIdsAround} from '@/services/search/timeline';
 
 let archive;
@@ -28,16 +30,36 @@ test('results are listed newest first', async () => {
   expect(times).toEqual([...times].sort().reverse());
 });
 
-test('the pages of all months hold every result once, in order', async () => {
-  const {months} = await loadGridResults(archive, {});
-  const pages = await Promise.all(
-    months.flatMap(({month, itemCount}) =>
-      range(Math.ceil(itemCount / PAGE_SIZE)).map(pageIndex =>
-        listMonthPage(archive, {}, month, pageIndex),
+test.each(SORT_IDS)(
+  'the pages of the %s sort hold every result once, in order',
+  async sort => {
+    const {sections} = await loadGridResults(archive, {sort});
+    const pages = await Promise.all(
+      sections.flatMap(({section, itemCount}) =>
+        range(Math.ceil(itemCount / PAGE_SIZE)).map(pageIndex =>
+          listSectionPage(archive, {sort}, section, pageIndex),
+        ),
       ),
-    ),
+    );
+    expect(pages.flat().map(item => item.id)).toEqual(
+      await listItemIds(archive, {sort}),
+    );
+  },
+);
+
+test.each([
+  ['added', item => item.importedAt],
+  ['year', item => item.year ?? -Infinity],
+  ['rating', item => item.rating],
+])('the %s sort is descending, then newest first', async (sort, getKey) => {
+  const expectedItems = orderBy(
+    await getItems(archive, allIds),
+    getKey,
+    'desc',
   );
-  expect(pages.flat().map(item => item.id)).toEqual(allIds);
+  expect(await listItemIds(archive, {sort})).toEqual(
+    expectedItems.map(item => item.id),
+  );
 });
 
 test('the leading items are the newest matches across months', async () => {
@@ -63,6 +85,13 @@ describe('listItemIdsAround', () => {
     expect(await listItemIdsAround(archive, query, itemId, 200)).toEqual(
       allIds.filter(id => id === itemId || matchIds.includes(id)),
     );
+  });
+
+  test('follows the sort', async () => {
+    const ids = await listItemIds(archive, {sort: 'year'});
+    expect(
+      await listItemIdsAround(archive, {sort: 'year'}, ids[100], 90),
+    ).toEqual(ids.slice(10, 191));
   });
 
   test('gives an unknown item no neighbours', async () => {

@@ -1,7 +1,10 @@
 import once from 'lodash/once';
 import pLimit from 'p-limit';
 
-import type {SqlConnection} from '@/services/capabilities/storage';
+import type {
+  DatabaseFiles,
+  SqlConnection,
+} from '@/services/capabilities/storage';
 
 type Reply<Result> = {result: Result; errorMessage?: string};
 
@@ -10,7 +13,8 @@ const POOL_DIRECTORY = 'expo-sqlite';
 
 const enqueue = pLimit(1);
 const getWorker = once(
-  () => new Worker('/database-worker.js', {type: 'module', name: POOL_DIRECTORY}),
+  () =>
+    new Worker('/database-worker.js', {type: 'module', name: POOL_DIRECTORY}),
 );
 
 function callWorker<Result = void>(method: string, ...args: unknown[]) {
@@ -40,12 +44,11 @@ export async function openDatabase(fileName: string): Promise<SqlConnection> {
   };
 }
 
-export const databaseFiles = {
-  getPath: (fileName: string) => fileName,
-  getSize: (fileName: string) => callWorker<number | null>('getSize', fileName),
-  move: (fromName: string, toName: string) =>
-    callWorker('move', fromName, toName),
-  remove: (fileName: string) => callWorker('remove', fileName),
+export const databaseFiles: DatabaseFiles = {
+  getPath: fileName => fileName,
+  getSize: fileName => callWorker('getSize', fileName),
+  move: (fromName, toName) => callWorker('move', fromName, toName),
+  remove: fileName => callWorker('remove', fileName),
 };
 
 /** Zeroes the header of a closed database. */

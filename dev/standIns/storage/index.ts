@@ -3,11 +3,12 @@ import {randomUUID} from 'expo-crypto';
 
 import type {StorageCapabilities} from '@/services/capabilities/storage';
 
-import {openDatabase} from './database';
+import {databaseFiles, openDatabase} from './database';
 import {files} from './files';
 
 export const storageCapabilities: StorageCapabilities = {
   openDatabase,
+  databaseFiles,
   createId: randomUUID,
   files,
   preferences: AsyncStorage,

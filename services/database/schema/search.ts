@@ -5,28 +5,37 @@
 
 import {integer, real, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 
-/** One narrow row per item, clustered in capture order. */
+/**
+ * One row per item, clustered in capture order. These are the columns that
+ * typed queries read; `INDEX_COLUMNS` defines them all.
+ */
 export const itemIndex = sqliteTable('itemIndex', {
   month: text().notNull(),
   sortKey: text().notNull(),
   itemId: text().notNull(),
-  initialBits: integer().notNull(),
-  prefixBits: integer().notNull(),
-  projectIds: text({mode: 'json'}).$type<string[]>(),
-  searchText: text().notNull(),
+  kind: text().notNull(),
+  thumbName: text(),
   type: text(),
   category: text(),
+  value: text(),
+  typology: text(),
+  room: text(),
   rating: integer().notNull(),
   favourite: integer({mode: 'boolean'}).notNull(),
-  lat: real(),
-  lng: real(),
-  placeName: text(),
-  value: text(),
-  room: text(),
-  author: text(),
-  /** Term ids, or null for none. Here so that a filtered count needs no join. */
+  projectIds: text({mode: 'json'}).$type<string[]>(),
   materials: text({mode: 'json'}).$type<string[]>(),
   concepts: text({mode: 'json'}).$type<string[]>(),
+  lat: real(),
+  lng: real(),
+  mapCell: integer(),
+  placeName: text(),
+  placeKey: text(),
+  title: text(),
+  titleKey: text(),
+  author: text(),
+  authorKey: text(),
+  year: integer(),
+  yearEnd: integer(),
 });
 
 export const itemTags = sqliteTable('itemTags', {
@@ -35,24 +44,27 @@ export const itemTags = sqliteTable('itemTags', {
   value: text().notNull(),
 });
 
-export const itemProjects = sqliteTable('itemProjects', {
-  itemId: text().notNull(),
-  projectId: text().notNull(),
-});
-
-/** Separate from the items' search text, so a rename rewrites one row. */
+/** Separate from the items' text, so a rename rewrites one row. */
 export const projectIndex = sqliteTable('projectIndex', {
   projectId: text().primaryKey(),
-  searchText: text().notNull(),
+  /** Stands for the project in the text of its items. */
+  token: text().notNull(),
+  /** The name's tokens between spaces. Null for a deleted project. */
+  searchText: text(),
 });
 
-/** The searchable fields that are switched off, with their search markers. */
-export const disabledFields = sqliteTable('disabledFields', {
-  field: text().primaryKey(),
-  marker: text().notNull(),
+export const boardIndex = sqliteTable('boardIndex', {
+  boardId: text().primaryKey(),
+  /** Null for a deleted Board. */
+  itemIds: text({mode: 'json'}).$type<string[]>(),
 });
 
-/** The unfiltered number of items in each month, tree node and project. */
+/** One row: the FTS5 column filter that hides the disabled fields. */
+export const columnFilter = sqliteTable('columnFilter', {
+  expression: text().notNull(),
+});
+
+/** The unfiltered number of items with each value of each counted column. */
 export const groupCounts = sqliteTable('groupCounts', {
   grouping: text().notNull(),
   groupKey: text().notNull(),

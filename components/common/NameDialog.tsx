@@ -1,0 +1,73 @@
+import {useRef, useState} from 'react';
+
+import {useJob} from '@/hooks/useJob';
+import {UserFacingError} from '@/utils/errors';
+
+import AppText from './AppText';
+import Dialog from './Dialog';
+import TextField from './TextField';
+
+type Props = {
+  title: string;
+  message?: string;
+  fieldLabel?: string;
+  submitLabel: string;
+  /** Says what failed, for an error that is not about the name. */
+  errorTitle: string;
+  initialName?: string;
+  /** A `UserFacingError` that it throws is shown under the field. */
+  onSubmit: (name: string) => Promise<void>;
+  onClose: () => void;
+};
+
+export default function NameDialog({
+  fieldLabel = 'Name',
+  submitLabel,
+  errorTitle,
+  initialName = '',
+  onSubmit,
+  ...dialogProps
+}: Props) {
+  // Not state: a dialog's props arrive a render late, through its portal.
+  const nameRef = useRef(initialName);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const {startJob} = useJob();
+
+  function changeName(name: string) {
+    nameRef.current = name;
+    setErrorMessage(null);
+  }
+
+  function submitName() {
+    startJob(errorTitle, () =>
+      onSubmit(nameRef.current).catch((error: unknown) => {
+        if (!(error instanceof UserFacingError)) throw error;
+        setErrorMessage(error.message);
+      }),
+    );
+  }
+
+  return (
+    <Dialog
+      {...dialogProps}
+      actions={[{label: submitLabel, onPress: submitName}]}
+    >
+      <TextField
+        autoFocus
+        label={fieldLabel}
+        placeholder={fieldLabel}
+        defaultValue={initialName}
+        onChangeText={changeName}
+        onSubmitEditing={submitName}
+        submitBehavior="submit"
+        enterKeyHint="done"
+        className={`rounded-card border bg-paper px-4 py-3 ${errorMessage === null ? 'border-rule' : 'border-accent'}`}
+      />
+      {errorMessage !== null && (
+        <AppText role="alert" aria-live="polite" variant="note" tone="accent">
+          {errorMessage}
+        </AppText>
+      )}
+    </Dialog>
+  );
+}

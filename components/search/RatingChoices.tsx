@@ -1,0 +1,67 @@
+import {View} from 'react-native';
+
+import Icon from '@/components/common/Icon';
+import SectionLabel from '@/components/common/SectionLabel';
+import type {FilterSheetState, Option} from '@/hooks/search/useFilterSheet';
+import {FLAG_VALUE} from '@/services/search/filterKinds';
+import {FILTERS, RATINGS, type FilterId} from '@/services/search/filters';
+import {formatCount} from '@/utils/format';
+
+import OptionChip from './OptionChip';
+import SymbolOption from './SymbolOption';
+
+type Props = {sheet: FilterSheetState};
+
+/** Stars and Favourites keep their places, even with no results. */
+export default function RatingChoices({sheet}: Props) {
+  const selected = sheet.choices.find(
+    ({filter, isNegated}) => filter === 'rating' && !isNegated,
+  );
+
+  function getOption(filter: FilterId, value: string): Option {
+    const option = sheet
+      .listOptions(filter)
+      .find(other => other.value === value);
+    const {label} = FILTERS[filter];
+    const itemCount = sheet.isNegating ? undefined : 0;
+    return (
+      option ?? {
+        filter,
+        value,
+        label,
+        itemCount,
+        isNegated: false,
+        isSelected: false,
+      }
+    );
+  }
+
+  function renderStar(rating: string) {
+    const option = getOption('rating', rating);
+    const label = option.isNegated
+      ? option.label
+      : formatCount(Number(rating), 'star');
+    const isFilled = selected !== undefined && rating <= selected.value;
+    return (
+      <SymbolOption key={rating} sheet={sheet} option={{...option, label}}>
+        <View className="py-1">
+          <Icon name={isFilled ? 'star' : 'star-outline'} size={23} />
+        </View>
+      </SymbolOption>
+    );
+  }
+
+  return (
+    <View className="flex-row flex-wrap items-end justify-between">
+      {sheet.filterIds.includes('rating') && (
+        <View role="group" aria-label={FILTERS.rating.label} className="gap-1">
+          <SectionLabel>{FILTERS.rating.label}</SectionLabel>
+          <View className="-mx-2.5 flex-row">{RATINGS.map(renderStar)}</View>
+        </View>
+      )}
+      {sheet.filterIds.includes('favourite') && (
+        <OptionChip sheet={sheet} option={getOption('favourite', FLAG_VALUE)} />
+      )}
+    </View>
+  );
+}

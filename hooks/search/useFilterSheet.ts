@@ -1,0 +1,99 @@
+import xor from 'lodash/xor';
+import {useState} from 'react';
+
+import {useActiveQuery} from '@/hooks/browse/useActiveQuery';
+import {useBrowseQuery} from '@/hooks/browse/useBrowseQuery';
+import {
+  formatChoice,
+  isFilterEnabled,
+  isSameValue,
+  type Choice,
+} from '@/services/search/clauses';
+import {
+  countChoices,
+  countNegatedChoices,
+} from '@/services/search/filterChoices';
+import {FILTER_IDS, FILTERS, type FilterId} from '@/services/search/filters';
+
+import {useChoices} from './useChoices';
+import {useFilterContext, useScope} from './useFilters';
+
+export const PINNED_IDS: FilterId[] = [
+  'type',
+  'material',
+  'colour',
+  'rating',
+  'favourite',
+];
+
+export type Option = Choice & {
+  label: string;
+  isSelected: boolean;
+  /** Undefined for a selected option whose opposite was counted. */
+  itemCount?: number;
+};
+
+export type FilterSheetState = ReturnType<typeof useFilterSheet>;
+
+/** Only the filters whose choices are in view are counted. */
+export function useFilterSheet() {
+  const query = useActiveQuery();
+  const scope = useScope();
+  const context = useFilterContext();
+  const {choices, selectChoice, deselectChoice, clearChoices} = useChoices();
+  const [openIds, setOpenIds] = useState(PINNED_IDS);
+  const [isNegating, setIsNegating] = useState(false);
+  const count = isNegating ? countNegatedChoices : countChoices;
+  const {data: countedChoices} = useBrowseQuery(
+    ['filterChoices', query, scope, openIds, isNegating],
+    ({db}) => count(db, query, scope, openIds),
+    {keepPrevious: true},
+  );
+
+  function listOptions(filterId: FilterId): Option[] {
+    const selected = choices.filter(({filter}) => filter === filterId);
+    const counted =
+      countedChoices?.filter(({filter}) => filter === filterId) ?? [];
+    const uncountedOptions = selected
+      .filter(choice => !counted.some(other => isSameValue(choice, other)))
+      .map(choice => ({...choice, isSelected: true}));
+    const countedOptions = counted.flatMap((choice): Option[] => {
+      const match = selected.find(other => isSameValue(choice, other));
+      if (match && match.isNegated !== choice.isNegated) {
+        return [{...match, isSelected: true}];
+      }
+      const label = formatChoice(choice, context);
+      return label ? [{...choice, label, isSelected: match !== undefined}] : [];
+    });
+    return [...uncountedOptions, ...countedOptions];
+  }
+
+  function negateChoice(choice: Choice) {
+    selectChoice({...choice, isNegated: true});
+    setIsNegating(false);
+  }
+
+  function toggleChoice(choice: Choice) {
+    if (isNegating) negateChoice(choice);
+    else if (choices.some(other => isSameValue(choice, other)))
+      deselectChoice(choice);
+    else selectChoice({...choice, isNegated: false});
+  }
+
+  return {
+    isLoaded: countedChoices !== undefined,
+    filterIds: FILTER_IDS.filter(
+      id => FILTERS[id].grouping && isFilterEnabled(id, context),
+    ),
+    openIds,
+    toggleOpen: (id: FilterId) => setOpenIds(ids => xor(ids, [id])),
+    /** The next choice becomes "not". */
+    isNegating,
+    setIsNegating,
+    choices,
+    listOptions,
+    toggleChoice,
+    negateChoice,
+    clearChoices,
+  };
+}

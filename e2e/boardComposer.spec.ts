@@ -26,12 +26,14 @@ test('plates start in the order tapped, and edits survive a reload', async ({
   await expectPlates(page, [third, first, second]);
 
   await page.getByRole('textbox', {name: 'Title'}).pressSequentially('Stairs');
+  await pressButtons(page, 'Options');
   await getSwitch(page, 'Captions').click();
   await pressButtons(page, /^Plate 1,/, 'Move later', /^Plate 3,/, 'Remove');
   await pressButtons(page, 'Back', 'Boards', 'Stairs, Poster B1 · 2 photos');
   await page.reload();
 
   await expectPlates(page, [first, third]);
+  await pressButtons(page, 'Options');
   await expect(getSwitch(page, 'Captions')).not.toBeChecked();
 });
 

@@ -6,11 +6,11 @@ import {
   captureViewContract,
   printerContract,
 } from '@/__tests__/contracts/boards';
+import {buildBoard, buildItems} from '@/__tests__/support/boardFixtures';
 import {
   createOrientedJpeg,
   findDarkCorner,
 } from '@/__tests__/support/orientedPhotos';
-import {buildBoard, buildItems} from '@/__tests__/support/boardFixtures';
 import {MM} from '@/constants/boardFormats';
 import {layOutBoard} from '@/services/boards/layout/layOutBoard';
 
@@ -78,6 +78,7 @@ test('a B1 of 12 has a three-line footer, and a mark that can be turned off', as
     /<b>A & B<\/b>\nCaptions from archive tags · .+\nPlates 1–12 Spolia$/,
   );
 
+  await pressButtons(page, 'Options');
   await getSwitch(page, 'App mark').click();
   expect((await exportPdf(page)).text).toBe(text.replace(' Spolia', ''));
 });

@@ -50,6 +50,9 @@ describe.each([
   {format: 'b1', landscape: false, sizeMm: [707, 1000], pageCount: 1},
   {format: 'a2', landscape: true, sizeMm: [594, 420], pageCount: 1},
   {format: 'a4journal', landscape: false, sizeMm: [210, 297], pageCount: 6},
+  {format: 'a1', landscape: false, sizeMm: [594, 841], pageCount: 1},
+  {format: 'a3report', landscape: false, sizeMm: [420, 297], pageCount: 4},
+  {format: 'slides', landscape: false, sizeMm: [339, 190], pageCount: 9},
 ])('$format', ({sizeMm, pageCount, ...fields}) => {
   let pdfPath;
   let picturePaths;

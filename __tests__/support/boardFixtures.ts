@@ -6,6 +6,7 @@ import {readFileSync} from 'node:fs';
 import {insertRecord} from '@/services/archive/recordEdits';
 import type {BoardPage} from '@/services/boards/layout/page';
 import {exportBoard} from '@/services/boards/output/exportBoard';
+import {assertPrintable} from '@/services/capabilities/boards';
 import {addItem} from '@/services/intake/addItem';
 import {createThumbnail} from '@/services/pictures/thumbnail';
 import {
@@ -14,6 +15,7 @@ import {
   type Item,
 } from '@/services/records/records';
 
+import {printEmptyPages} from './boardPdf';
 import {createTestPhoto} from './nodeImages';
 import {openTestServices} from './testServices';
 
@@ -45,10 +47,7 @@ export function readInterFile(style: string): Buffer {
   );
 }
 
-/** By default the printer saves the HTML itself, so that a test can read it. */
-export async function openBoardServices(
-  printHtml = async (html, _pageSize) => html,
-) {
+export async function openBoardServices(printHtml = printEmptyPages) {
   const {archive, device} = await openTestServices();
   const printer = {
     readFonts: async () => ({
@@ -56,6 +55,7 @@ export async function openBoardServices(
       medium: readInterFile('500Medium').toString('base64'),
     }),
     async printToPdf(html, pageSize) {
+      assertPrintable(html);
       const uri = `${device.files.cacheUri}/${randomUUID()}.pdf`;
       await device.files.write(uri, await printHtml(html, pageSize));
       return uri;

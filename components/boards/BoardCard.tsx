@@ -1,12 +1,15 @@
 import {router} from 'expo-router';
 import {useMemo} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import IconButton from '@/components/common/IconButton';
+import Pressable from '@/components/common/Pressable';
 import {CARD_SHADOW} from '@/constants/theme';
 import {useBoardContent} from '@/hooks/boards/useBoardContent';
+import {usePageScale} from '@/hooks/boards/usePageScale';
 import {
+  getBoardFormat,
   getBoardTitle,
   summarizeBoard,
 } from '@/services/boards/boardDescription';
@@ -14,6 +17,8 @@ import {layOutBoard} from '@/services/boards/layout/layOutBoard';
 import type {Board} from '@/services/records/records';
 
 import PagePreview from './PagePreview';
+
+const PAGE_MARGIN = 12;
 
 type Props = {
   board: Board;
@@ -24,8 +29,13 @@ type Props = {
 export default function BoardCard({board, onDuplicate, onDelete}: Props) {
   const content = useBoardContent(board.id);
   const layout = useMemo(
-    () => content && layOutBoard(content.board, content.items),
+    () =>
+      content && layOutBoard(content.board, content.items, content.drawingIds),
     [content],
+  );
+  const {fitScale, onLayout} = usePageScale(
+    getBoardFormat(board).size,
+    PAGE_MARGIN,
   );
   const title = getBoardTitle(board);
   const summary = summarizeBoard(
@@ -46,8 +56,15 @@ export default function BoardCard({board, onDuplicate, onDelete}: Props) {
         onPress={() => router.navigate(`/boards/${board.id}`)}
         className="grow active:opacity-60"
       >
-        <View className="aspect-[4/5] rounded-t-card bg-stone p-3">
-          {layout && <PagePreview layout={layout} />}
+        <View
+          onLayout={onLayout}
+          className="aspect-[4/5] items-center justify-center rounded-t-card bg-stone"
+        >
+          <View className="absolute">
+            {layout && fitScale > 0 && (
+              <PagePreview layout={layout} scale={fitScale} />
+            )}
+          </View>
         </View>
         <View className="px-3 pt-2.5">
           <AppText variant="strong" numberOfLines={1}>

@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import Dialog from '@/components/common/Dialog';
 import EmptyState from '@/components/common/EmptyState';
+import {TRASH_RETENTION_DAYS} from '@/constants/limits';
 import {useBoardActions} from '@/hooks/boards/useBoardActions';
 import {getBoardTitle} from '@/services/boards/boardDescription';
 import type {Board} from '@/services/records/records';
@@ -54,7 +55,7 @@ export default function BoardList({boards}: Props) {
       {boardToDelete && (
         <Dialog
           title={`Delete “${getBoardTitle(boardToDelete)}”?`}
-          message="The Board is deleted for good. Its photos stay in your archive."
+          message={`Its photos stay in your archive. Recently deleted keeps the Board for ${TRASH_RETENTION_DAYS} days.`}
           actions={[
             {
               label: 'Delete Board',

@@ -7,7 +7,7 @@ type Props = {notices: string[]};
 
 export default function BoardNotices({notices}: Props) {
   return notices.map(notice => (
-    <View key={notice} className="flex-row gap-2 pt-3">
+    <View key={notice} className="flex-row gap-2">
       <Icon name="information-circle-outline" size={17} tone="accent" />
       <AppText variant="note" tone="soft" className="flex-1">
         {notice}

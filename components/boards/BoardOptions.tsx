@@ -1,67 +1,43 @@
-import {memo, useState} from 'react';
-import {View} from 'react-native';
+import {memo} from 'react';
 
 import Card from '@/components/common/Card';
 import Chip from '@/components/common/Chip';
 import ChipGroup from '@/components/common/ChipGroup';
-import FieldRow from '@/components/common/FieldRow';
-import SwitchRow from '@/components/common/SwitchRow';
-import TextField from '@/components/common/TextField';
 import {
   BOARD_FORMAT_IDS,
   BOARD_FORMATS,
-  BOARD_SWITCH_LABELS,
-  MAX_BOARD_TITLE_LENGTH,
+  PLATES_PER_PAGE_CHOICES,
 } from '@/constants/boardFormats';
 import {DEFAULT_BOARD_TITLE} from '@/services/boards/boardDescription';
 import type {BoardDesign} from '@/services/boards/boardDesign';
+import {BOARD_FIELDS} from '@/services/records/boardFields';
 
-const COMMON_SWITCHES = [
-  'showCaptions',
-  'showPlaces',
-  'showMark',
-  'cropToFill',
-] as const;
-
-const SWITCHES_BY_KIND = {
-  poster: [...COMMON_SWITCHES, 'landscape'],
-  journal: [...COMMON_SWITCHES, 'showNotes'],
-  feed: COMMON_SWITCHES,
-} as const;
+import BoardSwitches from './BoardSwitches';
+import BoardTextRow from './BoardTextRow';
 
 type Props = {
   board: BoardDesign;
   onChange: (fields: Partial<BoardDesign>) => void;
 };
 
-function TitleRow({board, onChange}: Props) {
-  // While typing, the saved title is a moment behind and would move the cursor.
-  const [draft, setDraft] = useState<string | null>(null);
-  return (
-    <FieldRow label="Title">
-      <TextField
-        label="Title"
-        placeholder={DEFAULT_BOARD_TITLE}
-        value={draft ?? board.title}
-        maxLength={MAX_BOARD_TITLE_LENGTH}
-        enterKeyHint="done"
-        onChangeText={title => {
-          setDraft(title);
-          onChange({title: title.replace(/\s/g, ' ')});
-        }}
-        onBlur={() => setDraft(null)}
-        multiline
-        blurOnSubmit
-        className="px-0 py-3.5 leading-[21px]"
-      />
-    </FieldRow>
-  );
-}
-
 function BoardOptions({board, onChange}: Props) {
+  const isPaged = BOARD_FORMATS[board.format].kind === 'paged';
+
+  const renderTextRow = (
+    name: 'title' | 'subtitle' | 'introduction',
+    placeholder?: string,
+  ) => (
+    <BoardTextRow
+      field={BOARD_FIELDS[name]}
+      value={board[name]}
+      placeholder={placeholder}
+      onChange={value => onChange({[name]: value})}
+    />
+  );
+
   return (
-    <View className="gap-3">
-      <ChipGroup label="Format">
+    <>
+      <ChipGroup label={BOARD_FIELDS.format.label}>
         {BOARD_FORMAT_IDS.map(format => (
           <Chip
             key={format}
@@ -71,18 +47,25 @@ function BoardOptions({board, onChange}: Props) {
           />
         ))}
       </ChipGroup>
+      {isPaged && (
+        <ChipGroup label={BOARD_FIELDS.platesPerPage.label}>
+          {[null, ...PLATES_PER_PAGE_CHOICES].map(platesPerPage => (
+            <Chip
+              key={String(platesPerPage)}
+              label={String(platesPerPage ?? 'Auto')}
+              selected={platesPerPage === board.platesPerPage}
+              onPress={() => onChange({platesPerPage})}
+            />
+          ))}
+        </ChipGroup>
+      )}
       <Card>
-        <TitleRow board={board} onChange={onChange} />
-        {SWITCHES_BY_KIND[BOARD_FORMATS[board.format].kind].map(field => (
-          <SwitchRow
-            key={field}
-            label={BOARD_SWITCH_LABELS[field]}
-            value={board[field]}
-            onChange={value => onChange({[field]: value})}
-          />
-        ))}
+        {renderTextRow('title', DEFAULT_BOARD_TITLE)}
+        {renderTextRow('subtitle')}
+        {isPaged && renderTextRow('introduction')}
+        <BoardSwitches board={board} onChange={onChange} />
       </Card>
-    </View>
+    </>
   );
 }
 

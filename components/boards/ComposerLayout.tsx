@@ -1,9 +1,11 @@
 import {useState, type ReactNode} from 'react';
-import {Keyboard, Pressable, useWindowDimensions, View} from 'react-native';
+import {Keyboard, useWindowDimensions, View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import BarTextScope from '@/components/common/BarTextScope';
+import Pressable from '@/components/common/Pressable';
 import SafeView from '@/components/common/SafeView';
+import ScreenHeader from '@/components/common/ScreenHeader';
 import {getToggleProps} from '@/components/common/toggleProps';
 import {useBackButton} from '@/hooks/useBackButton';
 
@@ -11,7 +13,14 @@ const MIN_TWO_PANE_WIDTH = 700;
 const PANES = ['Edit', 'Preview'] as const;
 
 type Pane = (typeof PANES)[number];
-type Props = {header: ReactNode; editor: ReactNode; preview: ReactNode};
+type Props = {
+  /** `isCompact` where they share the header with the title. */
+  renderActions: (isCompact: boolean) => ReactNode;
+  editor: ReactNode;
+  /** Takes the place of the header and the editor. */
+  plateEditor?: ReactNode;
+  preview: ReactNode;
+};
 type ToggleProps = {activePane: Pane; onChange: (pane: Pane) => void};
 
 function PaneToggle({activePane, onChange}: ToggleProps) {
@@ -40,7 +49,12 @@ function PaneToggle({activePane, onChange}: ToggleProps) {
 }
 
 /** Two panes in a wide window. Otherwise the preview covers the editor on request. */
-export default function ComposerLayout({header, editor, preview}: Props) {
+export default function ComposerLayout({
+  renderActions,
+  editor,
+  plateEditor,
+  preview,
+}: Props) {
   const hasTwoPanes = useWindowDimensions().width >= MIN_TWO_PANE_WIDTH;
   const [activePane, setActivePane] = useState<Pane>('Edit');
   const isEditorCovered = !hasTwoPanes && activePane === 'Preview';
@@ -57,25 +71,33 @@ export default function ComposerLayout({header, editor, preview}: Props) {
         edges={['top']}
         className={hasTwoPanes ? 'w-2/5 min-w-[340px]' : 'flex-1'}
       >
-        {header}
-        {!hasTwoPanes && (
-          <PaneToggle activePane={activePane} onChange={showPane} />
-        )}
-        <View className="flex-1">
-          {/* Stays mounted, so that it keeps its scroll position and selection. */}
+        {plateEditor}
+        {/* Stays mounted, so that the editor keeps its scroll position. */}
+        <View className={plateEditor ? 'hidden' : 'flex-1'}>
+          <ScreenHeader title="Board" titleVariant="title">
+            {!hasTwoPanes && renderActions(true)}
+          </ScreenHeader>
+          {!hasTwoPanes && (
+            <PaneToggle activePane={activePane} onChange={showPane} />
+          )}
           <View className={isEditorCovered ? 'hidden' : 'flex-1'}>
             {editor}
           </View>
           {isEditorCovered && (
             <SafeView edges={['bottom']} className="mt-3 flex-1 bg-stone">
-              <View className="flex-1 p-5">{preview}</View>
+              {preview}
             </SafeView>
           )}
         </View>
       </SafeView>
       {hasTwoPanes && (
         <SafeView edges={['top', 'bottom']} className="flex-1 bg-stone">
-          <View className="flex-1 p-8">{preview}</View>
+          <BarTextScope>
+            <View className="flex-row justify-end gap-2 px-5 pt-2">
+              {renderActions(false)}
+            </View>
+          </BarTextScope>
+          {preview}
         </SafeView>
       )}
     </SafeView>

@@ -1,6 +1,7 @@
 import difference from 'lodash/difference';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
+import Pressable from '@/components/common/Pressable';
 import RowText from '@/components/common/RowText';
 import Thumbnail from '@/components/common/Thumbnail';
 import {MAX_BOARD_ITEMS} from '@/constants/boardFormats';
@@ -15,7 +16,7 @@ import type {Board} from '@/services/records/records';
 type Props = {
   board: Board;
   itemIds: string[];
-  onAdded: (boardId: string) => void;
+  onAdded: (board: Board, addedCount: number) => void;
 };
 
 function describeCapacity(capacity: number, newCount: number): string {
@@ -35,8 +36,8 @@ export default function DestinationRow({board, itemIds, onAdded}: Props) {
   const newIds = difference(leadingIds, board.itemIds);
 
   function addItems() {
-    editor.addItems(newIds.slice(0, capacity));
-    onAdded(board.id);
+    const addedIds = newIds.slice(0, capacity);
+    editor.addItems(addedIds, () => onAdded(board, addedIds.length));
   }
 
   return (

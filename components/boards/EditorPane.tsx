@@ -1,83 +1,97 @@
 import {router} from 'expo-router';
-import {useDeferredValue, useState} from 'react';
+import {memo, useDeferredValue, useMemo} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 
 import Button from '@/components/common/Button';
+import KeyboardSafeView from '@/components/common/KeyboardSafeView';
 import SafeView from '@/components/common/SafeView';
 import SectionLabel from '@/components/common/SectionLabel';
 import ConflictNotice from '@/components/conflicts/ConflictNotice';
 import BlankTiles from '@/components/grid/BlankTiles';
 import {useBoardEditor} from '@/hooks/boards/useBoardEditor';
 import type {BoardContent} from '@/services/boards/boardContent';
+import {
+  listBoardNotices,
+  listCroppedPlates,
+} from '@/services/boards/boardNotices';
+import type {BoardLayout} from '@/services/boards/layout/page';
+import type {FeedOptions} from '@/services/boards/output/feedImages';
 import {formatCount} from '@/utils/format';
 
 import BoardNotices from './BoardNotices';
 import BoardOptions from './BoardOptions';
-import PlateActions from './PlateActions';
+import OtherExports from './OtherExports';
+import {CroppedIdsContext} from './PlateCell';
 import PlateGrid from './PlateGrid';
 
-type Props = {content: BoardContent; notices: string[]};
+type Props = Pick<FeedOptions, 'captureFeedImage'> & {
+  content: BoardContent;
+  layout: BoardLayout;
+  onSelect: (itemId: string) => void;
+};
 
-export default function EditorPane({
-  content: {id, board, items},
-  notices,
-}: Props) {
+function EditorPane({content, layout, captureFeedImage, onSelect}: Props) {
+  const {id, board, items} = content;
   const editor = useBoardEditor(id);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const selectedItem = items.find(item => item.id === selectedId);
-  // Mounting 48 draggable plates is slow, so the options are painted first.
-  const isGridMounted = useDeferredValue(true, false);
+  // Rendering 48 draggable plates is slow, so the rest is painted first.
+  const gridItems = useDeferredValue<typeof items | null>(items, null);
+  const croppedIds = useMemo(
+    () => listCroppedPlates(layout).map(plate => plate.item.id),
+    [layout],
+  );
   const reorderHint = items.length > 1 ? ' · drag to reorder' : '';
 
   return (
-    <View className="flex-1">
+    <KeyboardSafeView>
       <Animated.ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
       >
-        <View className="px-5 pb-5 pt-3">
-          <ConflictNotice type="board" id={id} className="mb-4" />
-          <BoardOptions board={board} onChange={editor.setFields} />
-          <BoardNotices notices={notices} />
-          <View className="flex-row items-center pt-1">
-            <View className="flex-1">
-              <SectionLabel>
-                {formatCount(items.length, 'photo') + reorderHint}
-              </SectionLabel>
+        <View className="gap-4 px-5 pb-2">
+          <View>
+            <ConflictNotice type="board" id={id} className="my-3" />
+            <View className="flex-row items-center">
+              <View className="flex-1">
+                <SectionLabel>
+                  {formatCount(items.length, 'photo') + reorderHint}
+                </SectionLabel>
+              </View>
+              <Button
+                label="Add photos"
+                variant="link"
+                onPress={() => router.navigate(`/boards/${id}/add`)}
+                className="-mr-2"
+              />
             </View>
-            <Button
-              label="Add photos"
-              variant="link"
-              onPress={() => router.navigate(`/boards/${id}/add`)}
-              className="-mr-2"
-            />
+            <CroppedIdsContext value={croppedIds}>
+              {gridItems ? (
+                <PlateGrid
+                  items={gridItems}
+                  scrollRef={scrollRef}
+                  onSelect={onSelect}
+                  onMove={editor.moveItem}
+                />
+              ) : (
+                <BlankTiles className="h-64" />
+              )}
+            </CroppedIdsContext>
           </View>
-          {isGridMounted ? (
-            <PlateGrid
-              items={items}
-              selectedId={selectedId}
-              scrollRef={scrollRef}
-              onSelect={setSelectedId}
-              onMove={editor.moveItem}
+          <BoardOptions board={board} onChange={editor.setFields} />
+          <BoardNotices notices={listBoardNotices(layout, items.length)} />
+          {items.length > 0 && (
+            <OtherExports
+              content={content}
+              captureFeedImage={captureFeedImage}
             />
-          ) : (
-            <BlankTiles className="h-64" />
           )}
-
           <SafeView edges={['bottom']} />
         </View>
       </Animated.ScrollView>
-      {selectedItem && (
-        <PlateActions
-          items={items}
-          itemId={selectedItem.id}
-          editor={editor}
-          onClose={() => setSelectedId(null)}
-        />
-      )}
-    </View>
+    </KeyboardSafeView>
   );
 }
+
+export default memo(EditorPane);

@@ -32,10 +32,10 @@ export default function FeedCaptureView({image, onReady, onError}: Props) {
           page={image.page}
           size={image.size}
           scale={1 / PixelRatio.get()}
-          renderPicture={({plate}) => (
+          renderPicture={({plate}, index) => (
             <Image
               accessibilityLabel=""
-              source={image.pictureUris[plate.number - 1]}
+              source={image.pictureUris[index]}
               contentFit="fill"
               cachePolicy="none"
               loading="eager"

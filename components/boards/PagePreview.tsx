@@ -1,51 +1,73 @@
-import {memo, useState} from 'react';
+import {memo} from 'react';
 import {View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
+import {PALETTES} from '@/constants/theme';
 import type {BoardLayout} from '@/services/boards/layout/page';
-import type {Size} from '@/services/capabilities/media';
 
-import PageView from './PageView';
+import PageView, {getFrameStyle} from './PageView';
 import PreviewPicture from './PreviewPicture';
 
 const PAGE_SHADOW = '0 2px 12px rgba(0, 0, 0, 0.12)';
+// The page is white in both themes.
+const SELECTION_OUTLINE = {
+  outlineColor: PALETTES.light.accent,
+  outlineStyle: 'solid',
+  outlineWidth: 2,
+  outlineOffset: 1,
+} as const;
 
-type Props = {layout: BoardLayout; pageIndex?: number};
+type Props = {
+  layout: BoardLayout;
+  /** Screen points for each unit of the page, before `zoom`. */
+  scale: number;
+  zoom?: number;
+  pageIndex?: number;
+  selectedId?: string | null;
+};
 
-/** One page, as large as fits its parent. An empty Board shows a placeholder. */
-function PagePreview({layout, pageIndex = 0}: Props) {
-  const [bounds, setBounds] = useState<Size>({width: 0, height: 0});
+/** One page. An empty Board shows a placeholder. */
+function PagePreview({
+  layout,
+  scale,
+  zoom = 1,
+  pageIndex = 0,
+  selectedId,
+}: Props) {
   const {size} = layout.format;
   const page = layout.pages[pageIndex];
-  const scale = Math.min(
-    bounds.width / size.width,
-    bounds.height / size.height,
+  const selected = page?.pictures.find(
+    ({plate}) => plate.item.id === selectedId,
   );
 
+  if (!page) {
+    return (
+      <View
+        className="items-center justify-center border border-dashed border-soft"
+        style={{width: size.width * scale, height: size.height * scale}}
+      >
+        <Icon name="images-outline" size={28} tone="soft" />
+      </View>
+    );
+  }
+
   return (
-    <View
-      className="flex-1 items-center justify-center"
-      onLayout={event => setBounds(event.nativeEvent.layout)}
-    >
-      {scale > 0 && page && (
-        <View className="absolute" style={{boxShadow: PAGE_SHADOW}}>
-          <PageView
-            page={page}
-            size={size}
-            scale={scale}
-            renderPicture={picture => (
-              <PreviewPicture picture={picture} scale={scale} />
-            )}
-          />
-        </View>
-      )}
-      {scale > 0 && !page && (
+    <View style={{boxShadow: PAGE_SHADOW}}>
+      <PageView
+        page={page}
+        size={size}
+        scale={scale * zoom}
+        renderPicture={picture => (
+          <PreviewPicture picture={picture} scale={scale} />
+        )}
+      />
+      {selected && (
         <View
-          className="absolute items-center justify-center border border-dashed border-soft"
-          style={{width: size.width * scale, height: size.height * scale}}
-        >
-          <Icon name="images-outline" size={28} tone="soft" />
-        </View>
+          style={[
+            getFrameStyle(selected.frame, scale * zoom),
+            SELECTION_OUTLINE,
+          ]}
+        />
       )}
     </View>
   );

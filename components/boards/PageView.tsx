@@ -1,17 +1,17 @@
 /** The view painter, for previews and feed images. It decides no position. */
 
 import type {ReactNode} from 'react';
-import {Text, View} from 'react-native';
+import {PixelRatio, Text, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
 import {BOARD_COLORS, BOARD_TEXT_COLORS} from '@/constants/boardFormats';
+import {MARK_PATH, MARK_VIEW_BOX} from '@/constants/mark';
 import {FONT_FAMILIES} from '@/constants/theme';
 import type {
   BoardPage,
   PlacedPicture,
   PlacedText,
 } from '@/services/boards/layout/page';
-import {listShapes} from '@/services/boards/output/shapes';
 import type {Rect, Size} from '@/services/capabilities/media';
 
 /** In points. Smaller text would be invisible, so it is not mounted. */
@@ -22,10 +22,10 @@ type Props = {
   size: Size;
   /** Screen points for each unit of the page. */
   scale: number;
-  renderPicture: (picture: PlacedPicture) => ReactNode;
+  renderPicture: (picture: PlacedPicture, index: number) => ReactNode;
 };
 
-function getFrameStyle({x, y, width, height}: Rect, scale: number) {
+export function getFrameStyle({x, y, width, height}: Rect, scale: number) {
   return {
     position: 'absolute',
     left: x * scale,
@@ -73,6 +73,7 @@ function TextLine({
 }
 
 export default function PageView({page, size, scale, renderPicture}: Props) {
+  const onePixel = 1 / PixelRatio.get();
   return (
     <View
       aria-hidden
@@ -82,23 +83,35 @@ export default function PageView({page, size, scale, renderPicture}: Props) {
         backgroundColor: BOARD_COLORS.paper,
       }}
     >
-      {page.pictures.map(picture => (
+      {page.pictures.map((picture, index) => (
         <View
           key={picture.plate.item.id}
           className="overflow-hidden"
           style={getFrameStyle(picture.frame, scale)}
         >
-          {renderPicture(picture)}
+          {renderPicture(picture, index)}
         </View>
       ))}
-      <Svg
-        viewBox={`0 0 ${size.width} ${size.height}`}
-        style={getFrameStyle({x: 0, y: 0, ...size}, scale)}
-      >
-        {listShapes(page).map((shape, index) => (
-          <Path key={index} {...shape} />
-        ))}
-      </Svg>
+      {page.rules.map(({frame, color}, index) => (
+        <View
+          key={index}
+          style={{
+            ...getFrameStyle(frame, scale),
+            minWidth: onePixel,
+            minHeight: onePixel,
+            backgroundColor: color,
+          }}
+        />
+      ))}
+      {page.marks.map((frame, index) => (
+        <Svg
+          key={index}
+          viewBox={MARK_VIEW_BOX}
+          style={getFrameStyle(frame, scale)}
+        >
+          <Path d={MARK_PATH} fill={BOARD_COLORS.soft} />
+        </Svg>
+      ))}
       {page.texts.map((text, index) => (
         <TextLine key={index} {...text} scale={scale} />
       ))}

@@ -4,7 +4,6 @@ import BarButton from '@/components/common/BarButton';
 import BarTextScope from '@/components/common/BarTextScope';
 import SafeView from '@/components/common/SafeView';
 import type {BoardEditor} from '@/hooks/boards/useBoardEditor';
-import {useBackButton} from '@/hooks/useBackButton';
 import type {Item} from '@/services/records/records';
 
 type Props = {
@@ -14,12 +13,11 @@ type Props = {
   onClose: () => void;
 };
 
-/** The buttons that do for the selected plate what dragging does. */
+/** The buttons that move a plate without dragging, and remove it. */
 export default function PlateActions({items, itemId, editor, onClose}: Props) {
   const index = items.findIndex(item => item.id === itemId);
   const previousItem = items[index - 1];
   const nextItem = items[index + 1];
-  useBackButton(onClose);
 
   function removePlate() {
     editor.removeItem(itemId);
@@ -36,6 +34,7 @@ export default function PlateActions({items, itemId, editor, onClose}: Props) {
         >
           <BarButton
             label="Move earlier"
+            isRepeatable
             icon="arrow-back-outline"
             disabled={!previousItem}
             onPress={() =>
@@ -44,6 +43,7 @@ export default function PlateActions({items, itemId, editor, onClose}: Props) {
           />
           <BarButton
             label="Move later"
+            isRepeatable
             icon="arrow-forward-outline"
             disabled={!nextItem}
             onPress={() => nextItem && editor.moveItem(itemId, nextItem.id)}
@@ -53,7 +53,6 @@ export default function PlateActions({items, itemId, editor, onClose}: Props) {
             icon="remove-circle-outline"
             onPress={removePlate}
           />
-          <BarButton label="Done" icon="checkmark-outline" onPress={onClose} />
         </View>
       </SafeView>
     </BarTextScope>

@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {memo, useCallback} from 'react';
 import {View} from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type {AnimatedRef} from 'react-native-reanimated';
@@ -9,36 +9,25 @@ import type {Item} from '@/services/records/records';
 
 import PlateCell from './PlateCell';
 
-const COLUMN_COUNT = 4;
+/** More plates than this get smaller cells, so that the options stay near. */
+const MAX_FOUR_COLUMN_COUNT = 12;
 const CELL_GAP = 2;
 
 type Props = {
   items: Item[];
-  selectedId: string | null;
   /** Scrolls while a plate is dragged near its edge. */
   scrollRef: AnimatedRef<Animated.ScrollView>;
   onSelect: (itemId: string) => void;
   onMove: (itemId: string, targetId: string) => void;
 };
 
-export default function PlateGrid({
-  items,
-  selectedId,
-  scrollRef,
-  onSelect,
-  onMove,
-}: Props) {
+function PlateGrid({items, scrollRef, onSelect, onMove}: Props) {
   // Stable, so that the grid renders only the plates that have moved.
   const renderPlate = useCallback<SortableGridRenderItem<Item>>(
     ({item, index}) => (
-      <PlateCell
-        item={item}
-        plateNumber={index + 1}
-        isSelected={item.id === selectedId}
-        onPress={onSelect}
-      />
+      <PlateCell item={item} plateNumber={index + 1} onPress={onSelect} />
     ),
-    [selectedId, onSelect],
+    [onSelect],
   );
 
   if (items.length === 0) {
@@ -57,7 +46,7 @@ export default function PlateGrid({
     <View className="overflow-hidden rounded-card">
       <Sortable.Grid
         data={items}
-        columns={COLUMN_COUNT}
+        columns={items.length > MAX_FOUR_COLUMN_COUNT ? 6 : 4}
         columnGap={CELL_GAP}
         rowGap={CELL_GAP}
         overDrag="none"
@@ -68,3 +57,5 @@ export default function PlateGrid({
     </View>
   );
 }
+
+export default memo(PlateGrid);

@@ -14,7 +14,10 @@ const COVER_PARENT = {
   height: '100%',
 } as const;
 
+/** `scale` is the page's without zoom, which would load every full file at once. */
 type Props = {picture: PlacedPicture; scale: number};
+
+const toPercent = (fraction: number) => `${100 * fraction}%` as const;
 
 /** The whole picture, offset so that its frame clips it to the crop. */
 export default function PreviewPicture({picture, scale}: Props) {
@@ -29,7 +32,12 @@ export default function PreviewPicture({picture, scale}: Props) {
   return (
     <View
       className="absolute"
-      style={{left: -crop.x * width, top: -crop.y * height, width, height}}
+      style={{
+        left: toPercent(-crop.x / crop.width),
+        top: toPercent(-crop.y / crop.height),
+        width: toPercent(1 / crop.width),
+        height: toPercent(1 / crop.height),
+      }}
     >
       <Thumbnail thumbName={plate.item.thumbName} className="flex-1" />
       {needsFullFile && (

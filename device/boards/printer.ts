@@ -3,7 +3,7 @@ import {Inter_500Medium} from '@expo-google-fonts/inter/500Medium';
 import {Asset} from 'expo-asset';
 import {printToFileAsync} from 'expo-print';
 
-import type {Printer} from '@/services/capabilities/boards';
+import {assertPrintable, type Printer} from '@/services/capabilities/boards';
 
 import {files} from '../storage/files';
 
@@ -24,6 +24,7 @@ export const printer: Printer = {
   }),
 
   async printToPdf(html, pageSize) {
+    assertPrintable(html);
     const {uri} = await printToFileAsync({
       html,
       ...pageSize,

@@ -3,7 +3,11 @@ import {useState} from 'react';
 import {runAction, showToast} from '@/hooks/feedback';
 import {useJob} from '@/hooks/useJob';
 import {useServices} from '@/hooks/useServices';
-import {deleteBoard, duplicateBoard} from '@/services/boards/boardRecords';
+import {
+  deleteBoard,
+  duplicateBoard,
+  restoreBoard,
+} from '@/services/boards/boardRecords';
 import type {Board} from '@/services/records/records';
 
 /** Duplicate, and Delete with its confirmation. */
@@ -21,9 +25,16 @@ export function useBoardActions() {
 
   function confirmDelete(board: Board) {
     setBoardToDelete(null);
-    runAction('The Board was not deleted', () =>
-      deleteBoard(archive, board.id),
-    );
+    runAction('The Board was not deleted', async () => {
+      await deleteBoard(archive, board.id);
+      showToast('Board deleted', {
+        label: 'Undo',
+        onPress: () =>
+          runAction('The Board was not restored', () =>
+            restoreBoard(archive, board.id),
+          ),
+      });
+    });
   }
 
   return {boardToDelete, setBoardToDelete, confirmDelete, startDuplicate};

@@ -1,11 +1,14 @@
+import {useQuery} from '@tanstack/react-query';
 import {useDeferredValue, useMemo} from 'react';
 
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
+import {useServices} from '@/hooks/useServices';
+import {analyseItems} from '@/services/analysis/analyseItems';
 import {
   getBoardContent,
+  listUntypedIds,
   type BoardContent,
 } from '@/services/boards/boardContent';
-import {listBoardNotices} from '@/services/boards/boardNotices';
 import {layOutBoard} from '@/services/boards/layout/layOutBoard';
 
 export const getBoardQueryKey = (id: string) => ['board', id];
@@ -17,11 +20,22 @@ export function useBoardContent(id: string): BoardContent | null | undefined {
   ).data;
 }
 
+/** Finds the drawings among a Board's pictures ahead of the background task. */
+export function useDrawingAnalysis({items}: BoardContent): void {
+  const services = useServices();
+  const itemIds = listUntypedIds(items).sort();
+  useQuery({
+    queryKey: ['drawingAnalysis', itemIds],
+    queryFn: () => analyseItems(services, itemIds).then(() => null),
+    throwOnError: true,
+  });
+}
+
 /** Deferred, so that a control responds before the pages are laid out again. */
 export function useBoardLayout(content: BoardContent) {
-  const deferredContent = useDeferredValue(content);
-  return useMemo(() => {
-    const layout = layOutBoard(deferredContent.board, deferredContent.items);
-    return {layout, notices: listBoardNotices(deferredContent, layout)};
-  }, [deferredContent]);
+  const {board, items, drawingIds} = useDeferredValue(content);
+  return useMemo(
+    () => layOutBoard(board, items, drawingIds),
+    [board, items, drawingIds],
+  );
 }

@@ -1,14 +1,14 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import type {View} from 'react-native';
 
 import {runAction} from '@/hooks/feedback';
 import {useJob} from '@/hooks/useJob';
 import {useServices} from '@/hooks/useServices';
-import {
-  exportBoard,
-  type FeedImage,
-} from '@/services/boards/output/exportBoard';
+import type {BoardContent} from '@/services/boards/boardContent';
+import {exportBoard} from '@/services/boards/output/exportBoard';
+import type {FeedImage} from '@/services/boards/output/feedImages';
 import {shareTemporaryFile} from '@/services/export/shareTemporaryFile';
+import {requireOriginals} from '@/services/sync/fetchOriginals';
 
 /** A feed image that must be on screen, under a cover, to be captured. */
 export type CaptureRequest = {
@@ -17,26 +17,35 @@ export type CaptureRequest = {
   onError: (error: Error) => void;
 };
 
-export function useBoardExport(boardId: string) {
+export function useBoardExport(content: BoardContent) {
   const services = useServices();
   const {progress, startJob, cancelJob} = useJob({cancelsOnUnmount: true});
   const [captureRequest, setCaptureRequest] = useState<CaptureRequest | null>(
     null,
   );
 
-  async function captureFeedImage(image: FeedImage) {
-    const view = await new Promise<View>((onReady, onError) =>
-      setCaptureRequest({image, onReady, onError}),
-    );
-    return services.device.captureView(view, image.size);
-  }
+  const captureFeedImage = useCallback(
+    (image: FeedImage) =>
+      new Promise<View>((onReady, onError) =>
+        setCaptureRequest({image, onReady, onError}),
+      )
+        .then(view => services.device.captureView(view, image.size))
+        .finally(() =>
+          setCaptureRequest(request =>
+            request?.image === image ? null : request,
+          ),
+        ),
+    [services],
+  );
 
   function startExport() {
     startJob('The Board was not exported', async options => {
-      const file = await exportBoard(services, boardId, {
+      const itemIds = content.items.map(item => item.id);
+      await requireOriginals(services, itemIds, options);
+      const file = await exportBoard(services, content.id, {
         ...options,
         captureFeedImage,
-      }).finally(() => setCaptureRequest(null));
+      });
       // Not awaited, so that the progress dialog closes behind the share sheet.
       runAction('The Board was not shared', () =>
         shareTemporaryFile(services, file),
@@ -44,5 +53,11 @@ export function useBoardExport(boardId: string) {
     });
   }
 
-  return {progress, captureRequest, startExport, cancelExport: cancelJob};
+  return {
+    progress,
+    captureRequest,
+    captureFeedImage,
+    startExport,
+    cancelExport: cancelJob,
+  };
 }

@@ -2,6 +2,10 @@ import {router, type Href} from 'expo-router';
 import {useState} from 'react';
 
 import {MAX_BOARD_ITEMS} from '@/constants/boardFormats';
+import {showToast} from '@/hooks/feedback';
+import {getBoardTitle} from '@/services/boards/boardDescription';
+import type {Board} from '@/services/records/records';
+import {formatCount} from '@/utils/format';
 
 import {useBoards} from './useBoards';
 import {useCreateBoards} from './useCreateBoards';
@@ -30,6 +34,17 @@ export function useMakeBoard(itemIds: string[], onDone: () => void) {
     else setPrompt('destination');
   }
 
+  function confirmAddition(board: Board, addedCount: number) {
+    const title = `“${getBoardTitle(board)}”`;
+    onDone();
+    showToast(
+      addedCount > 0
+        ? `${formatCount(addedCount, 'photo')} added to ${title}`
+        : `Already on ${title}`,
+      {label: 'Open', onPress: () => router.push(`/boards/${board.id}`)},
+    );
+  }
+
   return {
     boards: boards ?? [],
     prompt,
@@ -37,6 +52,7 @@ export function useMakeBoard(itemIds: string[], onDone: () => void) {
     startFlow,
     startNewBoard,
     createBoards,
-    openBoard: (boardId: string) => openRoute(`/boards/${boardId}`),
+    confirmAddition,
+    openBoard: (board: Board) => openRoute(`/boards/${board.id}`),
   };
 }

@@ -7,10 +7,12 @@ import {
   type BoardFormat,
 } from '@/constants/boardFormats';
 import type {Board} from '@/services/records/records';
+import {slugifyFileName} from '@/utils/fileNames';
 import {formatCount} from '@/utils/format';
 
+import {normalizeLine} from './text/normalizeLine';
+
 type PageFields = Pick<Board, 'format' | 'landscape'>;
-import {normalizeLine} from './text/fitText';
 
 export const DEFAULT_BOARD_TITLE = 'References';
 
@@ -27,14 +29,24 @@ export function getBoardFormat(board: PageFields): BoardFormat {
     : format;
 }
 
+/** "thresholds-b1". `suffix` is the format's unless given. */
+export function getBoardFileStem(
+  board: PageFields & Pick<Board, 'title'>,
+  suffix = getBoardFormat(board).fileSuffix,
+): string {
+  return `${slugifyFileName(getBoardTitle(board)) || 'board'}-${suffix}`;
+}
+
 /** "Poster B1 · 12 photos" */
 export function summarizeBoard(board: PageFields, itemCount: number): string {
   return `${getBoardFormat(board).label} · ${formatCount(itemCount, 'photo')}`;
 }
 
 /** "707 × 1000 mm · PDF" */
-export function describeOutput({kind, size}: BoardFormat): string {
-  return kind === 'feed'
-    ? `${size.width} × ${size.height} px · JPEG`
-    : `${Math.round(size.width / MM)} × ${Math.round(size.height / MM)} mm · PDF`;
+export function describeOutput({fileType, size}: BoardFormat): string {
+  const dimensions =
+    fileType === 'JPEG'
+      ? `${size.width} × ${size.height} px`
+      : `${Math.round(size.width / MM)} × ${Math.round(size.height / MM)} mm`;
+  return `${dimensions} · ${fileType}`;
 }

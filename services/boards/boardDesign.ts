@@ -5,12 +5,20 @@ import type {Board} from '@/services/records/records';
 
 const DESIGN_FIELDS = [
   'title',
+  'subtitle',
+  'introduction',
+  'platesPerPage',
   'showCaptions',
   'showPlaces',
+  'showCredits',
   'showMark',
   'showNotes',
   'landscape',
   'cropToFill',
+  'largeIds',
+  'wholeIds',
+  'cropPositions',
+  'captions',
 ] as const;
 
 /** What decides a Board's pages, apart from its items. */

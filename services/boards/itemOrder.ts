@@ -5,7 +5,18 @@ import without from 'lodash/without';
 
 import {MAX_BOARD_ITEMS} from '@/constants/boardFormats';
 
-/** Moves `itemId` to the position of `targetId`. Other ids keep their order. */
+/** Puts `itemId` at `index`, once. Other ids keep their order. */
+export function insertItemId(
+  itemIds: string[],
+  itemId: string,
+  index: number,
+): string[] {
+  const reordered = without(itemIds, itemId);
+  reordered.splice(index, 0, itemId);
+  return reordered;
+}
+
+/** Moves `itemId` to the position of `targetId`. */
 export function moveItemId(
   itemIds: string[],
   itemId: string,
@@ -13,9 +24,7 @@ export function moveItemId(
 ): string[] {
   const targetIndex = itemIds.indexOf(targetId);
   if (targetIndex === -1 || !itemIds.includes(itemId)) return itemIds;
-  const reordered = without(itemIds, itemId);
-  reordered.splice(targetIndex, 0, itemId);
-  return reordered;
+  return insertItemId(itemIds, itemId, targetIndex);
 }
 
 export function countRequiredBoards(itemCount: number): number {

@@ -9,10 +9,12 @@ import {
   deleteBoard,
   duplicateBoard,
   listBoards,
+  listItemBoards,
+  listProjectBoards,
+  restoreBoard,
   updateBoard,
 } from '@/services/boards/boardRecords';
 import {moveItemId, splitIntoBoards} from '@/services/boards/itemOrder';
-import {getRecords} from '@/services/database/recordRows';
 import {getSettings} from '@/services/database/settingsRecord';
 
 import {addTestItem, openTestServices} from '../../support/testServices';
@@ -77,14 +79,42 @@ test('a duplicate is listed first and is edited separately', async () => {
   ]);
 });
 
-test('a deleted Board is a tombstone without content', async () => {
+test.each([
+  ['', ['References copy', 'References copy 2']],
+  ['W'.repeat(80), [`${'W'.repeat(75)} copy`, `${'W'.repeat(73)} copy 2`]],
+])('duplicates of "%s" have distinct titles', async (title, expected) => {
+  const board = {...(await createBoardOf({})), title};
+  const copies = [
+    await duplicateBoard(archive, board),
+    await duplicateBoard(archive, board),
+  ];
+  expect(copies.map(copy => copy.title)).toEqual(expected);
+});
+
+test('a deleted Board has no content', async () => {
   const board = await createBoardOf({});
-  await updateBoard(archive, board.id, () => ({title: 'Private'}));
   await deleteBoard(archive, board.id);
-  expect(await getRecords(archive.db, 'board', [board.id])).toMatchObject([
-    {deleted: true, title: '', itemIds: []},
-  ]);
   expect(await getBoardContent(archive, board.id)).toBeNull();
+});
+
+test('a deleted Board can be restored', async () => {
+  const board = await createBoardOf({title: 'A'});
+  await deleteBoard(archive, board.id);
+  await restoreBoard(archive, board.id);
+  expect(await listTitles(board)).toEqual(['A']);
+});
+
+test('an item lists only the Boards that use it', async () => {
+  const board = await createBoardOf({});
+  await createBoardOf({});
+  expect(await listItemBoards(archive, board.itemIds[0])).toEqual([board]);
+});
+
+test('a project lists the Boards that take at least half of their photos from it', async () => {
+  const projectIds = [archive.createId()];
+  const board = await createBoardOf({projectIds}, {});
+  await createBoardOf({projectIds}, {}, {});
+  expect(await listProjectBoards(archive, projectIds[0])).toEqual([board]);
 });
 
 test.each([

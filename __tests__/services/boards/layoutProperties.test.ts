@@ -1,52 +1,15 @@
-import fc from 'fast-check';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
 
 import {BOARD_FORMAT_IDS} from '@/constants/boardFormats';
-import {layOutBoard} from '@/services/boards/layout/layOutBoard';
+import {getArea} from '@/services/boards/layout/block';
 import {listPictures} from '@/services/boards/layout/page';
 import {measureText} from '@/services/boards/text/measureText';
 
-import {buildBoard, buildItem} from '../../support/boardFixtures';
+import {sampleBoardCases} from '../../support/boardCases';
+import {listLines} from '../../support/boardFixtures';
 
 const TOLERANCE = 1e-6;
-const WORDS = [
-  'Łódź',
-  'Παρθενώνας',
-  '光の教会',
-  'WWWWWWWWWWWW',
-  'a',
-  '1962',
-  '🏛️',
-  '\n',
-];
-
-const createTextArbitrary = (maxWordCount: number) =>
-  fc
-    .array(fc.constantFrom(...WORDS), {maxLength: maxWordCount, size: 'max'})
-    .map(words => words.join(' '));
-
-const itemArbitrary = fc
-  .record({
-    width: fc.integer({min: 600, max: 6000}),
-    height: fc.integer({min: 600, max: 6000}),
-    type: fc.constantFrom(null, 'building', 'element', 'graphic'),
-    title: fc.option(createTextArbitrary(12)),
-    author: fc.option(createTextArbitrary(5)),
-    placeName: fc.option(createTextArbitrary(3)),
-    note: fc.option(createTextArbitrary(60), {freq: 2}),
-  })
-  .map(buildItem);
-
-const inputArbitrary = fc.record({
-  items: fc.array(itemArbitrary, {minLength: 1, maxLength: 48, size: 'max'}),
-  options: fc.record({
-    title: createTextArbitrary(10),
-    showCaptions: fc.boolean(),
-    showPlaces: fc.boolean(),
-    showNotes: fc.boolean(),
-    landscape: fc.boolean(),
-    cropToFill: fc.boolean(),
-  }),
-});
 
 const listFrames = page => [
   ...[...page.pictures, ...page.texts].map(({frame}) => frame),
@@ -57,18 +20,26 @@ const areOverlapping = (a, b) =>
   Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x) > TOLERANCE &&
   Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y) > TOLERANCE;
 
-const getKeptFraction = ({crop}) => crop.width * crop.height;
+const removeSpaces = (text: string) => text.replace(/\s/g, '');
+
+/** Whether `text` holds the characters of `part` in order, as text that runs on does. */
+function hasSubsequence(text: string, part: string): boolean {
+  let index = 0;
+  return part
+    .split('')
+    .every(character => (index = text.indexOf(character, index) + 1) > 0);
+}
 
 describe.each(BOARD_FORMAT_IDS)('%s', format => {
+  let cases;
+  beforeAll(() => {
+    cases = sampleBoardCases(format, 20);
+  });
+
   /** `findViolations` returns the elements that break the property. */
   function assertProperty(findViolations) {
-    fc.assert(
-      fc.property(inputArbitrary, ({items, options}) => {
-        const board = buildBoard({format, ...options});
-        const layout = layOutBoard(board, items);
-        expect(findViolations(layout, {board, items})).toEqual([]);
-      }),
-      {seed: 6, numRuns: 12},
+    cases.forEach(({layout, ...input}) =>
+      expect(findViolations(layout, input)).toEqual([]),
     );
   }
 
@@ -87,7 +58,9 @@ describe.each(BOARD_FORMAT_IDS)('%s', format => {
       pages.flatMap(({pictures}) =>
         pictures.slice(1).filter(({frame}, index) => {
           const {x, y, width, height} = pictures[index].frame;
-          return frame.x < x + width && frame.y < y + height;
+          // The lines beside a large plate go on under its top edge.
+          const minY = pictures[index].plate.isLarge ? y : y + height;
+          return frame.x < x + width && frame.y <= minY;
         }),
       ),
     );
@@ -139,14 +112,72 @@ describe.each(BOARD_FORMAT_IDS)('%s', format => {
     );
   });
 
-  test('a crop keeps half of a photo, and all of a Graphic or panorama', () => {
-    assertProperty((layout, {board}) =>
-      listPictures(layout).filter(picture => {
-        const {type, width, height} = picture.plate.item;
+  test('a crop keeps half of a photo, and all of a plate that must be whole', () => {
+    assertProperty((layout, {board, drawingIds}) =>
+      listPictures(layout).filter(({plate, crop}) => {
+        const {id, type, width, height} = plate.item;
         const isWhole =
-          !board.cropToFill || type === 'graphic' || width > 2 * height;
-        return getKeptFraction(picture) < (isWhole ? 1 : 0.5) - TOLERANCE;
+          !board.cropToFill ||
+          board.wholeIds.includes(id) ||
+          type === 'graphic' ||
+          (type === null && drawingIds.includes(id)) ||
+          width > 2 * height;
+        return getArea(crop) < (isWhole ? 1 : 0.5) - TOLERANCE;
       }),
     );
+  });
+
+  test('a large plate is the largest, at three times the median, or has its own page', () => {
+    assertProperty(({pages, format: {kind}}, {board}) =>
+      pages.flatMap(({pictures}) => {
+        const [large, others] = partition(pictures, ({plate}) =>
+          board.largeIds.includes(plate.item.id),
+        );
+        if (kind === 'paged') return pictures.length > 1 ? large : [];
+        const areas = sortBy(others.map(({frame}) => getArea(frame)));
+        const median = areas[Math.floor(areas.length / 2)] ?? 0;
+        return large.filter(
+          ({frame}) => getArea(frame) <= Math.max(3 * median, ...areas),
+        );
+      }),
+    );
+  });
+
+  test('every part of a caption is printed whole on its page, or reported', () => {
+    assertProperty(({pages}) =>
+      pages.flatMap(page => {
+        const text = removeSpaces(listLines(page).join(''));
+        return page.pictures.flatMap(({plate}) =>
+          plate.caption.filter(
+            part =>
+              !text.includes(removeSpaces(part.text)) &&
+              !page.omissions.some(
+                omission =>
+                  omission.plate === plate && omission.name === part.name,
+              ),
+          ),
+        );
+      }),
+    );
+  });
+
+  test("the Board's own text and the notes are printed whole, or reported", () => {
+    assertProperty(({pages, format: {kind}}, {board, items}) => {
+      const isSubtitleReported = pages[0].omissions.some(
+        ({name}) => name === 'subtitle',
+      );
+      const notes = board.showNotes
+        ? items.map(item => item.note).join('')
+        : '';
+      const text = removeSpaces(pages.flatMap(listLines).join(''));
+      const headings = isSubtitleReported
+        ? [board.title]
+        : [board.title, board.subtitle];
+      const bodies = kind === 'paged' ? [board.introduction, notes] : [];
+      return [
+        ...headings.filter(heading => !text.includes(removeSpaces(heading))),
+        ...bodies.filter(body => !hasSubsequence(text, removeSpaces(body))),
+      ];
+    });
   });
 });

@@ -2,7 +2,7 @@ import {Inter_400Regular} from '@expo-google-fonts/inter/400Regular';
 import {Inter_500Medium} from '@expo-google-fonts/inter/500Medium';
 import {Asset} from 'expo-asset';
 
-import type {Printer} from '@/services/capabilities/boards';
+import {assertPrintable, type Printer} from '@/services/capabilities/boards';
 
 import {writeCacheFile} from '../storage/blobs';
 import {files} from '../storage/files';
@@ -31,6 +31,7 @@ export const printer: Printer = {
   }),
 
   async printToPdf(html, {width, height}) {
+    assertPrintable(html);
     const pdf = await fetchBlob(
       `/__dev/print?width=${width}&height=${height}`,
       {

@@ -1,73 +1,104 @@
+import partition from 'lodash/partition';
+
 import type {Rect} from '@/services/capabilities/media';
 
 import {
+  CENTRED,
+  createBlockSolver,
+  getArea,
   getCoverage,
   placeBlock,
-  solveBlock,
-  type Arrangement,
-  type BlockSpace,
+  type Alignment,
 } from './block';
+import {cropToFill, MAX_CROP_FACTOR} from './cropToFill';
 import {findArrangement} from './findArrangement';
+import {getOrdinaryExcess, MAX_EXCESS} from './largePlates';
 import type {Plate} from './page';
-import {MAX_CROP_FACTOR} from './plates';
+import type {BlockSpace} from './row';
 
 export type FramedPlate = {plate: Plate; frame: Rect};
 
-const BISECTION_STEP_COUNT = 40;
-const FULL_COVERAGE = 0.999;
-/** A crop that does not reach the edges must enlarge the block by this factor. */
-const MIN_CROP_GAIN = 1.25;
+/**
+ * Factors on the aspects of the ordinary plates' cells. Where no arrangement
+ * makes a plate large, as with two of one shape, flatter or narrower cells do.
+ */
+const CELL_STRETCHES = [1.3, 1.7, 2.5, 3.4].flatMap(factor => [
+  factor,
+  1 / factor,
+]);
+const TOLERANCE = 1e-9;
 
-function listAspects(plates: Plate[], cropFactor = 1): number[] {
-  return plates.map(({aspect, isCroppable}) =>
-    isCroppable ? aspect * cropFactor : aspect,
-  );
+/** With every plate large, none has to stand out. */
+function createCells(plates: Plate[], stretch = 1) {
+  const hasOrdinary = plates.some(plate => !plate.isLarge);
+  return plates.map(({aspect, isLarge, isCroppable, sharpArea}) => ({
+    aspect: isLarge ? aspect : aspect * stretch,
+    isLarge: isLarge && hasOrdinary,
+    isCroppable,
+    sharpArea,
+  }));
 }
 
-/**
- * The one factor on every croppable plate's aspect that gives the block the
- * shape of the area, or the nearest factor allowed. The other plates keep
- * their aspects, so they stay whole and still line up with their neighbours.
- */
-function findCropFactor(
-  plates: Plate[],
-  arrangement: Arrangement,
-  space: BlockSpace,
-): number {
-  const solveCropped = (cropFactor: number) =>
-    solveBlock(listAspects(plates, cropFactor), arrangement, space);
-
-  let [low, high] = [1 / MAX_CROP_FACTOR, MAX_CROP_FACTOR];
-  for (let step = 0; step < BISECTION_STEP_COUNT; step += 1) {
-    const middle = (low + high) / 2;
-    if (solveCropped(middle).width < space.area.width) low = middle;
-    else high = middle;
+/** A plate that may not be cropped to its cell is whole, at the cell's top left. */
+function fitInCell(plate: Plate, cell: Rect): FramedPlate {
+  const factor = cell.width / cell.height / plate.aspect;
+  const maxFactor = plate.isCroppable ? MAX_CROP_FACTOR : 1;
+  if (Math.max(factor, 1 / factor) <= maxFactor + TOLERANCE) {
+    return {plate, frame: cell};
   }
+  const width = Math.min(cell.width, cell.height * plate.aspect);
+  return {plate, frame: {...cell, width, height: width / plate.aspect}};
+}
 
-  // Beside a large Graphic, halving a photo can gain almost nothing.
-  const coverage = getCoverage(solveCropped(high), space.area);
-  const gain = coverage / getCoverage(solveCropped(1), space.area);
-  return coverage >= FULL_COVERAGE || gain >= MIN_CROP_GAIN ? high : 1;
+function measureExcess(framed: FramedPlate[]): number {
+  const [largeAreas = [], ordinaryAreas = []] = partition(
+    framed,
+    ({plate}) => plate.isLarge,
+  ).map(group => group.map(({frame}) => getArea(frame)));
+  return getOrdinaryExcess(ordinaryAreas, Math.min(...largeAreas));
+}
+
+function shrinkOrdinary(framed: FramedPlate[]): FramedPlate[] {
+  const scale = Math.sqrt(MAX_EXCESS / measureExcess(framed));
+  return framed.map(({plate, frame}) => ({
+    plate,
+    frame: plate.isLarge
+      ? frame
+      : {...frame, width: frame.width * scale, height: frame.height * scale},
+  }));
 }
 
 /** Frames `plates` in order, as one block in `space.area`. */
 export function arrangePlates(
   plates: Plate[],
   space: BlockSpace,
+  alignment: Alignment = CENTRED,
 ): FramedPlate[] {
-  const arrangement = findArrangement(listAspects(plates), space);
-  const cropFactor = findCropFactor(plates, arrangement, space);
-  const frames = placeBlock(
-    listAspects(plates, cropFactor),
-    arrangement,
-    space,
-  );
-  return plates.map((plate, index) => ({plate, frame: frames[index] as Rect}));
+  const arrangement = findArrangement(createCells(plates), space);
+
+  function framePlates(stretch: number): FramedPlate[] {
+    const {cells, block} = cropToFill(
+      createCells(plates, stretch),
+      arrangement,
+      space,
+    );
+    const frames = placeBlock(block, space, alignment);
+    return cells.map((cell, index) =>
+      fitInCell(plates[index] as Plate, frames.get(cell) as Rect),
+    );
+  }
+
+  for (const stretch of [1, ...CELL_STRETCHES]) {
+    const framed = framePlates(stretch);
+    const hasRoom = framed.every(({frame}) => frame.height > 0);
+    if (hasRoom && measureExcess(framed) <= MAX_EXCESS) return framed;
+  }
+  return shrinkOrdinary(framePlates(1));
 }
 
 /** The fraction of `space.area` that the block covers before any crop. */
 export function measureCoverage(plates: Plate[], space: BlockSpace): number {
-  const aspects = listAspects(plates);
-  const block = solveBlock(aspects, findArrangement(aspects, space), space);
+  const cells = createCells(plates);
+  const block = createBlockSolver(cells, space)(findArrangement(cells, space));
   return getCoverage(block, space.area);
 }

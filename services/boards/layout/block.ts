@@ -1,132 +1,97 @@
-/**
- * The geometry of a block: rows of equal width, each made of columns of equal
- * height, each a stack of one or more pictures.
- */
+/** The geometry of a block: rows of equal width, one under another. */
 
 import type {Rect, Size} from '@/services/capabilities/media';
 
-/** Where the next picture goes, relative to the one before it. */
-export const BELOW = 'b';
-export const NEW_COLUMN = 'c';
-export const NEW_ROW = 'r';
+import {
+  getHeight,
+  NEW_ROW,
+  solveRow,
+  type BlockSpace,
+  type Cell,
+  type Row,
+} from './row';
 
 /** One of the three steps after each picture. The last is always `NEW_ROW`. */
 export type Arrangement = string;
 
-export type BlockSpace = {area: Rect; gutter: number; captionBand: number};
-type Block = Size & {pictureWidths: number[]};
+export type Block = Size & {
+  rows: Row[];
+  /** The width at which the block is as high as the area. */
+  fullHeightWidth: number;
+};
 
-/** `aspect` is that of the column's pictures, stacked without gaps. */
-export type Column = {aspect: number; pictureCount: number};
+/** How spare room is shared between the edges: 0 is left or top, 0.5 centred. */
+export type Alignment = {x: number; y: number};
 
-/** With its gutter, a row is `(blockWidth + offset) / aspect` high. */
-type Row = {aspect: number; offset: number; columns: Column[]};
+export const CENTRED: Alignment = {x: 0.5, y: 0.5};
 
-export function countStacks(steps: string): number {
-  return steps.split(BELOW).length - 1;
-}
+export const getArea = ({width, height}: Size) => width * height;
 
 export function getCoverage(block: Size, area: Size): number {
-  return (block.width * block.height) / (area.width * area.height);
-}
-
-/** In a row `height` high, a column and its gutter are `aspect × height − offset` wide. */
-export function getColumnOffset(
-  {aspect, pictureCount}: Column,
-  {gutter, captionBand}: BlockSpace,
-): number {
-  return aspect * pictureCount * (captionBand + gutter) - gutter;
-}
-
-function groupRows(
-  aspects: number[],
-  arrangement: Arrangement,
-  space: BlockSpace,
-): Row[] {
-  const {gutter} = space;
-  const rows: Row[] = [];
-  let row: Row = {aspect: 0, offset: gutter, columns: []};
-  let inverseAspectSum = 0;
-  let pictureCount = 0;
-
-  aspects.forEach((pictureAspect, index) => {
-    const step = arrangement[index];
-    inverseAspectSum += 1 / pictureAspect;
-    pictureCount += 1;
-    if (step === BELOW) return;
-
-    const column = {aspect: 1 / inverseAspectSum, pictureCount};
-    row.columns.push(column);
-    row.aspect += column.aspect;
-    row.offset += getColumnOffset(column, space);
-    inverseAspectSum = 0;
-    pictureCount = 0;
-    if (step === NEW_COLUMN) return;
-
-    rows.push(row);
-    row = {aspect: 0, offset: gutter, columns: []};
-  });
-  return rows;
+  return getArea(block) / getArea(area);
 }
 
 /**
- * The largest block that fits `space.area` with every aspect kept. A picture's
- * width is zero or negative where gutters and caption bands leave it no room.
+ * Returns a function that gives the largest block to fit `space.area` with every
+ * aspect kept. It solves each distinct row once, as similar arrangements share
+ * most rows. A picture's size is negative where the gaps leave it no room.
  */
-export function solveBlock(
-  aspects: number[],
-  arrangement: Arrangement,
-  space: BlockSpace,
-): Block {
-  const {area, gutter, captionBand} = space;
-  const rows = groupRows(aspects, arrangement, space);
+export function createBlockSolver(cells: Cell[], space: BlockSpace) {
+  const rowsByStart = cells.map(() => new Map<string, Row>());
 
-  // The block's height is linear in its width.
-  let slope = 0;
-  let intercept = -gutter;
-  for (const row of rows) {
-    slope += 1 / row.aspect;
-    intercept += row.offset / row.aspect;
+  function getRow(start: number, steps: string): Row {
+    const row =
+      rowsByStart[start]?.get(steps) ??
+      solveRow(cells.slice(start, start + steps.length + 1), steps, space);
+    rowsByStart[start]?.set(steps, row);
+    return row;
   }
-  const width = Math.min(area.width, (area.height - intercept) / slope);
 
-  const pictureWidths: number[] = [];
-  for (const row of rows) {
-    const rowHeight = (width + row.offset) / row.aspect;
-    row.columns.forEach(({aspect, pictureCount}) => {
-      const stackHeight = rowHeight - pictureCount * (captionBand + gutter);
-      for (let count = 0; count < pictureCount; count += 1) {
-        pictureWidths.push(stackHeight * aspect);
-      }
-    });
-  }
-  return {width, height: slope * width + intercept, pictureWidths};
+  return (arrangement: Arrangement): Block => {
+    const {area, gutter} = space;
+    let start = 0;
+    let slope = 0;
+    let intercept = -gutter;
+    const rows = arrangement
+      .slice(0, -1)
+      .split(NEW_ROW)
+      .map(steps => {
+        const row = getRow(start, steps);
+        start += steps.length + 1;
+        slope += row.slope;
+        intercept += row.intercept;
+        return row;
+      });
+    const fullHeightWidth = (area.height - intercept) / slope;
+    const width = Math.min(area.width, fullHeightWidth);
+    return {width, height: slope * width + intercept, rows, fullHeightWidth};
+  };
 }
 
-/** The frame of each picture, with the block centred in `space.area`. */
 export function placeBlock(
-  aspects: number[],
-  arrangement: Arrangement,
-  space: BlockSpace,
-): Rect[] {
-  const {area, gutter, captionBand} = space;
-  const block = solveBlock(aspects, arrangement, space);
-  const left = area.x + (area.width - block.width) / 2;
-  let rowTop = area.y + (area.height - block.height) / 2;
-  let position = {x: left, y: rowTop};
-
-  return aspects.map((aspect, index) => {
-    const width = block.pictureWidths[index] ?? 0;
-    const frame = {...position, width, height: width / aspect};
-    const nextY = frame.y + frame.height + captionBand + gutter;
-    if (arrangement[index] === BELOW) {
-      position = {x: frame.x, y: nextY};
-    } else if (arrangement[index] === NEW_COLUMN) {
-      position = {x: frame.x + width + gutter, y: rowTop};
-    } else {
-      rowTop = nextY;
-      position = {x: left, y: rowTop};
+  block: Block,
+  {area, gutter, captionBand}: BlockSpace,
+  alignment: Alignment,
+): Map<Cell, Rect> {
+  const frames = new Map<Cell, Rect>();
+  let rowY = area.y + (area.height - block.height) * alignment.y;
+  for (const row of block.rows) {
+    let x = area.x + (area.width - block.width) * alignment.x;
+    for (const column of row.columns) {
+      const columnX = x;
+      let y = rowY;
+      for (const line of column) {
+        const height = getHeight(line, block.width);
+        x = columnX;
+        for (const cell of line.cells) {
+          const width = height * cell.aspect;
+          frames.set(cell, {x, y, width, height});
+          x += width + gutter;
+        }
+        y += height + captionBand + gutter;
+      }
     }
-    return frame;
-  });
+    rowY += getHeight(row, block.width);
+  }
+  return frames;
 }

@@ -2,22 +2,18 @@
 
 import sortedIndex from 'lodash/sortedIndex';
 
-import {
-  BELOW,
-  NEW_COLUMN,
-  NEW_ROW,
-  type Arrangement,
-  type BlockSpace,
-} from './block';
+import {createBlockSolver, type Arrangement} from './block';
+import {BELOW, NEW_COLUMN, NEW_ROW, type BlockSpace, type Cell} from './row';
+import {scoreBlock} from './scoreBlock';
 import {listSeedArrangements} from './seedArrangements';
-import {scoreArrangement} from './scoreArrangement';
 
 const STEPS = [NEW_COLUMN, NEW_ROW, BELOW];
 
-/** Eight pictures have this many arrangements, so all of theirs are tried. */
-const MAX_CANDIDATE_COUNT = STEPS.length ** 7;
-/** Bounds the time for many pictures: candidates × pictures. */
-const MAX_PLACEMENT_COUNT = 20_000;
+/**
+ * Bounds candidates × pictures². It lets eight pictures try every arrangement.
+ * Many pictures need few candidates, because their seeds are already good.
+ */
+const SEARCH_BUDGET = STEPS.length ** 7 * 8 ** 2;
 const MAX_CACHE_SIZE = 100;
 
 // Most edits, such as typing a title, leave the search's input unchanged.
@@ -37,12 +33,12 @@ function listNeighbors(arrangement: Arrangement): Arrangement[] {
   return neighbors;
 }
 
-function searchArrangements(aspects: number[], space: BlockSpace): Arrangement {
+function searchArrangements(cells: Cell[], space: BlockSpace): Arrangement {
   const candidateLimit = Math.min(
-    STEPS.length ** (aspects.length - 1),
-    MAX_CANDIDATE_COUNT,
-    MAX_PLACEMENT_COUNT / aspects.length,
+    STEPS.length ** (cells.length - 1),
+    SEARCH_BUDGET / cells.length ** 2,
   );
+  const solveBlock = createBlockSolver(cells, space);
   const visited = new Set<Arrangement>();
   // Parallel arrays, in ascending order of score.
   const queue: Arrangement[] = [];
@@ -52,14 +48,14 @@ function searchArrangements(aspects: number[], space: BlockSpace): Arrangement {
   function visitCandidate(arrangement: Arrangement) {
     if (visited.has(arrangement)) return;
     visited.add(arrangement);
-    const score = scoreArrangement(aspects, arrangement, space);
+    const score = scoreBlock(solveBlock(arrangement), space.area);
     if (score > best.score) best = {arrangement, score};
     const index = sortedIndex(queueScores, score);
     queue.splice(index, 0, arrangement);
     queueScores.splice(index, 0, score);
   }
 
-  listSeedArrangements(aspects, space).forEach(visitCandidate);
+  listSeedArrangements(cells, space).forEach(visitCandidate);
   while (visited.size < candidateLimit) {
     const arrangement = queue.pop();
     if (arrangement === undefined) break;
@@ -70,12 +66,12 @@ function searchArrangements(aspects: number[], space: BlockSpace): Arrangement {
 }
 
 /** The arrangement that covers most of `space.area` without cropping. */
-export function findArrangement(
-  aspects: number[],
-  space: BlockSpace,
-): Arrangement {
-  const key = JSON.stringify([aspects, space]);
-  const arrangement = cache.get(key) ?? searchArrangements(aspects, space);
+export function findArrangement(cells: Cell[], space: BlockSpace): Arrangement {
+  const key = JSON.stringify([
+    cells.map(({aspect, isLarge, sharpArea}) => [aspect, isLarge, sharpArea]),
+    space,
+  ]);
+  const arrangement = cache.get(key) ?? searchArrangements(cells, space);
   if (cache.size >= MAX_CACHE_SIZE) cache.clear();
   cache.set(key, arrangement);
   return arrangement;

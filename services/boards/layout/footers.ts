@@ -1,14 +1,14 @@
-/** The footers of posters and feed images, and the journal's running foot. */
-
-import clamp from 'lodash/clamp';
+/** The footers of posters and feed images. Long text shrinks, and is never cut. */
 
 import {BOARD_COLORS} from '@/constants/boardFormats';
 
-import type {BoardDesign} from '../boardDesign';
 import {getBoardFormat, getBoardTitle} from '../boardDescription';
+import type {BoardDesign} from '../boardDesign';
 import {formatDateRange} from '../text/dateRange';
-import {truncateText} from '../text/fitText';
-import {measureText, type Font} from '../text/measureText';
+import {EN_SPACE, flowPhrases, type Phrase} from '../text/flowPhrases';
+import type {Font} from '../text/measureText';
+import {normalizeLine} from '../text/normalizeLine';
+import {shrinkToFit} from '../text/wrapText';
 import {
   getPictureArea,
   mergePageParts,
@@ -16,36 +16,22 @@ import {
   type Plate,
 } from './page';
 import {
+  LINE_HEIGHT_EM,
+  MARK_GAP_EM,
   measureMark,
+  placeLines,
   placeMark,
   placeText,
-  placeTextFlushRight,
   type LinePosition,
 } from './textLines';
 
 const POSTER_LINE_SPACING_EM = 1.55;
-const MARK_GAP_EM = 1.5;
-const PAGE_NUMBER_WIDTH_EM = 2.4;
-/** From the foot of the journal's picture area to the running foot's baseline. */
-const RUNNING_FOOT_OFFSET_EM = 4.2;
+/** In pixels. A feed title that would be smaller on one line takes two. */
+const MIN_FEED_TITLE_SIZE = 18;
+const TWO_LINE_TITLE_SIZE = 21;
 
-/** A long title shrinks as far as `minSize` before it is truncated. */
-function placeTitle(
-  board: BoardDesign,
-  minSize: number,
-  position: LinePosition,
-) {
-  const title = getBoardTitle(board);
-  const widthEm = measureText(title, {weight: 'medium', size: 1});
-  const fittingSize = Math.floor(position.width / widthEm);
-  const size = clamp(fittingSize, minSize, getBoardFormat(board).titleSize);
-  const font: Font = {weight: 'medium', size};
-  return placeText(truncateText(title, font, position.width), font, position);
-}
-
-function placeOptionalMark(board: BoardDesign, x: number, baseline: number) {
-  const {captionSize} = getBoardFormat(board);
-  return board.showMark ? placeMark(captionSize, x, baseline) : {};
+function placeShrunkText(text: string, font: Font, position: LinePosition) {
+  return placeText(text, shrinkToFit(text, font, position.width), position);
 }
 
 export function placePosterFooter(
@@ -56,31 +42,72 @@ export function placePosterFooter(
   const {captionSize, titleSize, hairline} = format;
   const {x, width} = getPictureArea(format);
   const font: Font = {weight: 'regular', size: captionSize};
+  const titleFont: Font = {weight: 'medium', size: titleSize};
   const dates = formatDateRange(plates.map(({item}) => item.capturedAt));
-  const source = `Captions from archive tags · ${dates}`;
+  const subtitle =
+    normalizeLine(board.subtitle) || 'Captions from archive tags';
   const sequence = plates.length > 1 ? `Plates 1–${plates.length}` : 'Plate 1';
 
   const baseline = format.size.height - format.margins.bottom;
-  const sourceBaseline = baseline - POSTER_LINE_SPACING_EM * captionSize;
-  const titleBaseline = sourceBaseline - captionSize - titleSize / 2;
-  const ruleY = titleBaseline - 1.4 * titleSize;
+  const subtitleLine = {
+    x,
+    baseline: baseline - POSTER_LINE_SPACING_EM * captionSize,
+    width,
+  };
+  const titleLine = {
+    x,
+    baseline: subtitleLine.baseline - captionSize - titleSize / 2,
+    width,
+  };
+  const rule = {
+    x,
+    y: titleLine.baseline - 1.4 * titleSize,
+    width,
+    height: hairline,
+  };
 
   return mergePageParts([
     {
-      rules: [
-        {
-          frame: {x, y: ruleY, width, height: hairline},
-          color: BOARD_COLORS.ink,
-        },
-      ],
+      rules: [{frame: rule, color: BOARD_COLORS.ink}],
       texts: [
-        placeTitle(board, titleSize / 2, {x, baseline: titleBaseline, width}),
-        placeText(source, font, {x, baseline: sourceBaseline, width}),
+        placeShrunkText(getBoardTitle(board), titleFont, titleLine),
+        placeShrunkText(`${subtitle} · ${dates}`, font, subtitleLine),
         placeText(sequence, font, {x, baseline, width: width / 2}),
       ],
     },
-    placeOptionalMark(board, x + width - measureMark(captionSize), baseline),
+    board.showMark
+      ? placeMark(captionSize, x + width - measureMark(captionSize), baseline)
+      : {},
   ]);
+}
+
+/** The subtitle follows the title where the line has room for both. */
+function fitFeedTitle(board: BoardDesign, width: number) {
+  const title = getBoardTitle(board);
+  const subtitle = normalizeLine(board.subtitle);
+  const titlePhrase: Phrase = {text: title, weight: 'medium', separator: null};
+  const subtitlePhrase: Phrase = {
+    text: subtitle,
+    weight: 'regular',
+    separator: EN_SPACE,
+  };
+  const fitSize = (text: string, size: number, lineCount = 1) =>
+    shrinkToFit(text, {weight: 'medium', size}, width, lineCount).size;
+  const {titleSize} = getBoardFormat(board);
+
+  const sharedSize = fitSize(title + EN_SPACE.repeat(2) + subtitle, titleSize);
+  if (subtitle && sharedSize >= MIN_FEED_TITLE_SIZE) {
+    return {phrases: [titlePhrase, subtitlePhrase], size: sharedSize};
+  }
+  const size = fitSize(title, titleSize);
+  return {
+    phrases: [titlePhrase],
+    size:
+      size >= MIN_FEED_TITLE_SIZE
+        ? size
+        : fitSize(title, TWO_LINE_TITLE_SIZE, 2),
+    omissions: subtitle ? [{name: 'subtitle', plate: null}] : [],
+  };
 }
 
 export function placeFeedFooter(board: BoardDesign): BoardPage {
@@ -90,49 +117,17 @@ export function placeFeedFooter(board: BoardDesign): BoardPage {
   const baseline = format.size.height - format.margins.bottom;
   const markX = area.x + area.width - measureMark(captionSize);
   const width = markX - area.x - MARK_GAP_EM * captionSize;
+
+  const {phrases, size, omissions} = fitFeedTitle(board, width);
+  const lines = flowPhrases(phrases, size, width);
+  const firstBaseline = baseline - (lines.length - 1) * LINE_HEIGHT_EM * size;
+  const texts = placeLines(lines, size, {
+    x: area.x,
+    baseline: firstBaseline,
+    width,
+  });
   return mergePageParts([
-    {texts: [placeTitle(board, captionSize, {x: area.x, baseline, width})]},
-    placeOptionalMark(board, markX, baseline),
-  ]);
-}
-
-/**
- * The page number and the title at the outer edge, and the mark at the inner
- * edge. The cover, which is page 1, has only the mark.
- */
-export function placeRunningFoot(
-  board: BoardDesign,
-  pageNumber: number,
-): BoardPage {
-  const format = getBoardFormat(board);
-  const {x, y, width, height} = getPictureArea(format, pageNumber);
-  const font: Font = {weight: 'regular', size: format.captionSize};
-  const numberFont: Font = {...font, weight: 'medium'};
-  const baseline = y + height + RUNNING_FOOT_OFFSET_EM * font.size;
-  const right = x + width;
-
-  const markWidth = measureMark(font.size);
-  const numberWidth = PAGE_NUMBER_WIDTH_EM * font.size;
-  const titleWidth = width - numberWidth - markWidth - MARK_GAP_EM * font.size;
-  const title = truncateText(getBoardTitle(board), font, titleWidth);
-  const number = String(pageNumber);
-
-  const isLeftPage = pageNumber % 2 === 0;
-  const texts = isLeftPage
-    ? [
-        placeText(number, numberFont, {x, baseline, width: numberWidth}),
-        placeText(title, font, {
-          x: x + numberWidth,
-          baseline,
-          width: titleWidth,
-        }),
-      ]
-    : [
-        placeTextFlushRight(title, font, right - numberWidth, baseline),
-        placeTextFlushRight(number, numberFont, right, baseline),
-      ];
-  return mergePageParts([
-    pageNumber === 1 ? {} : {texts},
-    placeOptionalMark(board, isLeftPage ? right - markWidth : x, baseline),
+    {texts, omissions},
+    board.showMark ? placeMark(captionSize, markX, baseline) : {},
   ]);
 }

@@ -1,39 +1,68 @@
 /** Turns items into plates, and plates into pictures on a page. */
 
-import {BOARD_COLORS, MAX_BOARD_ITEMS} from '@/constants/boardFormats';
+import {
+  BOARD_COLORS,
+  MAX_BOARD_ITEMS,
+  MIN_SHARP_PPI,
+  POINTS_PER_INCH,
+} from '@/constants/boardFormats';
 import type {Rect} from '@/services/capabilities/media';
 import type {Item} from '@/services/records/records';
 
+import {getBoardFormat} from '../boardDescription';
 import type {BoardDesign} from '../boardDesign';
+import {listCaptionParts} from '../text/captionParts';
+import {CENTRED, getArea} from './block';
 import type {BoardPage, PlacedRule, Plate} from './page';
-
-/** A crop changes an aspect by at most this factor, so it keeps half. */
-export const MAX_CROP_FACTOR = 2;
 
 const PANORAMA_ASPECT = 2;
 /** For an item whose size has not been read yet. */
 const DEFAULT_ASPECT = 4 / 3;
 
-export function createPlates(board: BoardDesign, items: Item[]): Plate[] {
+export function createPlates(
+  board: BoardDesign,
+  items: Item[],
+  drawingIds: string[] = [],
+): Plate[] {
+  const {kind, ppi} = getBoardFormat(board);
+  const sharpScale = Math.min(ppi, MIN_SHARP_PPI) / POINTS_PER_INCH;
+  const captionOptions = {...board, showTags: kind === 'paged'};
+
   return items.slice(0, MAX_BOARD_ITEMS).map((item, index) => {
     const hasSize = item.width > 0 && item.height > 0;
     const aspect = hasSize ? item.width / item.height : DEFAULT_ASPECT;
-    const isPanorama = Math.max(aspect, 1 / aspect) > PANORAMA_ASPECT;
+    const isGraphic =
+      item.type === null
+        ? drawingIds.includes(item.id)
+        : item.type === 'graphic';
+    const isWhole =
+      isGraphic ||
+      Math.max(aspect, 1 / aspect) > PANORAMA_ASPECT ||
+      board.wholeIds.includes(item.id);
     return {
       number: index + 1,
-      item: {
-        ...item,
-        placeName: board.showPlaces ? item.placeName : null,
-        note: board.showNotes ? item.note : null,
-      },
+      item,
+      caption: listCaptionParts(item, captionOptions),
+      note: (board.showNotes && item.note) || '',
       aspect,
-      isCroppable: board.cropToFill && item.type !== 'graphic' && !isPanorama,
+      sharpArea: hasSize ? getArea(item) / sharpScale ** 2 : Infinity,
+      isLarge: board.largeIds.includes(item.id),
+      isGraphic,
+      isCroppable: board.cropToFill && !isWhole,
+      cropPosition: board.cropPositions[item.id] ?? CENTRED,
     };
   });
 }
 
+export function keepWhole(plate: Plate): Plate {
+  return {...plate, isCroppable: false};
+}
+
+/** Outside `frame`, so that a painter can draw the picture before or after it. */
 function outlineFrame(frame: Rect, thickness: number): PlacedRule[] {
-  const {x, y, width, height} = frame;
+  const [x, y] = [frame.x - thickness, frame.y - thickness];
+  const width = frame.width + 2 * thickness;
+  const height = frame.height + 2 * thickness;
   return [
     {x, y, width, height: thickness},
     {x, y: y + height - thickness, width, height: thickness},
@@ -42,7 +71,7 @@ function outlineFrame(frame: Rect, thickness: number): PlacedRule[] {
   ].map(edge => ({frame: edge, color: BOARD_COLORS.outline}));
 }
 
-/** Fills `frame` with a centred crop. A Graphic also gets an outline. */
+/** Fills `frame` with the plate's crop. A Graphic also gets an outline. */
 export function placePicture(
   plate: Plate,
   frame: Rect,
@@ -51,9 +80,10 @@ export function placePicture(
   const cropFactor = frame.width / frame.height / plate.aspect;
   const width = Math.min(1, cropFactor);
   const height = Math.min(1, 1 / cropFactor);
-  const crop = {x: (1 - width) / 2, y: (1 - height) / 2, width, height};
+  const {x, y} = plate.cropPosition;
+  const crop = {x: (1 - width) * x, y: (1 - height) * y, width, height};
   return {
     pictures: [{plate, frame, crop}],
-    rules: plate.item.type === 'graphic' ? outlineFrame(frame, hairline) : [],
+    rules: plate.isGraphic ? outlineFrame(frame, hairline) : [],
   };
 }

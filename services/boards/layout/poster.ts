@@ -1,12 +1,9 @@
-import type {BoardDesign} from '../boardDesign';
+import type {Item} from '@/services/records/records';
+
 import {getBoardFormat} from '../boardDescription';
-import {arrangePlates, measureCoverage} from './arrangePlates';
-import type {BlockSpace} from './block';
-import {
-  fitCaptionLines,
-  getCaptionWidth,
-  placeNumberedCaption,
-} from './captions';
+import type {BoardDesign} from '../boardDesign';
+import {measureCoverage} from './arrangePlates';
+import {placeCaptionedPlates} from './captions';
 import {placePosterFooter} from './footers';
 import {
   getPictureArea,
@@ -14,39 +11,32 @@ import {
   type BoardPage,
   type Plate,
 } from './page';
-import {placePicture} from './plates';
+import {createPlates} from './plates';
 
 /** The gain in coverage from which landscape counts as cropping clearly less. */
 const MIN_LANDSCAPE_GAIN = 0.1;
 
-function getBlockSpace(board: BoardDesign): BlockSpace {
-  const format = getBoardFormat(board);
-  const {gutter, captionBand} = format;
-  return {area: getPictureArea(format), gutter, captionBand};
-}
-
-export function isLandscapeBetter(
-  board: BoardDesign,
-  plates: Plate[],
-): boolean {
-  const getCoverage = (landscape: boolean) =>
-    measureCoverage(plates, getBlockSpace({...board, landscape}));
-  return getCoverage(true) - getCoverage(false) >= MIN_LANDSCAPE_GAIN;
+export function isLandscapeBetter(board: BoardDesign, items: Item[]): boolean {
+  if (items.length === 0) return false;
+  const plates = createPlates(board, items);
+  function measureTurned(landscape: boolean) {
+    const format = getBoardFormat({...board, landscape});
+    const {gutter, captionBand} = format;
+    return measureCoverage(plates, {
+      area: getPictureArea(format),
+      gutter,
+      captionBand,
+    });
+  }
+  const requiredCoverage = measureTurned(false) + MIN_LANDSCAPE_GAIN;
+  return requiredCoverage <= 1 && measureTurned(true) >= requiredCoverage;
 }
 
 export function layOutPoster(board: BoardDesign, plates: Plate[]): BoardPage[] {
-  const {captionSize, hairline} = getBoardFormat(board);
-  const plateParts = arrangePlates(plates, getBlockSpace(board)).map(
-    ({plate, frame}) => {
-      const captionWidth = getCaptionWidth(frame, captionSize);
-      const lines = board.showCaptions
-        ? fitCaptionLines(plate.item, captionSize, captionWidth)
-        : [];
-      return {
-        ...placePicture(plate, frame, hairline),
-        texts: placeNumberedCaption(plate, frame, lines, captionSize),
-      };
-    },
-  );
-  return [mergePageParts([...plateParts, placePosterFooter(board, plates)])];
+  const format = getBoardFormat(board);
+  const page = mergePageParts([
+    placeCaptionedPlates(plates, format, getPictureArea(format)),
+    placePosterFooter(board, plates),
+  ]);
+  return [page];
 }

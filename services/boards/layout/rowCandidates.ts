@@ -1,37 +1,39 @@
 /** The full-width rows whose pictures all have an area inside given bounds. */
 
-import {
-  BELOW,
-  countStacks,
-  getColumnOffset,
-  NEW_COLUMN,
-  NEW_ROW,
-  type BlockSpace,
-} from './block';
+import {BELOW, NEW_COLUMN, NEW_ROW, type BlockSpace, type Cell} from './row';
 
 export type Bounds = {min: number; max: number};
 
 /** One or more whole rows. `height` includes a gutter under each. */
 export type RowSequence = {steps: string; height: number; stackCount: number};
 
-/** One or more columns, and the row heights at which their areas are in bounds. */
-type ColumnSequence = Bounds & {steps: string; aspect: number; offset: number};
+/**
+ * One or more columns, and the row heights at which their areas are in bounds.
+ * In a row `height` high, they and their gutters are `aspect × height − offset` wide.
+ */
+type ColumnSequence = Bounds & {
+  steps: string;
+  stackCount: number;
+  aspect: number;
+  offset: number;
+};
 
-const STACK_SIZES = [1, 2];
 /** Rows of narrow pictures can be stacked in exponentially many ways. */
 const MAX_EXTENSION_COUNT = 80;
 
 function createColumn(
-  aspects: number[],
+  cells: Cell[],
   areaBounds: Bounds,
-  space: BlockSpace,
+  {gutter, captionBand}: BlockSpace,
 ): ColumnSequence {
+  const aspects = cells.map(cell => cell.aspect);
   const aspect = 1 / aspects.reduce((sum, value) => sum + 1 / value, 0);
-  const offset = getColumnOffset({aspect, pictureCount: aspects.length}, space);
+  const offset = aspect * cells.length * (captionBand + gutter) - gutter;
   const getRowHeight = (area: number, pictureAspect: number) =>
-    (Math.sqrt(area * pictureAspect) + space.gutter + offset) / aspect;
+    (Math.sqrt(area * pictureAspect) + gutter + offset) / aspect;
   return {
-    steps: BELOW.repeat(aspects.length - 1),
+    steps: BELOW.repeat(cells.length - 1),
+    stackCount: cells.length - 1,
     aspect,
     offset,
     min: getRowHeight(areaBounds.min, Math.max(...aspects)),
@@ -39,19 +41,20 @@ function createColumn(
   };
 }
 
-/** For each picture's index, the rows that start with that picture. */
+/** For each cell's index, the rows without a large cell that start with it. */
 export function listRowCandidates(
-  aspects: number[],
+  cells: Cell[],
   areaBounds: Bounds,
   space: BlockSpace,
 ): RowSequence[][] {
-  const columnsByIndex = aspects.map((_, index) =>
-    STACK_SIZES.filter(size => index + size <= aspects.length).map(size =>
-      createColumn(aspects.slice(index, index + size), areaBounds, space),
-    ),
-  );
+  const columnsByIndex = cells.map((cell, index) => {
+    const nextCell = cells[index + 1];
+    return (nextCell ? [[cell], [cell, nextCell]] : [[cell]])
+      .filter(stack => !stack.some(({isLarge}) => isLarge))
+      .map(stack => createColumn(stack, areaBounds, space));
+  });
 
-  return aspects.map((_, startIndex) => {
+  return cells.map((_, startIndex) => {
     const rows: RowSequence[] = [];
     let extensionCount = 0;
     function extendRow(row: ColumnSequence) {
@@ -66,18 +69,22 @@ export function listRowCandidates(
         // A further column would only lower the row and narrow its bounds.
         if (height < min || max < min) return;
         const steps = row.steps + column.steps;
-        if (height <= max) {
-          rows.push({
-            steps: steps + NEW_ROW,
-            height,
-            stackCount: countStacks(steps),
-          });
-        }
-        extendRow({steps: steps + NEW_COLUMN, aspect, offset, min, max});
+        const stackCount = row.stackCount + column.stackCount;
+        if (height <= max)
+          rows.push({steps: steps + NEW_ROW, height, stackCount});
+        extendRow({
+          steps: steps + NEW_COLUMN,
+          stackCount,
+          aspect,
+          offset,
+          min,
+          max,
+        });
       });
     }
     extendRow({
       steps: '',
+      stackCount: 0,
       aspect: 0,
       offset: space.gutter,
       min: 0,

@@ -2,17 +2,20 @@
 
 import {APP_NAME} from '@/constants/mark';
 
+import type {TextSpan} from '../text/flowPhrases';
 import {measureText, type Font} from '../text/measureText';
-import type {BoardPage, PlacedText, TextSpan} from './page';
+import type {BoardPage, PlacedText} from './page';
 
 export type LinePosition = {x: number; baseline: number; width: number};
 
 export const LINE_HEIGHT_EM = 1.35;
 export const CAP_HEIGHT_EM = 0.727;
 
-// Inter's capitals are centred in its line box.
-const BASELINE_OFFSET_EM = (LINE_HEIGHT_EM + CAP_HEIGHT_EM) / 2;
+/** From a line's top. Inter's capitals are centred in its line box. */
+export const BASELINE_OFFSET_EM = (LINE_HEIGHT_EM + CAP_HEIGHT_EM) / 2;
 
+/** Between the mark and other text on its line. */
+export const MARK_GAP_EM = 1.5;
 const ARCH_SIZE_EM = 0.95;
 const ARCH_GAP_EM = 0.25;
 /** The arch stands this far down its view box. */
@@ -34,6 +37,20 @@ export function placeText(
   position: LinePosition,
 ): PlacedText {
   return placeSpans([{text, weight}], size, position);
+}
+
+/** `position` is that of the first line. */
+export function placeLines(
+  lines: TextSpan[][],
+  fontSize: number,
+  position: LinePosition,
+): PlacedText[] {
+  return lines.map((spans, index) =>
+    placeSpans(spans, fontSize, {
+      ...position,
+      baseline: position.baseline + index * LINE_HEIGHT_EM * fontSize,
+    }),
+  );
 }
 
 export function placeTextFlushRight(

@@ -1,21 +1,17 @@
-/** The PDF painter: writes a layout as one self-contained HTML document. */
+/** Writes a layout's text and shapes, without its pictures, as self-contained HTML. */
 
 import {
+  BOARD_COLORS,
   BOARD_TEXT_COLORS,
   type BoardFontWeight,
 } from '@/constants/boardFormats';
+import {MARK_PATH, MARK_VIEW_BOX} from '@/constants/mark';
 import type {PrintFonts} from '@/services/capabilities/boards';
 import type {Rect, Size} from '@/services/capabilities/media';
 
 import type {BoardLayout, BoardPage, PlacedText} from '../layout/page';
-import {listShapes} from './shapes';
 
-type HtmlResources = {
-  title: string;
-  fonts: PrintFonts;
-  /** Each plate's cropped JPEG in base64, in plate order. */
-  pictures: string[];
-};
+type HtmlResources = {title: string; fonts: PrintFonts};
 
 const CSS_WEIGHTS: Record<BoardFontWeight, number> = {
   regular: 400,
@@ -32,7 +28,7 @@ export function getPrintSize({format: {size}}: BoardLayout): Size {
 
 /**
  * Escapes everything except ASCII words and spaces. One non-ASCII character
- * would make Hermes store the whole document, pictures included, as UTF-16.
+ * would make Hermes store the whole document, fonts included, as UTF-16.
  */
 function escapeHtml(text: string): string {
   return text.replace(
@@ -90,21 +86,30 @@ function paintText({frame, fontSize, spans}: PlacedText): string {
   return `<p style="${formatFrame(frame)};${font}">${content}</p>`;
 }
 
-function paintShapes(page: BoardPage, size: Size): string {
-  const shapes = listShapes(page).map(
-    ({d, fill, transform}) =>
-      `<path d="${d}" fill="${fill}" transform="${transform}"/>`,
-  );
+function formatAttributes({x, y, width, height}: Rect): string {
+  return `x="${x}" y="${y}" width="${width}" height="${height}"`;
+}
+
+/** In SVG, because a CSS box is rounded to whole pixels, which thickens a hairline. */
+function paintShapes({rules, marks}: BoardPage, size: Size): string {
+  const shapes = [
+    ...rules.map(
+      ({frame, color}) => `<rect ${formatAttributes(frame)} fill="${color}"/>`,
+    ),
+    ...marks.map(
+      frame =>
+        `<svg ${formatAttributes(frame)} viewBox="${MARK_VIEW_BOX}"><path d="${MARK_PATH}" fill="${BOARD_COLORS.soft}"/></svg>`,
+    ),
+  ];
   const style = formatFrame({x: 0, y: 0, ...size});
   return `<svg style="${style}" viewBox="0 0 ${size.width} ${size.height}">${shapes.join('')}</svg>`;
 }
 
 export function paintHtml(
   layout: BoardLayout,
-  {title, fonts, pictures}: HtmlResources,
+  {title, fonts}: HtmlResources,
 ): string {
   const size = getPrintSize(layout);
-  // One flat join, so that the pictures are copied once.
   return [
     '<!doctype html><html lang="en-GB"><head><meta charset="utf-8">',
     `<title>${escapeHtml(title)}</title><style>`,
@@ -114,11 +119,6 @@ export function paintHtml(
     '</style></head><body>',
     ...layout.pages.flatMap(page => [
       '<section>',
-      ...page.pictures.flatMap(({plate, frame}) => [
-        `<img alt="" style="${formatFrame(frame)}" src="data:image/jpeg;base64,`,
-        pictures[plate.number - 1],
-        '">',
-      ]),
       paintShapes(page, size),
       ...page.texts.map(paintText),
       '</section>',

@@ -21,7 +21,6 @@ const QUALITY_LEVELS = [
 
 type QualityLevel = (typeof QUALITY_LEVELS)[number];
 
-const countBytes = (base64: string) => (base64.length * 3) / 4;
 const getArea = ({frame}: PlacedPicture) => frame.width * frame.height;
 
 /** Steps down the levels until the result is within `limits.maxBytes`. */
@@ -30,34 +29,34 @@ async function encodePicture(
   picture: PlacedPicture,
   limits: PrintLimits,
   level: QualityLevel = QUALITY_LEVELS[0],
-): Promise<string> {
+): Promise<Uint8Array> {
   const {files} = services.archive;
   const {uri} = await renderPlate(services, picture, {
     scale: Math.min(level.ppi, limits.maxPpi) / POINTS_PER_INCH,
     quality: level.quality,
   });
-  const base64 = await files.readBase64(uri).finally(() => files.remove(uri));
+  const jpeg = await files.readBytes(uri).finally(() => files.remove(uri));
 
-  const excessFactor = countBytes(base64) / limits.maxBytes;
+  const excessFactor = jpeg.length / limits.maxBytes;
   const smallerLevel = QUALITY_LEVELS.find(
     ({relativeSize}) => relativeSize * excessFactor < level.relativeSize,
   );
   return excessFactor > 1 && smallerLevel
     ? encodePicture(services, picture, limits, smallerLevel)
-    : base64;
+    : jpeg;
 }
 
-/** Base64 JPEGs, in order. Each gets its area's share of the bytes that remain. */
+/** JPEGs, in order. Each gets its area's share of the bytes that remain. */
 export async function encodePrintPictures(
   services: RenderServices,
   pictures: PlacedPicture[],
   {maxPpi, maxBytes}: PrintLimits,
   {signal, onProgress}: JobOptions = {},
-): Promise<string[]> {
-  const encoded: string[] = [];
+): Promise<Uint8Array[]> {
+  const encoded: Uint8Array[] = [];
   for (const [index, picture] of pictures.entries()) {
     throwIfCancelled(signal);
-    const remainingBytes = Math.max(1, maxBytes - sumBy(encoded, countBytes));
+    const remainingBytes = Math.max(1, maxBytes - sumBy(encoded, 'length'));
     const share = getArea(picture) / sumBy(pictures.slice(index), getArea);
     const limits = {maxPpi, maxBytes: share * remainingBytes};
     encoded.push(await encodePicture(services, picture, limits));

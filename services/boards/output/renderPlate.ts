@@ -2,6 +2,7 @@
 
 import type {Archive} from '@/services/archive/archive';
 import type {ImageFile} from '@/services/capabilities/media';
+import {assertFreeSpace} from '@/services/media/freeSpace';
 import {getDisplayFile, getMediaUri} from '@/services/media/mediaFiles';
 import {toPixelRect} from '@/services/pictures/crop';
 import {enqueueDecode} from '@/services/pictures/decodeQueue';
@@ -24,11 +25,15 @@ function namePlates(plates: Plate[]): string {
   return formatPlateNumbers(plates) + (name ? ` (${name})` : '');
 }
 
-/** Refuses, before any decoding, plates that are not developed or not synced. */
-export async function assertFullFiles(
+/** Refuses, before any decoding, an empty Board and plates without a full file. */
+export async function assertExportable(
   {files}: Archive,
   pictures: PlacedPicture[],
 ): Promise<void> {
+  if (pictures.length === 0) {
+    throw new UserFacingError('Add a photo to the Board first.');
+  }
+  await assertFreeSpace(files);
   const missingPlates: Plate[] = [];
   for (const {plate} of pictures) {
     const uri = getMediaUri(files, getDisplayFile(plate.item));

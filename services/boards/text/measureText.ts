@@ -20,13 +20,25 @@ const getEmWidths = memoize(
     ),
 );
 
-/** Ignores kerning. Scripts that Inter lacks count one em a character. */
-export function measureText(text: string, {weight, size}: Font): number {
-  const emWidths = getEmWidths(weight);
+/** Scripts that Inter lacks count one em a character. */
+const getFallbackWidthEm = (character: string) =>
+  EMOJI.test(character) ? EMOJI_WIDTH_EM : 1;
+
+/** The length and width of the longest prefix within `maxWidth`. Ignores kerning. */
+export function measurePrefix(text: string, font: Font, maxWidth: number) {
+  const emWidths = getEmWidths(font.weight);
+  const maxWidthEm = maxWidth / font.size;
+  let length = 0;
   let widthEm = 0;
   for (const character of text) {
-    widthEm +=
-      emWidths.get(character) ?? (EMOJI.test(character) ? EMOJI_WIDTH_EM : 1);
+    const advanceEm = emWidths.get(character) ?? getFallbackWidthEm(character);
+    if (widthEm + advanceEm > maxWidthEm) break;
+    widthEm += advanceEm;
+    length += character.length;
   }
-  return widthEm * size;
+  return {length, width: widthEm * font.size};
+}
+
+export function measureText(text: string, font: Font): number {
+  return measurePrefix(text, font, Infinity).width;
 }

@@ -29,7 +29,7 @@ export function showError(title: string, error: unknown): void {
   if (error instanceof CancelledError) return;
   logError(title, error);
   const [text1, text2] = isDiskFullError(error)
-    ? [describeError(error), NOT_ENOUGH_SPACE_ADVICE]
+    ? [describeError(error), `${title}. ${NOT_ENOUGH_SPACE_ADVICE}`]
     : [title, describeError(error)];
   Toast.show({type: 'error', text1, text2, visibilityTime: LONG_DURATION_MS});
 }

@@ -78,6 +78,22 @@ test('moving away ends a run', async () => {
   await waitFor(() => expect(queryButton(/^Keeping/)).not.toBeOnTheScreen());
 });
 
+test('Back in a reopened Quick File loses nothing', async () => {
+  await launchCamera();
+  await pressButtons(
+    'Shutter',
+    'Element',
+    'Circulation',
+    'Add more',
+    'Stair',
+    'Done',
+  );
+  await pressButtons('Element · Circulation · Stair', 'Graphic');
+  await expectItems([{type: 'graphic'}]);
+  await pressButtons('Back');
+  await expectItems([{value: 'element.circulation.stair'}]);
+});
+
 test('a fix that arrives after the shutter is attached', async () => {
   await launchCamera();
   await pressButtons('Shutter', 'Later');

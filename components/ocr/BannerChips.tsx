@@ -7,7 +7,7 @@ import IconButton from '@/components/common/IconButton';
 import {useFieldFilling} from '@/hooks/ocr/useFieldFilling';
 import type {SuggestedField, Suggestions} from '@/services/ocr/suggestions';
 
-import UseAllRow from './UseAllRow';
+import FillActions from './FillActions';
 
 const FIELD_ICONS: Record<SuggestedField, IconName> = {
   title: 'text-outline',
@@ -28,8 +28,8 @@ export default function BannerChips({
   onShowOthers,
 }: Props) {
   const {options, best} = suggestions;
-  const {fields, pendingValues, hasValue, fillField, fillEmptyFields} =
-    useFieldFilling(targetItemId, suggestions);
+  const filling = useFieldFilling(targetItemId, suggestions);
+  const {fields, hasValue, fillField} = filling;
   const chips = fields.flatMap(field =>
     options[field]
       .map(value => ({field, value}))
@@ -60,7 +60,7 @@ export default function BannerChips({
           className="-mr-2.5"
         />
       </View>
-      <UseAllRow values={pendingValues} onPress={fillEmptyFields} />
+      <FillActions filling={filling} />
     </View>
   );
 }

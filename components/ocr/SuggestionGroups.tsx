@@ -9,21 +9,15 @@ import {FIELD_LABELS} from '@/constants/fields';
 import {useFieldFilling} from '@/hooks/ocr/useFieldFilling';
 import type {Suggestions} from '@/services/ocr/suggestions';
 
+import FillActions from './FillActions';
 import LinePicker from './LinePicker';
-import UseAllRow from './UseAllRow';
 
 type Props = {suggestions: Suggestions; targetItemId: string};
 
 export default function SuggestionGroups({suggestions, targetItemId}: Props) {
   const {lines, options} = suggestions;
-  const {
-    fields,
-    pendingValues,
-    listOptions,
-    hasValue,
-    fillField,
-    fillEmptyFields,
-  } = useFieldFilling(targetItemId, suggestions);
+  const filling = useFieldFilling(targetItemId, suggestions);
+  const {fields, listOptions, hasValue, fillField} = filling;
   const [pickerField, setPickerField] = useState<'title' | 'author' | null>(
     null,
   );
@@ -52,7 +46,7 @@ export default function SuggestionGroups({suggestions, targetItemId}: Props) {
           )}
         </ChipGroup>
       ))}
-      <UseAllRow values={pendingValues} onPress={fillEmptyFields} />
+      <FillActions filling={filling} />
       <View className="gap-1 border-t border-rule pt-3">
         <SectionLabel>Saved for search</SectionLabel>
         <AppText selectable variant="note" tone="soft" numberOfLines={4}>

@@ -1,62 +1,74 @@
 import compact from 'lodash/compact';
+import pick from 'lodash/pick';
 import uniq from 'lodash/uniq';
 
-import {runAction, showToast} from '@/hooks/feedback';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {useItem} from '@/hooks/useItem';
-import {useServices} from '@/hooks/useServices';
-import {updateItems} from '@/services/archive/items';
-import type {Patch} from '@/services/archive/recordEdits';
 import {
   selectEmptyFields,
   SUGGESTED_FIELDS,
+  type FieldValues,
   type SuggestedField,
   type Suggestions,
 } from '@/services/ocr/suggestions';
-import type {Item} from '@/services/records/records';
+import {useQuickFileStore} from '@/store/quickFileStore';
 
-const ERROR_TITLE = 'That was not saved';
+import {useUndoableEdit} from './useUndoableEdit';
+
+export type FieldFilling = ReturnType<typeof useFieldFilling>;
 
 /** Writes suggestions to an item, only ever in answer to a tap. */
 export function useFieldFilling(itemId: string, {options, best}: Suggestions) {
-  const {archive} = useServices();
   const {enabledFields, isFieldEnabled} = useEnabledFields();
   const item = useItem(itemId);
-  const saveItem = (patch: Patch<Item>) =>
-    updateItems(archive, [itemId], patch);
+  const saveEdit = useUndoableEdit(itemId);
+  const shotCount = useQuickFileStore(({run}) =>
+    run?.keptId === itemId ? run.shotIds.length + 1 : 1,
+  );
+  const fields = SUGGESTED_FIELDS.filter(isFieldEnabled);
+  const differingFields = fields.filter(
+    field => item && best[field] !== undefined && item[field] !== best[field],
+  );
 
-  async function saveField(field: SuggestedField, value: string | number) {
-    const [change] = await saveItem({[field]: value});
-    const replacedValue = change?.previous?.[field];
-    // A value that has a chip is one tap away. A typed one needs an Undo.
-    if (
-      !replacedValue ||
-      options[field].some(option => option === replacedValue)
-    )
-      return;
-    showToast(`Replaced “${replacedValue}”`, {
-      label: 'Undo',
-      onPress: () =>
-        runAction(ERROR_TITLE, () => saveItem({[field]: replacedValue})),
-    });
+  function saveValues(values: FieldValues) {
+    // A value that has a chip is one tap away. Any other needs an Undo.
+    const lostValues = compact(
+      fields
+        .filter(field => field in values)
+        .filter(field =>
+          options[field].every(option => option !== item?.[field]),
+        )
+        .map(field => item?.[field]),
+    );
+    saveEdit(
+      'year' in values ? {...values, yearEnd: null} : values,
+      lostValues.length > 0
+        ? `Replaced “${lostValues.join(' · ')}”`
+        : undefined,
+    );
   }
 
   return {
-    fields: SUGGESTED_FIELDS.filter(isFieldEnabled),
+    fields,
+    thumbName: item?.thumbName ?? null,
+    /** More than 1 for the kept shot of a run, whose edits reach every shot. */
+    shotCount,
     /** What `fillEmptyFields` would write. */
     pendingValues: item
       ? Object.values(selectEmptyFields(item, best, enabledFields))
       : [],
+    /** What `replaceFields` would overwrite. */
+    differingValues: compact(differingFields.map(field => item?.[field])),
     /** With the field's current value, which may be a typed one or a picked line. */
     listOptions: (field: SuggestedField) =>
       compact(uniq([...options[field], item?.[field]])),
     hasValue: (field: SuggestedField, value: string | number) =>
       item?.[field] === value,
-    fillField: (field: SuggestedField, value: string | number) =>
-      runAction(ERROR_TITLE, () => saveField(field, value)),
+    fillField: (field: SuggestedField, value: string | number) => {
+      if (item?.[field] !== value) saveValues({[field]: value});
+    },
     fillEmptyFields: () =>
-      runAction(ERROR_TITLE, () =>
-        saveItem(current => selectEmptyFields(current, best, enabledFields)),
-      ),
+      saveEdit(current => selectEmptyFields(current, best, enabledFields)),
+    replaceFields: () => saveValues(pick(best, differingFields)),
   };
 }

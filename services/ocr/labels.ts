@@ -1,29 +1,30 @@
-/** A label's text is stored on its subject too, so that search finds both. */
-
-import {eq} from 'drizzle-orm';
 import union from 'lodash/union';
 
 import type {Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
-import {findRecords, getRecords} from '@/services/database/recordRows';
-import {items} from '@/services/database/schema/records';
-import {
-  isActiveRecord,
-  type Item,
-  type RecordChange,
-} from '@/services/records/records';
+import {getItems} from '@/services/archive/items';
+import {getLabelLines} from '@/services/archive/labelText';
+import {getRecords} from '@/services/database/recordRows';
+import {isActiveRecord, type Item} from '@/services/records/records';
+import {listItemIds} from '@/services/search/timeline';
+
+const CANDIDATES_PER_SIDE = 12;
 
 /** Files a photo as Graphic › Label, linked to the item that it describes. */
 export function getLabelFields(subjectId: string): Partial<Item> {
   return {type: 'graphic', category: 'graphic.label', labelForId: subjectId};
 }
 
-function listStoredLines(item: Item): string[] {
-  return item.recognisedText?.split('\n') ?? [];
-}
-
-function buildTextChange(previous: Item, lines: string[]): RecordChange<Item> {
-  return {previous, next: {...previous, recognisedText: lines.join('\n')}};
+/** The items captured just before and just after a label, nearest first. */
+export async function listSubjectCandidates(archive: Archive, labelId: string) {
+  const ids = await listItemIds(archive, {});
+  const index = ids.indexOf(labelId);
+  const earlierIds = ids.slice(index + 1, index + 1 + CANDIDATES_PER_SIDE);
+  const laterIds = ids.slice(0, index).slice(-CANDIDATES_PER_SIDE).reverse();
+  return {
+    earlier: await getItems(archive, earlierIds),
+    later: await getItems(archive, laterIds),
+  };
 }
 
 /** Replaces the item's own text, keeping that of the labels that describe it. */
@@ -33,18 +34,10 @@ export async function storeRecognisedText(
   lines: string[],
 ): Promise<void> {
   await commitChanges(archive, 'background', async tx => {
-    const [item] = await getRecords(tx, 'item', [itemId]);
-    if (!item || !isActiveRecord(item)) return [];
-    const labels = await findRecords(tx, 'item', eq(items.labelForId, itemId));
-    const subjectIds = item.labelForId ? [item.labelForId] : [];
-    const subjects = await getRecords(tx, 'item', subjectIds);
-    return [
-      buildTextChange(item, union(lines, labels.flatMap(listStoredLines))),
-      ...subjects
-        .filter(isActiveRecord)
-        .map(subject =>
-          buildTextChange(subject, union(listStoredLines(subject), lines)),
-        ),
-    ];
+    const [previous] = await getRecords(tx, 'item', [itemId]);
+    if (!previous || !isActiveRecord(previous)) return [];
+    const labelLines = (await getLabelLines(tx, [itemId])).get(itemId);
+    const recognisedText = union(lines, labelLines).join('\n');
+    return [{previous, next: {...previous, recognisedText}}];
   });
 }

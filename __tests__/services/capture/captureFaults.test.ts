@@ -16,10 +16,17 @@ import {
 import {getOriginalFile} from '@/services/media/mediaFiles';
 import {adjustItem} from '@/services/pictures/develop';
 
-const SHOT_OPTIONS = {aspect: '1:1', fields: {look: 'faded'}};
+const SHOT_FIELDS = {
+  look: 'faded',
+  type: 'building',
+  category: 'building.civic',
+  lat: 60.17,
+  lng: 24.94,
+};
+const SHOT_OPTIONS = {aspect: '1:1', fields: SHOT_FIELDS};
 
 describe.each(FAULT_MODES)('when a call fails %s', mode => {
-  test('a restart has every saved shot and every original, developed', () =>
+  test('a restart has every saved shot and every original, filed and developed', () =>
     runWithEachFault(mode, {
       arrange: async () => ({savedIds: []}),
       async act(services, {savedIds}) {
@@ -45,6 +52,7 @@ describe.each(FAULT_MODES)('when a call fails %s', mode => {
           originalNames,
         );
         expect(items.map(({thumbName}) => thumbName)).not.toContain(null);
+        expect(items).toMatchObject(items.map(() => SHOT_FIELDS));
       },
     }));
 

@@ -4,7 +4,7 @@ import {
   openTestServices,
   type TestServices,
 } from '@/__tests__/support/testServices';
-import {getItem, updateItems} from '@/services/archive/items';
+import {getItem, trashItems, updateItems} from '@/services/archive/items';
 import {addItem} from '@/services/intake/addItem';
 import {getDisplayFile, getMediaUri} from '@/services/media/mediaFiles';
 import {getLabelFields} from '@/services/ocr/labels';
@@ -77,6 +77,44 @@ test("reading a subject keeps its label's text", async () => {
   const {subject} = await addLabelledPhoto();
   await readText(subject.id, [['Entrance', 40]]);
   expect(await searchIds('entrance copper')).toEqual([subject.id]);
+});
+
+test.each([{labelForId: null}, {type: 'building'}, {category: 'graphic.book'}])(
+  "after %j, a label's text no longer finds its subject",
+  async patch => {
+    const {label} = await addLabelledPhoto();
+    await updateItems(services.archive, [label.id], patch);
+    expect(await searchIds('copper')).toEqual([label.id]);
+  },
+);
+
+test("a deleted label's text finds nothing until it is restored", async () => {
+  const {label} = await addLabelledPhoto();
+  await trashItems(services.archive, [label.id]);
+  expect(await searchIds('copper')).toEqual([]);
+  await updateItems(services.archive, [label.id], {deletedAt: null});
+  expect(await searchIds('copper')).toHaveLength(2);
+});
+
+test("unlinking keeps the subject's own text and its other label's", async () => {
+  const {subject, label} = await addLabelledPhoto();
+  const other = await addPhoto();
+  await readText(subject.id, [['Entrance', 40]]);
+  await readText(other.id, [['Town Hall, 1952', 40]]);
+  await updateItems(services.archive, [other.id], getLabelFields(subject.id));
+  await updateItems(services.archive, [label.id], {labelForId: null});
+  expect(await getItem(services.archive, subject.id)).toMatchObject({
+    recognisedText: 'Entrance\nTown Hall, 1952',
+  });
+});
+
+test('attaching a label to another photo moves its text there', async () => {
+  const {label} = await addLabelledPhoto();
+  const other = await addPhoto();
+  await updateItems(services.archive, [label.id], getLabelFields(other.id));
+  expect(new Set(await searchIds('copper'))).toEqual(
+    new Set([other.id, label.id]),
+  );
 });
 
 test('finding no text keeps the text stored earlier', async () => {

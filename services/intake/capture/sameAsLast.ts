@@ -8,13 +8,13 @@ import type {Item} from '@/services/records/records';
  * `item` keeps its own title, author, year and projects.
  */
 export function getSameAsLastFields(lastItem: Item, item: Item): Partial<Item> {
-  const {type, category, value, typology} = lastItem;
+  const {type, category, value} = lastItem;
   const {year, yearEnd} = item.year === null ? lastItem : item;
   return {
     type,
     category,
     value,
-    typology,
+    typology: lastItem.typology ?? item.typology,
     title: item.title ?? lastItem.title,
     author: item.author ?? lastItem.author,
     year,

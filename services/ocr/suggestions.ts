@@ -6,8 +6,11 @@ import pick from 'lodash/pick';
 import type {TextLine} from '@/services/capabilities/ocr';
 import type {Item} from '@/services/records/records';
 
-import {findCredits, findPossibleNames} from './authors';
+import {findCredits} from './authors';
+import {isAuthorCertain, isTitleCertain} from './certainty';
 import {levelLines, sortIntoReadingOrder, type LevelLine} from './layout';
+import {isLegible, isNoise} from './legibility';
+import {findPossibleNames} from './names';
 import {tidyPhrases} from './phrases';
 import {listTitleLines} from './titleLines';
 import {rankTitles} from './titles';
@@ -25,7 +28,7 @@ export type SuggestedField = (typeof SUGGESTED_FIELDS)[number];
 export type FieldValues = {title?: string; author?: string; year?: number};
 
 export type Suggestions = {
-  /** Every line of text, in reading order. */
+  /** Every line of text, in reading order. Empty if all of it is noise. */
   lines: string[];
   /** Titles and authors best first, and years in reading order. */
   options: {title: string[]; author: string[]; year: number[]};
@@ -42,19 +45,34 @@ function findTitlesAndAuthors(lines: LevelLine[]) {
   const texts = lines.map(line => line.text);
   const credits = findCredits(texts);
   const creditedNames = credits.map(credit => credit.name);
-  const names = tidyPhrases([...creditedNames, ...findPossibleNames(texts)]);
-  const titles = tidyPhrases(
-    rankTitles(listTitleLines(lines, credits, names[0])),
+  const names = tidyPhrases([
+    ...creditedNames,
+    ...findPossibleNames(texts),
+  ]).filter(
+    name => isLegible(name) || (creditedNames.includes(name) && !isNoise(name)),
   );
+  const titleLines = listTitleLines(lines, credits, names[0]);
+  const ranking = rankTitles(titleLines);
+  const titles = tidyPhrases(ranking.titles);
   // A name that is only part of the title is offered last, and never assumed.
   const [authors, namesInTitle] = partition(
     names,
     name => creditedNames.includes(name) || !titles[0]?.includes(name),
   );
+  const [credit] = credits;
+  const hasCredit =
+    credit !== undefined && !credit.isMisread && isLegible(credit.name);
+  const isCertain = isTitleCertain(ranking.bestLines, titleLines, hasCredit);
+  // A name known only by its shape is a guess, which a misread credit rules out.
+  const canGuessAuthor =
+    !credit &&
+    isCertain &&
+    isAuthorCertain(authors[0], ranking.bestLines, titleLines);
   return {
     titles,
     authors: [...authors, ...namesInTitle],
-    bestAuthor: authors[0],
+    bestTitle: isCertain ? titles[0] : undefined,
+    bestAuthor: hasCredit || canGuessAuthor ? authors[0] : undefined,
   };
 }
 
@@ -66,13 +84,13 @@ export function suggestFields(
     .map(({text, box}) => ({text: text.replace(/\s+/g, ' ').trim(), box}))
     .filter(({text}) => /[\p{L}\p{N}]/u.test(text));
   const texts = lines.map(line => line.text);
-  const {titles, authors, bestAuthor} = findTitlesAndAuthors(
+  const {titles, authors, bestTitle, bestAuthor} = findTitlesAndAuthors(
     lines.map(removeFigureNumber),
   );
   const {years, workYear} = findYears(texts.join('\n'), currentYear);
 
   return {
-    lines: texts,
+    lines: years.length === 0 && texts.every(isNoise) ? [] : texts,
     options: {
       title: titles.slice(0, MAX_TITLE_COUNT),
       author: authors.slice(0, MAX_AUTHOR_COUNT),
@@ -80,7 +98,7 @@ export function suggestFields(
         (year, index) => index < MAX_YEAR_COUNT || year === workYear,
       ),
     },
-    best: {title: titles[0], author: bestAuthor, year: workYear},
+    best: {title: bestTitle, author: bestAuthor, year: workYear},
   };
 }
 

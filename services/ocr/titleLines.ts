@@ -1,11 +1,13 @@
 /** Reduces a page to the lines that could be part of a title. */
 
-import {BOILERPLATE, isNameShaped, type Credit} from './authors';
+import type {Credit} from './bylines';
 import {estimateTypeSize, type LevelLine} from './layout';
-import {CAPTION_SEPARATOR, tidyPhrase} from './phrases';
+import {BOILERPLATE, isNameShaped} from './names';
+import {CAPTION_SEPARATOR, isAllCapitals, tidyPhrase} from './phrases';
 import {findLifeDates} from './years';
 
 const SAME_SIZE_RATIO = 0.9;
+export const DISPLAY_SIZE_RATIO = 1.3;
 
 const FIELD_NAME = /^(?:title|project|date|year|built|completed) ?:/i;
 
@@ -21,7 +23,22 @@ export type TitleLine = LevelLine & {
   isDated: boolean;
   /** No author is credited elsewhere, and this line could name one. */
   isPossibleAuthor: boolean;
+  isAfterByline: boolean;
+  /** Set well above the size of the page's smallest text. */
+  isDisplayType: boolean;
 };
+
+export function isSameStyle(
+  a: TitleLine,
+  b: TitleLine,
+  minSizeRatio = SAME_SIZE_RATIO,
+): boolean {
+  const sizes = [a.typeSize, b.typeSize];
+  return (
+    isAllCapitals(a.text) === isAllCapitals(b.text) &&
+    Math.min(...sizes) >= minSizeRatio * Math.max(...sizes)
+  );
+}
 
 /** The rest of "Alvar Aalto (1898–1976), Town Hall". Other credits leave none. */
 function removeCredit(text: string): string {
@@ -38,11 +55,11 @@ function removeInlineAuthor(text: string, author: string | undefined): string {
 }
 
 /** "AMERICAN CITIES" in the largest type is no author if a smaller line can be. */
-function excludeDisplayType(lines: TitleLine[]): TitleLine[] {
-  const displaySize =
+function excludeLargestNames(lines: TitleLine[]): TitleLine[] {
+  const largestSize =
     SAME_SIZE_RATIO * Math.max(...lines.map(line => line.typeSize));
   const smallerNames = lines.filter(
-    line => line.isPossibleAuthor && line.typeSize < displaySize,
+    line => line.isPossibleAuthor && line.typeSize < largestSize,
   );
   if (smallerNames.length === 0) return lines;
   return lines.map(line => ({
@@ -58,6 +75,9 @@ export function listTitleLines(
   likelyAuthor: string | undefined,
 ): TitleLine[] {
   const creditIndexes = new Set(credits.flatMap(credit => credit.lineIndexes));
+  const bylineIndex =
+    credits.find(credit => credit.isByline)?.lineIndexes[0] ?? Infinity;
+  const minTypeSize = Math.min(...lines.map(estimateTypeSize));
   const titleLines = lines.flatMap((line, index) => {
     const caption = creditIndexes.has(index)
       ? removeCredit(line.text)
@@ -74,13 +94,16 @@ export function listTitleLines(
     const isName = isDated
       ? tidyPhrase(text) === likelyAuthor
       : isNameShaped(text);
+    const typeSize = estimateTypeSize(line);
     return {
       text,
       box: line.box,
-      typeSize: estimateTypeSize(line),
+      typeSize,
       isDated,
       isPossibleAuthor: credits.length === 0 && isName,
+      isAfterByline: index > bylineIndex,
+      isDisplayType: typeSize >= DISPLAY_SIZE_RATIO * minTypeSize,
     };
   });
-  return excludeDisplayType(titleLines);
+  return excludeLargestNames(titleLines);
 }

@@ -3,8 +3,9 @@
 import sortBy from 'lodash/sortBy';
 
 import {groupConsecutive, isDirectlyBelow} from './layout';
-import {CONNECTIVES, isAllCapitals, isMinorWord, tidyPhrase} from './phrases';
-import type {TitleLine} from './titleLines';
+import {isNoise} from './legibility';
+import {CONNECTIVES, isMinorWord, tidyPhrase} from './phrases';
+import {isSameStyle, type TitleLine} from './titleLines';
 
 const MIN_TITLE_LENGTH = 4;
 const MAX_TITLE_LENGTH = 160;
@@ -38,10 +39,9 @@ function isSameHeading(upper: TitleLine, lower: TitleLine): boolean {
 function isSamePhrase(upper: TitleLine, lower: TitleLine): boolean {
   if (isRunOn(upper, lower)) return true;
   if (upper.isPossibleAuthor || lower.isPossibleAuthor) return false;
-  const sizes = [upper.typeSize, lower.typeSize];
+  if (upper.isDisplayType && isSameStyle(upper, lower)) return true;
   return (
-    isAllCapitals(upper.text) === isAllCapitals(lower.text) &&
-    Math.min(...sizes) >= MIN_TYPE_SIZE_RATIO * Math.max(...sizes) &&
+    isSameStyle(upper, lower, MIN_TYPE_SIZE_RATIO) &&
     isDirectlyBelow(upper, lower, MAX_PHRASE_GAP)
   );
 }
@@ -53,6 +53,11 @@ function isAuthorPhrase(phrase: TitleLine[]): boolean {
 function joinLines(lines: TitleLine[]): string {
   const text = lines.map(line => line.text).join(' ');
   return text.replace(/(\p{L})- /gu, '$1-');
+}
+
+/** A date vouches for a short title: "Zen, 1962". */
+function isNoisePhrase(phrase: TitleLine[]): boolean {
+  return isNoise(joinLines(phrase)) && !phrase.some(line => line.isDated);
 }
 
 /** Two phrases are a title and its subtitle, which take a colon. */
@@ -85,23 +90,43 @@ function listWordings(phrase: TitleLine[]): string[] {
   return isDated ? [...text.split(', ', 1), text] : [text];
 }
 
-/** The best phrase, its whole heading, its first clause, then the other phrases. */
-export function rankTitles(lines: TitleLine[]): string[] {
+function listCandidates(lines: TitleLine[]) {
   const candidates = groupConsecutive(lines, isSameHeading)
-    .map(heading => groupConsecutive(heading, isSamePhrase))
+    .map(heading =>
+      groupConsecutive(heading, isSamePhrase).filter(
+        phrase => !isNoisePhrase(phrase),
+      ),
+    )
     .flatMap(heading => heading.map(phrase => ({phrase, heading})))
     .map((entry, index) => ({
       ...entry,
       score: scorePhrase(entry.phrase, index),
     }));
-  const [best, ...others] = sortBy(candidates, ({score}) => -score);
-  if (!best) return [];
+  return sortBy(candidates, ({score}) => -score);
+}
+
+/**
+ * `titles` has the best phrase, its whole heading, its first clause, then the
+ * other phrases. `bestLines` are the lines of the first.
+ */
+export function rankTitles(lines: TitleLine[]): {
+  titles: string[];
+  bestLines: TitleLine[];
+} {
+  const beforeByline = listCandidates(
+    lines.filter(line => !line.isAfterByline),
+  );
+  // Some covers and labels begin with the byline.
+  const [best, ...others] =
+    beforeByline.length > 0 ? beforeByline : listCandidates(lines);
+  if (!best) return {titles: [], bestLines: []};
   // Labels set title and materials in one size, which makes them one phrase.
   const [firstClause = []] = groupConsecutive(best.phrase, isRunOn);
-  return [
+  const titles = [
     ...listWordings(best.phrase),
     joinHeading(best.heading),
     ...joinLines(firstClause).split(': ', 1),
     ...others.flatMap(({phrase}) => listWordings(phrase)),
   ].filter(title => title.length <= MAX_TITLE_LENGTH);
+  return {titles, bestLines: best.phrase};
 }

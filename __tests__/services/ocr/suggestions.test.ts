@@ -21,6 +21,8 @@ const LABELS = {
     'Farnsworth House | Ludwig Mies van der Rohe | 1951',
   'Oslo Opera House / Architect: Snøhetta / 2008':
     'Oslo Opera House | Snøhetta | 2008',
+  'Kunsthal / Architect: OMA / 1992': 'Kunsthal | OMA | 1992',
+  'Isamu Noguchi (1904–1988) / Sun, 1962': 'Sun | Isamu Noguchi | 1962',
   'Casa Gilardi / Arquitecto: Luis Barragán / 1976':
     'Casa Gilardi | Luis Barragán | 1976',
   'Skogskapellet / Gunnar Asplund, arkitekt / 1920':
@@ -70,6 +72,91 @@ test('takes the name below a lone "by"', () => {
     title: 'The Seven Lamps of Architecture',
     author: 'John Ruskin',
   });
+});
+
+const TITLE_ROWS: PageRow[] = [
+  ['Small Country', 70],
+  ['Homes', 70],
+  ['', 40],
+];
+
+function suggestForByline(byline: string) {
+  return suggestForRows([
+    ...TITLE_ROWS,
+    ...byline.split(' / ').map((text): PageRow => [text, 50]),
+  ]);
+}
+
+test.each([
+  'By / ~~ ;',
+  'By / ary Nor#hend',
+  'By MARY N0RTHEND',
+  'By Mary NorTHend',
+  'By Mary Northend and',
+])(
+  'the misread byline "%s" fills no author, and leaves the title whole',
+  byline => {
+    expect(suggestForByline(byline).best).toEqual({
+      title: 'Small Country Homes',
+    });
+  },
+);
+
+test.each([
+  'By Ruth Dean and / Peter Hall',
+  'BY / RUTH DEAN / AND / PETER HALL',
+  'By Ruth Dean, F.S.A. / and Peter Hall, Architect',
+])('the byline "%s" names both authors', byline => {
+  expect(suggestForByline(byline).best).toEqual({
+    title: 'Small Country Homes',
+    author: 'Ruth Dean and Peter Hall',
+  });
+});
+
+test('nothing after "By" is offered as a title', () => {
+  const {options} = suggestForByline('By Ruth Dean / of the Inner Temple');
+  expect(options.title.join()).not.toContain('Temple');
+});
+
+test('a label that begins with its byline still has a title', () => {
+  const {best} = suggestForRows([
+    ['Designed by Eileen Gray', 40],
+    ['Adjustable Table', 40],
+  ]);
+  expect(best).toEqual({title: 'Adjustable Table', author: 'Eileen Gray'});
+});
+
+test.each(['Ta', 'TTA', 'ee Ss a'])(
+  'the noise "%s" counts as no text',
+  text => {
+    expect(suggestForRows([[text, 150]])).toEqual({
+      lines: [],
+      options: {title: [], author: [], year: []},
+      best: {},
+    });
+  },
+);
+
+test('large noise beside a title is not offered', () => {
+  const {options} = suggestForRows([
+    ['Ta', 300],
+    ['Cottages', 60],
+  ]);
+  expect(options.title).toEqual(['Cottages']);
+});
+
+test('a misread title is offered, but "Use all" leaves it', () => {
+  const {options, best} = suggestForRows([['SurErR-N ATURAL', 70]]);
+  expect(options.title).toHaveLength(1);
+  expect(best).toEqual({});
+});
+
+test('"Use all" does not guess between an author and half a title', () => {
+  const {best} = suggestForRows([
+    ['SMALL COUNTRY', 70],
+    ['HOMES', 70],
+  ]);
+  expect(best).toEqual({});
 });
 
 test('does not take a larger author for the title', () => {

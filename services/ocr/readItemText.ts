@@ -2,6 +2,7 @@ import {getItem} from '@/services/archive/items';
 import {getDisplayFile, getMediaUri} from '@/services/media/mediaFiles';
 import {enqueueDecode} from '@/services/pictures/decodeQueue';
 import type {Services} from '@/services/services';
+import {requireOriginals} from '@/services/sync/fetchOriginals';
 import {UserFacingError} from '@/utils/errors';
 
 import {storeRecognisedText} from './labels';
@@ -10,7 +11,9 @@ import {suggestFields, type Suggestions} from './suggestions';
 // Keeps the body text of a whole page above ML Kit's 16 px per character.
 const RECOGNITION_OPTIONS = {maxEdge: 2560, quality: 0.92};
 
-type OcrServices = Services<'images' | 'recognizeText'>;
+type OcrServices = Services<
+  'images' | 'recognizeText' | 'syncProviders' | 'network'
+>;
 
 /** Recognisers get an upright JPEG, whatever the format of the file. */
 async function recognizeImage({archive, device}: OcrServices, uri: string) {
@@ -32,12 +35,8 @@ export async function readItemText(
   const {archive} = services;
   const item = await getItem(archive, itemId);
   if (!item) throw new UserFacingError('This photo has been deleted.');
+  await requireOriginals(services, [itemId]);
   const uri = getMediaUri(archive.files, getDisplayFile(item));
-  if ((await archive.files.getInfo(uri)) === null) {
-    throw new UserFacingError(
-      'The full picture is not on this device yet. Try again once it has synced.',
-    );
-  }
   const suggestions = suggestFields(
     await recognizeImage(services, uri),
     new Date(archive.getTime()).getFullYear(),

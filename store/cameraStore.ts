@@ -10,6 +10,7 @@ import {getPersistOptions} from './persistence';
 type CameraOptions = {
   isGridOn: boolean;
   isLevelOn: boolean;
+  isStraightenOn: boolean;
   aspect: Aspect;
   look: string | null;
   zoom: number;
@@ -31,6 +32,7 @@ export const useCameraStore = create<CameraState>()(
     set => ({
       isGridOn: true,
       isLevelOn: true,
+      isStraightenOn: false,
       aspect: SENSOR_ASPECT,
       look: null,
       zoom: 1,

@@ -17,6 +17,7 @@ export default function CameraToolbar({onClose}: Props) {
   const {isLandscape} = useWindowShape();
   const isGridOn = useCameraStore(state => state.isGridOn);
   const isLevelOn = useCameraStore(state => state.isLevelOn);
+  const isStraightenOn = useCameraStore(state => state.isStraightenOn);
   const aspect = useCameraStore(state => state.aspect);
   const updateOptions = useCameraStore(state => state.updateOptions);
   const isPhotoMode = useViewfinderStore(state => state.mode === 'photo');
@@ -55,6 +56,14 @@ export default function CameraToolbar({onClose}: Props) {
         isOn={isLevelOn}
         onChange={isOn => updateOptions({isLevelOn: isOn})}
       />
+      {isPhotoMode && (
+        <ToolbarToggle
+          label="Straighten"
+          icon="color-wand-outline"
+          isOn={isStraightenOn}
+          onChange={isOn => updateOptions({isStraightenOn: isOn})}
+        />
+      )}
       {isPhotoMode && (
         <Pressable
           role="button"

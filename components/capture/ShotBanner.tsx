@@ -37,7 +37,7 @@ export default function ShotBanner({item}: Props) {
             role="button"
             accessibilityHint="Files this shot again"
             onPress={() => setStage('sheet')}
-            className="min-h-11 grow basis-28 justify-center active:opacity-60"
+            className="min-h-11 grow basis-16 justify-center active:opacity-60"
           >
             <AppText variant="control" numberOfLines={2}>
               {banner.filingLabel}

@@ -27,7 +27,7 @@ export default function FillActions({filling}: Props) {
         >
           <Button
             label="Use all"
-            icon="checkmark-done-outline"
+
             variant="compact"
             disabled={!canFill}
             onPress={filling.fillEmptyFields}
@@ -41,7 +41,7 @@ export default function FillActions({filling}: Props) {
         >
           <Button
             label="Replace"
-            icon="swap-horizontal-outline"
+
             variant="compact"
             onPress={filling.replaceFields}
           />

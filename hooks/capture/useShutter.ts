@@ -50,9 +50,13 @@ export function useShutter(isActive: boolean) {
   }
 
   function takePhoto(camera: Camera) {
-    const {aspect, look} = useCameraStore.getState();
+    const {aspect, look, isStraightenOn} = useCameraStore.getState();
     startShot('The photo was not saved', fields =>
-      capturePhoto(archive, camera, {aspect, fields: {...fields, look}}),
+      capturePhoto(archive, camera, {
+        aspect,
+        shouldStraighten: isStraightenOn,
+        fields: {...fields, look},
+      }),
     );
   }
 

@@ -3,7 +3,7 @@ import type {Archive} from '@/services/archive/archive';
 import type {Camera} from '@/services/capabilities/capture';
 import {assertFreeSpace} from '@/services/media/freeSpace';
 import {getMediaUri} from '@/services/media/mediaFiles';
-import {NO_EDITS, setCropAspect} from '@/services/pictures/edits';
+import {createShotEdits} from '@/services/pictures/edits';
 import type {Item} from '@/services/records/records';
 import {toLocalTimestamp} from '@/utils/dates';
 import {isDiskFullError} from '@/utils/errors';
@@ -12,6 +12,7 @@ import {addItem} from '../addItem';
 
 type PhotoOptions = {
   aspect?: Aspect;
+  shouldStraighten?: boolean;
   /** The look, project, location and filing that the shot starts with. */
   fields?: Partial<Item>;
 };
@@ -20,17 +21,14 @@ type PhotoOptions = {
 export async function capturePhoto(
   archive: Archive,
   camera: Pick<Camera, 'takePhoto'>,
-  {aspect = SENSOR_ASPECT, fields}: PhotoOptions = {},
+  {aspect = SENSOR_ASPECT, shouldStraighten = false, fields}: PhotoOptions = {},
 ): Promise<Item> {
   const {files} = archive;
   const id = archive.createId();
   const capturedAt = toLocalTimestamp(archive.getTime());
   await assertFreeSpace(files);
   const {uri, width, height} = await camera.takePhoto();
-  const edits =
-    aspect === SENSOR_ASPECT
-      ? null
-      : setCropAspect({width, height}, NO_EDITS, aspect);
+  const edits = createShotEdits({width, height}, aspect, shouldStraighten);
   try {
     return await addItem(
       archive,

@@ -1,5 +1,6 @@
 import {addTestItem, openTestServices} from '@/__tests__/support/testServices';
 import {getItem, updateItems} from '@/services/archive/items';
+import {propagateEdit} from '@/services/intake/capture/keptRun';
 import {updateRun} from '@/services/intake/capture/runs';
 import {getSameAsLastFields} from '@/services/intake/capture/sameAsLast';
 
@@ -58,5 +59,31 @@ test('"Same as last" copies what describes the subject and nothing else', async 
     status: 'filed',
     rating: 0,
     note: null,
+  });
+});
+
+test('"Same as last" keeps a title that the item has already', async () => {
+  const {archive} = await openTestServices();
+  const last = await addTestItem(archive, {title: 'Town hall'});
+  const item = await addTestItem(archive, {title: 'Library'});
+  expect(getSameAsLastFields(last, item).title).toBe('Library');
+});
+
+test("an edit of the kept shot leaves another shot's own value", async () => {
+  const {archive} = await openTestServices();
+  const kept = await addTestItem(archive);
+  const {id} = await addTestItem(archive, {title: 'Council chamber'});
+
+  await propagateEdit(archive, [id], kept, {
+    ...kept,
+    title: 'Town hall',
+    year: 1952,
+    rating: 5,
+  });
+
+  expect(await getItem(archive, id)).toMatchObject({
+    title: 'Council chamber',
+    year: 1952,
+    rating: 0,
   });
 });

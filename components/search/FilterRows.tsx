@@ -3,8 +3,8 @@ import intersection from 'lodash/intersection';
 import {useState} from 'react';
 import {View} from 'react-native';
 
-import {PINNED_IDS, type FilterSheetState} from '@/hooks/search/useFilterSheet';
-import type {FilterId} from '@/services/search/filters';
+import type {FilterSheetState} from '@/hooks/search/useFilterSheet';
+import {PINNED_FILTER_IDS, type FilterId} from '@/services/search/filters';
 
 import DisclosureRow from './DisclosureRow';
 import FilterRow from './FilterRow';
@@ -23,9 +23,12 @@ type Props = {sheet: FilterSheetState};
 export default function FilterRows({sheet}: Props) {
   const [showsAll, setShowsAll] = useState(false);
   const mainIds = intersection(MAIN_IDS, sheet.filterIds);
-  const otherIds = difference<FilterId>(sheet.filterIds, PINNED_IDS, MAIN_IDS, [
-    'project',
-  ]);
+  const otherIds = difference<FilterId>(
+    sheet.filterIds,
+    PINNED_FILTER_IDS,
+    MAIN_IDS,
+    ['project'],
+  );
 
   return (
     <>

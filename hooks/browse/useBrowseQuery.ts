@@ -9,11 +9,11 @@ export const ScreenFocusContext = createContext(true);
 export const useBrowseQuery: typeof useArchiveQuery = (
   queryKey,
   read,
-  {enabled = true, keepPrevious} = {},
+  {enabled = true, ...options} = {},
 ) => {
   const isFocused = useContext(ScreenFocusContext);
   return useArchiveQuery(queryKey, read, {
+    ...options,
     enabled: enabled && isFocused,
-    keepPrevious,
   });
 };

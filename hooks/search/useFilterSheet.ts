@@ -13,18 +13,15 @@ import {
   countChoices,
   countNegatedChoices,
 } from '@/services/search/filterChoices';
-import {FILTER_IDS, FILTERS, type FilterId} from '@/services/search/filters';
+import {
+  FILTER_IDS,
+  FILTERS,
+  PINNED_FILTER_IDS,
+  type FilterId,
+} from '@/services/search/filters';
 
 import {useChoices} from './useChoices';
 import {useFilterContext, useScope} from './useFilters';
-
-export const PINNED_IDS: FilterId[] = [
-  'type',
-  'material',
-  'colour',
-  'rating',
-  'favourite',
-];
 
 export type Option = Choice & {
   label: string;
@@ -41,7 +38,7 @@ export function useFilterSheet() {
   const scope = useScope();
   const context = useFilterContext();
   const {choices, selectChoice, deselectChoice, clearChoices} = useChoices();
-  const [openIds, setOpenIds] = useState(PINNED_IDS);
+  const [openIds, setOpenIds] = useState(PINNED_FILTER_IDS);
   const [isNegating, setIsNegating] = useState(false);
   const count = isNegating ? countNegatedChoices : countChoices;
   const {data: countedChoices} = useBrowseQuery(

@@ -150,6 +150,15 @@ export type FilterId = keyof typeof REGISTRY;
 export const FILTERS: Record<FilterId, Filter> = REGISTRY;
 export const FILTER_IDS = Object.keys(REGISTRY) as FilterId[];
 
+/** Their choices show as soon as the Filter sheet opens. */
+export const PINNED_FILTER_IDS: FilterId[] = [
+  'type',
+  'material',
+  'colour',
+  'rating',
+  'favourite',
+];
+
 /** Undefined for a filter of a newer release. */
 export function findFilter(id: string): Filter | undefined {
   return Object.hasOwn(FILTERS, id) ? FILTERS[id as FilterId] : undefined;

@@ -1,4 +1,5 @@
 import capitalize from 'lodash/capitalize';
+import lowerCase from 'lodash/lowerCase';
 
 import {
   useLibraryControls,
@@ -28,7 +29,7 @@ export default function SystemControls() {
       {Object.entries(permissions).map(([name, status]) => (
         <SelectControl
           key={name}
-          label={`${capitalize(name)} permission`}
+          label={`${capitalize(lowerCase(name))} permission`}
           value={status}
           options={PERMISSION_STATUSES}
           onChange={value => usePermissionControls.setState({[name]: value})}

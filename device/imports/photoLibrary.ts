@@ -67,8 +67,6 @@ export const photoLibrary: PhotoLibrary = {
     }));
   },
 
-  getFileUri: async assetId => new Asset(assetId).getUri(),
-
   async getFile(asset) {
     const {assetId, name, kind, createdAtMs} = asset;
     // iOS withdraws access to a video's own file before JavaScript has its URI.

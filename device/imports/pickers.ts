@@ -7,7 +7,7 @@ import {
 import {Platform} from 'react-native';
 
 import type {Pickers} from '@/services/capabilities/imports';
-import {isDiskFullError, UserFacingError} from '@/utils/errors';
+import {hasErrorCode, UserFacingError} from '@/utils/errors';
 
 import {withDiskFullCode} from '../storage/diskFullCode';
 import {files} from '../storage/files';
@@ -22,17 +22,26 @@ const PHOTO_PICKER_OPTIONS: ImagePickerOptions = {
     UIImagePickerPreferredAssetRepresentationMode.Current,
 };
 
+// The last is the code of an error that comes straight from the system.
+const READ_FAILURE_CODES = [
+  'ERR_FAILED_TO_READ_IMAGE',
+  'ERR_FAILED_TO_READ_VIDEO',
+  'ERR_UNEXPECTED',
+];
+
 /** Only a copy in the app's own cache may be moved or removed. */
 function isInCache(uri: string): boolean {
   return uri.startsWith(`${files.cacheUri}/`);
 }
 
-/** The picker returns either all of a selection or nothing. */
+/** The iOS picker returns either all of a selection or nothing. */
 function rethrowSelectionError(cause: unknown): never {
-  if (isDiskFullError(cause)) throw cause;
-  const cloudName = Platform.OS === 'ios' ? 'iCloud' : 'the cloud';
+  const isReadFailure =
+    Platform.OS === 'ios' &&
+    READ_FAILURE_CODES.some(code => hasErrorCode(cause, code));
+  if (!isReadFailure) throw cause;
   throw new UserFacingError(
-    `A photo or video could not be read, so nothing was imported. If it is in ${cloudName}, check your connection, or use Album, which skips what it cannot read.`,
+    'One photo or video could not be read, so nothing was imported. If it is in iCloud, check your connection, or use Album, which skips it.',
     {cause},
   );
 }

@@ -45,8 +45,6 @@ export type PhotoLibrary = {
     albumId?: string;
     limit?: number;
   }): Promise<LibraryAsset[]>;
-  /** The library's own file, after downloading it if needed. Read-only. */
-  getFileUri(assetId: string): Promise<string>;
   /** Downloads the asset if needed. The file is read-only unless temporary. */
   getFile(asset: LibraryAsset): Promise<IncomingFile>;
   /**

@@ -69,12 +69,6 @@ export const photoLibrary: PhotoLibrary = {
       .map(entry => entry.asset);
   },
 
-  async getFileUri(assetId) {
-    assertPermission();
-    if (entries.some(({asset}) => asset.assetId === assetId)) return assetId;
-    throw new Error(`No asset has assetId ${assetId}`);
-  },
-
   async getFile({assetId, name, createdAtMs}) {
     assertPermission();
     if (!entries.some(({asset}) => asset.assetId === assetId)) {

@@ -3,6 +3,7 @@
  * for photos. Levelling, inverting and several passes bring it closer to them.
  */
 
+import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 import type {ImageLike, Worker} from 'tesseract.js';
 
@@ -50,9 +51,14 @@ export type PageImage = Size & {
 
 type Correction = {angle: number; isInverted: boolean};
 
+type PassRunner = (
+  pass: typeof PROBE_PASS,
+  correction: Correction,
+) => Promise<ScoredLine[]>;
+
 const NO_CORRECTION: Correction = {angle: 0, isInverted: false};
 
-async function runPass(
+async function recognizePass(
   worker: Worker,
   page: PageImage,
   {edge, layout, threshold, factor}: typeof PROBE_PASS,
@@ -63,6 +69,8 @@ async function runPass(
     thresholding_method: threshold,
     thresholding_kfactor: String(factor),
     user_defined_dpi: '200',
+    // `findCorrection` inverts the whole page, so no line is retried inverted.
+    invert_threshold: '0',
     // Otherwise its diagnostics go to the console as errors.
     debug_file: '/dev/null',
   };
@@ -92,12 +100,9 @@ function estimateTilt(lines: ScoredLine[]): number {
 }
 
 /** Reads a small copy and its negative, and follows the more legible one. */
-async function findCorrection(
-  worker: Worker,
-  page: PageImage,
-): Promise<Correction> {
+async function findCorrection(runPass: PassRunner): Promise<Correction> {
   const runProbe = (isInverted: boolean) =>
-    runPass(worker, page, PROBE_PASS, {angle: 0, isInverted});
+    runPass(PROBE_PASS, {angle: 0, isInverted});
   const sumScores = (lines: ScoredLine[]) =>
     sumBy(lines.filter(isLegible), 'score');
   const positiveLines = await runProbe(false);
@@ -121,23 +126,23 @@ function toSourceLine(
   return {text, box: {...box, x: x + centerX, y: y + centerY}, angle};
 }
 
-async function collectCandidates(worker: Worker, page: PageImage) {
-  const scanLines = await runPass(worker, page, SCAN_PASS, NO_CORRECTION);
+async function collectCandidates(runPass: PassRunner) {
+  const scanLines = await runPass(SCAN_PASS, NO_CORRECTION);
   if (isClean(scanLines) && estimateTilt(scanLines) === 0) {
     return {candidates: scanLines, angle: 0};
   }
 
-  const correction = await findCorrection(worker, page);
-  let candidates = await runPass(worker, page, MAIN_PASS, correction);
+  const correction = await findCorrection(runPass);
+  let candidates = await runPass(MAIN_PASS, correction);
   // The probe misses the tilt of text that is too small for it to read.
   const remainingTilt = estimateTilt(candidates);
   if (remainingTilt !== 0) {
     correction.angle += remainingTilt;
-    candidates = await runPass(worker, page, MAIN_PASS, correction);
+    candidates = await runPass(MAIN_PASS, correction);
   }
   if (!isClean(candidates)) {
     for (const pass of EXTRA_PASSES) {
-      candidates.push(...(await runPass(worker, page, pass, correction)));
+      candidates = candidates.concat(await runPass(pass, correction));
     }
   }
   return {candidates, angle: correction.angle};
@@ -147,7 +152,12 @@ export async function recognizePage(
   worker: Worker,
   page: PageImage,
 ): Promise<TextLine[]> {
-  const {candidates, angle} = await collectCandidates(worker, page);
+  // A page that needs no correction asks for two of its passes twice.
+  const runPass = memoize<PassRunner>(
+    (pass, correction) => recognizePass(worker, page, pass, correction),
+    (...args) => JSON.stringify(args),
+  );
+  const {candidates, angle} = await collectCandidates(runPass);
   return selectBestLines(candidates).map(line =>
     toSourceLine(line, page, angle),
   );

@@ -1,4 +1,5 @@
-import {attemptSync, type SyncServices} from '@/services/sync/syncStatus';
+import type {SyncServices} from '@/services/sync/connectStore';
+import {attemptSync} from '@/services/sync/syncStatus';
 import {CancelledError} from '@/utils/cancellation';
 
 import {getSyncQueue} from './syncQueue';

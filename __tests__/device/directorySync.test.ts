@@ -94,6 +94,11 @@ test('an unavailable provider pauses sync', async () => {
   });
 });
 
+test('only iOS evicts the provider’s copy of a file', async () => {
+  await store.putFile('media/a.jpg', photoUri);
+  expect(await store.evictFile('media/a.jpg')).toBe(Platform.OS === 'ios');
+});
+
 test('a location on iOS follows its directory after a move', async () => {
   const location = await chooseDirectory(iosProvider);
   await iosProvider.openStore(location).putRecord('a.json', '{}');

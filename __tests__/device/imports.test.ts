@@ -86,15 +86,6 @@ test('a download without an EXIF date is listed first', async () => {
   ]);
 });
 
-test('a selection with an unavailable photo fails with the cause', async () => {
-  launchImageLibraryAsync.mockRejectedValueOnce(
-    createCodedError('ERR_FAILED_TO_READ_IMAGE'),
-  );
-  expect(await pickers.pickPhotos().catch(describeError)).toMatch(
-    /nothing was imported.*cloud.*Album/i,
-  );
-});
-
 test('the photo picker is asked for unconverted originals', async () => {
   await pickers.pickPhotos();
   expect(launchImageLibraryAsync.mock.lastCall[0]).toMatchObject({
@@ -124,6 +115,15 @@ test('shared text gives no files', async () => {
 });
 
 if (Platform.OS === 'ios') {
+  test('a selection with an unavailable photo fails with the cause', async () => {
+    launchImageLibraryAsync.mockRejectedValueOnce(
+      createCodedError('ERR_FAILED_TO_READ_IMAGE'),
+    );
+    expect(await pickers.pickPhotos().catch(describeError)).toMatch(
+      /nothing was imported.*cloud.*Album/i,
+    );
+  });
+
   test('the extension’s second copy of a screenshot is removed', async () => {
     const fileName = 'screenshot_0A1B2C3D-0A1B-0A1B-0A1B-0A1B2C3D4E5F.png';
     const paths = writeTestFiles({'copy.png': 'a', [fileName]: 'a'});

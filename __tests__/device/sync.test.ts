@@ -72,6 +72,14 @@ describe('iCloud Drive', () => {
     expect(await store.getRecord('a.json')).toBe('{}');
   });
 
+  test('an evicted file becomes a placeholder', async () => {
+    await store.putRecord('media/a.jpg', 'photo');
+    await store.evictFile('media/a.jpg');
+    expect(placeholderPaths).toContain(
+      `${icloudAccount.containerDirectory}/Documents/media/a.jpg`,
+    );
+  });
+
   test.each([
     ['pending', null],
     ['quotaExceeded', 'full'],

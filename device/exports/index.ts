@@ -1,12 +1,10 @@
 import type {ExportCapabilities} from '@/services/capabilities/exports';
 
-import {databaseFiles} from '../storage';
 import {chosenTrees} from '../storage/chosenTrees';
 import {pickZipFile} from './pickZipFile';
 import {streams} from './streams';
 
 export const exportCapabilities: ExportCapabilities = {
-  databaseFiles,
   streams,
   externalFiles: {
     pickDirectory: () => chosenTrees.pickTree(),

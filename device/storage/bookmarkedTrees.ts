@@ -4,10 +4,14 @@ import type {CoordinatedFilesModule} from '@/modules/coordinated-files';
 import type {DocumentTreeModule} from '@/modules/document-tree';
 import {joinUri} from '@/utils/uri';
 
+export type ChosenTrees = DocumentTreeModule & {
+  evictFile?(treeUri: string, path: string): Promise<boolean>;
+};
+
 /** Directories chosen in Files on iOS, behind the interface of Android's trees. */
 export function createBookmarkedTrees(
   files: CoordinatedFilesModule,
-): DocumentTreeModule {
+): ChosenTrees {
   // Resolved for each call, so that a removed root is neither listed as empty
   // nor created again by a write.
   async function resolveUri(treeUri: string, path: string) {
@@ -40,6 +44,8 @@ export function createBookmarkedTrees(
       }
     },
 
+    evictFile: async (treeUri, path) =>
+      files.evictFile(await resolveUri(treeUri, path)),
     removeEntry: async (treeUri, path) =>
       files.removeFile(await resolveUri(treeUri, path)),
   };

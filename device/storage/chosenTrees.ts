@@ -1,9 +1,9 @@
 import CoordinatedFiles from '@/modules/coordinated-files';
-import DocumentTree, {type DocumentTreeModule} from '@/modules/document-tree';
+import DocumentTree from '@/modules/document-tree';
 
-import {createBookmarkedTrees} from './bookmarkedTrees';
+import {createBookmarkedTrees, type ChosenTrees} from './bookmarkedTrees';
 
-function createChosenTrees(): DocumentTreeModule {
+function createChosenTrees(): ChosenTrees {
   if (DocumentTree) return DocumentTree;
   if (CoordinatedFiles) return createBookmarkedTrees(CoordinatedFiles);
   throw new Error('Neither DocumentTree nor CoordinatedFiles is linked');

@@ -8,14 +8,9 @@ import {openDatabase} from './database';
 import {createDatabaseFiles} from './databaseFiles';
 import {files} from './files';
 
-export const databaseFiles = createDatabaseFiles(
-  files,
-  defaultDatabaseDirectory as string,
-);
-
 export const storageCapabilities: StorageCapabilities = {
   openDatabase,
-  databaseFiles,
+  databaseFiles: createDatabaseFiles(files, defaultDatabaseDirectory as string),
   createId: randomUUID,
   files,
   preferences: AsyncStorage,

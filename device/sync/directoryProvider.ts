@@ -1,6 +1,5 @@
 import pLimit from 'p-limit';
 
-import type {DocumentTreeModule} from '@/modules/document-tree';
 import {
   SyncPausedError,
   type SyncProvider,
@@ -9,6 +8,8 @@ import {
 import {MEDIA_PATH} from '@/services/sync/storePaths';
 import {hasErrorCode, isDiskFullError} from '@/utils/errors';
 
+import type {ChosenTrees} from '../storage/bookmarkedTrees';
+
 const NO_MEDIA_NAME = '.nomedia';
 
 function rethrowNativeError(error: unknown): never {
@@ -16,7 +17,7 @@ function rethrowNativeError(error: unknown): never {
   throw isOffline ? new SyncPausedError('offline', error) : error;
 }
 
-function openStore(tree: DocumentTreeModule, treeUri: string): SyncStore {
+function openStore(tree: ChosenTrees, treeUri: string): SyncStore {
   // Providers report a removed tree with any of several exceptions.
   async function rethrowTreeError(error: unknown): Promise<never> {
     const isAvailable = await tree
@@ -66,13 +67,13 @@ function openStore(tree: DocumentTreeModule, treeUri: string): SyncStore {
       enqueueNoMediaWrite(writeNoMediaFile)
         .then(() => tree.copyToTree(treeUri, path, sourceUri))
         .catch(rethrowWriteError),
+    evictFile: async path =>
+      tree.evictFile?.(treeUri, path).catch(rethrowTreeError) ?? false,
     removeFile: path => tree.removeEntry(treeUri, path).catch(rethrowTreeError),
   };
 }
 
-export function createDirectoryProvider(
-  tree: DocumentTreeModule,
-): SyncProvider {
+export function createDirectoryProvider(tree: ChosenTrees): SyncProvider {
   return {
     kind: 'directory',
     async chooseLocation() {

@@ -82,6 +82,7 @@ function openStore(
         throw new Error(`No file exists at sourceUri ${sourceUri}`);
     },
 
+    evictFile: async path => files.evictFile(await resolveUri(path)),
     removeFile: async path => files.removeFile(await resolveUri(path)),
   };
 }

@@ -16,7 +16,6 @@ const syncProviders: SyncCapabilities['syncProviders'] =
     : [directoryProvider];
 
 export const syncCapabilities: SyncCapabilities = {
-  syncProvider: syncProviders[0],
   syncProviders,
   network,
   setBackgroundSyncEnabled,

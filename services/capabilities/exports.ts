@@ -1,4 +1,4 @@
-import type {ByteRange, DatabaseFiles} from './storage';
+import type {ByteRange} from './storage';
 
 /** New bytes, or a range of the plan's source file. */
 export type PlanPart = Uint8Array | ByteRange;
@@ -49,7 +49,6 @@ export type ExternalFiles = {
 };
 
 export type ExportCapabilities = {
-  databaseFiles: DatabaseFiles;
   streams: FileStreams;
   externalFiles: ExternalFiles;
   /** Puts the chosen file at the local `destinationUri`. False when cancelled. */

@@ -55,7 +55,7 @@ export type KeyValueStore = {
 
 export type StorageCapabilities = {
   openDatabase: (fileName: string) => Promise<SqlConnection>;
-  databaseFiles?: DatabaseFiles;
+  databaseFiles: DatabaseFiles;
   /** A random UUID. */
   createId: () => string;
   files: FileStore;

@@ -40,6 +40,8 @@ export type SyncStore = {
   getFile(path: string, destinationUri: string): Promise<boolean>;
   /** Accepts a missing file. */
   removeFile(path: string): Promise<void>;
+  /** iOS only: frees the cloud's own copy on this device. False if it is kept. */
+  evictFile?(path: string): Promise<boolean>;
 };
 
 export type SyncLocation = {
@@ -59,7 +61,6 @@ export type SyncProvider = {
 export type NetworkType = 'wifi' | 'mobile' | 'none';
 
 export type SyncCapabilities = {
-  syncProvider: SyncProvider;
   /**
    * At most one of each kind. A location that was stored without its
    * provider's kind belongs to the first.

@@ -47,6 +47,10 @@ export const coordinatedFiles = {
     const wasPlaceholder = placeholderPaths.delete(toPath(uri));
     return !wasPlaceholder && fs.existsSync(toPath(uri));
   },
+  async evictFile(uri) {
+    placeholderPaths.add(toPath(uri));
+    return true;
+  },
   readText: async uri =>
     isReadable(uri) ? fs.readFileSync(toPath(uri), 'utf8') : null,
   async writeText(uri, text) {

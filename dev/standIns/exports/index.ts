@@ -5,16 +5,7 @@ import {writeBlob} from '../storage/blobs';
 import {externalFiles} from './externalFiles';
 import {streams} from './streams';
 
-const rejectCall = () =>
-  Promise.reject(new Error('The browser has no databaseFiles yet'));
-
 export const exportCapabilities: ExportCapabilities = {
-  databaseFiles: {
-    getPath: fileName => fileName,
-    getSize: rejectCall,
-    move: rejectCall,
-    remove: rejectCall,
-  },
   streams,
   externalFiles,
   async pickZipFile(destinationUri) {

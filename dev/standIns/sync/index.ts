@@ -43,7 +43,6 @@ const directoryProvider = createProvider(
 );
 
 export const syncCapabilities: SyncCapabilities = {
-  syncProvider: directoryProvider,
   get syncProviders(): SyncCapabilities['syncProviders'] {
     return useSyncControls.getState().platform === 'iOS'
       ? [icloudProvider, directoryProvider]

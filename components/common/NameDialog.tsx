@@ -15,6 +15,7 @@ type Props = {
   /** Says what failed, for an error that is not about the name. */
   errorTitle: string;
   initialName?: string;
+  multiline?: boolean;
   /** A `UserFacingError` that it throws is shown under the field. */
   onSubmit: (name: string) => Promise<void>;
   onClose: () => void;
@@ -25,6 +26,7 @@ export default function NameDialog({
   submitLabel,
   errorTitle,
   initialName = '',
+  multiline = false,
   onSubmit,
   ...dialogProps
 }: Props) {
@@ -58,10 +60,14 @@ export default function NameDialog({
         placeholder={fieldLabel}
         defaultValue={initialName}
         onChangeText={changeName}
-        onSubmitEditing={submitName}
-        submitBehavior="submit"
-        enterKeyHint="done"
-        className={`rounded-card border bg-paper px-4 py-3 ${errorMessage === null ? 'border-rule' : 'border-accent'}`}
+        {...(multiline
+          ? {multiline, textAlignVertical: 'top'}
+          : {
+              onSubmitEditing: submitName,
+              submitBehavior: 'submit',
+              enterKeyHint: 'done',
+            })}
+        className={`rounded-card border bg-paper px-4 py-3 ${multiline ? 'max-h-48 min-h-24' : ''} ${errorMessage === null ? 'border-rule' : 'border-accent'}`}
       />
       {errorMessage !== null && (
         <AppText role="alert" aria-live="polite" variant="note" tone="accent">

@@ -9,22 +9,20 @@ import {
 import CellCaption from '@/components/grid/CellCaption';
 import {getAspectRatio} from '@/components/item/aspectRatio';
 import ItemPicture from '@/components/item/ItemPicture';
-import {MAX_DISPLAY_EDGE} from '@/constants/limits';
+import {getDisplayEdge} from '@/services/pictures/displayCopy';
 import {describeItem} from '@/services/records/itemDescription';
 import type {Item} from '@/services/records/records';
 import {limitSize} from '@/utils/imageSize';
 
 const MAX_SCALE = 8;
 
-// Four pictures then take the memory of one in detail.
-const MAX_DECODED_EDGE = MAX_DISPLAY_EDGE / 2;
-
 type Props = {item: Item; zoomRef: Ref<ResumableZoomRefType>};
 
 export default function ComparePane({item, zoomRef}: Props) {
   const [paneSize, setPaneSize] = useState({width: 0, height: 0});
   const size = fitContainer(getAspectRatio(item), paneSize);
-  const decodedWidth = limitSize(item, MAX_DECODED_EDGE).width;
+  // At half the edge, four pictures take the memory of one in detail.
+  const decodedWidth = limitSize(item, getDisplayEdge(item) / 2).width;
 
   return (
     <View role="group" aria-label={describeItem(item)} className="flex-1">

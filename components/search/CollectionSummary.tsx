@@ -1,3 +1,5 @@
+import uniqBy from 'lodash/uniqBy';
+
 import Chip from '@/components/common/Chip';
 import {useBrowseQuery} from '@/hooks/browse/useBrowseQuery';
 import {useScreenResults} from '@/hooks/browse/useGridResults';
@@ -23,8 +25,11 @@ export default function CollectionSummary() {
     {keepPrevious: true},
   );
 
-  const chips = tags
-    .map(tag => ({...tag, label: formatChoice(tag, context) ?? ''}))
+  const labelledTags = tags.map(tag => ({
+    ...tag,
+    label: formatChoice(tag, context) ?? '',
+  }));
+  const chips = uniqBy(labelledTags, tag => tag.label.toLowerCase())
     .filter(tag => tag.label !== '')
     .slice(0, MAX_TAG_COUNT)
     .map(tag => (

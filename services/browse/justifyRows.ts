@@ -11,6 +11,7 @@ const MIN_CELL_WIDTH = 0.5;
 const MAX_CELL_WIDTH = 6;
 const ROW_WIDTH_PER_COLUMN = 0.7;
 const MIN_ROW_FILL = 0.5;
+const MAX_OVERFILL = 0.2;
 
 /** A cell is as wide as its picture, unless that is extremely thin. */
 type CellShape = {aspectRatio: number; width: number};
@@ -33,7 +34,8 @@ export function justifyRows(
   });
   const totalWidth = sumBy(allCells, 'width');
   const rowWidth =
-    totalWidth / Math.max(1, Math.round(totalWidth / targetWidth));
+    totalWidth /
+    Math.max(1, Math.ceil(totalWidth / targetWidth - MAX_OVERFILL));
 
   // Each cell goes to the row in which its centre falls.
   let endX = 0;

@@ -120,6 +120,8 @@ const COLUMNS = {
   height: INTEGER,
   durationSec: REAL,
   thumbName: TEXT,
+  sourceText: {...TEXT, getValue: item => trimName(item.sourceText)},
+  credit: {...TEXT, getValue: item => trimName(item.credit)},
 } satisfies Record<string, IndexColumn>;
 
 export type ColumnName = keyof typeof COLUMNS;

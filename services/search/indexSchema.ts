@@ -39,6 +39,8 @@ export const INDEX_TABLES = {
       WHERE titleKey IS NOT NULL`,
     `CREATE INDEX itemIndexByMapCell ON itemIndex (mapCell, lat, lng)
       WHERE mapCell IS NOT NULL`,
+    `CREATE INDEX itemIndexByMapCellLng ON itemIndex (mapCell, lng)
+      WHERE mapCell IS NOT NULL`,
     ...createColourTrigger('Insert', 'new', 'new.colours'),
     ...createColourTrigger('Update', 'new', 'new.colours'),
     ...createColourTrigger('Delete', 'old', 'NULL'),

@@ -36,6 +36,8 @@ export const itemIndex = sqliteTable('itemIndex', {
   authorKey: text(),
   year: integer(),
   yearEnd: integer(),
+  sourceText: text(),
+  credit: text(),
 });
 
 export const itemTags = sqliteTable('itemTags', {

@@ -172,3 +172,15 @@ test.each([
     ),
   ).rejects.toThrow(expected);
 });
+
+test.each([
+  [{'photo.jpg': ''}, true],
+  [{'photo.jpg': '', 'thumbnails/a.jpg': ''}, false],
+])('a directory of %j is left to Import: %s', async (contents, expected) => {
+  const [photoPath] = writeTestFiles(contents);
+  const error = await restoreFromDirectory(
+    await openExportServices(),
+    toUri(path.dirname(photoPath)),
+  ).catch(reason => reason);
+  expect(error instanceof NotABackupError).toBe(expected);
+});

@@ -25,10 +25,26 @@ export type ExtractFile = (
   destinationUri: string,
 ) => Promise<boolean>;
 
+/** What was chosen is no export at all, so Import may know what to do with it. */
+export class NotABackupError extends UserFacingError {}
+
+/** True for a path in an export, whether or not that was finished. */
+function isExportPath(path: string): boolean {
+  return (
+    path.includes(ARCHIVE_NAME_PREFIX) || /(^|\/)thumbnails(\/|$)/.test(path)
+  );
+}
+
 /** `prefixes` are the directories that hold a records file. */
-function requireOneArchive([prefix, ...others]: string[]): string {
+function requireOneArchive(
+  [prefix, ...others]: string[],
+  paths: string[],
+): string {
   if (prefix === undefined) {
-    throw new UserFacingError(
+    const ErrorClass = paths.some(isExportPath)
+      ? UserFacingError
+      : NotABackupError;
+    throw new ErrorClass(
       `There is no ${RECORDS_FILE_NAME} here. Choose a ZIP or folder that “Export everything” finished writing.`,
     );
   }
@@ -62,9 +78,13 @@ export async function openZipSource(
 ): Promise<ExtractFile> {
   const {files} = services.archive;
   const entries = await listZipEntries(files, zipUri).catch(
-    (cause: unknown) => {
+    async (cause: unknown) => {
       if (!(cause instanceof ZipFormatError)) throw cause;
-      throw new UserFacingError(
+      const start = await files.readBytes(zipUri, {offset: 0, length: 2});
+      const ErrorClass = 'PK'.startsWith(String.fromCharCode(...start))
+        ? UserFacingError
+        : NotABackupError;
+      throw new ErrorClass(
         'This file is damaged or is not a ZIP. Copy it again, or choose another copy.',
         {cause},
       );
@@ -79,6 +99,7 @@ export async function openZipSource(
     [...entriesByPath.keys()]
       .filter(path => `/${path}`.endsWith(`/${RECORDS_FILE_NAME}`))
       .map(path => path.slice(0, -RECORDS_FILE_NAME.length)),
+    [...entriesByPath.keys()],
   );
 
   return async (path, destinationUri) => {
@@ -130,7 +151,11 @@ export async function openDirectorySource(
   externalFiles: ExternalFiles,
   rootUri: string,
 ): Promise<ExtractFile> {
-  const prefix = requireOneArchive(await findPrefixes(externalFiles, rootUri));
+  const entries = await externalFiles.listDirectory(rootUri, '');
+  const prefix = requireOneArchive(
+    await findPrefixes(externalFiles, rootUri),
+    entries.map(({name}) => name),
+  );
   return async (path, destinationUri) => {
     try {
       return await externalFiles.readFile(

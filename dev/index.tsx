@@ -7,6 +7,7 @@ import {registerRootComponent} from 'expo';
 import Root from '@/Root';
 import {createServicesLoader, type ServicesLoader} from '@/services/services';
 
+import {runRequestedDamage} from './damage';
 import DevPanel from './panel/DevPanel';
 import {runRequestedReset} from './reset';
 import {rasterizeSvg} from './sample/rasterizeSvg';
@@ -19,6 +20,7 @@ const openServices = createServicesLoader(browserDevice);
 
 const loadServices: ServicesLoader = async options => {
   await Promise.all([startFileServiceWorker(), runRequestedReset()]);
+  await runRequestedDamage();
   const services = await openServices(options);
   const itemCount = Number(parameters.get('sample'));
   if (itemCount > 0) {

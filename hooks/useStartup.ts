@@ -17,6 +17,7 @@ import {useCameraStore} from '@/store/cameraStore';
 import {reportDamage, useDamageStore} from '@/store/damageStore';
 import {useGridStore} from '@/store/gridStore';
 import {setPreferenceStorage} from '@/store/persistence';
+import {useRecentSearchStore} from '@/store/recentSearchStore';
 import {useSharingStore} from '@/store/sharingStore';
 import type {Progress} from '@/utils/cancellation';
 import {logError} from '@/utils/errors';
@@ -46,6 +47,7 @@ const PERSISTED_STORES = [
   useAppearanceStore,
   useCameraStore,
   useGridStore,
+  useRecentSearchStore,
   useSharingStore,
 ];
 

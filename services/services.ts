@@ -1,13 +1,14 @@
 import type {Progress} from '@/utils/cancellation';
 
 import type {Archive} from './archive/archive';
-import {watchForDamage} from './archive/databaseDamage';
+import {DamagedDatabaseError, watchForDamage} from './archive/databaseDamage';
 import {openArchive, type OpenProgress} from './archive/openArchive';
 import type {RecoverySummary} from './backup/recovery/rebuildArchive';
 import {
   installRebuiltDatabase,
   recoverDatabase,
 } from './backup/recovery/recoverDatabase';
+import {isDatabaseLost} from './backup/recovery/snapshot';
 import type {Device} from './capabilities/device';
 
 /** A service lists the capabilities it uses: `Services<'images'>`. */
@@ -45,6 +46,10 @@ export function createServicesLoader(device: Device): ServicesLoader {
       recovery.onDone(await recoverDatabase(device, recovery.onProgress));
     }
     await installRebuiltDatabase(device);
+    if (await isDatabaseLost(device.databaseFiles)) {
+      onDamage?.();
+      throw new DamagedDatabaseError('The database file is missing or empty');
+    }
     const {files, createId} = device;
     const storage = {openDatabase, files, createId};
     archive = await openArchive(storage, () => Date.now(), onProgress);

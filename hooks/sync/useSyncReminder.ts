@@ -1,7 +1,5 @@
-import sumBy from 'lodash/sumBy';
-
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
-import {countGroups} from '@/services/search/groupCounts';
+import {countItems} from '@/services/search/groupCounts';
 import {describeLocalOnly} from '@/services/sync/statusText';
 import {useSyncStore} from '@/store/syncStore';
 
@@ -17,7 +15,7 @@ export function useSyncReminder() {
   );
   const {data: referenceCount = 0} = useArchiveQuery(
     ['syncReminder'],
-    async ({db}) => sumBy(await countGroups(db, {}, ['month']), 'itemCount'),
+    ({db}) => countItems(db, {}),
     {enabled: isDue},
   );
   if (!isDue || referenceCount < MIN_REFERENCE_COUNT) return null;

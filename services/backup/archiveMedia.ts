@@ -28,6 +28,7 @@ import {
   type FetchFailure,
 } from '@/services/sync/fetchMediaFile';
 import {FETCH_MESSAGES} from '@/services/sync/fetchOriginals';
+import {getStoredSize} from '@/services/sync/mediaRows';
 import {getSyncSettings} from '@/services/sync/syncSettings';
 
 const COMPLETE_POLICY = {shareLocation: true, enabledFields: OPTIONAL_FIELDS};
@@ -85,6 +86,12 @@ export function createMediaWriter(
     const path = getMediaPath(file);
     const uri = getMediaUri(files, file);
     if (await hasIntactFile(files, file)) return copyFile(path, uri);
+    const existingSize = existingSizes.get(path);
+    if (
+      existingSize &&
+      existingSize === (await getStoredSize(archive.db, file))
+    )
+      return null;
     const {downloadsOnDemand} = await getSyncSettings(archive.db);
     return runWithTemporaryUri(archive, async temporaryUri => {
       // Such a device may have no room to keep what it exports.

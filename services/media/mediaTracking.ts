@@ -1,6 +1,6 @@
 /** Keeps `syncMedia` in step with the files that items name. */
 
-import {and, eq, ne} from 'drizzle-orm';
+import {and, eq, ne, type SQL} from 'drizzle-orm';
 import isEqual from 'lodash/isEqual';
 
 import {insertRows, isOneOf} from '@/services/database/bulkSql';
@@ -80,6 +80,14 @@ export async function requestMediaCheck(
     .where(and(ne(syncMedia.state, 'remove'), isSelected));
 }
 
+/** The condition for the rows of `syncMedia` that name `file`. */
+export function isMediaFile(file: MediaFile): SQL | undefined {
+  return and(
+    eq(syncMedia.shard, getMediaShard(file)),
+    eq(syncMedia.name, file.name),
+  );
+}
+
 /** An item that is still developing has no row, and its id is in the name. */
 export async function findItemIdByFile(
   db: Database,
@@ -88,12 +96,7 @@ export async function findItemIdByFile(
   const [row] = await db
     .select({itemId: syncMedia.itemId})
     .from(syncMedia)
-    .where(
-      and(
-        eq(syncMedia.shard, getMediaShard(file)),
-        eq(syncMedia.name, file.name),
-      ),
-    )
+    .where(isMediaFile(file))
     .limit(1);
   return row?.itemId ?? getMediaStem(file.name);
 }

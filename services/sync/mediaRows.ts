@@ -13,7 +13,7 @@ import {
 } from '@/services/database/schema/sync';
 import {removeUnreferencedMedia} from '@/services/media/mediaCleanup';
 import type {MediaDirectory, MediaFile} from '@/services/media/mediaFiles';
-import {getMediaShard} from '@/services/media/mediaTracking';
+import {getMediaShard, isMediaFile} from '@/services/media/mediaTracking';
 
 import {runTimeSlice, type SyncRun} from './syncRun';
 
@@ -42,6 +42,19 @@ export function selectMediaRows(db: Database, condition: SQL | undefined) {
     .select({id, itemId, directory, name, state, contentHash})
     .from(syncMedia)
     .where(condition);
+}
+
+/** The size of the store's copy of `file`, where a listing has given one. */
+export async function getStoredSize(
+  db: Database,
+  file: MediaFile,
+): Promise<number | null> {
+  const [row] = await db
+    .select({size: syncMedia.size})
+    .from(syncMedia)
+    .where(isMediaFile(file))
+    .limit(1);
+  return row?.size ?? null;
 }
 
 /** Sets `state` on every row that names one of `files`. */

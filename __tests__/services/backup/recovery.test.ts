@@ -1,4 +1,4 @@
-import {readdirSync, readFileSync} from 'node:fs';
+import {readdirSync, readFileSync, rmSync, truncateSync} from 'node:fs';
 import path from 'node:path';
 
 import range from 'lodash/range';
@@ -33,7 +33,13 @@ import {
   takeSnapshot,
 } from './testArchive';
 
-const DAMAGES = Object.entries({zeroHeader, cutLastPage, zeroItemsPage});
+const DAMAGES = Object.entries({
+  zeroHeader,
+  cutLastPage,
+  zeroItemsPage,
+  truncateSync,
+  rmSync,
+});
 
 const getDatabasePath = ({rootDirectory}) =>
   path.join(rootDirectory, DATABASE_NAME);

@@ -10,6 +10,7 @@ import {toUri} from '@/__tests__/support/nodeFiles';
 import {getItem, purgeItems, updateItems} from '@/services/archive/items';
 import {restoreFromDirectory} from '@/services/backup/restore/restoreArchive';
 import {createRestoreSummary} from '@/services/backup/restore/restoreSummary';
+import {NotABackupError} from '@/services/backup/restore/sources';
 import {listMediaFiles} from '@/services/media/mediaFiles';
 import {upgradeRecord} from '@/services/records/upgradeRecord';
 

@@ -90,14 +90,17 @@ async function runScenario(simulation) {
   for (let index = 0; index < DEVICE_COUNT; index += 1) {
     await addDevice(simulation, {isClone: hasClones && index > 0});
   }
-  if (random.nextBoolean(0.3)) await publishFormat1Item(simulation);
+  const hasFormat1Item = random.nextBoolean(0.3);
+  if (hasFormat1Item) await publishFormat1Item(simulation);
   await captureItem(simulation, devices[0]);
   await captureItem(simulation, devices[0]);
   await createBoard(devices[0].archive, {itemIds: [], showPlaces: false});
   for (const device of devices) {
     // A device that is seldom on Wi-Fi acts on items without their originals.
     const hasWifi = device === devices[0] || random.nextBoolean();
-    device.downloadsOnDemand = random.nextBoolean(0.4);
+    // The device that added the format 1 item is gone, so another must keep it.
+    device.downloadsOnDemand =
+      random.nextBoolean(0.4) && !(hasFormat1Item && device === devices[0]);
     await setSyncPreferences(device.archive, {
       downloadsOnDemand: device.downloadsOnDemand,
     });

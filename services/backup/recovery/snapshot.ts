@@ -5,6 +5,7 @@ import {sql} from 'drizzle-orm';
 import {getTimestamp, type Archive} from '@/services/archive/archive';
 import {DATABASE_NAME} from '@/services/archive/openArchive';
 import {MS_PER_DAY} from '@/services/archive/trashExpiry';
+import type {DatabaseFiles} from '@/services/capabilities/storage';
 import {getLocalValue, setLocalValue} from '@/services/database/localValues';
 import {countRecords} from '@/services/database/recordRows';
 import {assertFreeSpace} from '@/services/media/freeSpace';
@@ -34,4 +35,14 @@ export async function saveSnapshot({
   await db.run(sql`VACUUM INTO ${databaseFiles.getPath(PARTIAL_NAME)}`);
   await databaseFiles.move(PARTIAL_NAME, SNAPSHOT_NAME);
   await setLocalValue(db, SNAPSHOT_TIME_KEY, getTimestamp(archive));
+}
+
+/** SQLite would open a missing or empty file as a new archive. */
+export async function isDatabaseLost(
+  databaseFiles: DatabaseFiles,
+): Promise<boolean> {
+  return (
+    !(await databaseFiles.getSize(DATABASE_NAME)) &&
+    (await databaseFiles.getSize(SNAPSHOT_NAME)) !== null
+  );
 }

@@ -53,13 +53,15 @@ function chooseEdit(
  */
 async function stageItem(
   {stage, summary}: BatchContext,
-  {backup, stored}: Comparison,
+  {backup, stored, reversals}: Comparison,
   target: Item,
   offloadedPaths: Set<string>,
 ): Promise<ArchiveRecord | null> {
   const storedFiles = stored?.record === 'item' ? listHashedFiles(stored) : [];
+  // Undo develops a replaced picture again, which needs the original.
+  const needsOriginal = reversals.some(({key}) => key === 'picture');
   for (const file of listHashedFiles(target)) {
-    if (offloadedPaths.has(getMediaPath(file))) continue;
+    if (offloadedPaths.has(getMediaPath(file)) && !needsOriginal) continue;
     const isOriginal = file.directory === 'originals';
     const isKnown = storedFiles.some(({name}) => name === file.name);
     const outcome = await stage.addFile(file);

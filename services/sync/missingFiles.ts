@@ -9,7 +9,7 @@ import type {Database} from '@/services/database/database';
 import {syncBuckets, syncFiles} from '@/services/database/schema/sync';
 import {requestMediaCheck} from '@/services/media/mediaTracking';
 
-import {requeueRecords} from './recordQueries';
+import {getRecordsById, requeueRecords} from './recordQueries';
 import type {KnownFile} from './scanBuckets';
 
 export async function deleteFileRows(
@@ -43,6 +43,24 @@ export async function requeueMissingFiles(
       missingFiles.map(file => file.recordId),
     );
   });
+}
+
+/** A device that could not read a version may have removed it under a beaten tombstone. */
+export async function requeueWronglyRemovedFiles(
+  archive: Archive,
+  removedFiles: KnownFile[],
+): Promise<void> {
+  const recordsById = await getRecordsById(
+    archive.db,
+    removedFiles.map(file => file.recordId),
+  );
+  await requeueMissingFiles(
+    archive,
+    removedFiles.filter(({recordId}) => {
+      const record = recordsById.get(recordId);
+      return record?.purgedVector && !record.deleted;
+    }),
+  );
 }
 
 /** The ids of `missingFiles` whose removal no tombstone in the store explains. */

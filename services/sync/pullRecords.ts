@@ -11,6 +11,7 @@ import {
   listLostRecordIds,
   requestFullListing,
   requeueMissingFiles,
+  requeueWronglyRemovedFiles,
 } from './missingFiles';
 import {readRecordFiles, type UnreadFile} from './readRecords';
 import {scanBuckets, type BucketScan} from './scanBuckets';
@@ -61,6 +62,10 @@ export async function pullRecords(run: SyncRun): Promise<void> {
     scans.flatMap(scan => scan.newFiles),
   );
   await replaceSharedDeviceId(archive, changedBucketPaths);
+  await requeueWronglyRemovedFiles(
+    archive,
+    scans.flatMap(scan => scan.removedFiles),
+  );
   const retriedFiles = await filterRetriedFiles(run, unreadFiles);
 
   const lostIds = await listLostRecordIds(archive.db, missingFiles);

@@ -30,6 +30,8 @@ export type BucketScan = {
   newFiles: RecordFile[];
   /** A file whose size has changed is both gone and new. */
   missingFiles: KnownFile[];
+  /** Files that another device has replaced with a marker. */
+  removedFiles: KnownFile[];
 };
 
 async function listSubdirectories(store: SyncStore, path: string) {
@@ -81,6 +83,9 @@ function compareBucket(
       return fields ? {...fields, bucketPath: path, name, size} : [];
     }),
     missingFiles: knownFiles.filter(({name}) => !unchangedNames.has(name)),
+    removedFiles: knownFiles.filter(
+      ({name}) => unchangedNames.has(name) && !sizes.has(name),
+    ),
   };
 }
 

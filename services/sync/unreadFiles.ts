@@ -28,6 +28,15 @@ function isInterruptedWrite(
   );
 }
 
+/** A torn file may never heal, and must not keep a purged record's files in the store. */
+function isTornRemnant(file: UnreadFile, record: ArchiveRecord): boolean {
+  return (
+    file.state === 'torn' &&
+    record.deleted &&
+    file.updatedAtMs <= Date.parse(record.updatedAt)
+  );
+}
+
 /** A device's later version of a record includes its earlier ones. */
 function includesVersion(known: KnownFile, file: UnreadFile): boolean {
   const isSameWriter =
@@ -57,7 +66,7 @@ async function filterBatch(
       verifiedFiles[file.recordId]?.some(known =>
         includesVersion(known, file),
       ) ||
-      (record?.deleted && file.updatedAtMs <= Date.parse(record.updatedAt));
+      (record && isTornRemnant(file, record));
     if (isSuperseded) {
       supersededFiles.push({...file, state: 'superseded', isTombstone: false});
     } else if (record && isInterruptedWrite(run, file, record)) {

@@ -118,3 +118,27 @@ test.each([
     expect((await getItem(phone.archive, item.id)) === null).toBe(isPurged);
   },
 );
+
+test.each(['downloading', 'torn'])(
+  'an earlier edit that a purge had not seen survives its file being %s',
+  async state => {
+    const {directory, phone, tablet} = await openDevicePair();
+    const {id} = await addDevelopedItem(phone.archive);
+    await syncInOrder(phone, tablet);
+    await updateItems(tablet.archive, [id], {title: 'Unseen'});
+    await trashItems(phone.archive, [id]);
+    await purgeItems(phone.archive, [id]);
+    await syncInOrder(phone, tablet);
+
+    const [path] = directory.findPaths(tablet.archive.deviceId, id);
+    const text = directory.get(path);
+    if (state === 'torn') directory.set(path, '');
+    else directory.placeholderPaths.add(path);
+    await phone.runSync();
+    directory.placeholderPaths.clear();
+    if (directory.has(path)) directory.set(path, text);
+    await syncInOrder(tablet, phone);
+
+    expect(await getItem(phone.archive, id)).toMatchObject({title: 'Unseen'});
+  },
+);

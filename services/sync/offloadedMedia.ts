@@ -103,6 +103,7 @@ export async function dropOriginals(
       summary.freedBytes += (await files.getInfo(uri))?.size ?? 0;
       await files.remove(uri);
       await setMediaState(db, [file], 'download');
+      await store.evictFile?.(getStorePath(file));
     } else {
       summary.unverifiedCount += 1;
     }

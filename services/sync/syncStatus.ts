@@ -13,7 +13,6 @@ import {connectStore, type SyncServices} from './connectStore';
 import {syncOnce} from './syncOnce';
 import type {SyncOptions, SyncProgress, SyncResult} from './syncRun';
 
-export type {SyncServices};
 export type PauseReason = StorePauseReason | 'deviceFull' | 'error';
 
 export type SyncStatus =

@@ -110,11 +110,13 @@ test.each([
 ])(
   'when sync is %s, an expired item is purged: %s',
   async (state, isPurged) => {
-    clock.nowMs += 31 * DAY_MS;
-    await runPendingSteps(trashTask, {
-      archive: phone.archive,
-      getSyncStatus: () => ({state}),
-    });
+    for (const dayCount of [30, 1]) {
+      clock.nowMs += dayCount * DAY_MS;
+      await runPendingSteps(trashTask, {
+        archive: phone.archive,
+        getSyncStatus: () => ({state}),
+      });
+    }
     expect((await getItem(phone.archive, item.id)) === null).toBe(isPurged);
   },
 );
@@ -122,7 +124,6 @@ test.each([
 test.each(['downloading', 'torn'])(
   'an earlier edit that a purge had not seen survives its file being %s',
   async state => {
-    const {directory, phone, tablet} = await openDevicePair();
     const {id} = await addDevelopedItem(phone.archive);
     await syncInOrder(phone, tablet);
     await updateItems(tablet.archive, [id], {title: 'Unseen'});

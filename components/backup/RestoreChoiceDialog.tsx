@@ -26,7 +26,7 @@ export default function RestoreChoiceDialog({question, submitAnswer}: Props) {
   return (
     <Dialog
       title={`${describeCounts(counts) || 'Your choice of fields'} changed since this backup`}
-      message={`The backup’s version takes back what was edited since${scope}. You can undo it.`}
+      message={`Using the backup’s version replaces those edits${scope}. You can undo it.`}
       actions={[{label: "Use the backup's version", onPress}]}
       closeLabel="Keep my changes"
       onClose={() => submitAnswer(false)}

@@ -28,7 +28,11 @@ export default function LargestFilesCard({entries}: Props) {
         >
           <Thumbnail thumbName={item.thumbName} className="h-11 w-11" />
           <RowText
-            label={(showsTitles && item.title) || KIND_LABELS[item.kind]}
+            label={
+              (showsTitles && item.title) ||
+              item.importedName ||
+              KIND_LABELS[item.kind]
+            }
             description={formatDate(item.capturedAt)}
           />
           <AppText variant="mono" tone="soft">

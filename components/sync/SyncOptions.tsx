@@ -1,3 +1,4 @@
+import union from 'lodash/union';
 import {useState} from 'react';
 import {View} from 'react-native';
 
@@ -56,7 +57,7 @@ export default function SyncOptions({locationName, settings}: Props) {
         <OnDemandSwitch value={downloadsOnDemand} />
       </Card>
       <Card label="Storage">
-        {syncProviders.map(provider => {
+        {union([actions.provider], syncProviders).map(provider => {
           const {changeLabel, connectLabel, devices} =
             PROVIDER_TEXT[provider.kind];
           const isInUse = provider === actions.provider;

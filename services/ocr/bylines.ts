@@ -1,5 +1,6 @@
 /** Reads the names after "By" or "Architect:", over as many lines as they take. */
 
+import type {LevelLine} from './layout';
 import {
   BOILERPLATE,
   CONJUNCTION,
@@ -13,7 +14,10 @@ const BY =
   /(?:^(?:by|par|von(?=$))|\b(?:written|edited|designed|drawn|built|painted|text) by)(?:[\s:.]+|$)(.*)/i;
 const ROLE_PREFIX = new RegExp(`^(?:${ROLE}) ?:\\s*(.*)`, 'i');
 // A sentence can wrap just before "by the river".
-const PROSE = /\bby \p{Ll}/u;
+const PROSE = /\bby \p{Ll}+(?: \p{Ll}+\b|[.,])/u;
+// "Brick by Ruth Dean", but not "Translated by" or "With a preface by".
+const INLINE_BY =
+  /(?<!ed|drawn|built|text|written|foreword|preface|tions?|(?:drawing|graph|plan)s) (?=by )/i;
 const TRAILING_CONJUNCTION = /(?:^| )(?:and|&)$/i;
 const LEADING_CONJUNCTION = /^(?:and|&)(?: |$)/i;
 
@@ -58,6 +62,19 @@ function extractNames(text: string): string {
       return [part, ...listedNames].map(extractLeadingName).join(', ');
     })
     .join(conjunction);
+}
+
+/** Gives a title and the byline that shares its line a line each. */
+export function splitAtByline(line: LevelLine): LevelLine[] {
+  const {text, box} = line;
+  const [title = '', byline = ''] = text.split(INLINE_BY);
+  const [firstName = ''] = `${BY.exec(byline)?.[1] ?? ''} `.split(CONJUNCTION);
+  if (BOILERPLATE.test(text) || !isNameShaped(extractLeadingName(firstName)))
+    return [line];
+  return [title, text.slice(title.length + 1)].map(part => ({
+    text: part,
+    box: {...box, width: (box.width * part.length) / text.length},
+  }));
 }
 
 export function findByline(texts: string[], index: number): Credit | null {

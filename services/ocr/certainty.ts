@@ -36,7 +36,8 @@ export function isTitleCertain(
   hasCredit: boolean,
 ): boolean {
   const title = titleLines.map(line => line.text).join(' ');
-  if (!isLegible(title)) return false;
+  const isFragment = !hasCredit && /^\p{Ll}/u.test(title);
+  if (isFragment || !isLegible(title)) return false;
   const titleSize = getMaxSize(titleLines);
   const otherLines = difference(pageLines, titleLines).filter(
     line => !isNoise(line.text),

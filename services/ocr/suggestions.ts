@@ -7,9 +7,10 @@ import type {TextLine} from '@/services/capabilities/ocr';
 import type {Item} from '@/services/records/records';
 
 import {findCredits} from './authors';
+import {splitAtByline} from './bylines';
 import {isAuthorCertain, isTitleCertain} from './certainty';
 import {levelLines, sortIntoReadingOrder, type LevelLine} from './layout';
-import {isLegible, isNoise} from './legibility';
+import {isLegible, isNoise, isStrayLine} from './legibility';
 import {findPossibleNames} from './names';
 import {tidyPhrases} from './phrases';
 import {listTitleLines} from './titleLines';
@@ -62,7 +63,9 @@ function findTitlesAndAuthors(lines: LevelLine[]) {
   const [credit] = credits;
   const hasCredit =
     credit !== undefined && !credit.isMisread && isLegible(credit.name);
-  const isCertain = isTitleCertain(ranking.bestLines, titleLines, hasCredit);
+  const isMostlyNoise = texts.filter(isStrayLine).length > texts.length / 2;
+  const isCertain =
+    !isMostlyNoise && isTitleCertain(ranking.bestLines, titleLines, hasCredit);
   // A name known only by its shape is a guess, which a misread credit rules out.
   const canGuessAuthor =
     !credit &&
@@ -85,7 +88,7 @@ export function suggestFields(
     .filter(({text}) => /[\p{L}\p{N}]/u.test(text));
   const texts = lines.map(line => line.text);
   const {titles, authors, bestTitle, bestAuthor} = findTitlesAndAuthors(
-    lines.map(removeFigureNumber),
+    lines.map(removeFigureNumber).flatMap(splitAtByline),
   );
   const {years, workYear} = findYears(texts.join('\n'), currentYear);
 

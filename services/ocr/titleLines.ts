@@ -2,6 +2,7 @@
 
 import type {Credit} from './bylines';
 import {estimateTypeSize, type LevelLine} from './layout';
+import {isStrayLine} from './legibility';
 import {BOILERPLATE, isNameShaped} from './names';
 import {CAPTION_SEPARATOR, isAllCapitals, tidyPhrase} from './phrases';
 import {findLifeDates} from './years';
@@ -86,6 +87,7 @@ export function listTitleLines(
     const text = removeInlineAuthor(undatedText, likelyAuthor).trim();
     if (
       !/\p{L}/u.test(text) ||
+      isStrayLine(text) ||
       BOILERPLATE.test(text) ||
       DATE_LINE.test(caption)
     )

@@ -90,6 +90,7 @@ function suggestForByline(byline: string) {
 test.each([
   'By / ~~ ;',
   'By / ary Nor#hend',
+  'by ary Northend',
   'By MARY N0RTHEND',
   'By Mary NorTHend',
   'By Mary Northend and',
@@ -118,6 +119,17 @@ test('nothing after "By" is offered as a title', () => {
   expect(options.title.join()).not.toContain('Temple');
 });
 
+test("a byline on the title's line ends the title", () => {
+  const {best} = suggestForRows([
+    ['OLD BARNS BY RUTH DEAN AND', 50],
+    ['OLIVER COLEMAN', 50],
+  ]);
+  expect(best).toEqual({
+    title: 'Old Barns',
+    author: 'Ruth Dean and Oliver Coleman',
+  });
+});
+
 test('a label that begins with its byline still has a title', () => {
   const {best} = suggestForRows([
     ['Designed by Eileen Gray', 40],
@@ -137,12 +149,21 @@ test.each(['Ta', 'TTA', 'ee Ss a'])(
   },
 );
 
-test('large noise beside a title is not offered', () => {
+test.each([60, 300])('noise of size %d above a title is dropped', size => {
   const {options} = suggestForRows([
-    ['Ta', 300],
+    ['Ta', size],
     ['Cottages', 60],
   ]);
   expect(options.title).toEqual(['Cottages']);
+});
+
+test('"Use all" leaves a lone word among noise', () => {
+  const {best} = suggestForRows([
+    ['Calley', 60],
+    ['Wy', 30],
+    ['AY', 30],
+  ]);
+  expect(best).toEqual({});
 });
 
 test('a misread title is offered, but "Use all" leaves it', () => {

@@ -13,8 +13,12 @@ export const PRIVACY_SECTIONS = {
       'The street map loads the area you look at from Apple, or from Google in Android builds that use Google Maps. Google’s libraries in those builds also collect usage data. The outline map loads nothing.',
     'What you share':
       'Exports and Boards go only where you send them. Shared photos carry location only if you switch that on. Export everything always includes it.',
-    'Places in keywords and titles':
-      'With location off, shared photos also lose keywords that name a place your archive knows, and keywords and titles that look like an address. A place that Spolia cannot recognise still goes, and so does a town inside a longer title. Boards print titles as their preview shows them.',
+    'With location off':
+      'Shared photos leave without coordinates, their Place, keywords that name that place, and the names of the file and folder they came from. Everything else goes as you wrote it. Boards print what their preview shows.',
+    Addresses:
+      'A title or keyword that may be an address could be a client’s home or a famous building. Spolia lists it before sharing, leaves it out unless you switch it on, and remembers your answer. “Ask about addresses again” in Settings forgets your answers.',
+    Links:
+      'A link in Source is only stored. It opens in your browser when you tap it.',
     'Device backups':
       'An iPhone or iPad includes the archive in its own backups. Android’s cloud backup leaves it out.',
   },

@@ -162,12 +162,12 @@ test('the unzipped archive restores from its folder', async ({
   ).toBeVisible();
 });
 
-test('restoring a file that is not a ZIP says what to do', async ({page}) => {
+test('restoring a damaged ZIP says what to do', async ({page}) => {
   await openApp(page, '/restore');
   await chooseFiles(page, ['ZIP'], {
     name: 'a.zip',
     mimeType: 'application/zip',
-    buffer: await createJpeg(),
+    buffer: Buffer.from('PK damaged'),
   });
   await expect(
     page.getByRole('dialog', {name: 'The restore did not finish'}),

@@ -78,11 +78,15 @@ test('reads the place names in IPTC', async () => {
   expect(importedPlaces).toEqual({
     names: ['Ribeira', 'Porto', 'Norte', 'Portugal'],
     sublocations: ['Ribeira'],
+    area: {city: 'Porto', state: 'Norte', country: 'Portugal'},
   });
 });
 
 function getExpectedDate(entry, filePath: string) {
   if (entry.capturedLocal) return entry.capturedLocal + (entry.utcOffset ?? '');
+  const options = ['-s3', '-d', '%Y-%m-%dT%H:%M:%S', '-EXIF:ModifyDate'];
+  const modifiedAt = String(execFileSync('exiftool', [...options, filePath]));
+  if (/^[12]/.test(modifiedAt)) return modifiedAt.trim();
   return toLocalTimestamp(
     entry.capturedUtc
       ? Date.parse(entry.capturedUtc)

@@ -68,7 +68,6 @@ function toMetadata(item: Item, policy: ExportPolicy): ItemMetadata {
 export function describeForExport(
   storedItem: Item,
   policy: ExportPolicy,
-  _knownPlaces?: null,
 ): ExportDescription {
   const item = toSharedItem(storedItem, policy);
   return {

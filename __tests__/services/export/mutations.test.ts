@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import {allowLoggedErrors} from '@/__tests__/support/loggedErrors';
 import {describeForExport} from '@/services/export/itemMetadata';
-import {NO_KNOWN_PLACES} from '@/services/export/location/knownPlaces';
 import {isContentError} from '@/services/export/planItem';
 import {openByteReader} from '@/services/metadata/containers/byteReader';
 import {readMetadata} from '@/services/metadata/readMetadata';
@@ -12,14 +11,10 @@ import {createBlankRecord} from '@/services/records/records';
 import {STILL_HIDING_PLACES} from '../../support/hidingPlaces';
 import {VIDEO_HIDING_PLACES} from './testVideos';
 
-const {metadata} = describeForExport(
-  createBlankRecord('item', 'a'),
-  {
-    shareLocation: false,
-    enabledFields: [],
-  },
-  NO_KNOWN_PLACES,
-);
+const {metadata} = describeForExport(createBlankRecord('item', 'a'), {
+  shareLocation: false,
+  enabledFields: [],
+});
 
 async function planContent(bytes) {
   const files = {

@@ -56,6 +56,11 @@ test.each([
   expect(listAppFiles(services)).toEqual([]);
 });
 
+test('a truncated JPEG is refused as incomplete', async () => {
+  const content = (await createMarkerJpeg()).subarray(0, -20);
+  expect((await importContent(content)).reason).toBe(REASONS.malformed);
+});
+
 test('a bad file does not stop the next one', async () => {
   const paths = writeTestFiles({
     'a.jpg': '',

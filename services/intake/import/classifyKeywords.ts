@@ -66,12 +66,14 @@ function addKeywords(
   return {...classification, tags: [...classification.tags, ...keywordTags]};
 }
 
-/** "stair, handrail" is a list, and "Aalto, Alvar" is one name. */
-function splitCommaList(keyword: string): string[] {
+/** "Aalto, Alvar" is one name. A list holds a term, or repeats other `keywords`. */
+function splitCommaList(keyword: string, keywords: string[]): string[] {
+  if (!keyword.includes(',')) return [keyword];
   const parts = keyword.split(',').map(part => part.trim());
-  return parts.length > 1 && matchPathTerms(parts).length > 0
-    ? parts
-    : [keyword];
+  const isList =
+    matchPathTerms(parts).length > 0 ||
+    parts.every(part => keywords.includes(part));
+  return isList ? parts : [keyword];
 }
 
 /** `usedLabels` went into other fields, and do not become keywords. */
@@ -86,7 +88,9 @@ export function classifyKeywords(
   }
 
   const paths = [
-    ...keywords.flatMap(splitCommaList).map(keyword => [keyword]),
+    ...keywords
+      .flatMap(keyword => splitCommaList(keyword, keywords))
+      .map(keyword => [keyword]),
     ...keywordPaths.map(splitKeywordPath),
   ].map(path => path.filter(label => !usedLabels.includes(label)));
   const terms = uniq(paths.flatMap(matchPathTerms));

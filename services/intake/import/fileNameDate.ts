@@ -22,7 +22,7 @@ const NAME_PATTERNS = [
   // 2019-04-12 site visit
   `${SPACED_DATE}(?!\\d)`,
   // IMG-20190412-WA0007, 20190412 site visit. Elsewhere eight digits may be an id.
-  `^(?:(?:IMG|VID|DOC|Photo|Screenshot|Scan)[-_ ]?)?${YEAR}(\\d\\d)(\\d\\d)(?!\\w{0,1}[\\da-f]{8})(?:[-_. ]|$)`,
+  `^(?:(?:IMG|VID|DOC|Photo|Screenshot|Scan)[-_ ]?)?${YEAR}(\\d\\d)(\\d\\d)(?!-[\\da-f]{4}-)(?:[-_. ]|$)`,
 ].map(source => new RegExp(source, 'i'));
 
 /** Korean, Chinese and Japanese systems put "afternoon" before the time. */

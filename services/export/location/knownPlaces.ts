@@ -1,1 +1,0 @@
-export const NO_KNOWN_PLACES = null;

@@ -10,8 +10,5 @@ export const MAX_YEAR = 2200;
 
 export const TRASH_RETENTION_DAYS = 30;
 
-/** In pixels. Android refuses to draw a bitmap over 100 MB, such as 48 MP. */
-export const MAX_DISPLAY_EDGE = 4096;
-
 /** Left free so that SQLite and the operating system can still write. */
 export const FREE_SPACE_MARGIN_BYTES = 50 * 1024 * 1024;

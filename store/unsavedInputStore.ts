@@ -1,7 +1,12 @@
 import {create} from 'zustand';
 
 /** Typed text that could not be saved, and the message that says why. */
-export type UnsavedInput = {text: string; message: string};
+export type UnsavedInput = {
+  text: string;
+  message: string;
+  /** The field's stored text at the time. A later edit makes the input obsolete. */
+  storedText: string;
+};
 
 type UnsavedInputState = {
   /** By item id and field. Outlives the screen, so the text can be corrected. */

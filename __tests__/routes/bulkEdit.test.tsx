@@ -5,6 +5,7 @@ import {listProjects} from '@/services/archive/projects';
 
 import {allowLoggedErrors} from '../support/loggedErrors';
 import {
+  expectCellCount,
   expectItems,
   fillField,
   findField,
@@ -80,4 +81,63 @@ test('a selection is rated with one tap', async () => {
   await selectAllSamples(2);
   await pressButtons('Rate', '4 stars');
   await expectItems([{rating: 4}, {rating: 4}]);
+});
+
+async function selectItems(items) {
+  await launchApp({items});
+  await pressButtons('Select', 'Select all');
+  await screen.findByText(`${items.length} selected`);
+}
+
+test('rating a selection with the rating that it has keeps it', async () => {
+  await selectItems([{rating: 4}, {rating: 4}]);
+  await pressButtons('Rate');
+  await screen.findByRole('button', {name: '4 stars', selected: true});
+  await pressButtons('4 stars');
+  await screen.findByText('Nothing needed changing');
+  await expectItems([{rating: 4}, {rating: 4}]);
+});
+
+test('a selection stays selected, and joins a second project beside the first', async () => {
+  await selectItems([{}]);
+  for (const name of ['Athens', 'Thesis']) {
+    await pressButtons('Project', 'New project');
+    await fillField('Project name', name);
+    await pressButtons('Create');
+  }
+  await expectItems([{projectIds: [expect.any(String), expect.any(String)]}]);
+});
+
+test('the bar counts the selected items that a search hides', async () => {
+  await selectItems([{title: 'Kiasma'}, {}, {}]);
+  await fillField(/^Search/, 'kiasma');
+  await expectCellCount(1);
+  expect(await screen.findByText('2 out of view')).toBeOnTheScreen();
+});
+
+test('the Tag form says before Apply how many lose their category', async () => {
+  await selectItems([
+    {type: 'element', category: 'element.roof'},
+    {type: 'building', category: 'building.civic'},
+  ]);
+  await pressButtons('Tag', 'Building');
+  expect(
+    screen.getByText('1 reference will lose its category.'),
+  ).toBeOnTheScreen();
+});
+
+test('an unknown word in Jump to tag becomes a keyword', async () => {
+  await selectItems([{}]);
+  await pressButtons('Tag');
+  await fillField('Jump to tag', 'engawa study');
+  await pressButtons('Add as keyword', 'Apply');
+  await expectItems([{tags: [{facet: 'keyword', value: 'engawa study'}]}]);
+});
+
+test('a selection is shifted by hours', async () => {
+  await selectItems([{capturedAt: '2026-05-14T23:00:00'}]);
+  await pressButtons('More', 'Correct the date', 'Shift by hours');
+  await fillField('Hours', '7');
+  await pressButtons('Apply');
+  await expectItems([{capturedAt: '2026-05-15T06:00:00'}]);
 });

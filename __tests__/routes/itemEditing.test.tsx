@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
   expectItems,
@@ -60,6 +60,7 @@ test('an unclear year keeps its text and message, and the stored year', async ()
   await fillField('Year', '1858 or so');
   await pressButtons('Back', /^Photo,/);
 
+  await findPicture(/1952/);
   expect(await findField('Year')).toHaveDisplayValue('1858 or so');
   expect(screen.getAllByText(/^Enter one year/)).not.toEqual([]);
   await expectItems([{year: 1952}]);
@@ -74,10 +75,10 @@ test('a 10,000-character paste is saved as a note and refused as a title', async
   await expectItems([{title: 'Town hall', note: LONG_PASTE}]);
 });
 
-test('an author completed from the archive relates the two items', async () => {
+test('a title completed from the archive fills the author and relates the two items', async () => {
   await openTownHall({title: 'Säynätsalo', author: 'Elissa Mäkiniemi'});
-  await fillField('Author', 'makin');
-  await pressButtons('Elissa Mäkiniemi');
+  await fillField('Title', 'sayn');
+  await pressButtons('Säynätsalo');
   await findPicture(/Elissa Mäkiniemi/);
   await pressButtons(/^Photo, Säynätsalo/);
   expect(await findHeading('Säynätsalo')).toBeOnTheScreen();
@@ -91,4 +92,66 @@ test('Delete in detail shows the next item, and Undo brings it back', async () =
   await findButton('Previous', {disabled: true});
   await pressButtons('Undo');
   expect(await findButton('Previous', {disabled: false})).toBeOnTheScreen();
+});
+
+test('a saved tag is removed only on request, with Undo', async () => {
+  const tags = [{facet: 'material', value: 'material.timber'}];
+  await launchApp({items: [{tags}]});
+  await pressButtons(/^Photo,/, 'Timber', 'Remove');
+  await expectItems([{tags: []}]);
+  await pressButtons('Undo');
+  await expectItems([{tags}]);
+});
+
+test('Show all opens the collection of a saved tag', async () => {
+  await openTownHall();
+  await pressButtons('Office', 'Show all');
+  expect(await findButton('Select')).toBeOnTheScreen();
+});
+
+test('returning to a type brings its category back', async () => {
+  await openTownHall();
+  await pressButtons('Change', 'Element', 'Circulation', 'Ramp', 'Building');
+  await expectItems([{category: 'building.office'}]);
+  await pressButtons('Element');
+  await expectItems([
+    {value: 'element.circulation.ramp', typology: 'building.office'},
+  ]);
+});
+
+test('a refused year gives way to one that is set by Tag', async () => {
+  await openTownHall();
+  await fillField('Year', '19622');
+  await pressButtons('Back', 'Select', 'Select all', 'Tag');
+  await fillField('Year', '1949');
+  await pressButtons('Apply', 'Done', /^Photo,.*1949/);
+  await findPicture(/1949/);
+  expect(await findField('Year')).toHaveDisplayValue('1949');
+});
+
+test('a keyword is saved when its field loses the focus', async () => {
+  await openTownHall();
+  await fillField('Keywords', 'entasis');
+  fireEvent(await findField('Keywords'), 'blur');
+  await expectItems([{tags: [{value: 'entasis'}]}]);
+});
+
+test('a cleared title comes back with Undo', async () => {
+  await openTownHall();
+  await fillField('Title', '');
+  fireEvent(await findField('Title'), 'blur');
+  await expectItems([{title: null}]);
+  await pressButtons('Undo');
+  await expectItems([{title: 'Town hall'}]);
+});
+
+test('a position is copied from another reference', async () => {
+  const place = {lat: 60.17, lng: 24.93, placeName: 'Helsinki'};
+  await openTownHall({title: 'Kiasma', ...place});
+  await pressButtons(
+    'Position',
+    'Copy from another reference',
+    /^Photo, Kiasma/,
+  );
+  await expectItems([place, place]);
 });

@@ -3,18 +3,17 @@ import ChipGroup from '@/components/common/ChipGroup';
 import RatingStars from '@/components/common/RatingStars';
 import Sheet from '@/components/common/Sheet';
 import {FIELD_LABELS} from '@/constants/fields';
+import type {BulkFormProps} from '@/hooks/bulkEdit/useBulkActions';
 import {useDistinctValues} from '@/hooks/bulkEdit/useDistinctValues';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {getCoverage} from '@/services/editing/selectionSummary';
 import {formatCount} from '@/utils/format';
 
-import type {BulkSheetProps} from './bulkSheetProps';
-
 export default function BulkRatingSheet({
   itemIds,
   onApply,
   onClose,
-}: BulkSheetProps) {
+}: BulkFormProps) {
   const {isFieldEnabled} = useEnabledFields();
   const ratings = useDistinctValues(itemIds, 'rating');
   const sharedRating = ratings.length === 1 ? ratings[0] : undefined;
@@ -32,7 +31,8 @@ export default function BulkRatingSheet({
       {isFieldEnabled('rating') && (
         <RatingStars
           rating={sharedRating ?? 0}
-          onChange={rating => onApply({rating})}
+          // The stars report 0 for the rating that they show. Only No rating clears.
+          onChange={rating => onApply({rating: rating || sharedRating})}
         />
       )}
       <ChipGroup>

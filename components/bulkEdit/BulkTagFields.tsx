@@ -1,76 +1,70 @@
-import {View} from 'react-native';
+import difference from 'lodash/difference';
+import {useState} from 'react';
 
-import AppText from '@/components/common/AppText';
-import Card from '@/components/common/Card';
+import ContextChips from '@/components/filing/ContextChips';
 import FilingChips from '@/components/filing/FilingChips';
-import InputRow from '@/components/filing/InputRow';
-import KeywordField from '@/components/filing/KeywordField';
+import JumpToTag from '@/components/filing/JumpToTag';
+import RefileChips from '@/components/filing/RefileChips';
 import TagFacetChips from '@/components/filing/TagFacetChips';
-import TermChips from '@/components/filing/TermChips';
-import {FIELD_LABELS} from '@/constants/fields';
+import type {Term} from '@/constants/vocabulary';
 import type {TagDraftState} from '@/hooks/bulkEdit/useTagDraft';
-import {useEnabledFields} from '@/hooks/useEnabledFields';
-import {
-  getSharedTermId,
-  getTagCoverage,
-  getTermCoverage,
-  listDraftKeywords,
-} from '@/services/editing/tagDraft';
-import {isInputEnabled, SINGLE_LINE_FIELDS} from '@/services/editing/textInput';
+import type {GeoPoint} from '@/services/capabilities/places';
+import {getSharedTermId} from '@/services/editing/draftFiling';
+import {getTermCoverage} from '@/services/editing/tagDraft';
+import {SINGLE_LINE_FIELDS, WORK_FIELDS} from '@/services/editing/textInput';
 
-type Props = {form: TagDraftState};
+import BulkInputCard from './BulkInputCard';
+import BulkKeywords from './BulkKeywords';
 
-export default function BulkTagFields({form}: Props) {
-  const {enabledFields, isFieldEnabled} = useEnabledFields();
-  const {draft} = form;
-  const inputFields = SINGLE_LINE_FIELDS.filter(field =>
-    isInputEnabled(field, enabledFields),
-  );
-  const termSelection = {
-    isSelected: (termId: string) => getTermCoverage(draft, termId),
+const LEADING_FIELDS = WORK_FIELDS.concat('placeName');
+const TRAILING_FIELDS = difference(SINGLE_LINE_FIELDS, LEADING_FIELDS);
+
+type Props = {
+  form: TagDraftState;
+  position: GeoPoint | null;
+  /** False for a visit, whose type and category have buttons of their own. */
+  showsFiling: boolean;
+};
+
+export default function BulkTagFields({form, position, showsFiling}: Props) {
+  const [highlightedTerm, setHighlightedTerm] = useState<Term>();
+  const type = showsFiling ? getSharedTermId(form.draft, 'type') : null;
+  const category = showsFiling ? getSharedTermId(form.draft, 'category') : null;
+  const selection = {
+    isSelected: (termId: string) => getTermCoverage(form.draft, termId),
     onToggle: form.toggleTerm,
+    highlightedId: highlightedTerm?.id,
   };
 
   return (
     <>
-      <AppText variant="note" tone="soft">
-        Only what you change here is changed. A dash marks a tag that only some
-        of them have.
-      </AppText>
-      <FilingChips
-        type={getSharedTermId(draft, 'type')}
-        category={getSharedTermId(draft, 'category')}
-        {...termSelection}
+      <BulkInputCard
+        form={form}
+        position={position}
+        fields={LEADING_FIELDS}
+        showsProjects
       />
-      {inputFields.length > 0 && (
-        <Card>
-          {inputFields.map(field => (
-            <InputRow
-              key={field}
-              field={field}
-              {...form.getInputProps(field)}
-            />
-          ))}
-        </Card>
+      <JumpToTag
+        onJump={setHighlightedTerm}
+        onSearch={() => setHighlightedTerm(undefined)}
+        onAddKeywords={form.addKeywords}
+      />
+      {showsFiling || highlightedTerm?.facet === 'type' ? (
+        <FilingChips type={type} category={category} {...selection} />
+      ) : (
+        <ContextChips field="typology" {...selection} />
       )}
-      <TagFacetChips facet="material" {...termSelection} />
-      <TagFacetChips facet="concept" {...termSelection} />
-      {isFieldEnabled('keywords') && (
-        <View className="gap-1">
-          <TermChips
-            label={FIELD_LABELS.keywords}
-            terms={listDraftKeywords(draft).map(value => ({
-              id: value,
-              label: value,
-            }))}
-            isSelected={value =>
-              getTagCoverage(draft, {facet: 'keyword', value})
-            }
-            onToggle={value => form.toggleKeyword({facet: 'keyword', value})}
-          />
-          <KeywordField {...form.keywordFieldProps} />
-        </View>
-      )}
+      <RefileChips
+        term={highlightedTerm}
+        type={type}
+        category={category}
+        {...selection}
+      />
+      <TagFacetChips facet="material" {...selection} />
+      <TagFacetChips facet="concept" {...selection} />
+      <ContextChips field="room" {...selection} />
+      <BulkKeywords form={form} />
+      <BulkInputCard form={form} position={position} fields={TRAILING_FIELDS} />
     </>
   );
 }

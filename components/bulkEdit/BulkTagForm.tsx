@@ -1,19 +1,39 @@
+import AppText from '@/components/common/AppText';
 import DiscardDialog from '@/components/common/DiscardDialog';
+import type {BulkFormProps} from '@/hooks/bulkEdit/useBulkActions';
 import {useTagDraft} from '@/hooks/bulkEdit/useTagDraft';
 import {showToast} from '@/hooks/feedback';
 import {useDiscardPrompt} from '@/hooks/useDiscardPrompt';
+import type {ItemPreview} from '@/services/archive/itemColumns';
+import {countLostCategories} from '@/services/editing/draftFiling';
 import type {SelectionSummary} from '@/services/editing/selectionSummary';
+import {getPosition} from '@/services/places/positionEdits';
+import {formatCount} from '@/utils/format';
 
-import type {BulkSheetProps} from './bulkSheetProps';
 import BulkTagFields from './BulkTagFields';
 import FormPage from './FormPage';
+import PhotoStrip from './PhotoStrip';
 
-type Props = Omit<BulkSheetProps, 'itemIds'> & {
+type Props = Omit<BulkFormProps, 'itemIds'> & {
   title: string;
   summary: SelectionSummary;
+  previews: ItemPreview[];
+  isVisit: boolean;
 };
 
-export default function BulkTagForm({title, summary, onApply, onClose}: Props) {
+function describeLoss(itemCount: number): string | undefined {
+  if (itemCount === 0) return undefined;
+  return `${formatCount(itemCount, 'reference')} will lose ${itemCount === 1 ? 'its' : 'their'} category.`;
+}
+
+export default function BulkTagForm({
+  title,
+  summary,
+  previews,
+  isVisit,
+  onApply,
+  onClose,
+}: Props) {
   const form = useTagDraft(summary);
   const {requestClose, dialogProps} = useDiscardPrompt(
     form.hasChanges,
@@ -29,10 +49,21 @@ export default function BulkTagForm({title, summary, onApply, onClose}: Props) {
   return (
     <FormPage
       title={title}
+      warning={describeLoss(countLostCategories(form.draft))}
       onApply={form.hasChanges ? applyDraft : undefined}
       onClose={requestClose}
     >
-      <BulkTagFields form={form} />
+      <PhotoStrip items={previews} />
+      <AppText variant="note" tone="soft">
+        {isVisit
+          ? `Goes on all ${formatCount(summary.itemCount, 'photo')}.`
+          : 'Only what you change here is changed. A dash marks a tag that only some of them have.'}
+      </AppText>
+      <BulkTagFields
+        form={form}
+        position={previews.map(getPosition).find(Boolean) ?? null}
+        showsFiling={!isVisit}
+      />
       {dialogProps && <DiscardDialog {...dialogProps} />}
     </FormPage>
   );

@@ -2,20 +2,23 @@ import type {ReactNode} from 'react';
 
 import {listChildTerms, listTerms} from '@/constants/vocabulary';
 
-import RoomOrValueChips from './RoomOrValueChips';
+import ContextChips from './ContextChips';
 import TermChips, {type TermSelection} from './TermChips';
+import ValueChips from './ValueChips';
 
 type Props = TermSelection & {
   type: string | null;
   category: string | null;
+  showsTypology?: boolean;
   /** Action chips after the types. */
   children?: ReactNode;
 };
 
-/** The types, the categories of `type`, and the rooms or values under them. */
+/** The types, the categories of `type`, the values of `category`, and the typologies. */
 export default function FilingChips({
   type,
   category,
+  showsTypology = true,
   children,
   ...selection
 }: Props) {
@@ -31,7 +34,10 @@ export default function FilingChips({
           {...selection}
         />
       )}
-      <RoomOrValueChips type={type} category={category} {...selection} />
+      <ValueChips category={category} {...selection} />
+      {showsTypology && type !== 'building' && (
+        <ContextChips field="typology" {...selection} />
+      )}
     </>
   );
 }

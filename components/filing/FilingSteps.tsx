@@ -1,63 +1,74 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import BarTextScope from '@/components/common/BarTextScope';
 import Chip from '@/components/common/Chip';
 import ChipGroup from '@/components/common/ChipGroup';
-import {getTermLabel, ITEM_TYPES, type ItemType} from '@/constants/vocabulary';
-import {useItemEditor} from '@/hooks/item/useItemEditor';
-import type {Item} from '@/services/records/records';
+import {getTermLabel, ITEM_TYPES} from '@/constants/vocabulary';
+import {useIsDrawing} from '@/hooks/filing/useIsDrawing';
+import type {StepFiling} from '@/hooks/filing/useStepFiling';
 
 import CategoryButtons from './CategoryButtons';
-import DoubleTapGuard from './DoubleTapGuard';
 import TypeButtons from './TypeButtons';
 
-type Props = {item: Item; onFiled: () => void};
+type Props = {heading: string; filing: StepFiling};
 
-/** Type, then category. An item that has a type starts at the second step. */
-export default function FilingSteps({item, onFiled}: Props) {
-  const {saveItem} = useItemEditor(item);
-  // Held here, so that the second step does not wait for the write.
-  const [chosenType, setChosenType] = useState<ItemType>();
-  const type = chosenType ?? item.type;
+/** Type, category, then value. Items that have a type start at the category. */
+export default function FilingSteps({heading, filing}: Props) {
+  const {type, category} = filing;
+  const isDrawing = useIsDrawing(filing.itemIds);
 
-  function selectType(nextType: ItemType) {
-    setChosenType(nextType);
-    saveItem({type: nextType});
-  }
-
-  function selectCategory(category: string) {
-    saveItem({type, category});
-    onFiled();
-  }
-
-  return (
-    <DoubleTapGuard key={type}>
-      {type === null ? (
-        <View className="gap-3">
+  if (type === null) {
+    return (
+      <View className="gap-3">
+        <View className="flex-row flex-wrap items-center justify-between">
           <AppText role="heading" variant="heading">
-            File as
+            {heading}
           </AppText>
-          <TypeButtons onSelect={selectType} />
+          {isDrawing && (
+            <AppText variant="note" tone="accent">
+              Looks like a Graphic
+            </AppText>
+          )}
         </View>
-      ) : (
-        <View className="gap-2">
-          <BarTextScope>
-            <ChipGroup>
-              {ITEM_TYPES.map(option => (
-                <Chip
-                  key={option}
-                  label={getTermLabel(option)}
-                  selected={option === type}
-                  onPress={() => selectType(option)}
-                />
-              ))}
-            </ChipGroup>
-          </BarTextScope>
-          <CategoryButtons type={type} onSelect={selectCategory} />
-        </View>
-      )}
-    </DoubleTapGuard>
+        <TypeButtons
+          isCompact
+          suggestedType={isDrawing ? 'graphic' : undefined}
+          onSelect={filing.selectType}
+        />
+      </View>
+    );
+  }
+  return (
+    <View key={category ?? type} className="gap-2">
+      <BarTextScope>
+        <ChipGroup>
+          {category === null ? (
+            ITEM_TYPES.map(option => (
+              <Chip
+                key={option}
+                label={getTermLabel(option)}
+                selected={option === type}
+                onPress={() => filing.selectType(option)}
+              />
+            ))
+          ) : (
+            <Chip
+              label={getTermLabel(category)}
+              icon="chevron-back"
+              selected
+              onPress={() => filing.selectType(type)}
+            />
+          )}
+        </ChipGroup>
+      </BarTextScope>
+      <CategoryButtons
+        type={type}
+        category={category}
+        onSelect={
+          category === null ? filing.selectCategory : filing.selectValue
+        }
+      />
+    </View>
   );
 }

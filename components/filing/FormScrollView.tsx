@@ -1,6 +1,7 @@
 import {useCallback, useRef, type ReactNode} from 'react';
-import {KeyboardAvoidingView, Platform, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
+import KeyboardSafeView from '@/components/common/KeyboardSafeView';
 import SafeView from '@/components/common/SafeView';
 import {ScrollToViewContext} from '@/hooks/filing/useScrollToView';
 
@@ -9,10 +10,7 @@ const TARGET_TOP_MARGIN = 120;
 
 type Props = {className: string; children: ReactNode};
 
-/**
- * Keeps its fields above the keyboard. Its parent must start at the top of the
- * window, because `KeyboardAvoidingView` measures itself against that parent.
- */
+/** Keeps its fields above the keyboard. */
 export default function FormScrollView({className, children}: Props) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -25,12 +23,7 @@ export default function FormScrollView({className, children}: Props) {
   }, []);
 
   return (
-    // iOS adjusts the scroll view's insets instead.
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={Platform.OS === 'android'}
-      className={className}
-    >
+    <KeyboardSafeView className={className}>
       <ScrollView
         ref={scrollRef}
         automaticallyAdjustKeyboardInsets
@@ -43,6 +36,6 @@ export default function FormScrollView({className, children}: Props) {
           <SafeView edges={['bottom']} />
         </View>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }

@@ -3,13 +3,16 @@ import {View, type TextInputProps} from 'react-native';
 
 import FieldRow from '@/components/common/FieldRow';
 import TextField from '@/components/common/TextField';
+import type {GeoPoint} from '@/services/capabilities/places';
 import {
   getInputLabel,
   type SingleLineField,
 } from '@/services/editing/textInput';
+import type {Work} from '@/services/search/works';
 
 import CompletionChips from './CompletionChips';
 import FieldError from './FieldError';
+import WorkCompletions from './WorkCompletions';
 
 const INPUT_PROPS: Partial<Record<SingleLineField, TextInputProps>> = {
   author: {autoCapitalize: 'words'},
@@ -26,8 +29,11 @@ type Props = {
   placeholder?: string;
   /** The item being edited, whose own value is not offered as a completion. */
   itemId?: string;
+  /** Where the title's nearest works are measured from. */
+  position: GeoPoint | null;
   onChangeText: (text: string) => void;
   onSelectCompletion: (text: string) => void;
+  onSelectWork: (work: Work) => void;
   onBlur?: () => void;
 };
 
@@ -38,8 +44,10 @@ export default function InputRow({
   error,
   placeholder,
   itemId,
+  position,
   onChangeText,
   onSelectCompletion,
+  onSelectWork,
   onBlur,
 }: Props) {
   const [isCompleting, setIsCompleting] = useState(false);
@@ -67,6 +75,18 @@ export default function InputRow({
         />
       </FieldRow>
       <FieldError message={error} />
+      {field === 'title' && isCompleting && (
+        <WorkCompletions
+          text={text}
+          position={position}
+          excludedItemId={itemId}
+          onSelect={work => {
+            setIsCompleting(false);
+            onSelectCompletion(work.title);
+            onSelectWork(work);
+          }}
+        />
+      )}
       {field === 'author' && isCompleting && (
         <CompletionChips
           field={field}

@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {View} from 'react-native';
 
 import Card from '@/components/common/Card';
@@ -21,6 +22,18 @@ export default function KeywordField({
   onChangeText,
   onSubmit,
 }: Props) {
+  // A pointer that presses a completion can take the focus first.
+  const isPressingCompletion = useRef(false);
+
+  function changeText(nextText: string) {
+    isPressingCompletion.current = false;
+    onChangeText(nextText);
+  }
+
+  function submitOnBlur() {
+    if (text !== '' && !isPressingCompletion.current) onSubmit(text);
+  }
+
   return (
     <Card>
       <View>
@@ -29,8 +42,9 @@ export default function KeywordField({
             label={FIELD_LABELS.keywords}
             placeholder="Add keywords"
             value={text}
-            onChangeText={onChangeText}
-            onSubmitEditing={() => onSubmit(text)}
+            onChangeText={changeText}
+            onSubmitText={onSubmit}
+            onBlur={submitOnBlur}
             submitBehavior={text === '' ? 'blurAndSubmit' : 'submit'}
             autoCapitalize="none"
             enterKeyHint="done"
@@ -47,7 +61,9 @@ export default function KeywordField({
           )}
         </View>
         <FieldError message={error} />
-        <CompletionChips field="keyword" text={text} onSelect={onSubmit} />
+        <View onPointerDown={() => (isPressingCompletion.current = true)}>
+          <CompletionChips field="keyword" text={text} onSelect={onSubmit} />
+        </View>
       </View>
     </Card>
   );

@@ -5,50 +5,57 @@ import Sheet from '@/components/common/Sheet';
 import NewProjectDialog from '@/components/project/NewProjectDialog';
 import {FIELD_LABELS} from '@/constants/fields';
 import {useProjects} from '@/hooks/useProjects';
-import {getCoverage} from '@/services/editing/selectionSummary';
+import type {ProjectChanges} from '@/services/editing/projectEdits';
+import type {Coverage} from '@/services/editing/selectionSummary';
 
 import TermChips from './TermChips';
 
-const NO_PROJECT = {id: '', label: 'No project'};
-
-type Props = {
-  /** The projects that the items are in now. */
-  currentIds: (string | null)[];
-  onSelect: (projectId: string | null) => void;
-  onClose: () => void;
+export type ProjectSelection = {
+  isSelected: (projectId: string) => Coverage;
+  onChange: (changes: ProjectChanges) => void;
 };
 
-export default function ProjectSheet({currentIds, onSelect, onClose}: Props) {
+type Props = ProjectSelection & {closeLabel?: string; onClose: () => void};
+
+/** Each chip adds to or takes out of one project, and leaves the others. */
+export default function ProjectSheet({
+  isSelected,
+  onChange,
+  ...sheetProps
+}: Props) {
   const projects = useProjects() ?? [];
   const [isCreating, setIsCreating] = useState(false);
-  // An item keeps the id of a deleted project, which counts as no project.
-  const selectedIds = currentIds.map(
-    id => (projects.find(project => project.id === id) ?? NO_PROJECT).id,
-  );
+  const currentProjects = projects.filter(({id}) => isSelected(id));
 
-  function selectProject(id: string) {
-    onClose();
-    onSelect(id === NO_PROJECT.id ? null : id);
+  function addToNewProject(projectId: string) {
+    setIsCreating(false);
+    onChange({[projectId]: true});
+  }
+
+  function clearProjects() {
+    onChange(Object.fromEntries(currentProjects.map(({id}) => [id, false])));
   }
 
   if (isCreating) {
     return (
       <NewProjectDialog
-        onCreated={selectProject}
+        onCreated={addToNewProject}
         onClose={() => setIsCreating(false)}
       />
     );
   }
   return (
-    <Sheet title={FIELD_LABELS.project} closeLabel="Cancel" onClose={onClose}>
+    <Sheet title={FIELD_LABELS.project} {...sheetProps}>
       <TermChips
-        terms={[
-          NO_PROJECT,
-          ...projects.map(({id, name}) => ({id, label: name})),
-        ]}
-        isSelected={id => getCoverage(selectedIds, id)}
-        onToggle={selectProject}
+        terms={projects.map(({id, name}) => ({id, label: name}))}
+        isSelected={isSelected}
+        onToggle={id => onChange({[id]: isSelected(id) !== true})}
       >
+        <Chip
+          label="No project"
+          selected={currentProjects.length === 0}
+          onPress={clearProjects}
+        />
         <Chip
           label="New project"
           icon="add"

@@ -7,10 +7,11 @@ import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {useProjects} from '@/hooks/useProjects';
 import type {Item} from '@/services/records/records';
 
+import ContextChips from './ContextChips';
 import FavouriteButton from './FavouriteButton';
-import RoomOrValueChips from './RoomOrValueChips';
 import TagFacetChips from './TagFacetChips';
 import TermChips from './TermChips';
+import ValueChips from './ValueChips';
 
 type Props = {item: Item};
 
@@ -20,6 +21,7 @@ export default function TagButtons({item: storedItem}: Props) {
   const {isFieldEnabled} = useEnabledFields();
   const {saveItem, termSelection, projectSelection} = useItemEditor(item);
   const projects = useProjects() ?? [];
+  const roomChips = <ContextChips field="room" {...termSelection} />;
 
   return (
     <View className="gap-3">
@@ -37,19 +39,25 @@ export default function TagButtons({item: storedItem}: Props) {
           />
         )}
       </View>
-      <RoomOrValueChips
-        type={item.type}
-        category={item.category}
-        {...termSelection}
-      />
+      <ValueChips category={item.category} {...termSelection} />
+      {item.type === 'building' && roomChips}
       <TagFacetChips facet="material" {...termSelection} />
       <TagFacetChips facet="concept" {...termSelection} />
       {isFieldEnabled('project') && projects.length > 0 && (
         <TermChips
           label={FIELD_LABELS.project}
           terms={projects.map(({id, name}) => ({id, label: name}))}
-          {...projectSelection}
+          isSelected={projectSelection.isSelected}
+          onToggle={id =>
+            projectSelection.onChange({[id]: !item.projectIds.includes(id)})
+          }
         />
+      )}
+      {item.type !== 'building' && (
+        <>
+          <ContextChips field="typology" {...termSelection} />
+          {roomChips}
+        </>
       )}
     </View>
   );

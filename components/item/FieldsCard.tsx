@@ -1,36 +1,48 @@
-import Card from '@/components/common/Card';
+import InputCard from '@/components/filing/InputCard';
 import InputRow from '@/components/filing/InputRow';
+import ProjectRow from '@/components/filing/ProjectRow';
+import SourceLink from '@/components/import/SourceLink';
+import {FIELD_LABELS} from '@/constants/fields';
 import {useFieldInput} from '@/hooks/item/useFieldInput';
-import {useEnabledFields} from '@/hooks/useEnabledFields';
-import {
-  isInputEnabled,
-  SINGLE_LINE_FIELDS,
-  type SingleLineField,
-} from '@/services/editing/textInput';
+import {useItemEditor} from '@/hooks/item/useItemEditor';
+import type {SingleLineField} from '@/services/editing/textInput';
+import {applyWork} from '@/services/editing/workEdits';
+import {getPosition} from '@/services/places/positionEdits';
 import type {Item} from '@/services/records/records';
 
-import ProjectRow from './ProjectRow';
+type Props = {item: Item; fields: SingleLineField[]; showsProjects?: boolean};
 
-type Props = {item: Item};
-
-export default function FieldsCard({item}: Props) {
-  const {enabledFields, isFieldEnabled} = useEnabledFields();
-  const fields = SINGLE_LINE_FIELDS.filter(field =>
-    isInputEnabled(field, enabledFields),
-  );
-  if (fields.length === 0 && !isFieldEnabled('project')) return null;
-
+export default function FieldsCard({item, fields, showsProjects}: Props) {
+  const {projectSelection} = useItemEditor(item);
   return (
-    <Card>
-      {fields.map(field => (
-        <ItemInput key={field} item={item} field={field} />
-      ))}
-      {isFieldEnabled('project') && <ProjectRow item={item} />}
-    </Card>
+    <InputCard
+      fields={fields}
+      // A new key unmounts the field, which saves its text to its own item.
+      renderField={field => (
+        <ItemInput key={item.id} item={item} field={field} />
+      )}
+      projectRow={
+        showsProjects && (
+          <ProjectRow label={FIELD_LABELS.project} {...projectSelection} />
+        )
+      }
+    />
   );
 }
 
-function ItemInput({item, field}: Props & {field: SingleLineField}) {
+function ItemInput({item, field}: {item: Item; field: SingleLineField}) {
   const inputProps = useFieldInput(item, field);
-  return <InputRow field={field} itemId={item.id} {...inputProps} />;
+  const {saveItem} = useItemEditor(item);
+  return (
+    <>
+      <InputRow
+        field={field}
+        itemId={item.id}
+        position={getPosition(item)}
+        onSelectWork={work => saveItem(stored => applyWork(stored, work))}
+        {...inputProps}
+      />
+      {field === 'sourceText' && <SourceLink sourceText={item.sourceText} />}
+    </>
+  );
 }

@@ -1,18 +1,17 @@
 import Button from '@/components/common/Button';
 import Chip from '@/components/common/Chip';
+import ContextChips from '@/components/filing/ContextChips';
 import FilingChips from '@/components/filing/FilingChips';
-import TermChips from '@/components/filing/TermChips';
+import RefileChips from '@/components/filing/RefileChips';
 import {getTermLabel} from '@/constants/vocabulary';
 import {useItemEditor} from '@/hooks/item/useItemEditor';
 import type {TagSectionState} from '@/hooks/item/useTagSections';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
-import {
-  getTermGroupLabel,
-  listSiblingTerms,
-} from '@/services/editing/termGroups';
-import {listFilingIds} from '@/services/records/filing';
+import {listContextIds, listFilingIds} from '@/services/records/filing';
 import type {Item} from '@/services/records/records';
 import {hideDisabledFields} from '@/services/records/visibleFields';
+
+import SavedTagChips from './SavedTagChips';
 
 type Props = TagSectionState & {item: Item};
 
@@ -28,16 +27,19 @@ export default function FilingSection({
   const isFiled = item.status === 'filed';
 
   if (isFiled && !isExpanded) {
-    const termIds = listFilingIds(hideDisabledFields(item, enabledFields));
+    const visibleItem = hideDisabledFields(item, enabledFields);
+    const termIds = [
+      ...listFilingIds(visibleItem),
+      ...listContextIds(visibleItem),
+    ];
     return (
-      <TermChips
+      <SavedTagChips
         label="Filed as"
-        terms={termIds.map(id => ({id, label: getTermLabel(id)}))}
-        isSelected={isSelected}
-        onToggle={() => setExpanded(true)}
+        tags={termIds.map(id => ({id, label: getTermLabel(id)}))}
+        onRemove={onToggle}
       >
         <Chip label="Change" onPress={() => setExpanded(true)} />
-      </TermChips>
+      </SavedTagChips>
     );
   }
 
@@ -49,11 +51,18 @@ export default function FilingSection({
       onToggle(termId);
     },
   };
-  const shownParentIds = [null, item.type, item.category];
+  // An untagged item starts with the types alone.
+  const showsContext =
+    isExpanded || item.type !== null || listContextIds(item).length > 0;
 
   return (
     <>
-      <FilingChips type={item.type} category={item.category} {...selection}>
+      <FilingChips
+        type={item.type}
+        category={item.category}
+        showsTypology={showsContext}
+        {...selection}
+      >
         {isFiled && (
           <Button
             label="Done"
@@ -62,14 +71,13 @@ export default function FilingSection({
           />
         )}
       </FilingChips>
-      {highlightedTerm &&
-        !shownParentIds.includes(highlightedTerm.parentId) && (
-          <TermChips
-            label={`Refile under ${getTermGroupLabel(highlightedTerm)}`}
-            terms={listSiblingTerms(highlightedTerm)}
-            {...selection}
-          />
-        )}
+      <RefileChips
+        term={highlightedTerm}
+        type={item.type}
+        category={item.category}
+        {...selection}
+      />
+      {showsContext && <ContextChips field="room" {...selection} />}
     </>
   );
 }

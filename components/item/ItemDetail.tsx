@@ -12,7 +12,9 @@ import ItemHeader from './ItemHeader';
 import ItemPager from './ItemPager';
 
 const MIN_PICTURE_HEIGHT = 160;
-const MAX_PICTURE_HEIGHT_FRACTION = 0.62;
+const LANDSCAPE_HEIGHT_FRACTION = 0.62;
+// The bars, the summary, and the title and author, which must show without scrolling.
+const RESERVED_HEIGHT = 400;
 
 type Props = {pages: ItemPages; onDelete: () => void};
 
@@ -25,7 +27,9 @@ export default function ItemDetail({pages, onDelete}: Props) {
   const pictureHeight = clamp(
     width / getAspectRatio(pages.item),
     MIN_PICTURE_HEIGHT,
-    height * MAX_PICTURE_HEIGHT_FRACTION,
+    width > height
+      ? height * LANDSCAPE_HEIGHT_FRACTION
+      : height - RESERVED_HEIGHT,
   );
 
   return (

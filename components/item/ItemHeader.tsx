@@ -8,7 +8,7 @@ import ShareButton from '@/components/export/ShareButton';
 import DeleteDialog from '@/components/trash/DeleteDialog';
 import {navigateBack} from '@/hooks/navigation';
 import type {Item} from '@/services/records/records';
-import {formatDateTime} from '@/utils/dates';
+import {formatDate, formatDateTime} from '@/utils/dates';
 
 type Props = {item: Item; onDelete: () => void};
 
@@ -20,7 +20,9 @@ export default function ItemHeader({item, onDelete}: Props) {
       <View className="min-h-[60px] flex-row items-center px-2 pb-1 pt-2">
         <IconButton label="Back" icon="chevron-back" onPress={navigateBack} />
         <AppText variant="mono" tone="soft" className="flex-1 text-center">
-          {formatDateTime(item.capturedAt)}
+          {item.isDateEstimated
+            ? `${formatDate(item.capturedAt)} · estimated`
+            : formatDateTime(item.capturedAt)}
         </AppText>
         <ShareButton item={item} />
         <IconButton

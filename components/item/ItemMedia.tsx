@@ -1,5 +1,3 @@
-import {View} from 'react-native';
-
 import ItemVideo from '@/components/video/ItemVideo';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {describeItem} from '@/services/records/itemDescription';
@@ -21,14 +19,10 @@ export default function ItemMedia({item, isCurrent = true}: Props) {
     return <ItemVideo item={item} />;
   }
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={describeItem(hideDisabledFields(item, enabledFields))}
-      aria-hidden={!isCurrent}
-      className="flex-1"
-    >
-      <ItemPicture item={item} thumbnailOnly={!isCurrent} />
-    </View>
+    <ItemPicture
+      item={item}
+      label={describeItem(hideDisabledFields(item, enabledFields))}
+      thumbnailOnly={!isCurrent}
+    />
   );
 }

@@ -57,6 +57,7 @@ export default function ItemPager({pages}: Props) {
       </GestureDetector>
       <PictureButton
         label="Previous"
+        isRepeatable
         icon="chevron-back"
         disabled={!previousItem}
         onPress={pages.showPrevious}
@@ -64,6 +65,7 @@ export default function ItemPager({pages}: Props) {
       />
       <PictureButton
         label="Next"
+        isRepeatable
         icon="chevron-forward"
         disabled={!nextItem}
         onPress={pages.showNext}

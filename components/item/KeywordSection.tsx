@@ -1,13 +1,13 @@
 import {View} from 'react-native';
 
-import Chip from '@/components/common/Chip';
-import ChipGroup from '@/components/common/ChipGroup';
 import KeywordField from '@/components/filing/KeywordField';
 import {FIELD_LABELS} from '@/constants/fields';
 import {useItemEditor} from '@/hooks/item/useItemEditor';
 import {useKeywordInput} from '@/hooks/item/useKeywordInput';
 import {setTag} from '@/services/editing/termEdits';
 import type {Item} from '@/services/records/records';
+
+import SavedTagChips from './SavedTagChips';
 
 type Props = {item: Item};
 
@@ -18,19 +18,16 @@ export default function KeywordSection({item}: Props) {
 
   return (
     <View className="mt-1 gap-1">
-      <ChipGroup label={FIELD_LABELS.keywords}>
-        {keywords.map(keyword => (
-          <Chip
-            key={keyword.value}
-            label={keyword.value}
-            selected
-            trailingIcon="close"
-            onPress={() =>
-              saveItem(({tags}) => ({tags: setTag(tags, keyword, false)}))
-            }
-          />
-        ))}
-      </ChipGroup>
+      <SavedTagChips
+        label={FIELD_LABELS.keywords}
+        tags={keywords.map(({value}) => ({id: value, label: value}))}
+        locateTag={keyword => ({title: keyword, scope: {keyword}})}
+        onRemove={value =>
+          saveItem(({tags}) => ({
+            tags: setTag(tags, {facet: 'keyword', value}, false),
+          }))
+        }
+      />
       <KeywordField
         text={text}
         error={error}

@@ -1,12 +1,14 @@
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import Icon, {type IconName} from '@/components/common/Icon';
+import Pressable from '@/components/common/Pressable';
 
 type Props = {
   label: string;
   icon: IconName;
   onPress: () => void;
   disabled?: boolean;
+  isRepeatable?: boolean;
   /** The position within the picture. */
   className: string;
 };
@@ -17,6 +19,7 @@ export default function PictureButton({
   icon,
   onPress,
   disabled = false,
+  isRepeatable,
   className,
 }: Props) {
   return (
@@ -24,7 +27,8 @@ export default function PictureButton({
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       className={`absolute h-12 w-12 items-center justify-center active:opacity-60 ${className}`}
     >
       {!disabled && (

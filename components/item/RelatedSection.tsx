@@ -1,19 +1,14 @@
-import {router, useIsFocused} from 'expo-router';
-import {Pressable, View} from 'react-native';
+import {useIsFocused} from 'expo-router';
+import {View} from 'react-native';
 
+import Pressable from '@/components/common/Pressable';
 import SectionLabel from '@/components/common/SectionLabel';
 import Thumbnail from '@/components/common/Thumbnail';
+import {openItem} from '@/hooks/item/openItem';
 import {useRelatedItems} from '@/hooks/item/useRelatedItems';
 import {describeItem} from '@/services/records/itemDescription';
-import {useResultsStore} from '@/store/resultsStore';
 
 type Props = {itemId: string};
-
-// A related item may be outside the current results, so it opens among all items.
-function openItem(id: string) {
-  useResultsStore.getState().setQuery({});
-  router.push(`/item/${id}`);
-}
 
 export default function RelatedSection({itemId}: Props) {
   const isFocused = useIsFocused();

@@ -7,6 +7,8 @@ import {useItemEditor} from '@/hooks/item/useItemEditor';
 import type {TagSectionState} from '@/hooks/item/useTagSections';
 import type {Item} from '@/services/records/records';
 
+import SavedTagChips from './SavedTagChips';
+
 type Props = TagSectionState & {item: Item; facet: 'material' | 'concept'};
 
 /** The item's materials or concepts, and all of them once expanded. */
@@ -20,32 +22,31 @@ export default function TermSection({
   const {isSelected, onToggle} = useItemEditor(item).termSelection;
   const field = FIELD_BY_TAG_FACET[facet];
 
-  return (
-    <TermChips
-      label={FIELD_LABELS[field]}
-      terms={listTerms(facet).filter(term => isExpanded || isSelected(term.id))}
-      highlightedId={highlightedTerm?.id}
-      isSelected={isSelected}
-      onToggle={termId => {
-        // Expanding keeps a removed term on screen, one tap from being restored.
-        setExpanded(true);
-        onToggle(termId);
-      }}
-    >
-      {isExpanded ? (
-        <Button
-          label="Done"
-          variant="link"
-          onPress={() => setExpanded(false)}
-        />
-      ) : (
+  if (!isExpanded) {
+    return (
+      <SavedTagChips
+        label={FIELD_LABELS[field]}
+        tags={listTerms(facet).filter(term => isSelected(term.id))}
+        onRemove={onToggle}
+      >
         <Chip
           label="Add"
           icon="add"
           accessibleName={`Add ${field}`}
           onPress={() => setExpanded(true)}
         />
-      )}
+      </SavedTagChips>
+    );
+  }
+  return (
+    <TermChips
+      label={FIELD_LABELS[field]}
+      terms={listTerms(facet)}
+      highlightedId={highlightedTerm?.id}
+      isSelected={isSelected}
+      onToggle={onToggle}
+    >
+      <Button label="Done" variant="link" onPress={() => setExpanded(false)} />
     </TermChips>
   );
 }

@@ -52,6 +52,7 @@ export default function ZoomView({pages, onClose, onTap, children}: Props) {
         <View className="flex-row gap-2 rounded-full bg-neutral-800/80 px-2">
           <IconButton
             label="Previous"
+            isRepeatable
             icon="chevron-back"
             tone="white"
             disabled={!pages.previousItem}
@@ -59,18 +60,21 @@ export default function ZoomView({pages, onClose, onTap, children}: Props) {
           />
           <IconButton
             label="Zoom out"
+            isRepeatable
             icon="remove"
             tone="white"
             onPress={() => multiplyScale(1 / ZOOM_FACTOR)}
           />
           <IconButton
             label="Zoom in"
+            isRepeatable
             icon="add"
             tone="white"
             onPress={() => multiplyScale(ZOOM_FACTOR)}
           />
           <IconButton
             label="Next"
+            isRepeatable
             icon="chevron-forward"
             tone="white"
             disabled={!pages.nextItem}

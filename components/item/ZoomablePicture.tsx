@@ -6,9 +6,9 @@ import {
   type ResumableZoomRefType,
 } from 'react-native-zoom-toolkit';
 
-import {MAX_DISPLAY_EDGE} from '@/constants/limits';
 import {getSwipeStep} from '@/hooks/item/swipe';
 import type {ItemPages} from '@/hooks/item/useItemDetail';
+import {getDisplayEdge} from '@/services/pictures/displayCopy';
 import {limitSize} from '@/utils/imageSize';
 
 import {getAspectRatio} from './aspectRatio';
@@ -28,13 +28,18 @@ export default function ZoomablePicture({pages, zoomRef, onTap}: Props) {
   const {item, showPrevious, showNext} = pages;
   const windowSize = useWindowDimensions();
   const size = fitContainer(getAspectRatio(item), windowSize);
-  const decodedWidth = limitSize(item, MAX_DISPLAY_EDGE).width;
+  const decodedWidth = limitSize(item, getDisplayEdge(item)).width;
+  // A long screenshot or a panorama can be enlarged until it fills the window.
+  const fillScale = Math.max(
+    windowSize.width / size.width,
+    windowSize.height / size.height,
+  );
 
   return (
     <ResumableZoom
       ref={zoomRef}
       extendGestures
-      maxScale={MAX_SCALE}
+      maxScale={Math.max(MAX_SCALE, fillScale)}
       panMode="friction"
       onTap={onTap}
       onPanEnd={event => {

@@ -1,3 +1,4 @@
+import {lazy, Suspense} from 'react';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
@@ -15,8 +16,10 @@ import {
   type Viewport,
 } from '@/services/places/viewport';
 
-import OutlineLand from './OutlineLand';
 import OutlinePin from './OutlinePin';
+
+// The atlases are 860 kB, and a device with a system map never needs them.
+const OutlineLand = lazy(() => import('./OutlineLand'));
 
 const LAYER_FRAME = {
   position: 'absolute',
@@ -65,7 +68,9 @@ export default function OutlineLayer({
         gestureTransform,
       ]}
     >
-      <OutlineLand {...canvas} />
+      <Suspense>
+        <OutlineLand {...canvas} />
+      </Suspense>
       {pins.map(pin => (
         <OutlinePin
           key={`${pin.x},${pin.y}`}

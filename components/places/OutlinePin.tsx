@@ -1,10 +1,10 @@
-import {Pressable} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   type DerivedValue,
 } from 'react-native-reanimated';
 
 import AppText from '@/components/common/AppText';
+import Pressable from '@/components/common/Pressable';
 import {LABEL_WIDTH, type LabelledPin} from '@/services/places/mapLabels';
 import {formatPinName, PIN_SIZE} from '@/services/places/mapPins';
 

@@ -1,7 +1,6 @@
+import NameDialog from '@/components/common/NameDialog';
 import {useServices} from '@/hooks/useServices';
 import {createProject} from '@/services/archive/projects';
-
-import ProjectNameDialog from './ProjectNameDialog';
 
 type Props = {
   /** Called in place of `onClose`, so it must also unmount the dialog. */
@@ -12,7 +11,9 @@ type Props = {
 export default function NewProjectDialog({onCreated, onClose}: Props) {
   const {archive} = useServices();
   return (
-    <ProjectNameDialog
+    <NameDialog
+      fieldLabel="Project name"
+      errorTitle="The project was not saved"
       title="New project"
       submitLabel="Create"
       onSubmit={async name => onCreated(await createProject(archive, name))}

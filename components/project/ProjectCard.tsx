@@ -1,8 +1,9 @@
 import {router} from 'expo-router';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
+import Pressable from '@/components/common/Pressable';
 import Thumbnail from '@/components/common/Thumbnail';
 import type {ProjectSummary} from '@/services/browse/projectSummaries';
 import {formatCount} from '@/utils/format';

@@ -1,12 +1,13 @@
 import Dialog from '@/components/common/Dialog';
 import LinkRow from '@/components/common/LinkRow';
+import NameDialog from '@/components/common/NameDialog';
 import RowList from '@/components/common/RowList';
 import Sheet from '@/components/common/Sheet';
+import SendProjectSheet from '@/components/export/SendProjectSheet';
+import ItemPicker from '@/components/selection/ItemPicker';
+import {TRASH_RETENTION_DAYS} from '@/constants/limits';
 import type {ProjectEditor} from '@/hooks/browse/useProjectScreen';
 import type {Project} from '@/services/records/records';
-
-import CoverPicker from './CoverPicker';
-import ProjectNameDialog from './ProjectNameDialog';
 
 type Props = {project: Project; editor: ProjectEditor};
 
@@ -26,9 +27,19 @@ export default function ProjectEditSteps({project, editor}: Props) {
               onPress={() => setStep('rename')}
             />
             <LinkRow
+              label="Description"
+              icon="document-text-outline"
+              onPress={() => setStep('description')}
+            />
+            <LinkRow
               label="Set cover"
               icon="image-outline"
               onPress={() => setStep('cover')}
+            />
+            <LinkRow
+              label="Send project"
+              icon="share-outline"
+              onPress={() => setStep('send')}
             />
             <LinkRow
               label="Delete project"
@@ -40,7 +51,9 @@ export default function ProjectEditSteps({project, editor}: Props) {
       );
     case 'rename':
       return (
-        <ProjectNameDialog
+        <NameDialog
+          fieldLabel="Project name"
+          errorTitle="The project was not saved"
           title="Rename project"
           submitLabel="Save"
           initialName={project.name}
@@ -48,19 +61,36 @@ export default function ProjectEditSteps({project, editor}: Props) {
           onClose={closeStep}
         />
       );
+    case 'description':
+      return (
+        <NameDialog
+          errorTitle="The description was not saved"
+          title={project.name}
+          fieldLabel="Description"
+          multiline
+          submitLabel="Save"
+          initialName={project.description}
+          onSubmit={editor.saveDescription}
+          onClose={closeStep}
+        />
+      );
     case 'cover':
       return (
-        <CoverPicker
-          projectId={project.id}
+        <ItemPicker
+          title="Choose a cover"
+          query={{projectId: project.id}}
+          emptyMessage="Add references to this project, then choose one as its cover."
           onPick={editor.saveCover}
           onClose={closeStep}
         />
       );
+    case 'send':
+      return <SendProjectSheet projectId={project.id} onClose={closeStep} />;
     case 'delete':
       return (
         <Dialog
           title={`Delete “${project.name}”?`}
-          message="Its references stay in your archive."
+          message={`Its references stay in your archive. Recently deleted keeps the project for ${TRASH_RETENTION_DAYS} days.`}
           actions={[
             {label: 'Delete', variant: 'danger', onPress: editor.confirmDelete},
           ]}

@@ -1,16 +1,14 @@
-import {useState} from 'react';
-
 import BatchProgressDialog from '@/components/bulkEdit/BatchProgressDialog';
 import BulkProjectSheet from '@/components/bulkEdit/BulkProjectSheet';
 import BulkRatingSheet from '@/components/bulkEdit/BulkRatingSheet';
-import type {BulkSheetProps} from '@/components/bulkEdit/bulkSheetProps';
 import BulkTagPage from '@/components/bulkEdit/BulkTagPage';
 import BarButton from '@/components/common/BarButton';
 import DeleteDialog from '@/components/trash/DeleteDialog';
+import {useBulkActions} from '@/hooks/bulkEdit/useBulkActions';
 import {useBulkEdit} from '@/hooks/bulkEdit/useBulkEdit';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {useServices} from '@/hooks/useServices';
-import {trashItems, updateItems} from '@/services/archive/items';
+import {trashItems} from '@/services/archive/items';
 
 import type {SelectionActionProps} from './actionProps';
 
@@ -23,34 +21,27 @@ const ACTION_ICONS = {
 
 type EditAction = keyof typeof ACTION_ICONS;
 
+/** The selection stays after each action but Delete. */
 export default function EditActions({itemIds, onDone}: SelectionActionProps) {
   const {archive} = useServices();
   const {isFieldEnabled} = useEnabledFields();
-  const {progress, startBulkEdit, cancelBulkEdit} = useBulkEdit(
-    itemIds,
-    onDone,
-  );
-  const [openAction, setOpenAction] = useState<EditAction | null>(null);
-  const closeAction = () => setOpenAction(null);
+  const {
+    action: openAction,
+    setAction,
+    closeAction,
+    getFormProps,
+    progressProps,
+  } = useBulkActions<EditAction>(itemIds);
+  const deletion = useBulkEdit(itemIds, onDone);
 
   const renderButton = (action: EditAction) => (
     <BarButton
       label={action}
       icon={ACTION_ICONS[action]}
       disabled={itemIds.length === 0}
-      onPress={() => setOpenAction(action)}
+      onPress={() => setAction(action)}
     />
   );
-
-  const getSheetProps = (verb: string): BulkSheetProps => ({
-    itemIds,
-    onClose: closeAction,
-    onApply: patch => {
-      // The form stays until the edit succeeds, so a failure loses no input.
-      if (openAction !== 'Tag') closeAction();
-      startBulkEdit(verb, ids => updateItems(archive, ids, patch));
-    },
-  });
 
   return (
     <>
@@ -60,24 +51,25 @@ export default function EditActions({itemIds, onDone}: SelectionActionProps) {
         renderButton('Rate')}
       {renderButton('Delete')}
 
-      {openAction === 'Tag' && <BulkTagPage {...getSheetProps('Tagged')} />}
+      {openAction === 'Tag' && <BulkTagPage {...getFormProps('Tagged')} />}
       {openAction === 'Project' && (
-        <BulkProjectSheet {...getSheetProps('Moved')} />
+        <BulkProjectSheet {...getFormProps('Added')} />
       )}
-      {openAction === 'Rate' && <BulkRatingSheet {...getSheetProps('Rated')} />}
+      {openAction === 'Rate' && <BulkRatingSheet {...getFormProps('Rated')} />}
       {openAction === 'Delete' && (
         <DeleteDialog
           itemCount={itemIds.length}
           onConfirm={() =>
-            startBulkEdit('Deleted', ids => trashItems(archive, ids))
+            deletion.startBulkEdit('Deleted', ids => trashItems(archive, ids))
           }
           onClose={closeAction}
         />
       )}
+      <BatchProgressDialog {...progressProps} />
       <BatchProgressDialog
-        title="Changing references"
-        progress={progress}
-        onCancel={cancelBulkEdit}
+        title="Deleting references"
+        progress={deletion.progress}
+        onCancel={deletion.cancelBulkEdit}
       />
     </>
   );

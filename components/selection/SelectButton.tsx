@@ -1,6 +1,7 @@
-import {Keyboard, Pressable} from 'react-native';
+import {Keyboard} from 'react-native';
 
 import AppText from '@/components/common/AppText';
+import Pressable from '@/components/common/Pressable';
 import {useSelectionStore} from '@/store/selectionStore';
 
 type Props = {

@@ -1,7 +1,6 @@
 import {View} from 'react-native';
 
-import AppText from '@/components/common/AppText';
-import Icon from '@/components/common/Icon';
+import OriginalDownload from '@/components/sync/OriginalDownload';
 import {useIsScreenActive} from '@/hooks/capture/useIsScreenActive';
 import {useOriginalUri} from '@/hooks/capture/useOriginalUri';
 import {useServices} from '@/hooks/useServices';
@@ -18,14 +17,7 @@ export default function ItemVideo({item}: Props) {
   return (
     <View className="h-full w-full items-center justify-center gap-2 bg-black">
       {uri && <VideoPlayer uri={uri} isActive={isScreenActive} />}
-      {uri === null && (
-        <>
-          <Icon name="hourglass-outline" tone="white" />
-          <AppText variant="note" tone="white">
-            Waiting for this video to sync
-          </AppText>
-        </>
-      )}
+      {uri === null && <OriginalDownload itemId={item.id} />}
     </View>
   );
 }

@@ -18,6 +18,7 @@ import {
   type SamplePicture,
   type SvgRasterizer,
 } from './samplePictures';
+import {addSampleVisits} from './sampleVisits';
 
 // Larger archives share these files, so 50,000 references fill in seconds.
 const MAX_PICTURE_COUNT = 44;
@@ -90,6 +91,10 @@ export async function fillSampleArchive(
         projectIds,
       ),
     );
-    await insertRecords(archive, batch);
+    const hasNewest = indexes.includes(0);
+    await insertRecords(
+      archive,
+      hasNewest ? addSampleVisits(random, batch.reverse()).reverse() : batch,
+    );
   }
 }

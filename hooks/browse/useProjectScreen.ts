@@ -10,9 +10,10 @@ import {
   deleteProject,
   renameProject,
   setProjectCover,
+  setProjectDescription,
 } from '@/services/archive/projects';
 
-type EditStep = 'menu' | 'rename' | 'cover' | 'delete';
+type EditStep = 'menu' | 'rename' | 'description' | 'cover' | 'send' | 'delete';
 
 export type ProjectEditor = ReturnType<typeof useProjectScreen>['editor'];
 
@@ -26,6 +27,11 @@ export function useProjectScreen() {
 
   async function saveName(name: string) {
     await renameProject(archive, id, name);
+    closeStep();
+  }
+
+  async function saveDescription(text: string) {
+    await setProjectDescription(archive, id, text);
     closeStep();
   }
 
@@ -49,6 +55,14 @@ export function useProjectScreen() {
   return {
     isLoading: projects === undefined,
     project: projects?.find(project => project.id === id),
-    editor: {step, setStep, closeStep, saveName, saveCover, confirmDelete},
+    editor: {
+      step,
+      setStep,
+      closeStep,
+      saveName,
+      saveDescription,
+      saveCover,
+      confirmDelete,
+    },
   };
 }

@@ -3,6 +3,7 @@ import {useState} from 'react';
 
 import type {Patch} from '@/services/archive/recordEdits';
 import {parseBulkInputs, type BulkInputs} from '@/services/editing/bulkInputs';
+import type {ProjectChanges} from '@/services/editing/projectEdits';
 import type {SelectionSummary} from '@/services/editing/selectionSummary';
 import {
   applyTagDraft,
@@ -18,7 +19,10 @@ import {
   setInputValues,
   type SingleLineField,
 } from '@/services/editing/textInput';
+import {formatYears} from '@/services/records/caption';
+import {getTypology} from '@/services/records/filing';
 import type {Item, Tag} from '@/services/records/records';
+import type {Work} from '@/services/search/works';
 
 export type TagDraftState = ReturnType<typeof useTagDraft>;
 
@@ -48,6 +52,24 @@ export function useTagDraft(summary: SelectionSummary) {
     };
   }
 
+  /** Fills what is empty in the form and on every item. */
+  function selectWork(work: Work) {
+    const suggestions = {author: work.author, year: formatYears(work)};
+    const nextInputs: BulkInputs = {...inputs, title: work.title};
+    for (const field of ['author', 'year'] as const) {
+      if (summary.sharedValues[field] === null)
+        nextInputs[field] ||= suggestions[field] ?? undefined;
+    }
+    setInputs(nextInputs);
+    if (work.typology && !summary.filings.some(getTypology)) {
+      setDraft({...draft, filing: {typology: work.typology, ...draft.filing}});
+    }
+  }
+
+  function changeProjects(changes: ProjectChanges) {
+    setDraft({...draft, projectChanges: {...draft.projectChanges, ...changes}});
+  }
+
   function submitKeywords(text: string) {
     const {value: tags} = parseKeywords(text);
     if (tags) {
@@ -71,12 +93,19 @@ export function useTagDraft(summary: SelectionSummary) {
 
   return {
     draft,
-    hasChanges: ![draft.filing, draft.tagChanges, inputs, keywordText].every(
-      isEmpty,
-    ),
+    hasChanges: ![
+      draft.filing,
+      draft.tagChanges,
+      draft.projectChanges,
+      inputs,
+      keywordText,
+    ].every(isEmpty),
     toggleTerm: (termId: string) => setDraft(toggleDraftTerm(draft, termId)),
     toggleKeyword: (keyword: Tag) => setDraft(toggleDraftTag(draft, keyword)),
     getInputProps,
+    selectWork,
+    changeProjects,
+    addKeywords: (tags: Tag[]) => setDraft(addDraftTags(draft, tags)),
     keywordFieldProps: {
       text: keywordText,
       error: showsErrors ? keywords.error : undefined,

@@ -1,56 +1,93 @@
-import difference from 'lodash/difference';
 import {useState} from 'react';
 
-import {useActiveQuery} from '@/hooks/browse/useActiveQuery';
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
-import {getItem} from '@/services/archive/items';
-import {isActiveRecord} from '@/services/records/records';
-import {listItemIds} from '@/services/search/timeline';
+import type {Archive} from '@/services/archive/archive';
+import {
+  listItemPreviews,
+  type ItemPreview,
+} from '@/services/archive/itemColumns';
+import type {Filing} from '@/services/records/filing';
+import type {ItemQuery} from '@/services/search/itemQuery';
+import {joinSteps, type FilingStep} from '@/services/visits/filingSteps';
 
-import {useSnapshotQuery} from './useSnapshotQuery';
+import {useFilingSteps} from './useFilingSteps';
+
+// Neighbours are loaded too, so that a step replaces the last one in the same frame.
+const WINDOW_RADIUS = 2;
 
 export type FilingQueue = ReturnType<typeof useFilingQueue>;
 
-/**
- * Steps through the items that were unfiled when the screen opened, under the
- * active search and filters. Filed items keep their index, so Previous works.
- */
-export function useFilingQueue() {
-  const query = {...useActiveQuery(), withoutCategory: true};
-  const initialIds = useSnapshotQuery(archive => listItemIds(archive, query));
-  const [deletedIds, setDeletedIds] = useState<string[]>([]);
-  const [requestedIndex, setRequestedIndex] = useState(0);
-  const itemIds = difference(initialIds, deletedIds);
-  const requestedId = itemIds[requestedIndex];
+export type FilingChoice = Omit<Filing, 'room'>;
 
-  const {data: entry, isFetching} = useArchiveQuery(
-    ['filingQueueEntry', query, requestedIndex, requestedId],
-    async archive => ({
-      index: requestedIndex,
-      item: requestedId ? await getItem(archive, requestedId) : null,
-      /** Only past the last item. */
-      remainingCount: requestedId
-        ? undefined
-        : (await listItemIds(archive, query)).length,
-    }),
-    {enabled: initialIds !== undefined, keepPrevious: true},
+export type StepContent = {
+  step: FilingStep;
+  /** In capture order. */
+  visitItems: ItemPreview[];
+  /** What the buttons file: the unfiled items, or all of a step that is already filed. */
+  targetItems: ItemPreview[];
+};
+
+async function loadWindow(archive: Archive, itemIds: string[]) {
+  return {
+    itemIds: new Set(itemIds),
+    items: await listItemPreviews(archive, itemIds),
+  };
+}
+
+function useStepContent(
+  steps: FilingStep[],
+  index: number,
+): StepContent | undefined {
+  const windowIds = steps
+    .slice(Math.max(0, index - WINDOW_RADIUS), index + WINDOW_RADIUS + 1)
+    .flatMap(({visitIds}) => visitIds);
+  const {data} = useArchiveQuery(
+    ['filingWindow', windowIds],
+    archive => loadWindow(archive, windowIds),
+    {enabled: windowIds.length > 0, keepPrevious: true},
   );
-  const {index = 0, item, remainingCount} = entry ?? {};
+  const step = steps[index];
+  if (!data || !step?.visitIds.every(id => data.itemIds.has(id))) return;
 
-  // Sync can delete an item while it waits in the queue.
-  const isDeleted =
-    item === null || (item !== undefined && !isActiveRecord(item));
-  if (requestedId && !isFetching && isDeleted) {
-    setDeletedIds([...deletedIds, requestedId]);
+  const visitIds = new Set(step.visitIds);
+  const pendingIds = new Set(step.pendingIds);
+  const visitItems = data.items.filter(({id}) => visitIds.has(id));
+  const pendingItems = visitItems.filter(({id}) => pendingIds.has(id));
+  const unfiledItems = pendingItems.filter(item => item.category === null);
+  const targetItems = unfiledItems.length > 0 ? unfiledItems : pendingItems;
+  return {step, visitItems, targetItems};
+}
+
+/** Steps through the visits and single items that were unfiled under `query`. */
+export function useFilingQueue(query: ItemQuery) {
+  const {steps, isComplete, loadRemainingSteps, replaceSteps} =
+    useFilingSteps(query);
+  const [index, setIndex] = useState(0);
+  const [lastFiling, setLastFiling] = useState<{
+    itemId?: string;
+    choice: FilingChoice;
+  }>();
+  const content = useStepContent(steps, index);
+  // Grouping the whole archive must not delay the first step.
+  if (content) loadRemainingSteps?.();
+
+  function joinWithPrevious() {
+    const [previous, current] = steps.slice(index - 1, index + 1);
+    if (!previous || !current) return;
+    replaceSteps([previous, current], [joinSteps([previous, current])]);
+    setIndex(index - 1);
   }
 
   return {
-    item,
+    content,
     index,
-    itemCount: itemIds.length,
-    remainingCount,
-    // Relative to the item on screen, so a repeated tap moves only one step.
-    showNext: () => setRequestedIndex(index + 1),
-    showPrevious: () => setRequestedIndex(index - 1),
+    /** Undefined until every visit has been found. */
+    stepCount: isComplete ? steps.length : undefined,
+    isFinished: isComplete && index >= steps.length,
+    lastFiling,
+    setLastFiling,
+    showStep: setIndex,
+    replaceSteps,
+    joinWithPrevious,
   };
 }

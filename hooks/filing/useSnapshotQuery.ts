@@ -7,11 +7,13 @@ import type {Archive} from '@/services/archive/archive';
 /** Reads once per mount, and not again after writes. Undefined while loading. */
 export function useSnapshotQuery<Result>(
   read: (archive: Archive) => Promise<Result>,
+  {enabled = true} = {},
 ): Result | undefined {
   const {archive} = useServices();
   return useQuery({
     queryKey: ['snapshot', useId()],
     queryFn: () => read(archive),
+    enabled,
     gcTime: 0,
     throwOnError: true,
   }).data;

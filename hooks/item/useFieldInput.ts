@@ -1,8 +1,10 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 
+import {showToast} from '@/hooks/feedback';
 import {
   formatInput,
   getInputLabel,
+  getInputValue,
   parseInput,
   setInputValues,
   type InputField,
@@ -19,23 +21,31 @@ type Draft = {text: string; initialValue: InputValue; isEditing: boolean};
 
 /** Saves while typing, and on blur, swipe, back and backgrounding. */
 export function useFieldInput(item: Item, field: InputField) {
+  const label = getInputLabel(field);
+  const storedValue = getInputValue(item, field);
+  const storedText = formatInput(storedValue);
   const {unsavedInput, saveInput, showValidationToast} = useInputSaver(
     item.id,
-    getInputLabel(field),
+    label,
+    storedText,
   );
   const [draft, setDraft] = useState<Draft | null>(null);
-  const storedText = formatInput(item[field]);
 
   // A finished draft stays until `item` has caught up, or the old value would flash.
   if (draft && !draft.isEditing) {
-    const {value = null} = parseInput(field, draft.text);
+    const {value = null} = parseInput(field, draft.text, draft.initialValue);
     if (unsavedInput || formatInput(value) === storedText) setDraft(null);
   }
 
   function saveDraft({text, initialValue}: Draft) {
     // Invalid text reverts the valid prefixes that were saved while typing it.
-    const {value = initialValue, error} = parseInput(field, text);
-    saveInput(text, error, stored => setInputValues(stored, {[field]: value}));
+    const {value = initialValue, error} = parseInput(field, text, initialValue);
+    saveInput(
+      text,
+      error,
+      stored => setInputValues(stored, {[field]: value}),
+      formatInput(value),
+    );
     return error;
   }
 
@@ -46,12 +56,19 @@ export function useFieldInput(item: Item, field: InputField) {
     return () => clearTimeout(timer);
   }, [draft]);
 
-  const initialValue = draft?.isEditing ? draft.initialValue : item[field];
+  const initialValue = draft?.isEditing ? draft.initialValue : storedValue;
 
   /** Returns the validation error, if there is one. */
   function submitText(text: string) {
     const finalDraft = {text, initialValue, isEditing: false};
     setDraft(finalDraft);
+    const initialText = formatInput(initialValue);
+    if (text.trim() === '' && initialText !== '') {
+      showToast(`Removed the ${label.toLowerCase()}`, {
+        label: 'Undo',
+        onPress: () => saveDraft({...finalDraft, text: initialText}),
+      });
+    }
     return saveDraft(finalDraft);
   }
 

@@ -7,24 +7,29 @@ import {useUnsavedInputStore} from '@/store/unsavedInputStore';
 import {describeError} from '@/utils/errors';
 
 /** Saves one typed field, and retains its text if it is invalid or the write fails. */
-export function useInputSaver(itemId: string, label: string) {
+export function useInputSaver(itemId: string, label: string, storedText = '') {
   const {archive} = useServices();
   const key = `${itemId}:${label}`;
-  const unsavedInput = useUnsavedInputStore(state => state.inputs[key]);
+  const retainedInput = useUnsavedInputStore(state => state.inputs[key]);
   const setUnsavedInput = useUnsavedInputStore(state => state.setUnsavedInput);
 
+  /** `patchedText` is the field's stored text once `patch` is written. */
   function saveInput(
     text: string,
     validationError: string | undefined,
     patch: Patch<Item>,
+    patchedText = storedText,
   ) {
     setUnsavedInput(
       key,
-      validationError ? {text, message: validationError} : undefined,
+      validationError
+        ? {text, message: validationError, storedText: patchedText}
+        : undefined,
     );
     updateItems(archive, [itemId], patch).catch((error: unknown) => {
       setUnsavedInput(key, {
         text,
+        storedText,
         message: `Not saved. ${describeError(error)}`,
       });
       showError(`${label} not saved`, error);
@@ -32,7 +37,8 @@ export function useInputSaver(itemId: string, label: string) {
   }
 
   return {
-    unsavedInput,
+    unsavedInput:
+      retainedInput?.storedText === storedText ? retainedInput : undefined,
     saveInput,
     discardUnsavedInput: () => setUnsavedInput(key, undefined),
     /** For a field that is going off screen with its message. */

@@ -1,15 +1,15 @@
 import {router, useLocalSearchParams} from 'expo-router';
 import {useState} from 'react';
 
-import {runAction, showToast} from '@/hooks/feedback';
 import {navigateBack} from '@/hooks/navigation';
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import {useServices} from '@/hooks/useServices';
-import {getItems, trashItems} from '@/services/archive/items';
-import {untrashItems} from '@/services/archive/trash';
+import {getItems} from '@/services/archive/items';
 import {isActiveRecord, type Item} from '@/services/records/records';
 import {listItemIdsAround} from '@/services/search/timeline';
 import {useResultsStore} from '@/store/resultsStore';
+
+import {useItemDeletion} from './useItemDeletion';
 
 // Quick swipes are served from the loaded window while the next one loads.
 const WINDOW_RADIUS = 3;
@@ -30,6 +30,7 @@ function showItem(item: Item | undefined) {
 export function useItemDetail() {
   const {archive} = useServices();
   const {id} = useLocalSearchParams<{id: string}>();
+  const trashItem = useItemDeletion(id);
   // Read once: a screen opened above this one sets results of its own.
   const [query] = useState(() => useResultsStore.getState().query);
 
@@ -57,23 +58,11 @@ export function useItemDetail() {
     showNext: () => showItem(nextItem),
   };
 
-  function undoDelete() {
-    runAction('The reference was not restored', () =>
-      untrashItems(archive, [id]),
-    );
-  }
-
   function deleteItem() {
     const neighbour = nextItem ?? previousItem;
     if (neighbour) showItem(neighbour);
     else navigateBack();
-    runAction('The reference was not deleted', async () => {
-      await trashItems(archive, [id]);
-      showToast('Moved to Recently deleted', {
-        label: 'Undo',
-        onPress: undoDelete,
-      });
-    });
+    trashItem();
   }
 
   return {pages, isMissing: !item && !isFetching, deleteItem};

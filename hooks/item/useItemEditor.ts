@@ -3,15 +3,22 @@ import {
   useMutationState,
   type MutationState,
 } from '@tanstack/react-query';
-import xor from 'lodash/xor';
 
+import {showUndoToast} from '@/hooks/bulkEdit/undoToast';
 import {showError} from '@/hooks/feedback';
 import {useServices} from '@/hooks/useServices';
 import {updateItems} from '@/services/archive/items';
 import type {Patch} from '@/services/archive/recordEdits';
+import {
+  applyProjectChanges,
+  type ProjectChanges,
+} from '@/services/editing/projectEdits';
+import {describeRemoval} from '@/services/editing/removals';
 import {hasTerm, setTerm} from '@/services/editing/termEdits';
+import {listUndoEntries} from '@/services/editing/undo';
 import {normalizeRecord} from '@/services/records/normalizeRecord';
 import type {Item, RecordChange} from '@/services/records/records';
+import {useFilingStore} from '@/store/filingStore';
 
 const MUTATION_KEY = ['itemEdit'];
 const MUTATION_GC_TIME_MS = 10_000;
@@ -39,13 +46,17 @@ export function useOptimisticItem(item: Item): Item {
     );
 }
 
-/** Edits to one item. Each is saved at once, and a failure is shown. */
+/** Edits to one item. Each is saved at once, a removal offers Undo, and a failure is shown. */
 export function useItemEditor(item: Item) {
   const {archive} = useServices();
   const {mutate} = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: ({itemId, getFields}: ItemEdit) =>
       updateItems(archive, [itemId], getFields),
+    onSuccess: changes => {
+      const message = changes[0] && describeRemoval(changes[0]);
+      if (message) showUndoToast(archive, message, listUndoEntries(changes));
+    },
     onError: error => showError('That change was not saved', error),
     networkMode: 'always',
     gcTime: MUTATION_GC_TIME_MS,
@@ -57,16 +68,27 @@ export function useItemEditor(item: Item) {
     mutate({itemId: item.id, getFields});
   }
 
+  /** Returning to a type brings back the category that the item had under it. */
+  function toggleTerm(termId: string) {
+    const {earlierCategories, rememberCategories} = useFilingStore.getState();
+    const earlier = earlierCategories[item.id]?.[termId];
+    const isSelected = !hasTerm(item, termId);
+    rememberCategories(item);
+    saveItem(stored => {
+      const fields = setTerm(stored, termId, isSelected);
+      return isSelected && !fields.category ? {...fields, ...earlier} : fields;
+    });
+  }
+
   const termSelection = {
     isSelected: (termId: string) => hasTerm(item, termId),
-    onToggle: (termId: string) =>
-      saveItem(stored => setTerm(stored, termId, !hasTerm(item, termId))),
+    onToggle: toggleTerm,
   };
 
   const projectSelection = {
     isSelected: (projectId: string) => item.projectIds.includes(projectId),
-    onToggle: (projectId: string) =>
-      saveItem({projectIds: xor(item.projectIds, [projectId])}),
+    onChange: (changes: ProjectChanges) =>
+      saveItem(stored => applyProjectChanges(stored, changes)),
   };
 
   return {saveItem, termSelection, projectSelection};

@@ -3,9 +3,11 @@ import isMatch from 'lodash/isMatch';
 import {useState} from 'react';
 
 import type {Size} from '@/services/capabilities/media';
-import {mergeBounds} from '@/services/places/geoBounds';
+import type {GeoPoint} from '@/services/capabilities/places';
+import {mergeBounds, WORLD_BOUNDS} from '@/services/places/geoBounds';
 import type {MapOverview} from '@/services/places/mapCells';
 import {
+  centerViewport,
   fitViewport,
   zoomViewport,
   type ScreenPoint,
@@ -15,12 +17,21 @@ import type {GeoBounds} from '@/services/search/itemQuery';
 
 /**
  * `viewport` is what the map shows. `target` is where a button or new results
- * last sent it, with an id that changes each time. `cells` must not be empty.
+ * last sent it, with an id that changes each time.
  */
-export function useMapViewport({query, cells}: MapOverview, size: Size) {
-  const allBounds = cells.map(cell => cell.bounds).reduce(mergeBounds);
+export function useMapViewport(
+  {query, cells}: MapOverview,
+  size: Size,
+  initialCenter?: GeoPoint | null,
+) {
+  const allBounds =
+    cells.length > 0
+      ? cells.map(cell => cell.bounds).reduce(mergeBounds)
+      : WORLD_BOUNDS;
   const fullView = fitViewport(allBounds, size);
-  const [viewport, setViewport] = useState(fullView);
+  const [viewport, setViewport] = useState(
+    initialCenter ? centerViewport(fullView, initialCenter) : fullView,
+  );
   const [target, setTarget] = useState({id: 0, viewport, query, fullView});
 
   function moveTo(nextViewport: Viewport) {
@@ -41,6 +52,7 @@ export function useMapViewport({query, cells}: MapOverview, size: Size) {
     zoomBy: (factor: number, focus?: ScreenPoint) =>
       moveTo(zoomViewport(viewport, factor, focus)),
     showBounds: (bounds: GeoBounds) => moveTo(fitViewport(bounds, size)),
+    centerOn: (point: GeoPoint) => moveTo(centerViewport(viewport, point)),
     showAll: () => moveTo(fullView),
   };
 }

@@ -23,7 +23,9 @@ export function usePlaces() {
   );
   const isLocationDenied = useIsLocationDenied();
   const isEmpty =
-    overview?.cells.length === 0 && counts?.withoutLocationCount === 0;
+    overview?.cells.length === 0 &&
+    counts?.withoutLocationCount === 0 &&
+    counts.places.length === 0;
 
   return {
     overview,

@@ -6,9 +6,11 @@ import {MAX_PROJECT_NAME_LENGTH} from '@/constants/limits';
 import type {Database} from '@/services/database/database';
 import {findRecords} from '@/services/database/recordRows';
 import {projects} from '@/services/database/schema/records';
+import {parseText} from '@/services/editing/textInput';
 import {
   createBlankRecord,
   isActiveRecord,
+  RECORD_FIELDS,
   type Project,
 } from '@/services/records/records';
 import {UserFacingError} from '@/utils/errors';
@@ -16,7 +18,7 @@ import {foldText} from '@/utils/foldText';
 
 import {getTimestamp, type Archive} from './archive';
 import {commitChanges} from './commitChanges';
-import {purgeRecords, updateRecords} from './recordEdits';
+import {updateRecords} from './recordEdits';
 
 export function normalizeProjectName(name: string): string {
   return name
@@ -134,15 +136,28 @@ export async function setProjectCover(
   await updateRecords(archive, 'project', [projectId], {coverItemId});
 }
 
-/** Its items keep the id, which then counts for nothing. */
+export async function setProjectDescription(
+  archive: Archive,
+  projectId: string,
+  text: string,
+): Promise<void> {
+  const {value, error} = parseText(RECORD_FIELDS.project.description, text);
+  if (error !== undefined) throw new UserFacingError(error);
+  await updateRecords(archive, 'project', [projectId], {
+    description: value ?? '',
+  });
+}
+
+/** Moves it to Recently deleted. Its items keep the id, which counts for nothing meanwhile. */
 export async function deleteProject(
   archive: Archive,
   projectId: string,
 ): Promise<void> {
   const group = await listSameNamedProjects(archive.db, projectId);
-  await purgeRecords(
+  await updateRecords(
     archive,
     'project',
     group.map(({id}) => id),
+    {deletedAt: getTimestamp(archive)},
   );
 }

@@ -2,7 +2,7 @@ import {runInBatches} from '@/services/database/batches';
 import type {Item, RecordChange} from '@/services/records/records';
 import type {JobOptions} from '@/utils/cancellation';
 
-import {createUndoEntry, type UndoEntry} from './undo';
+import {listUndoEntries, type UndoEntry} from './undo';
 
 export type BatchEditor = (ids: string[]) => Promise<RecordChange<Item>[]>;
 
@@ -22,9 +22,7 @@ export async function applyBulkEdit(
   const undoEntries: UndoEntry[] = [];
 
   async function editAndRecord(ids: string[]) {
-    for (const {previous, next} of await editBatch(ids)) {
-      if (previous) undoEntries.push(createUndoEntry(previous, next));
-    }
+    undoEntries.push(...listUndoEntries(await editBatch(ids)));
   }
 
   try {

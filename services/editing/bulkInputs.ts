@@ -1,9 +1,8 @@
-import type {Item} from '@/services/records/records';
-
 import type {SelectionSummary} from './selectionSummary';
 import {
   parseInput,
   SINGLE_LINE_FIELDS,
+  type InputValues,
   type SingleLineField,
 } from './textInput';
 
@@ -15,16 +14,16 @@ export function parseBulkInputs(
   inputs: BulkInputs,
   {sharedValues}: SelectionSummary,
 ) {
-  const values: Partial<Pick<Item, SingleLineField>> = {};
+  const values: InputValues = {};
   const errors: Partial<Record<SingleLineField, string>> = {};
   for (const field of SINGLE_LINE_FIELDS) {
     const text = inputs[field];
     if (text === undefined) continue;
-    const {value, error} = parseInput(field, text);
+    const {value, error} = parseInput(field, text, sharedValues[field]);
     if (error !== undefined) {
       errors[field] = error;
     } else if (value !== null || sharedValues[field] !== undefined) {
-      Object.assign(values, {[field]: value});
+      values[field] = value;
     }
   }
   return {values, errors};

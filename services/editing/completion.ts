@@ -1,28 +1,17 @@
 /** Completes authors and keywords from those already in the archive. */
 
-import {and, count, desc, eq, isNotNull, ne} from 'drizzle-orm';
+import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 
 import type {Archive} from '@/services/archive/archive';
-import {itemIndex, itemTags} from '@/services/database/schema/search';
+import {countGroups} from '@/services/search/groupCounts';
 import {toWordSearchText} from '@/services/search/termSearch';
 
 const MAX_COMPLETION_COUNT = 5;
 
-const SOURCES = {
-  author: {
-    table: itemIndex,
-    column: itemIndex.author,
-    condition: isNotNull(itemIndex.author),
-  },
-  keyword: {
-    table: itemTags,
-    column: itemTags.value,
-    condition: eq(itemTags.facet, 'keyword'),
-  },
-};
+const GROUPINGS = {author: 'author', keyword: 'keywords'} as const;
 
-export type CompletionField = keyof typeof SOURCES;
+export type CompletionField = keyof typeof GROUPINGS;
 
 type Candidate = {value: string; searchText: string};
 
@@ -32,16 +21,15 @@ export async function listCandidates(
   field: CompletionField,
   excludedItemId = '',
 ): Promise<Candidate[]> {
-  const {table, column, condition} = SOURCES[field];
-  const rows = await db
-    .select({value: column})
-    .from(table)
-    .where(and(condition, ne(table.itemId, excludedItemId)))
-    .groupBy(column)
-    .orderBy(desc(count()), column);
-  const candidates = rows.flatMap(({value}) =>
-    value ? {value, searchText: toWordSearchText(value)} : [],
-  );
+  const groupings = [GROUPINGS[field]];
+  const groups = await countGroups(db, {}, groupings);
+  const ownGroups = await countGroups(db, {ids: [excludedItemId]}, groupings);
+  const candidates = orderBy(groups, ['itemCount', 'key'], ['desc', 'asc'])
+    .filter(
+      ({key, itemCount}) =>
+        itemCount > 1 || !ownGroups.some(own => own.key === key),
+    )
+    .map(({key}) => ({value: key, searchText: toWordSearchText(key)}));
   return uniqBy(candidates, 'searchText');
 }
 

@@ -1,36 +1,36 @@
 /** What a selection has in common, aggregated in SQLite. */
 
-import {count, sql} from 'drizzle-orm';
-
-import type {TagFacet} from '@/constants/fields';
+import {FIELD_BY_TAG_FACET, TAG_FACETS} from '@/constants/fields';
 import type {Archive} from '@/services/archive/archive';
-import {isOneOf} from '@/services/database/bulkSql';
-import {selectFieldJson} from '@/services/database/recordRows';
-import {items} from '@/services/database/schema/records';
-import {itemTags} from '@/services/database/schema/search';
-import {getTagKey, type Filing} from '@/services/records/filing';
-import type {Item, Tag} from '@/services/records/records';
-
+import {getItem} from '@/services/archive/items';
+import {getTagKey} from '@/services/records/filing';
+import type {Tag} from '@/services/records/records';
 import {
-  SINGLE_LINE_FIELDS,
-  type InputValue,
-  type SingleLineField,
-} from './textInput';
+  countGroups,
+  countItems,
+  type GroupCount,
+} from '@/services/search/groupCounts';
+import type {ItemQuery} from '@/services/search/itemQuery';
+import {
+  countFilings,
+  listUniformColumns,
+  type FilingCount,
+} from '@/services/search/selectionGroups';
 
-export type SummaryField =
-  SingleLineField | 'projectIds' | 'rating' | 'favourite';
+import {getInputValue, SINGLE_LINE_FIELDS, type InputValues} from './textInput';
 
 /** True for all items of the selection, "mixed" for some, false for none. */
 export type Coverage = boolean | 'mixed';
 
 export type SelectionSummary = {
   itemCount: number;
-  /** The distinct combinations. */
-  filings: Filing[];
+  filings: FilingCount[];
   /** By `getTagKey`. */
   tagCounts: Record<string, {tag: Tag; itemCount: number}>;
+  /** By project id. */
+  projectCounts: Record<string, number>;
   /** Undefined for a field that differs between items. */
-  sharedValues: Partial<Record<SingleLineField, InputValue>>;
+  sharedValues: InputValues;
 };
 
 export function getCoverage<Value>(values: Value[], expected: Value): Coverage {
@@ -38,53 +38,64 @@ export function getCoverage<Value>(values: Value[], expected: Value): Coverage {
   return values.every(value => value === expected) ? true : 'mixed';
 }
 
-/** Without `limit`, every distinct value. Null counts as a value. */
-export async function listDistinctValues<Field extends SummaryField>(
-  {db}: Archive,
-  itemIds: readonly string[],
-  field: Field,
-  limit = -1,
-): Promise<Item[Field][]> {
-  const rows = await db
-    .selectDistinct({json: selectFieldJson(field)})
-    .from(items)
-    .where(isOneOf(items.id, itemIds))
-    .limit(limit);
-  return rows.map(row => JSON.parse(row.json) as Item[Field]);
-}
-
-async function countTags({db}: Archive, itemIds: readonly string[]) {
-  const {itemId, facet, value} = itemTags;
-  const rows = await db
-    .select({facet: sql<TagFacet>`${facet}`, value, itemCount: count()})
-    .from(itemTags)
-    .where(isOneOf(itemId, itemIds))
-    .groupBy(facet, value);
-
-  // Spellings of a keyword that differ in case or accents count as one tag.
+/** Spellings of a keyword that differ in case or accents count as one tag. */
+function sumTagCounts(groups: GroupCount[]) {
   const tagCounts: SelectionSummary['tagCounts'] = {};
-  for (const {itemCount, ...tag} of rows) {
+  for (const {grouping, key, itemCount} of groups) {
+    const facet = TAG_FACETS.find(
+      name => FIELD_BY_TAG_FACET[name] === grouping,
+    );
+    if (!facet) continue;
+    const tag = {facet, value: key};
     const entry = (tagCounts[getTagKey(tag)] ??= {tag, itemCount: 0});
     entry.itemCount += itemCount;
   }
   return tagCounts;
 }
 
+async function findSharedValues(
+  archive: Archive,
+  query: ItemQuery,
+  firstId = '',
+): Promise<InputValues> {
+  const firstItem = await getItem(archive, firstId);
+  if (!firstItem) return {};
+  const fields = await listUniformColumns(archive.db, query, [
+    ...SINGLE_LINE_FIELDS,
+    'yearEnd',
+  ]);
+  const sharedFields = SINGLE_LINE_FIELDS.filter(
+    field =>
+      fields.includes(field) &&
+      (field !== 'year' || fields.includes('yearEnd')),
+  );
+  return Object.fromEntries(
+    sharedFields.map(field => [field, getInputValue(firstItem, field)]),
+  );
+}
+
 export async function summarizeSelection(
   archive: Archive,
   itemIds: readonly string[],
 ): Promise<SelectionSummary> {
-  const {type, category, value, room} = items;
-  const filings = await archive.db
-    .selectDistinct({type, category, value, room})
-    .from(items)
-    .where(isOneOf(items.id, itemIds));
-  const tagCounts = await countTags(archive, itemIds);
-
-  const sharedValues: SelectionSummary['sharedValues'] = {};
-  for (const field of SINGLE_LINE_FIELDS) {
-    const values = await listDistinctValues(archive, itemIds, field, 2);
-    if (values.length === 1) sharedValues[field] = values[0];
-  }
-  return {itemCount: itemIds.length, filings, tagCounts, sharedValues};
+  const {db} = archive;
+  const itemCount = itemIds.length;
+  // The counts of the whole archive are stored.
+  const query = itemCount === (await countItems(db, {})) ? {} : {ids: itemIds};
+  const groups = await countGroups(db, query, [
+    'materials',
+    'concepts',
+    'keywords',
+    'projectIds',
+  ]);
+  const projectGroups = groups.filter(group => group.grouping === 'projectIds');
+  return {
+    itemCount,
+    filings: await countFilings(db, query),
+    tagCounts: sumTagCounts(groups),
+    projectCounts: Object.fromEntries(
+      projectGroups.map(group => [group.key, group.itemCount]),
+    ),
+    sharedValues: await findSharedValues(archive, query, itemIds[0]),
+  };
 }

@@ -1,64 +1,50 @@
 /** The pending changes of bulk tagging. What a draft omits stays untouched. */
 
-import omit from 'lodash/omit';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 
-import {
-  getTagKey,
-  normalizeFiling,
-  type Filing,
-} from '@/services/records/filing';
+import {getTagKey} from '@/services/records/filing';
 import type {Item, Tag} from '@/services/records/records';
 
 import {
-  getCoverage,
-  type Coverage,
-  type SelectionSummary,
-} from './selectionSummary';
-import {getFilingPath, getTermField, isTagField, setTag} from './termEdits';
+  applyDraftFiling,
+  getFilingCoverage,
+  toggleFilingTerm,
+  type FilingDraft,
+} from './draftFiling';
+import {applyProjectChanges, type ProjectChanges} from './projectEdits';
+import type {Coverage, SelectionSummary} from './selectionSummary';
+import {getTermField, isTagField, setTag} from './termEdits';
 
 const MAX_LISTED_KEYWORDS = 40;
 
-const DEPENDENT_FIELDS: Record<keyof Filing, (keyof Filing)[]> = {
-  type: ['category', 'value', 'room'],
-  category: ['value'],
-  value: [],
-  room: [],
-};
-
-export type TagDraft = {
-  summary: SelectionSummary;
-  filing: Partial<Filing>;
+export type TagDraft = FilingDraft & {
   /** By `getTagKey`. */
   tagChanges: Record<string, {tag: Tag; isSelected: boolean}>;
+  projectChanges: ProjectChanges;
 };
 
 export function createTagDraft(summary: SelectionSummary): TagDraft {
-  return {summary, filing: {}, tagChanges: {}};
+  return {summary, filing: {}, tagChanges: {}, projectChanges: {}};
 }
 
-/** The distinct values that `field` will have once the draft is applied. */
-function listFilingValues({summary, filing}: TagDraft, field: keyof Filing) {
-  const values = summary.filings.map(
-    stored => normalizeFiling({typology: null, ...stored, ...filing})[field],
-  );
-  return [...new Set(values)];
-}
-
-/** The term in `field` that every item will have, or null. */
-export function getSharedTermId(
-  draft: TagDraft,
-  field: keyof Filing,
-): string | null {
-  const [termId = null, ...otherIds] = listFilingValues(draft, field);
-  return otherIds.length === 0 ? termId : null;
+function toCoverage(summary: SelectionSummary, itemCount = 0): Coverage {
+  if (itemCount === 0) return false;
+  return itemCount === summary.itemCount ? true : 'mixed';
 }
 
 function getStoredCoverage(summary: SelectionSummary, tag: Tag): Coverage {
-  const entry = summary.tagCounts[getTagKey(tag)];
-  if (!entry) return false;
-  return entry.itemCount === summary.itemCount ? true : 'mixed';
+  return toCoverage(summary, summary.tagCounts[getTagKey(tag)]?.itemCount);
+}
+
+export function getProjectCoverage(
+  {summary, projectChanges}: TagDraft,
+  projectId: string,
+): Coverage {
+  return (
+    projectChanges[projectId] ??
+    toCoverage(summary, summary.projectCounts[projectId])
+  );
 }
 
 export function getTagCoverage(draft: TagDraft, tag: Tag): Coverage {
@@ -70,7 +56,7 @@ export function getTermCoverage(draft: TagDraft, termId: string): Coverage {
   const field = getTermField(termId);
   return isTagField(field)
     ? getTagCoverage(draft, {facet: field, value: termId})
-    : getCoverage(listFilingValues(draft, field), termId);
+    : getFilingCoverage(draft, termId);
 }
 
 export function setDraftTag(
@@ -92,21 +78,11 @@ export function toggleDraftTag(draft: TagDraft, tag: Tag): TagDraft {
   return setDraftTag(draft, tag, coverage !== true);
 }
 
-/** Deselecting a filing term clears it only if every item already had it. */
 export function toggleDraftTerm(draft: TagDraft, termId: string): TagDraft {
   const field = getTermField(termId);
-  if (isTagField(field)) {
-    return toggleDraftTag(draft, {facet: field, value: termId});
-  }
-  const filing = omit(draft.filing, field, ...DEPENDENT_FIELDS[field]);
-  if (getTermCoverage(draft, termId) !== true) {
-    return {...draft, filing: {...filing, ...getFilingPath(termId)}};
-  }
-  const isStoredOnAll = getTermCoverage({...draft, filing}, termId) === true;
-  return {
-    ...draft,
-    filing: isStoredOnAll ? {...filing, [field]: null} : filing,
-  };
+  return isTagField(field)
+    ? toggleDraftTag(draft, {facet: field, value: termId})
+    : {...draft, filing: toggleFilingTerm(draft, termId)};
 }
 
 /** The selection's most used keywords, then those that the draft adds. */
@@ -126,5 +102,9 @@ export function applyTagDraft(draft: TagDraft, item: Item): Partial<Item> {
     (current, {tag, isSelected}) => setTag(current, tag, isSelected),
     item.tags,
   );
-  return {...draft.filing, tags};
+  return {
+    ...applyDraftFiling(item, draft.filing),
+    ...applyProjectChanges(item, draft.projectChanges),
+    tags,
+  };
 }

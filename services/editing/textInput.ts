@@ -3,22 +3,26 @@
 import pickBy from 'lodash/pickBy';
 
 import {MAX_KEYWORD_LENGTH, MAX_KEYWORDS_PER_ENTRY} from '@/constants/limits';
-import {formatYear} from '@/services/records/caption';
+import {formatYears} from '@/services/records/caption';
 import type {Field, FieldName} from '@/services/records/field';
 import {ITEM_FIELDS} from '@/services/records/itemFields';
 import type {Item, Tag} from '@/services/records/records';
 import {formatNumber} from '@/utils/format';
 
 import type {ParseResult} from './parseResult';
-import {parseYear} from './yearInput';
+import {parseYear, type YearRange} from './yearInput';
 
 export type InputField = FieldName<typeof ITEM_FIELDS, {input: string}>;
 export type SingleLineField = FieldName<typeof ITEM_FIELDS, {input: 'line'}>;
-export type InputValue = Item[InputField];
+export type InputValue = Item[InputField] | YearRange;
+export type InputValues = Partial<Record<InputField, InputValue>>;
 
 export const SINGLE_LINE_FIELDS = Object.keys(
   pickBy<Field>(ITEM_FIELDS, field => field.input === 'line'),
 ) as SingleLineField[];
+
+/** The fields that say what a reference shows. The rest follow its tags. */
+export const WORK_FIELDS: SingleLineField[] = ['title', 'author', 'year'];
 
 const KEYWORD_RULES = {input: 'line', maxLength: MAX_KEYWORD_LENGTH};
 
@@ -27,7 +31,7 @@ const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const INVISIBLE_CHARACTERS = /(?![\n\t])[\p{Cc}\p{Cs}\u00ad\u200b\ufeff]/gu;
 const KEYWORD_SEPARATORS = /[,;\r\n，；、]/;
 
-function parseText(
+export function parseText(
   rules: {input: string; maxLength: number},
   input: string,
 ): ParseResult<string | null> {
@@ -47,14 +51,24 @@ function parseText(
   return {value: text === '' ? null : text};
 }
 
-/** Blank input is null, which clears the field. */
+/** Blank input is null, which clears the field. `storedValue` is what `input` replaces. */
 export function parseInput(
   field: InputField,
   input: string,
+  storedValue: InputValue = null,
 ): ParseResult<InputValue> {
-  return field === 'year'
-    ? parseYear(input)
-    : parseText(ITEM_FIELDS[field], input);
+  if (field === 'year') return parseYear(input);
+  const rules = ITEM_FIELDS[field];
+  // Imported text can exceed the limit, and must stay editable.
+  const storedLength = [...formatInput(storedValue)].length;
+  const allowance = storedLength > rules.maxLength ? storedLength : 0;
+  return parseText({...rules, maxLength: rules.maxLength + allowance}, input);
+}
+
+export function getInputValue(item: Item, field: InputField): InputValue {
+  const {year, yearEnd} = item;
+  const isRange = field === 'year' && year !== null && yearEnd !== null;
+  return isRange ? {year, yearEnd} : item[field];
 }
 
 export function getInputLabel(field: InputField): string {
@@ -69,7 +83,8 @@ export function isInputEnabled(
 }
 
 export function formatInput(value: InputValue): string {
-  return typeof value === 'number' ? formatYear(value) : (value ?? '');
+  if (value === null || typeof value === 'string') return value ?? '';
+  return formatYears(typeof value === 'number' ? {year: value} : value) ?? '';
 }
 
 /** Commas, semicolons and line breaks separate keywords. */
@@ -86,10 +101,12 @@ export function parseKeywords(input: string): ParseResult<Tag[]> {
 }
 
 /** A cleared place is stored as '', because the geocoder refills a null one. */
-export function setInputValues(
-  item: Item,
-  values: Partial<Pick<Item, InputField>>,
-): Partial<Item> {
-  const clearsPlace = values.placeName === null && item.placeName !== null;
-  return clearsPlace ? {...values, placeName: ''} : values;
+export function setInputValues(item: Item, values: InputValues): Partial<Item> {
+  const {year, placeName} = values;
+  return {
+    ...values,
+    ...(year !== undefined && {yearEnd: null}),
+    ...(typeof year === 'object' && year),
+    ...(placeName === null && item.placeName !== null && {placeName: ''}),
+  } as Partial<Item>;
 }

@@ -5,7 +5,7 @@ import isEqual from 'lodash/isEqual';
 import type {Archive} from '@/services/archive/archive';
 import {updateItems} from '@/services/archive/items';
 import {runInBatches} from '@/services/database/batches';
-import type {Item} from '@/services/records/records';
+import type {Item, RecordChange} from '@/services/records/records';
 import {
   diffRegisters,
   readRegisters,
@@ -18,6 +18,12 @@ export type UndoEntry = {itemId: string; changes: RegisterChange[]};
 
 export function createUndoEntry(before: Item, after: Item): UndoEntry {
   return {itemId: after.id, changes: diffRegisters(before, after)};
+}
+
+export function listUndoEntries(changes: RecordChange<Item>[]): UndoEntry[] {
+  return changes.flatMap(({previous, next}) =>
+    previous ? createUndoEntry(previous, next) : [],
+  );
 }
 
 function revertChanges(item: Item, changes: RegisterChange[] = []): Item {

@@ -1,6 +1,13 @@
 import type {GeoPoint} from '@/services/capabilities/places';
 import type {GeoBounds} from '@/services/search/itemQuery';
 
+export const WORLD_BOUNDS: GeoBounds = {
+  south: -90,
+  west: -180,
+  north: 90,
+  east: 180,
+};
+
 export function getBoundsCenter({
   south,
   west,

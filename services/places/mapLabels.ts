@@ -52,6 +52,13 @@ export function labelPins(
   });
 }
 
+/** "40 m", "1,200 km" */
+export function formatDistance(metres: number): string {
+  return metres < 1000
+    ? `${Math.round(metres)} m`
+    : `${formatNumber(Math.round(metres / 1000))} km`;
+}
+
 /** A round distance at the viewport's centre, and its width in points. */
 export function computeScaleBar({centerY, worldSize}: Viewport) {
   const mercatorStretch = Math.cosh((0.5 - centerY) * 2 * Math.PI);
@@ -62,6 +69,6 @@ export function computeScaleBar({centerY, worldSize}: Viewport) {
     magnitude * ([5, 2].find(step => step * magnitude <= maxMetres) ?? 1);
   return {
     width: metres / metresPerPoint,
-    label: metres < 1000 ? `${metres} m` : `${formatNumber(metres / 1000)} km`,
+    label: formatDistance(metres),
   };
 }

@@ -1,11 +1,7 @@
 /** The bundled outline map: Natural Earth's countries as SVG path data. */
 
-import {
-  geoGraticule,
-  geoMercator,
-  geoPath,
-  type GeoPermissibleObjects,
-} from 'd3-geo';
+import noop from 'lodash/noop';
+import {geoClipRectangle, geoGraticule, geoMercator, geoPath} from 'd3-geo';
 import type {Geometry, Position} from 'geojson';
 import memoize from 'lodash/memoize';
 import {feature} from 'topojson-client';
@@ -19,6 +15,7 @@ import {
   getViewportBounds,
   MAX_LATITUDE,
   projectPoint,
+  type ScreenPoint,
   type Viewport,
 } from './viewport';
 
@@ -26,6 +23,16 @@ import {
 const MAX_FINE_SPAN_DEGREES = 55;
 
 const MIN_GRATICULE_SPACING = 48;
+
+const MIN_SQUARED_STEP = 1;
+
+const UNIT_VIEWPORT = {
+  centerX: 0.5,
+  centerY: 0.5,
+  worldSize: 1,
+  width: 1,
+  height: 1,
+};
 
 type LandPolygon = {rings: Position[][]; bounds: GeoBounds};
 
@@ -54,12 +61,26 @@ const decodeAtlas = memoize((atlas: typeof coarseAtlas): LandPolygon[] =>
     .map(rings => ({rings, bounds: measureRing(rings[0] ?? [])})),
 );
 
-function buildPath(
-  viewport: Viewport,
-  geometry: GeoPermissibleObjects,
-): string {
+/** Rings in fractions of the world, cut at the antimeridian. A redraw only scales them. */
+const projectPolygon = memoize(({rings}: LandPolygon): ScreenPoint[][] => {
+  const projectedRings: ScreenPoint[][] = [];
+  const context = {
+    moveTo: (x: number, y: number) => projectedRings.push([{x, y}]),
+    lineTo: (x: number, y: number) => projectedRings.at(-1)?.push({x, y}),
+    arc: noop,
+    beginPath: noop,
+    closePath: noop,
+  };
+  geoPath(
+    createProjection(UNIT_VIEWPORT),
+    context,
+  )({type: 'Polygon', coordinates: rings});
+  return projectedRings;
+});
+
+function createProjection(viewport: Viewport) {
   const origin = projectPoint(viewport, {lat: 0, lng: 0});
-  const projection = geoMercator()
+  return geoMercator()
     .scale(viewport.worldSize / (2 * Math.PI))
     .translate([origin.x, origin.y])
     .precision(0)
@@ -67,16 +88,72 @@ function buildPath(
       [0, 0],
       [viewport.width, viewport.height],
     ]);
-  return geoPath(projection).digits(1)(geometry) ?? '';
+}
+
+/** Omits points that are too close to the last, or amid a run beyond one edge. */
+function scaleRing(ring: ScreenPoint[], viewport: Viewport): ScreenPoint[] {
+  const {centerX, centerY, worldSize, width, height} = viewport;
+  const points: ScreenPoint[] = [];
+  let last = {x: Infinity, y: Infinity, outcode: 0};
+  let sharedOutcode = 0;
+  for (const point of ring) {
+    const x = (point.x - centerX) * worldSize + width / 2;
+    const y = (point.y - centerY) * worldSize + height / 2;
+    const deltaX = x - last.x;
+    const deltaY = y - last.y;
+    if (deltaX * deltaX + deltaY * deltaY < MIN_SQUARED_STEP) continue;
+    // One bit for each edge of the viewport that the point is beyond.
+    const outcode =
+      (x < 0 ? 1 : 0) |
+      (x > width ? 2 : 0) |
+      (y < 0 ? 4 : 0) |
+      (y > height ? 8 : 0);
+    sharedOutcode &= outcode;
+    if (sharedOutcode) points.pop();
+    else sharedOutcode = last.outcode & outcode;
+    last = {x, y, outcode};
+    points.push(last);
+  }
+  return points.length < 3 ? [] : points;
 }
 
 export function buildLandPath(viewport: Viewport): string {
   const bounds = getViewportBounds(viewport);
   const isClose = bounds.east - bounds.west < MAX_FINE_SPAN_DEGREES;
-  const coordinates = decodeAtlas(isClose ? fineAtlas : coarseAtlas)
-    .filter(polygon => hasOverlap(polygon.bounds, bounds))
-    .map(polygon => polygon.rings);
-  return buildPath(viewport, {type: 'MultiPolygon', coordinates});
+  const polygons = decodeAtlas(isClose ? fineAtlas : coarseAtlas).filter(
+    polygon => hasOverlap(polygon.bounds, bounds),
+  );
+
+  // `geoPath` takes several times as long to format the same points without a JIT.
+  let path = '';
+  let command = 'M';
+  const stream = geoClipRectangle(
+    0,
+    0,
+    viewport.width,
+    viewport.height,
+  )({
+    point: (x, y) => {
+      path += `${command}${Math.round(x * 10) / 10},${Math.round(y * 10) / 10}`;
+      command = 'L';
+    },
+    lineStart: () => (command = 'M'),
+    lineEnd: () => (path += 'Z'),
+    polygonStart: noop,
+    polygonEnd: noop,
+  });
+  for (const polygon of polygons) {
+    stream.polygonStart();
+    for (const ring of projectPolygon(polygon)) {
+      const points = scaleRing(ring, viewport);
+      if (points.length === 0) continue;
+      stream.lineStart();
+      for (const {x, y} of points) stream.point(x, y);
+      stream.lineEnd();
+    }
+    stream.polygonEnd();
+  }
+  return path;
 }
 
 /** Meridians and parallels, which show movement where there is no coast. */
@@ -91,5 +168,5 @@ export function buildGraticulePath(viewport: Viewport): string {
       [Math.min(east, 180), Math.min(north, MAX_LATITUDE)],
     ])
     .step([step, step]);
-  return buildPath(viewport, graticule());
+  return geoPath(createProjection(viewport)).digits(1)(graticule()) ?? '';
 }

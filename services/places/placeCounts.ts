@@ -1,18 +1,11 @@
 /** The matching items by place name. */
 
-import {count, desc} from 'drizzle-orm';
 import sumBy from 'lodash/sumBy';
 
 import type {Archive} from '@/services/archive/archive';
-import {itemIndex} from '@/services/database/schema/search';
-import {
-  buildItemCondition,
-  type GeoBounds,
-  type ItemQuery,
-} from '@/services/search/itemQuery';
+import type {GeoBounds, ItemQuery} from '@/services/search/itemQuery';
+import {countByPlaceName} from '@/services/search/placeGroups';
 import {formatCount} from '@/utils/format';
-
-import {BOUNDS_COLUMNS} from './mapCells';
 
 export type Place = {
   name: string;
@@ -26,6 +19,7 @@ export type PlaceCounts = {
   places: Place[];
   /** Items that have coordinates and no name. */
   unnamedCount: number;
+  /** Items that have neither. */
   withoutLocationCount: number;
 };
 
@@ -33,24 +27,15 @@ export async function countItemsByPlace(
   archive: Archive,
   query: ItemQuery,
 ): Promise<PlaceCounts> {
-  const {lat, placeName} = itemIndex;
-  const rows = await archive.db
-    .select({
-      name: placeName,
-      itemCount: count(),
-      locatedCount: count(lat),
-      bounds: BOUNDS_COLUMNS,
-    })
-    .from(itemIndex)
-    .where(buildItemCondition(query))
-    .groupBy(placeName)
-    .orderBy(desc(count()), placeName);
+  const rows = await countByPlaceName(archive.db, query);
   return {
     places: rows.flatMap(({name, itemCount, locatedCount, bounds}) =>
       name ? {name, itemCount, bounds: locatedCount > 0 ? bounds : null} : [],
     ),
     unnamedCount: sumBy(rows, row => (row.name ? 0 : row.locatedCount)),
-    withoutLocationCount: sumBy(rows, row => row.itemCount - row.locatedCount),
+    withoutLocationCount: sumBy(rows, row =>
+      row.name ? 0 : row.itemCount - row.locatedCount,
+    ),
   };
 }
 

@@ -146,3 +146,23 @@ export function zoomViewport(
     y: (focus.y - height / 2) * drift,
   });
 }
+
+export function getViewportCenter({centerX, centerY}: Viewport): GeoPoint {
+  // A system map can be panned past the antimeridian.
+  const wrappedX = centerX - Math.floor(centerX);
+  return {lat: toLatitude(centerY), lng: (wrappedX - 0.5) * 360};
+}
+
+/** Centred exactly on `point`, and at least as close as a fitted town. */
+export function centerViewport(
+  viewport: Viewport,
+  {lat, lng}: GeoPoint,
+): Viewport {
+  const worldSize = Math.max(viewport.worldSize, MAX_FITTED_WORLD_SIZE);
+  return {
+    ...viewport,
+    centerX: toWorldX(lng),
+    centerY: toWorldY(lat),
+    worldSize,
+  };
+}

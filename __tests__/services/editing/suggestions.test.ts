@@ -1,5 +1,6 @@
 import {addTestItem, openTestServices} from '@/__tests__/support/testServices';
 import {findCompletions, listCandidates} from '@/services/editing/completion';
+import {findWorks, listWorks} from '@/services/search/works';
 
 const BRICK = {facet: 'material', value: 'material.brick'};
 
@@ -52,4 +53,22 @@ describe('completion', () => {
     await addItems({tags: [BRICK, {facet: 'keyword', value: 'mat building'}]});
     expect(await completeText('keyword', 'mat')).toEqual(['mat building']);
   });
+});
+
+test('a title completes with the nearest work first', async () => {
+  await addItems(
+    {title: 'Oslo Town Hall', lat: 59.9, lng: 10.7},
+    {title: 'oslo town hall', lat: 59.9, lng: 10.7},
+    {title: 'A town house'},
+    {title: 'Säynätsalo Town Hall', lat: 62.1, lng: 25.7},
+  );
+  const matches = findWorks(await listWorks(archive), 'town', {
+    lat: 62,
+    lng: 25,
+  });
+  expect(matches.map(({work}) => work.title)).toEqual([
+    'Säynätsalo Town Hall',
+    'Oslo Town Hall',
+    'A town house',
+  ]);
 });

@@ -1,5 +1,6 @@
 import {TERMS} from '@/constants/vocabulary';
 import {hasTerm, setTerm} from '@/services/editing/termEdits';
+import {formatCaption} from '@/services/records/caption';
 import {normalizeRecord} from '@/services/records/normalizeRecord';
 import {createBlankRecord} from '@/services/records/records';
 import {findTerms} from '@/services/search/termSearch';
@@ -69,4 +70,13 @@ describe('setTerm', () => {
   ])('removing %s makes the item %s', (termId, expected) => {
     expect(applyTerm(civicAtrium, termId, false).status).toBe(expected);
   });
+});
+
+test('a caption names the most exact term and the range of years', () => {
+  const item = applyTerm(
+    {year: 1959, yearEnd: 1973},
+    'element.circulation.spiral-stair',
+    true,
+  );
+  expect(formatCaption(item)).toBe('Spiral stair · 1959–73');
 });

@@ -37,7 +37,8 @@ describe('a year', () => {
   });
 
   test.each([
-    '1958–62',
+    '1958–',
+    '1958-06-12',
     '1960s',
     '12th century',
     '19.62',
@@ -48,6 +49,42 @@ describe('a year', () => {
     '5 constructor',
   ])('%j asks for one year', input => {
     expect(parseInput('year', input).error).toMatch(/^Enter one year/);
+  });
+
+  test.each([
+    ['1959–73', 1959, 1973],
+    ['c. 1959 - 1973', 1959, 1973],
+    ['1961/2', 1961, 1962],
+    ['1998-04', 1998, 2004],
+    ['1895–00', 1895, 1900],
+    ['1163 to 1345', 1163, 1345],
+    ['447–432 BC', -447, -432],
+    ['27 BC–AD 14', -27, 14],
+  ])('%j is read as a range', (input, year, yearEnd) => {
+    expect(parseInput('year', input)).toEqual({value: {year, yearEnd}});
+  });
+
+  test.each(['1973–1959', '1973–59'])(
+    '%j asks for the earlier year first',
+    input => {
+      expect(parseInput('year', input).error).toMatch(/earlier year first/);
+    },
+  );
+
+  test('range is read back from the way it is shown', () => {
+    const years = fc.oneof(
+      fc.integer({min: -500, max: -1}),
+      fc.integer({min: 1, max: MAX_YEAR}),
+      fc.integer({min: 1890, max: 1920}),
+    );
+    fc.assert(
+      fc.property(years, years, (year, yearEnd) => {
+        fc.pre(year < yearEnd);
+        const value = {year, yearEnd};
+        expect(parseInput('year', formatInput(value))).toEqual({value});
+      }),
+      PROPERTY_OPTIONS,
+    );
   });
 
   test('of 0 is refused', () => {
@@ -94,6 +131,12 @@ describe('text', () => {
     expect(parseInput('title', LONG_PASTE)).toEqual({
       error: 'Use up to 200 characters. This has 10,000.',
     });
+  });
+
+  test('that was imported over the limit stays editable', () => {
+    expect(
+      parseInput('title', `${LONG_PASTE}!`, LONG_PASTE).error,
+    ).toBeUndefined();
   });
 
   test('is measured in code points', () => {

@@ -1,8 +1,10 @@
+import {router} from 'expo-router';
+
 import CollectionScreen from '@/components/browse/CollectionScreen';
 import MissingCollection from '@/components/browse/MissingCollection';
 import IconButton from '@/components/common/IconButton';
-import ConflictNotice from '@/components/conflicts/ConflictNotice';
 import ProjectEditSteps from '@/components/project/ProjectEditSteps';
+import ProjectSummary from '@/components/project/ProjectSummary';
 import {useProjectScreen} from '@/hooks/browse/useProjectScreen';
 
 export default function ProjectRoute() {
@@ -16,20 +18,20 @@ export default function ProjectRoute() {
         title={project.name}
         scope={{projectId: project.id}}
         emptyMessage="Choose this project in the camera, or select references and tap Project."
-        notice={
-          <ConflictNotice
-            type="project"
-            id={project.id}
-            className="max-w-[560px] px-5 pb-3"
-          />
-        }
+        notice={<ProjectSummary project={project} />}
         headerButton={
-          <IconButton
-            label="Edit project"
-            icon="ellipsis-horizontal"
-            onPress={() => editor.setStep('menu')}
-            className="mr-1 bg-sheet"
-          />
+          <>
+            <IconButton
+              label="Present"
+              icon="play-outline"
+              onPress={() => router.push(`/present/project/${project.id}`)}
+            />
+            <IconButton
+              label="Edit project"
+              icon="ellipsis-horizontal"
+              onPress={() => editor.setStep('menu')}
+            />
+          </>
         }
       />
       <ProjectEditSteps project={project} editor={editor} />

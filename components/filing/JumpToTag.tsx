@@ -5,11 +5,15 @@ import AppText from '@/components/common/AppText';
 import Chip from '@/components/common/Chip';
 import ChipGroup from '@/components/common/ChipGroup';
 import SearchField from '@/components/common/SearchField';
-import ScrollTarget from '@/components/filing/ScrollTarget';
 import type {Term} from '@/constants/vocabulary';
+import {showToast} from '@/hooks/feedback';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {getTermGroupLabel, isTermEnabled} from '@/services/editing/termGroups';
+import {parseKeywords} from '@/services/editing/textInput';
+import type {Tag} from '@/services/records/records';
 import {findTerms} from '@/services/search/termSearch';
+
+import ScrollTarget from './ScrollTarget';
 
 const MAX_MATCH_COUNT = 6;
 
@@ -17,12 +21,18 @@ type Props = {
   onJump: (term: Term) => void;
   /** Called whenever the text changes. */
   onSearch: () => void;
+  onAddKeywords: (keywords: Tag[]) => void;
   /** A button that shares the field's row. */
   children?: ReactNode;
 };
 
-export default function JumpToTag({onJump, onSearch, children}: Props) {
-  const {enabledFields} = useEnabledFields();
+export default function JumpToTag({
+  onJump,
+  onSearch,
+  onAddKeywords,
+  children,
+}: Props) {
+  const {enabledFields, isFieldEnabled} = useEnabledFields();
   const [text, setText] = useState('');
   const matches = findTerms(text)
     .filter(term => isTermEnabled(term, enabledFields))
@@ -36,6 +46,14 @@ export default function JumpToTag({onJump, onSearch, children}: Props) {
     AccessibilityInfo.announceForAccessibility(
       `${term.label} is under ${getTermGroupLabel(term)}`,
     );
+  }
+
+  function addKeywords() {
+    const {value: keywords, error} = parseKeywords(text);
+    if (!keywords) return showToast(error);
+    onAddKeywords(keywords);
+    setText('');
+    showToast('Added to Keywords');
   }
 
   return (
@@ -65,10 +83,13 @@ export default function JumpToTag({onJump, onSearch, children}: Props) {
                 onPress={() => jumpToTerm(term)}
               />
             ))}
+            {matches.length === 0 && isFieldEnabled('keywords') && (
+              <Chip label="Add as keyword" icon="add" onPress={addKeywords} />
+            )}
           </ChipGroup>
           {matches.length === 0 && (
             <AppText role="status" variant="note" tone="soft" className="py-2">
-              No tag has that name. Try another word.
+              No tag has that name.
             </AppText>
           )}
         </ScrollTarget>

@@ -3,28 +3,36 @@ import Overlay from '@/components/common/Overlay';
 import SafeView from '@/components/common/SafeView';
 import ScreenHeader from '@/components/common/ScreenHeader';
 import ItemGrid from '@/components/grid/ItemGrid';
-
-const TITLE = 'Choose a cover';
+import type {ItemQuery} from '@/services/search/itemQuery';
 
 type Props = {
-  projectId: string;
+  title: string;
+  query: ItemQuery;
+  emptyMessage: string;
   onPick: (itemId: string) => void;
   onClose: () => void;
 };
 
-export default function CoverPicker({projectId, onPick, onClose}: Props) {
+/** A full-screen grid in which one tap picks an item. */
+export default function ItemPicker({
+  title,
+  query,
+  emptyMessage,
+  onPick,
+  onClose,
+}: Props) {
   return (
-    <Overlay label={TITLE} onClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <SafeView edges={['top', 'left', 'right']} className="flex-1 bg-paper">
-        <ScreenHeader title={TITLE} onClose={onClose} />
+        <ScreenHeader title={title} onClose={onClose} />
         <ItemGrid
-          query={{projectId}}
+          query={query}
           onToggleItem={onPick}
           emptyState={
             <EmptyState
               icon="images-outline"
               title="No references yet"
-              message="Add references to this project, then choose one as its cover."
+              message={emptyMessage}
             />
           }
         />

@@ -1,6 +1,10 @@
 import Dialog from '@/components/common/Dialog';
+import ImportedActions from '@/components/filing/ImportedActions';
 import {useUndoImport} from '@/hooks/import/useUndoImport';
-import type {ImportSummary} from '@/services/intake/import/outcomes';
+import {
+  listImportedItemIds,
+  type ImportSummary,
+} from '@/services/intake/import/outcomes';
 import {useImportStore} from '@/store/importStore';
 
 import LibraryAccessNote from './LibraryAccessNote';
@@ -35,6 +39,10 @@ export default function ImportSummaryDialog({summary}: Props) {
         <LibraryAccessNote message="Android removes locations from photos chosen this way. Allow access to photos to keep them." />
       )}
       <SuggestedProjects summary={summary} />
+      <ImportedActions
+        itemIds={listImportedItemIds(summary)}
+        onDone={dismissSummary}
+      />
     </Dialog>
   );
 }

@@ -1,3 +1,4 @@
+import {requestDamage} from '@/dev/damage';
 import {requestReset} from '@/dev/reset';
 import {formatNumber} from '@/utils/format';
 
@@ -8,6 +9,7 @@ export default function ArchiveControls() {
     <fieldset>
       <legend>Archive</legend>
       <button onClick={() => requestReset('/')}>Reset</button>
+      <button onClick={requestDamage}>Damage the database</button>
       {SAMPLE_SIZES.map(size => (
         <button key={size} onClick={() => requestReset(`/?sample=${size}`)}>
           Replace with {formatNumber(size)} samples

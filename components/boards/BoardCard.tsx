@@ -67,7 +67,7 @@ export default function BoardCard({board, onDuplicate, onDelete}: Props) {
           </View>
         </View>
         <View className="px-3 pt-2.5">
-          <AppText variant="strong" numberOfLines={1}>
+          <AppText variant="strong" numberOfLines={3}>
             {title}
           </AppText>
           <AppText variant="note" tone="soft">

@@ -93,7 +93,7 @@ export default function ComposerLayout({
       {hasTwoPanes && (
         <SafeView edges={['top', 'bottom']} className="flex-1 bg-stone">
           <BarTextScope>
-            <View className="flex-row justify-end gap-2 px-5 pt-2">
+            <View className="flex-row justify-end gap-2 px-5 py-2">
               {renderActions(false)}
             </View>
           </BarTextScope>

@@ -104,13 +104,15 @@ export default function PageView({page, size, scale, renderPicture}: Props) {
         />
       ))}
       {page.marks.map((frame, index) => (
-        <Svg
-          key={index}
-          viewBox={MARK_VIEW_BOX}
-          style={getFrameStyle(frame, scale)}
-        >
-          <Path d={MARK_PATH} fill={BOARD_COLORS.soft} />
-        </Svg>
+        <View key={index} style={getFrameStyle(frame, scale)}>
+          <Svg
+            viewBox={MARK_VIEW_BOX}
+            width={frame.width * scale}
+            height={frame.height * scale}
+          >
+            <Path d={MARK_PATH} fill={BOARD_COLORS.soft} />
+          </Svg>
+        </View>
       ))}
       {page.texts.map((text, index) => (
         <TextLine key={index} {...text} scale={scale} />

@@ -3,9 +3,11 @@ import {View} from 'react-native';
 import Button from '@/components/common/Button';
 import SafeView from '@/components/common/SafeView';
 import ScreenHeader from '@/components/common/ScreenHeader';
-import SearchField from '@/components/common/SearchField';
-import ItemGrid from '@/components/grid/ItemGrid';
+import FilterScope from '@/components/search/FilterScope';
+import SearchBar from '@/components/search/SearchBar';
 import {usePhotoPicker} from '@/hooks/boards/usePhotoPicker';
+
+import PickerGrid from './PickerGrid';
 
 type Props = {
   /** The items that are on the Board already. */
@@ -26,19 +28,17 @@ export default function PhotoPicker({existingIds, onConfirm}: Props) {
           onPress={() => onConfirm(picker.pickedIds)}
         />
       </ScreenHeader>
-      <SearchField
-        label="Search"
-        value={picker.searchText}
-        onChangeText={picker.setSearchText}
-        className="mx-5 mb-3 mt-2 bg-sheet"
-      />
-      <View className="flex-1 bg-sheet">
-        <ItemGrid
-          query={picker.query}
-          selectedIds={picker.selectedIds}
-          onToggleItem={picker.toggleItem}
-        />
-      </View>
+      <FilterScope>
+        <View className="py-2">
+          <SearchBar label="Search" fillClassName="bg-sheet" />
+        </View>
+        <View className="flex-1 bg-sheet">
+          <PickerGrid
+            selectedIds={picker.selectedIds}
+            onToggleItem={picker.toggleItem}
+          />
+        </View>
+      </FilterScope>
     </SafeView>
   );
 }

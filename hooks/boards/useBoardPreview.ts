@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 import inRange from 'lodash/inRange';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import type {
   PanGestureEvent,
@@ -30,6 +30,13 @@ export function useBoardPreview(
     READABLE_FONT_SIZE / (format.captionSize * fitScale),
   );
   const zoom = clamp(settledZoom, 1, maxZoom);
+  // Another format starts with its whole page in view.
+  const [zoomedLabel, setZoomedLabel] = useState(format.label);
+  if (zoomedLabel !== format.label) {
+    setZoomedLabel(format.label);
+    setSettledZoom(1);
+  }
+  useEffect(() => zoomRef.current?.reset(false), [zoomedLabel]);
 
   const [requestedIndex, setRequestedIndex] = useState(0);
   const selectedPageIndex = pages.findIndex(page =>

@@ -1,5 +1,5 @@
 import xor from 'lodash/xor';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useState} from 'react';
 
 import {MAX_BOARD_ITEMS} from '@/constants/boardFormats';
 import {showToast} from '@/hooks/feedback';
@@ -7,9 +7,6 @@ import {showToast} from '@/hooks/feedback';
 /** Picks items in the order tapped, up to the room that `existingIds` leave. */
 export function usePhotoPicker(existingIds: string[]) {
   const [pickedIds, setPickedIds] = useState<string[]>([]);
-  const [searchText, setSearchText] = useState('');
-  const text = useDeferredValue(searchText);
-  const query = useMemo(() => ({text}), [text]);
   const selectedIds = new Set([...existingIds, ...pickedIds]);
 
   function toggleItem(itemId: string) {
@@ -25,5 +22,5 @@ export function usePhotoPicker(existingIds: string[]) {
     }
   }
 
-  return {pickedIds, selectedIds, toggleItem, query, searchText, setSearchText};
+  return {pickedIds, selectedIds, toggleItem};
 }

@@ -134,8 +134,11 @@ describe.each(BOARD_FORMAT_IDS)('%s', format => {
           board.largeIds.includes(plate.item.id),
         );
         if (kind === 'paged') return pictures.length > 1 ? large : [];
+        if (others.length === 0) return [];
         const areas = sortBy(others.map(({frame}) => getArea(frame)));
-        const median = areas[Math.floor(areas.length / 2)] ?? 0;
+        const middle = (areas.length - 1) / 2;
+        const median =
+          (areas[Math.floor(middle)] + areas[Math.ceil(middle)]) / 2;
         return large.filter(
           ({frame}) => getArea(frame) <= Math.max(3 * median, ...areas),
         );

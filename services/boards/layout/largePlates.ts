@@ -15,7 +15,9 @@ export function getOrdinaryExcess(
 ): number {
   if (minLargeArea === Infinity) return 0;
   const sorted = new Float64Array(ordinaryAreas).sort();
-  const median = sorted[Math.floor(sorted.length / 2)] ?? 0;
+  const middle = (sorted.length - 1) / 2;
+  const median =
+    ((sorted[Math.floor(middle)] ?? 0) + (sorted[Math.ceil(middle)] ?? 0)) / 2;
   const largest = sorted[sorted.length - 1] ?? 0;
   return Math.max(MIN_MEDIAN_MULTIPLE * median, largest) / minLargeArea;
 }

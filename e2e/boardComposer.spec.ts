@@ -49,6 +49,18 @@ test.describe('on a tablet', () => {
     await expectPlates(page, [second, third, first]);
   });
 
+  test('a tap on the zoomed preview opens the plate under it', async ({
+    page,
+  }) => {
+    await openApp(page, '/?sample=1');
+    await startBoard(page);
+
+    await pressButtons(page, 'Zoom in');
+    await page.getByRole('img', {name: 'Poster B1 preview'}).click();
+
+    await expect(page.getByRole('heading', {name: 'Plate 1'})).toBeVisible();
+  });
+
   test("the journal's preview is paged", async ({page}) => {
     await openApp(page, '/?sample=2');
     await startBoard(page);

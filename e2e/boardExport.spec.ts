@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import range from 'lodash/range';
 import {getDocument, OPS} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import sharp from 'sharp';
@@ -14,7 +15,7 @@ import {
 import {MM} from '@/constants/boardFormats';
 import {layOutBoard} from '@/services/boards/layout/layOutBoard';
 
-import {openApp, pressButtons} from './support/app';
+import {getButton, openApp, pressButtons} from './support/app';
 import {exportBoardFile, getSwitch, startBoard} from './support/boards';
 import {importFiles} from './support/importFiles';
 import {testStandInContract} from './support/standIns';
@@ -111,6 +112,44 @@ test('three photos fill the picture area of a 1080 × 1350 image', async ({
   });
 });
 
+function toRegion({x, y, width, height}) {
+  return mapValues({left: x, top: y, width, height}, Math.round);
+}
+
+/** The darkest grey level in `region` of an image. */
+async function findMinLevel(content: Buffer, region) {
+  const levels = await sharp(content)
+    .extract(region)
+    .greyscale()
+    .raw()
+    .toBuffer();
+  return Math.min(...levels);
+}
+
+test('a dragged crop decides what a feed image shows', async ({page}) => {
+  const buffer = await sharp({
+    create: {width: 300, height: 200, channels: 3, background: '#c84'},
+  })
+    .extend({right: 20, background: 'black'})
+    .jpeg()
+    .toBuffer();
+  await openApp(page);
+  await importFiles(page, [{name: 'edge.jpg', mimeType: 'image/jpeg', buffer}]);
+  await startBoard(page);
+  await pressButtons(page, 'Feed Portrait', /^Plate 1,/);
+
+  await getButton(page, 'Move crop right').waitFor();
+  await page.getByRole('img', {name: 'Crop'}).hover();
+  await page.mouse.down();
+  await page.mouse.move(360, 180, {steps: 8});
+  await page.mouse.up();
+  await pressButtons(page, 'Done');
+
+  const {content} = await exportBoardFile(page);
+  const rightEdge = {left: 990, top: 600, width: 10, height: 10};
+  expect(await findMinLevel(content, rightEdge)).toBeLessThan(30);
+});
+
 for (const deviceScaleFactor of [1, 2, 2.625, 3]) {
   test.describe(`at pixel ratio ${deviceScaleFactor}`, () => {
     test.use({deviceScaleFactor});
@@ -142,6 +181,20 @@ for (const deviceScaleFactor of [1, 2, 2.625, 3]) {
   });
 }
 
+test("a feed image has the mark's arch", async ({page}) => {
+  await openApp(page, '/?sample=1');
+  await startBoard(page);
+  await pressButtons(page, 'Feed Square');
+
+  const {content} = await exportBoardFile(page);
+
+  const [{marks}] = layOutBoard(
+    buildBoard({format: 'square'}),
+    buildItems(1),
+  ).pages;
+  expect(await findMinLevel(content, toRegion(marks[0]))).toBeLessThan(120);
+});
+
 test('all eight orientations are upright in a feed image', async ({page}) => {
   await openOrientedBoard(page, 8);
   await pressButtons(page, 'Feed Square');
@@ -150,14 +203,8 @@ test('all eight orientations are upright in a feed image', async ({page}) => {
 
   const items = buildItems(8, {width: 120, height: 80});
   const [{pictures}] = layOutBoard(buildBoard({format: 'square'}), items).pages;
-  const corners = pictures.map(({frame}) => {
-    const [left, top, width, height] = [
-      frame.x,
-      frame.y,
-      frame.width,
-      frame.height,
-    ].map(Math.round);
-    return findDarkCorner(sharp(content).extract({left, top, width, height}));
-  });
+  const corners = pictures.map(({frame}) =>
+    findDarkCorner(sharp(content).extract(toRegion(frame))),
+  );
   expect(await Promise.all(corners)).toEqual(Array(8).fill('top left'));
 });

@@ -12,6 +12,7 @@ import type {
   PlacedPicture,
   PlacedText,
 } from '@/services/boards/layout/page';
+import type {TextSpan} from '@/services/boards/text/flowPhrases';
 import type {Rect, Size} from '@/services/capabilities/media';
 
 /** In points. Smaller text would be invisible, so it is not mounted. */
@@ -35,13 +36,17 @@ export function getFrameStyle({x, y, width, height}: Rect, scale: number) {
   } as const;
 }
 
+function getSpanStyle({weight}: TextSpan) {
+  return {fontFamily: FONT_FAMILIES[weight], color: BOARD_TEXT_COLORS[weight]};
+}
+
 function TextLine({
   frame,
   fontSize,
-  spans,
+  spans: [firstSpan, ...otherSpans],
   scale,
 }: PlacedText & {scale: number}) {
-  if (fontSize * scale < MIN_FONT_SIZE) return null;
+  if (!firstSpan || fontSize * scale < MIN_FONT_SIZE) return null;
   return (
     <Text
       allowFontScaling={false}
@@ -49,7 +54,7 @@ function TextLine({
       style={{
         // One em of slack, because Android rounds font sizes up to whole pixels.
         ...getFrameStyle({...frame, width: frame.width + fontSize}, scale),
-        fontFamily: FONT_FAMILIES.regular,
+        ...getSpanStyle(firstSpan),
         fontSize: fontSize * scale,
         fontVariant: ['no-contextual'],
         lineHeight: frame.height * scale,
@@ -57,15 +62,10 @@ function TextLine({
         textAlign: 'left',
       }}
     >
-      {spans.map(({text, weight}, index) => (
-        <Text
-          key={index}
-          style={{
-            fontFamily: FONT_FAMILIES[weight],
-            color: BOARD_TEXT_COLORS[weight],
-          }}
-        >
-          {text}
+      {firstSpan.text}
+      {otherSpans.map((span, index) => (
+        <Text key={index} style={getSpanStyle(span)}>
+          {span.text}
         </Text>
       ))}
     </Text>

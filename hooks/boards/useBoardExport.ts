@@ -1,3 +1,4 @@
+import throttle from 'lodash/throttle';
 import {useCallback, useState} from 'react';
 import type {View} from 'react-native';
 
@@ -16,6 +17,8 @@ export type CaptureRequest = {
   onReady: (view: View) => void;
   onError: (error: Error) => void;
 };
+
+const PROGRESS_INTERVAL_MS = 300;
 
 export function useBoardExport(content: BoardContent) {
   const services = useServices();
@@ -39,7 +42,11 @@ export function useBoardExport(content: BoardContent) {
   );
 
   function startExport() {
-    startJob('The Board was not exported', async options => {
+    startJob('The Board was not exported', async job => {
+      const onProgress = throttle(job.onProgress, PROGRESS_INTERVAL_MS, {
+        trailing: false,
+      });
+      const options = {...job, onProgress};
       const itemIds = content.items.map(item => item.id);
       await requireOriginals(services, itemIds, options);
       const file = await exportBoard(services, content.id, {

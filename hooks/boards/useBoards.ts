@@ -4,5 +4,7 @@ import type {Board} from '@/services/records/records';
 
 /** Newest first. Undefined while loading. */
 export function useBoards(): Board[] | undefined {
-  return useArchiveQuery(['boards'], listBoards).data;
+  return useArchiveQuery(['boards'], listBoards, {
+    isAffectedBy: ({next}) => next.record === 'board',
+  }).data;
 }

@@ -1,10 +1,14 @@
+import {useQueryClient} from '@tanstack/react-query';
 import type {Href} from 'expo-router';
 
 import {useJob} from '@/hooks/useJob';
 import {useServices} from '@/hooks/useServices';
+import {getBoardContent} from '@/services/boards/boardContent';
 import {createBoard} from '@/services/boards/boardRecords';
 import {splitIntoBoards} from '@/services/boards/itemOrder';
 import {useSharingStore} from '@/store/sharingStore';
+
+import {getBoardQueryKey} from './useBoardContent';
 
 /**
  * Returns a function that makes as many Boards as its items need. `onCreated`
@@ -13,6 +17,7 @@ import {useSharingStore} from '@/store/sharingStore';
 export function useCreateBoards(onCreated: (href: Href) => void) {
   const {archive} = useServices();
   const showPlaces = useSharingStore(state => state.shareLocation);
+  const queryClient = useQueryClient();
   const {startJob} = useJob();
 
   return (selectedIds: string[]) =>
@@ -22,6 +27,11 @@ export function useCreateBoards(onCreated: (href: Href) => void) {
       for (const itemIds of splitIntoBoards(selectedIds).reverse()) {
         const board = await createBoard(archive, {itemIds, showPlaces});
         boardIds.push(board.id);
+        // The composer then has its content for its first render.
+        queryClient.setQueryData(
+          getBoardQueryKey(board.id),
+          await getBoardContent(archive, board.id),
+        );
       }
       onCreated(boardIds.length === 1 ? `/boards/${boardIds[0]}` : '/boards');
     });

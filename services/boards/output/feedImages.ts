@@ -1,7 +1,13 @@
 import type {ImageFile, Size} from '@/services/capabilities/media';
 import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';
 
-import {listPictures, type BoardLayout, type BoardPage} from '../layout/page';
+import {
+  listPictures,
+  type BoardLayout,
+  type BoardPage,
+  type PlacedPicture,
+} from '../layout/page';
+import {mapPictures} from './mapPictures';
 import {
   assertExportable,
   renderPlate,
@@ -23,35 +29,32 @@ const FEED_SAMPLING = {scale: 1, quality: 0.95};
 export async function captureFeedImages(
   services: RenderServices,
   layout: BoardLayout,
-  {captureFeedImage, signal, onProgress}: FeedOptions,
+  {captureFeedImage, ...options}: FeedOptions,
 ): Promise<string[]> {
   const {archive} = services;
   const pictures = listPictures(layout);
   // The first page holds every plate.
   await assertExportable(archive, layout.pages[0]?.pictures ?? []);
 
-  async function capturePage(page: BoardPage) {
-    const pictureUris: string[] = [];
-    try {
-      for (const picture of page.pictures) {
-        throwIfCancelled(signal);
-        pictureUris.push(
-          (await renderPlate(services, picture, FEED_SAMPLING)).uri,
-        );
-        onProgress?.({
-          completed: pictures.indexOf(picture) + 1,
-          total: pictures.length,
-        });
-      }
+  const urisByPicture = new Map<PlacedPicture, string>();
+  try {
+    await mapPictures(pictures, options, async picture => {
+      const {uri} = await renderPlate(services, picture, FEED_SAMPLING);
+      urisByPicture.set(picture, uri);
+    });
+    const imageUris: string[] = [];
+    for (const page of layout.pages) {
+      const pictureUris = page.pictures.flatMap(
+        picture => urisByPicture.get(picture) ?? [],
+      );
       const image = {page, size: layout.format.size, pictureUris};
       const captureFile = async () => (await captureFeedImage(image)).uri;
-      return await runPainter(archive, captureFile, signal);
-    } finally {
-      for (const uri of pictureUris) await archive.files.remove(uri);
+      imageUris.push(await runPainter(archive, captureFile, options.signal));
     }
+    return imageUris;
+  } finally {
+    await Promise.all(
+      [...urisByPicture.values()].map(uri => archive.files.remove(uri)),
+    );
   }
-
-  const uris: string[] = [];
-  for (const page of layout.pages) uris.push(await capturePage(page));
-  return uris;
 }

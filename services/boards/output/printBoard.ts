@@ -31,13 +31,16 @@ export async function printBoard(
     maxPpi: Math.max(layout.format.ppi, MIN_SHARP_PPI),
     maxBytes: MAX_PICTURE_BYTES,
   };
-  const jpegs = await encodePrintPictures(services, pictures, limits, options);
-  const html = paintHtml(layout, {
-    title: getBoardTitle(board),
-    fonts: await device.printer.readFonts(),
-  });
-  const printText = () => device.printer.printToPdf(html, getPrintSize(layout));
-  const uri = await runPainter(archive, printText, options.signal);
+  async function printText() {
+    const fonts = await device.printer.readFonts();
+    const html = paintHtml(layout, {title: getBoardTitle(board), fonts});
+    return device.printer.printToPdf(html, getPrintSize(layout));
+  }
+  const printing = runPainter(archive, printText, options.signal);
+  const encoding = encodePrintPictures(services, pictures, limits, options);
+  // Both settle first, so that no progress is reported after a failure.
+  await Promise.allSettled([printing, encoding]);
+  const [jpegs, uri] = await Promise.all([encoding, printing]);
 
   const printedPdf = await archive.files.readBytes(uri);
   const pdf = await embedPictures(printedPdf, layout, jpegs);

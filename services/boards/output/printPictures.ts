@@ -3,9 +3,11 @@
 import sumBy from 'lodash/sumBy';
 
 import {POINTS_PER_INCH} from '@/constants/boardFormats';
-import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';
+import type {JobOptions} from '@/utils/cancellation';
 
+import {getArea} from '../layout/block';
 import type {PlacedPicture} from '../layout/page';
+import {mapPictures} from './mapPictures';
 import {renderPlate, type RenderServices} from './renderPlate';
 
 type PrintLimits = {maxPpi: number; maxBytes: number};
@@ -20,8 +22,6 @@ const QUALITY_LEVELS = [
 ] as const;
 
 type QualityLevel = (typeof QUALITY_LEVELS)[number];
-
-const getArea = ({frame}: PlacedPicture) => frame.width * frame.height;
 
 /** Steps down the levels until the result is within `limits.maxBytes`. */
 async function encodePicture(
@@ -47,20 +47,24 @@ async function encodePicture(
 }
 
 /** JPEGs, in order. Each gets its area's share of the bytes that remain. */
-export async function encodePrintPictures(
+export function encodePrintPictures(
   services: RenderServices,
   pictures: PlacedPicture[],
   {maxPpi, maxBytes}: PrintLimits,
-  {signal, onProgress}: JobOptions = {},
+  options: JobOptions = {},
 ): Promise<Uint8Array[]> {
-  const encoded: Uint8Array[] = [];
-  for (const [index, picture] of pictures.entries()) {
-    throwIfCancelled(signal);
-    const remainingBytes = Math.max(1, maxBytes - sumBy(encoded, 'length'));
-    const share = getArea(picture) / sumBy(pictures.slice(index), getArea);
-    const limits = {maxPpi, maxBytes: share * remainingBytes};
-    encoded.push(await encodePicture(services, picture, limits));
-    onProgress?.({completed: encoded.length, total: pictures.length});
-  }
-  return encoded;
+  let remainingBytes = maxBytes;
+  let remainingArea = sumBy(pictures, ({frame}) => getArea(frame));
+  return mapPictures(pictures, options, async picture => {
+    const area = getArea(picture.frame);
+    const budget = Math.max(1, (remainingBytes * area) / remainingArea);
+    remainingBytes -= budget;
+    remainingArea -= area;
+    const jpeg = await encodePicture(services, picture, {
+      maxPpi,
+      maxBytes: budget,
+    });
+    remainingBytes += budget - jpeg.length;
+    return jpeg;
+  });
 }

@@ -34,12 +34,15 @@ export async function assertExportable(
     throw new UserFacingError('Add a photo to the Board first.');
   }
   await assertFreeSpace(files);
-  const missingPlates: Plate[] = [];
-  for (const {plate} of pictures) {
-    const uri = getMediaUri(files, getDisplayFile(plate.item));
-    const isReady = plate.item.thumbName !== null && (await files.getInfo(uri));
-    if (!isReady) missingPlates.push(plate);
-  }
+  const plates = pictures.map(({plate}) => plate);
+  const fileInfos = await Promise.all(
+    plates.map(({item}) =>
+      files.getInfo(getMediaUri(files, getDisplayFile(item))),
+    ),
+  );
+  const missingPlates = plates.filter(
+    ({item}, index) => item.thumbName === null || !fileInfos[index],
+  );
   if (missingPlates.length === 0) return;
   const [verb, pronoun] =
     missingPlates.length === 1 ? ['has', 'it'] : ['have', 'them'];

@@ -10,6 +10,12 @@ export type Phrase = TextSpan & {separator: string | null};
 
 export const EN_SPACE = '\u2002';
 
+function appendSpan(line: TextSpan[], span: TextSpan) {
+  const lastSpan = line.at(-1);
+  if (lastSpan?.weight === span.weight) lastSpan.text += span.text;
+  else line.push(span);
+}
+
 /** Breaks between phrases, and inside only one that is wider than a line. */
 export function flowPhrases(
   phrases: Phrase[],
@@ -24,7 +30,7 @@ export function flowPhrases(
     const joinedText = `${separator}${text}`;
     const width = separator === null ? Infinity : measureText(joinedText, font);
     if (line && lineWidth + width <= maxWidth) {
-      line.push({text: joinedText, weight});
+      appendSpan(line, {text: joinedText, weight});
       lineWidth += width;
     } else {
       const wrapped = wrapLine(text, font, maxWidth);

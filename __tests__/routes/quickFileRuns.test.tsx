@@ -105,3 +105,20 @@ test('a label offers to replace what "Same as last" copied', async () => {
   await pressButtons('Undo');
   await expectItems([{}, villa, villa]);
 });
+
+test('a label can be attached later, and unlinked', async () => {
+  await pressButtons(
+    'Shutter',
+    'Later',
+    'Last shot',
+    'Attach as label',
+    /^Photo, Civic/,
+  );
+  const [, subject] = await readItems();
+  await expectItems([
+    {category: 'graphic.label', labelForId: subject.id},
+    CIVIC,
+  ]);
+  await pressButtons('Unlink label');
+  await expectItems([{labelForId: null}, CIVIC]);
+});

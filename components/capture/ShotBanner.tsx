@@ -58,11 +58,13 @@ export default function ShotBanner({item}: Props) {
               onPress={banner.fileAsRunLabel}
             />
           )}
-          <Button
-            label="Add more"
-            variant="link"
-            onPress={() => setStage('addMore')}
-          />
+          {banner.canAddMore && (
+            <Button
+              label="Add more"
+              variant="link"
+              onPress={() => setStage('addMore')}
+            />
+          )}
         </View>
         {banner.isReadable && (
           <BannerSuggestions

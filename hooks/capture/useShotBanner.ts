@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
+import {useHasTagButtons} from '@/hooks/filing/useHasTagButtons';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {useProjects} from '@/hooks/useProjects';
 import {useServices} from '@/hooks/useServices';
@@ -23,6 +24,7 @@ export function useShotBanner(item: Item) {
   const presetId = useCameraStore(state => state.projectId);
   const run = useQuickFileStore(state => state.run);
   const startRun = useQuickFileStore(state => state.startRun);
+  const canAddMore = useHasTagButtons(item);
   const fileAsLabel = useLabelFiling(item.id);
   // The chip shows only the camera's own project.
   const otherProjectNames = (useProjects() ?? [])
@@ -40,6 +42,7 @@ export function useShotBanner(item: Item) {
       .filter(Boolean)
       .join(' · '),
     isReadable: isPhoto && READABLE_CATEGORIES.includes(item.category ?? ''),
+    canAddMore,
     canKeep:
       !isFiledLikeRun && item.status === 'filed' && item.labelForId === null,
     canLabelRun:

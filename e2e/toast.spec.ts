@@ -13,7 +13,9 @@ test('a toast follows the user from screen to screen, and covers no control', as
   });
   const expectNothingCovered = async (buttonName: string) => {
     await getButton(page, buttonName).hover();
-    expect(await listCoveredControls(page.getByRole('alert'))).toEqual([]);
+    await expect
+      .poll(() => listCoveredControls(page.getByRole('alert')))
+      .toEqual([]);
   };
   await openApp(page, '/reference?sample=20');
   await setDevControl(page, 'Free space (MB)', '0');
@@ -22,9 +24,8 @@ test('a toast follows the user from screen to screen, and covers no control', as
   await expectNothingCovered('Shutter');
   await pressButtons(page, 'Close');
   await expectNothingCovered('Capture');
-  await pressButtons(page, 'Import');
-  await expectNothingCovered('Files');
-  await page.keyboard.press('Escape');
-  await pressButtons(page, /^To file/);
+  await pressButtons(page, 'Filter');
+  await expectNothingCovered('Done');
+  await pressButtons(page, 'Done', /^To file/);
   await expectNothingCovered('Graphic');
 });

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 
 import {FLOATING_SHADOW} from '@/constants/theme';
@@ -35,6 +35,8 @@ export default function Dialog({
   closeLabel = 'Cancel',
   children,
 }: Props) {
+  const [toastOverflow, setToastOverflow] = useState(0);
+
   return (
     <Overlay label={title} onClose={onClose}>
       <Backdrop />
@@ -42,7 +44,7 @@ export default function Dialog({
         <SafeView className="m-5 flex-1 items-center justify-center">
           <View
             className="w-full max-w-[380px] shrink rounded-sheet bg-sheet"
-            style={{boxShadow: FLOATING_SHADOW}}
+            style={{boxShadow: FLOATING_SHADOW, marginTop: toastOverflow}}
           >
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -70,7 +72,7 @@ export default function Dialog({
           </View>
         </SafeView>
       </KeyboardAvoidingView>
-      <BackdropToastSlot />
+      <BackdropToastSlot onOverflow={setToastOverflow} />
     </Overlay>
   );
 }

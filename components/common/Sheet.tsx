@@ -1,5 +1,5 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {Easing} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -9,14 +9,12 @@ import {useAppColorScheme} from '@/hooks/usePalette';
 
 import AppText from './AppText';
 import Backdrop from './Backdrop';
-import BackdropToastSlot from './BackdropToastSlot';
+import BackdropToastSlot, {TOAST_SLOT_HEIGHT} from './BackdropToastSlot';
 import BarTextScope from './BarTextScope';
 import Button from './Button';
 import Overlay from './Overlay';
 
 const MAX_WIDTH = 560;
-// Leaves room for a toast.
-const TOP_MARGIN = 60;
 const FOOTER_HEIGHT = 76;
 const ANIMATION = {duration: 180, easing: Easing.out(Easing.cubic)};
 
@@ -51,6 +49,7 @@ export default function Sheet({
   const palette = PALETTES[useAppColorScheme()];
   const insets = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
+  const [toastOverflow, setToastOverflow] = useState(0);
   const footerHeight = FOOTER_HEIGHT + insets.bottom;
 
   return (
@@ -59,9 +58,14 @@ export default function Sheet({
       <BottomSheet
         {...NO_ACCESSIBILITY_PROPS}
         enablePanDownToClose
+        // Over-drag adds hidden padding, which a focused control scrolls into view.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         onClose={onClose}
         animationConfigs={ANIMATION}
-        maxDynamicContentSize={height - insets.top - TOP_MARGIN}
+        maxDynamicContentSize={
+          height - insets.top - TOAST_SLOT_HEIGHT - toastOverflow
+        }
         backgroundComponent={null}
         handleComponent={SheetHandle}
         style={{
@@ -110,7 +114,7 @@ export default function Sheet({
           </View>
         )}
       </BottomSheet>
-      <BackdropToastSlot />
+      <BackdropToastSlot onOverflow={setToastOverflow} />
     </Overlay>
   );
 }

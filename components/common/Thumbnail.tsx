@@ -34,6 +34,7 @@ export default function Thumbnail({thumbName, className}: Props) {
           accessibilityLabel=""
           source={getMediaUri(files, file)}
           recyclingKey={file.name}
+          loading="eager"
           cachePolicy="memory"
           style={FILL_PARENT}
           onError={() =>

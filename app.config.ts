@@ -50,7 +50,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
-  experiments: {typedRoutes: true},
+  experiments: {typedRoutes: true, reactCompiler: true},
   extra: {hasMapsKey: Boolean(mapsKey)},
   ios: {
     bundleIdentifier: appId,

@@ -1,15 +1,18 @@
 const {getConfig} = require('expo/config');
 
-const {name, slug, version, scheme} = getConfig(`${__dirname}/..`, {
-  skipPlugins: true,
-}).exp;
+const {name, slug, version, scheme, experiments} = getConfig(
+  `${__dirname}/..`,
+  {
+    skipPlugins: true,
+  },
+).exp;
 
 module.exports = {
   name,
   slug,
   version,
   scheme,
-  experiments: {reactCompiler: true},
+  experiments: {reactCompiler: experiments.reactCompiler},
   platforms: ['web'],
   userInterfaceStyle: 'automatic',
   web: {bundler: 'metro', output: 'single'},

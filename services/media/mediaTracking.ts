@@ -1,7 +1,6 @@
 /** Keeps `syncMedia` in step with the files that items name. */
 
 import {and, eq, ne, type SQL} from 'drizzle-orm';
-import isEqual from 'lodash/isEqual';
 
 import {insertRows, isOneOf} from '@/services/database/bulkSql';
 import type {Database} from '@/services/database/database';
@@ -27,6 +26,15 @@ function listDevelopedFiles(item: Item | null): MediaFile[] {
   return item?.thumbName ? listMediaFiles(item) : [];
 }
 
+function hasNewFileNames({previous, next}: RecordChange<Item>): boolean {
+  if (!previous?.thumbName) return next.thumbName !== null;
+  return (
+    previous.thumbName !== next.thumbName ||
+    previous.fileName !== next.fileName ||
+    previous.originalName !== next.originalName
+  );
+}
+
 async function replaceMediaRows(tx: Database, changedItems: Item[]) {
   if (changedItems.length === 0) return;
   const ids = changedItems.map(item => item.id);
@@ -49,12 +57,7 @@ export async function trackMediaChanges(
   tx: Database,
   changes: RecordChange<Item>[],
 ): Promise<void> {
-  const changedItems = changes
-    .filter(
-      ({previous, next}) =>
-        !isEqual(listDevelopedFiles(previous), listDevelopedFiles(next)),
-    )
-    .map(({next}) => next);
+  const changedItems = changes.filter(hasNewFileNames).map(({next}) => next);
   await replaceMediaRows(
     tx,
     changedItems.filter(item => !item.deleted),

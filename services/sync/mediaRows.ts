@@ -37,7 +37,10 @@ export type MediaRow = Awaited<ReturnType<typeof selectMediaRows>>[number];
 
 export function selectMediaRows(db: Database, condition: SQL | undefined) {
   const {id, itemId, directory, name, state} = syncMedia;
-  const contentHash = selectContentHash(itemId);
+  // Only an original needs it, and the look-up is most of the query's cost.
+  const contentHash = sql<
+    string | null
+  >`iif(directory = 'originals', ${selectContentHash(itemId)}, NULL)`;
   return db
     .select({id, itemId, directory, name, state, contentHash})
     .from(syncMedia)

@@ -1,6 +1,7 @@
 /** Keeps `syncMedia` in step with the files that items name. */
 
 import {and, eq, ne, type SQL} from 'drizzle-orm';
+import partition from 'lodash/partition';
 
 import {insertRows, isOneOf} from '@/services/database/bulkSql';
 import type {Database} from '@/services/database/database';
@@ -22,10 +23,6 @@ export function getMediaShard({directory, name}: MediaFile): string {
   return `${directory}/${prefix.toLowerCase()}`;
 }
 
-function listDevelopedFiles(item: Item | null): MediaFile[] {
-  return item?.thumbName ? listMediaFiles(item) : [];
-}
-
 function hasNewFileNames({previous, next}: RecordChange<Item>): boolean {
   if (!previous?.thumbName) return next.thumbName !== null;
   return (
@@ -35,40 +32,48 @@ function hasNewFileNames({previous, next}: RecordChange<Item>): boolean {
   );
 }
 
-async function replaceMediaRows(tx: Database, changedItems: Item[]) {
-  if (changedItems.length === 0) return;
-  const ids = changedItems.map(item => item.id);
-  await tx.delete(syncMedia).where(isOneOf(syncMedia.itemId, ids));
-  const rows = changedItems.flatMap(item =>
-    listDevelopedFiles(item).map(file => ({
-      ...file,
-      itemId: item.id,
-      shard: getMediaShard(file),
-      state: 'unchecked' as const,
-      recheckCount: 0,
-      missingCount: 0,
-    })),
+function createMediaRows(item: Item): (typeof syncMedia.$inferInsert)[] {
+  return (item.thumbName ? listMediaFiles(item) : []).map(file => ({
+    itemId: item.id,
+    directory: file.directory,
+    name: file.name,
+    shard: getMediaShard(file),
+    state: 'unchecked',
+    recheckCount: 0,
+    missingCount: 0,
+  }));
+}
+
+function hasItemIdOf(changes: RecordChange[]): SQL {
+  return isOneOf(
+    syncMedia.itemId,
+    changes.map(({next}) => next.id),
   );
-  await insertRows(tx, syncMedia, rows);
 }
 
 /** Runs in the write transaction. */
 export async function trackMediaChanges(
   tx: Database,
-  changes: RecordChange<Item>[],
+  itemChanges: RecordChange<Item>[],
 ): Promise<void> {
-  const changedItems = changes.filter(hasNewFileNames).map(({next}) => next);
-  await replaceMediaRows(
-    tx,
-    changedItems.filter(item => !item.deleted),
+  const changes = itemChanges.filter(hasNewFileNames);
+  const [purges, replacements] = partition(
+    changes.filter(({previous}) => previous),
+    ({next}) => next.deleted,
   );
-
-  const purgedIds = changedItems.filter(item => item.deleted).map(({id}) => id);
-  if (purgedIds.length === 0) return;
-  await tx
-    .update(syncMedia)
-    .set({state: 'remove', recheckCount: 0})
-    .where(isOneOf(syncMedia.itemId, purgedIds));
+  if (purges.length > 0) {
+    await tx
+      .update(syncMedia)
+      .set({state: 'remove', recheckCount: 0})
+      .where(hasItemIdOf(purges));
+  }
+  if (replacements.length > 0)
+    await tx.delete(syncMedia).where(hasItemIdOf(replacements));
+  await insertRows(
+    tx,
+    syncMedia,
+    changes.flatMap(({next}) => createMediaRows(next)),
+  );
 }
 
 /** Has the next sync compare the files of `itemIds`, or all, with the store. */

@@ -11,17 +11,15 @@ import {
   IS_RECEIVED,
   recordArrivals,
   setMediaState,
-  transferMedia,
+  TYPICAL_FILE_BYTES,
   type MediaRow,
 } from './mediaRows';
 import {deferFileError, mapConcurrently, type SyncRun} from './syncRun';
 import {getSyncSettings} from './syncSettings';
+import {transferMedia} from './transferMedia';
 
 /** Left free by full-size downloads, so that the camera still has room. */
 const CAPTURE_RESERVE_BYTES = 500 * 1024 * 1024;
-
-/** Stands in for the size of a file that the cloud lists without one. */
-const TYPICAL_FILE_BYTES = 3 * 1024 * 1024;
 
 /** Bounds what the cloud goes on downloading after Wi-Fi has gone. */
 const MAX_STARTED_DOWNLOADS = 240;

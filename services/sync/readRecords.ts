@@ -22,7 +22,7 @@ import type {RecordFile} from './scanBuckets';
 import {getRecordPath} from './storePaths';
 import {deferFileError, mapConcurrently, type SyncRun} from './syncRun';
 
-const READ_BATCH_SIZE = 250;
+const READ_BATCH_SIZE = 500;
 
 type SettledFile = RecordFile & {state: SyncFileState; record?: ArchiveRecord};
 export type UnreadFile = RecordFile & {state: 'downloading' | 'torn'};

@@ -2,7 +2,7 @@ import {insertRows} from '@/services/database/bulkSql';
 import {pendingUploads} from '@/services/database/schema/sync';
 import {getMediaUri} from '@/services/media/mediaFiles';
 
-import {setMediaState, transferMedia, type MediaRow} from './mediaRows';
+import {setMediaState, type MediaRow} from './mediaRows';
 import {getMediaPath} from './storePaths';
 import {
   deferFileError,
@@ -10,6 +10,7 @@ import {
   runUntilFull,
   type SyncRun,
 } from './syncRun';
+import {transferMedia} from './transferMedia';
 
 /** Stops early when the store is full. */
 export async function uploadFiles(

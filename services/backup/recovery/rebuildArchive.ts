@@ -63,7 +63,8 @@ export async function rebuildArchive(
   const localPaths = new Set(localFiles.map(getMediaPath));
   const originalNames = localFiles
     .filter(({directory}) => directory === 'originals')
-    .map(({name}) => name);
+    .map(({name}) => name)
+    .sort();
 
   // Each item is met in two databases and once as a file.
   const total = 3 * originalNames.length;

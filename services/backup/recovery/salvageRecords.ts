@@ -17,13 +17,17 @@ import {
   type RecordType,
 } from '@/services/records/records';
 
-const PAGE_SIZE = 256;
+// Nothing else uses the new database, and each commit rewrites its indexes' pages.
+const PAGE_SIZE = 4000;
+
+/** A power of two. */
+const RANGE_LENGTH = 256;
 
 /** The `user_version` from which a row holds a record in format 2. */
 const MIN_SCHEMA_VERSION = 5;
 
-/** Ends the search in a table whose upper pages are unreadable. */
-const MAX_LOST_PAGE_COUNT = 8;
+/** Ends the search in a table whose end is unreadable. */
+const MAX_LOST_RANGE_COUNT = 2;
 
 type VisitPage = (records: ArchiveRecord[]) => Promise<void>;
 
@@ -64,17 +68,27 @@ async function salvageTable(
   type: RecordType,
   visitPage: VisitPage,
 ) {
-  let lostPageCount = 0;
-  for (let start = 0; lostPageCount < MAX_LOST_PAGE_COUNT; start += PAGE_SIZE) {
+  const lastRecords = await tryReading(() =>
+    findRecords(db, type, undefined, {orderBy: [sql`rowid DESC`], limit: 1}),
+  );
+  const maxLostCount = lastRecords ? Infinity : MAX_LOST_RANGE_COUNT;
+  const page: ArchiveRecord[] = [];
+  for (
+    let start = 0, lostCount = 0;
+    lostCount < maxLostCount;
+    start += RANGE_LENGTH
+  ) {
     const nextRecords = await tryReading(() =>
       findRecords(db, type, sql`rowid >= ${start}`, {limit: 1}),
     );
-    if (nextRecords?.length === 0) return;
-    const records = await readRowRange(db, type, start, PAGE_SIZE);
-    const isLost = nextRecords === null && records.length === 0;
-    lostPageCount = isLost ? lostPageCount + 1 : 0;
-    await visitPage(records);
+    if (nextRecords?.length === 0) break;
+    const records = await readRowRange(db, type, start, RANGE_LENGTH);
+    lostCount =
+      nextRecords === null && records.length === 0 ? lostCount + 1 : 0;
+    page.push(...records);
+    if (page.length >= PAGE_SIZE) await visitPage(page.splice(0));
   }
+  await visitPage(page);
 }
 
 /** Closes `source` afterwards. */

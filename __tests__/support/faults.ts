@@ -56,8 +56,13 @@ function createFaultInjector(failingCall: number, mode: string) {
 }
 
 // They guard against power loss, which no injected fault imitates.
-const disableDiskFlushes = ({archive}: TestServices) =>
-  archive.db.run('PRAGMA synchronous = OFF');
+const disableDiskFlushes = connection => ({
+  ...connection,
+  execute: script =>
+    connection.execute(
+      script.replace('synchronous = FULL', 'synchronous = OFF'),
+    ),
+});
 
 /** The database passes its integrity check, and no row lacks a file. */
 export async function expectConsistentArchive({archive}: TestServices) {
@@ -80,10 +85,10 @@ export async function runWithEachFault<Context>(
     const device = {
       ...base,
       files: injectInto(base.files),
-      openDatabase: async name => injectInto(await base.openDatabase(name)),
+      openDatabase: async name =>
+        injectInto(disableDiskFlushes(await base.openDatabase(name))),
     };
     const services = await openTestServices({device});
-    await disableDiskFlushes(services);
     const context = await scenario.arrange(services, injectInto);
 
     state.isArmed = true;
@@ -93,7 +98,6 @@ export async function runWithEachFault<Context>(
     state.isArmed = false;
 
     const restarted = await (scenario.relaunch ?? restartServices)(services);
-    await disableDiskFlushes(restarted);
     try {
       await scenario.assert(restarted, context, outcome);
       await expectConsistentArchive(restarted);

@@ -35,13 +35,14 @@ export async function measureLocalMedia(
     .where(isOneOf(mediaSizes.path, [...unclaimedSizes.keys()]));
 
   async function measureBatch(batch: MediaFile[]) {
-    const newRows = [];
-    for (const file of batch) {
-      const size = (await files.getInfo(getMediaUri(files, file)))?.size ?? 0;
-      measuredFiles.push({...file, size});
-      newRows.push({path: getMediaPath(file), size});
-    }
-    await insertRows(db, mediaSizes, newRows);
+    const measured = await Promise.all(
+      batch.map(async file => {
+        const info = await files.getInfo(getMediaUri(files, file));
+        return {...file, path: getMediaPath(file), size: info?.size ?? 0};
+      }),
+    );
+    measuredFiles.push(...measured);
+    await insertRows(db, mediaSizes, measured);
   }
   await runInBatches(newFiles, measureBatch, options);
   return measuredFiles;

@@ -46,12 +46,13 @@ async function listAbsentFiles(
 ) {
   const absentFiles: HashedFile[] = [];
   async function checkBatch(ids: string[]) {
-    for (const file of (await getItems(archive, ids)).flatMap(
-      listHashedFiles,
-    )) {
-      if (file.directory === 'thumbnails') continue;
-      if (!(await hasMediaFile(archive.files, file))) absentFiles.push(file);
-    }
+    const files = (await getItems(archive, ids))
+      .flatMap(listHashedFiles)
+      .filter(({directory}) => directory !== 'thumbnails');
+    const presence = await Promise.all(
+      files.map(file => hasMediaFile(archive.files, file)),
+    );
+    absentFiles.push(...files.filter((_, index) => !presence[index]));
   }
   await runInBatches(itemIds, checkBatch, {signal});
   return uniqBy(absentFiles, getMediaPath);

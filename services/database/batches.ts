@@ -9,11 +9,15 @@ export const BATCH_SIZE = 250;
 export async function runInBatches<Value>(
   values: readonly Value[],
   processBatch: (batch: Value[]) => Promise<unknown>,
-  {signal, onProgress}: JobOptions = {},
+  {
+    signal,
+    onProgress,
+    batchSize = BATCH_SIZE,
+  }: JobOptions & {batchSize?: number} = {},
 ): Promise<void> {
   let completed = 0;
   onProgress?.({completed, total: values.length});
-  for (const batch of chunk(values, BATCH_SIZE)) {
+  for (const batch of chunk(values, batchSize)) {
     throwIfCancelled(signal);
     await processBatch(batch);
     completed += batch.length;

@@ -47,11 +47,10 @@ export async function receiveShare(
   }
   const link = findLink(text);
   const fields = link ? {sourceText: link.url} : {};
-  // Pages are Graphics, so they need no type.
-  const [pdfs, pictures] = partition(
-    files,
-    ({name}) => getFileKind(name) === 'pdf',
+  // These take too long for the sheet, and pages are Graphics already.
+  const [containers, pictures] = partition(files, ({name}) =>
+    ['pdf', 'zip'].includes(getFileKind(name)),
   );
-  startImport(services, pdfs, {origin: 'share', fields});
+  startImport(services, containers, {origin: 'share', fields});
   if (pictures.length > 0) await savePictures(services, pictures, fields);
 }

@@ -61,6 +61,15 @@ test('a truncated JPEG is refused as incomplete', async () => {
   expect((await importContent(content)).reason).toBe(REASONS.malformed);
 });
 
+test('picked system files are ignored', async () => {
+  const paths = writeTestFiles({
+    '.DS_Store': 'x',
+    '._a.jpg': 'x',
+    'a.AAE': 'x',
+  });
+  expect((await runTestImport(services, paths)).outcomes).toEqual([]);
+});
+
 test('a bad file does not stop the next one', async () => {
   const paths = writeTestFiles({
     'a.jpg': '',

@@ -1,4 +1,5 @@
 import {REASONS} from '@/services/intake/import/outcomes';
+import {parseTakeoutSidecar} from '@/services/metadata/read/takeout';
 
 import {drawMarker} from '../../support/importFixtures';
 import {
@@ -54,6 +55,11 @@ test('a camera time of the same instant keeps its wall clock', async () => {
     DateTimeOriginal: '2009:11:16 21:51:58',
   });
   expect(item.capturedAt).toBe('2009-11-16T21:51:58+09:00');
+});
+
+test('a null latitude gives no position', () => {
+  const text = JSON.stringify({geoData: {latitude: null, longitude: 6.26}});
+  expect(parseTakeoutSidecar(text).position).toBeUndefined();
 });
 
 test('a truncated sidecar fails its photo by name', async () => {

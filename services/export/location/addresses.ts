@@ -36,6 +36,9 @@ const QUANTITY = new RegExp(
 const LABEL =
   /\b(?:level|floor|store?y|phase|stage|option|plate|fig\.?|figure|page|sheet|stair|core|lift|room|type|block|bay|grid|detail|section|version|day|week) \d+/gi;
 
+/** Between the words of a link or a hashtag: "12-flask-walk". */
+const SLUG_SEPARATOR = /_|%20|[-+](?=[a-z])|(?<=[a-z])[-+]/gi;
+
 const compile = (sources: string[], flags: string) =>
   sources.map(source => new RegExp(source, flags));
 
@@ -80,7 +83,7 @@ const ANY_CASE_PATTERNS = compile(
 export function mayBeAddress(text: string): boolean {
   const words = text
     .normalize('NFKC')
-    .replace(/[\s_]+/g, ' ')
+    .replace(/\s/.test(text) ? /[\s_]+/g : SLUG_SEPARATOR, ' ')
     .replace(QUANTITY, '#');
   const unlabelledWords = words.replace(LABEL, '#');
   return (

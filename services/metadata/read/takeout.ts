@@ -6,9 +6,9 @@ import {cleanText, toPosition, type MetadataFields} from './fields';
 
 const MAX_EPOCH_SECONDS = 2 ** 33;
 
+const degreesSchema = z.coerce.number().nullish();
 const geoSchema = z
-  .object({latitude: z.coerce.number(), longitude: z.coerce.number()})
-  .partial()
+  .object({latitude: degreesSchema, longitude: degreesSchema})
   .nullish();
 
 const timeSchema = z.object({

@@ -79,6 +79,7 @@ async function addIncomingFile(
   const {services, staging, options} = expansion;
   let file = incomingFile;
   let kind = getFileKind(file.name);
+  if (kind === 'system') return;
   if (kind === 'unknown' || kind === 'zip') {
     file = await fromIncomingFile(file).open(staging);
     const bytes = await services.archive.files.readBytes(file.uri, {

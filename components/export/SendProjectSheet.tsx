@@ -28,32 +28,30 @@ export default function SendProjectSheet({projectId, onClose}: Props) {
     useSendProject(projectId, onClose);
   const {includesLocation, notice} = useSharingOptions();
   const {isFieldEnabled} = useEnabledFields();
+  if (job.isRunning || job.result) return <ExportDialogs job={job} />;
   if (!content) return null;
 
   return (
-    <>
-      <Sheet title="Send project" closeLabel="Cancel" onClose={onClose}>
-        <AppText tone="soft">{describeContent(content)}</AppText>
-        <LocationNotice notice={notice} includesLocation={includesLocation} />
-        {isFieldEnabled('note') && (
-          <SwitchRow
-            label="Include notes"
-            description={
-              includesNotes
-                ? 'Your notes go with their pictures.'
-                : 'Your notes stay here.'
-            }
-            value={includesNotes}
-            onChange={setIncludesNotes}
-          />
-        )}
-        <Button
-          label="Send"
-          disabled={job.isRunning || content.itemIds.length === 0}
-          onPress={startSending}
+    <Sheet title="Send project" closeLabel="Cancel" onClose={onClose}>
+      <AppText tone="soft">{describeContent(content)}</AppText>
+      <LocationNotice notice={notice} includesLocation={includesLocation} />
+      {isFieldEnabled('note') && (
+        <SwitchRow
+          label="Include notes"
+          description={
+            includesNotes
+              ? 'Your notes go with their pictures.'
+              : 'Your notes stay here.'
+          }
+          value={includesNotes}
+          onChange={setIncludesNotes}
         />
-      </Sheet>
-      <ExportDialogs job={job} />
-    </>
+      )}
+      <Button
+        label="Send"
+        disabled={job.isRunning || content.itemIds.length === 0}
+        onPress={startSending}
+      />
+    </Sheet>
   );
 }

@@ -22,7 +22,6 @@ export default function SuggestedProjects({summary}: Props) {
         label={
           second ? 'Make projects from folders' : `Make project “${first.name}”`
         }
-        icon="folder-outline"
         variant="link"
         disabled={isSaving}
         onPress={() =>

@@ -21,7 +21,7 @@ import {
   type JobOptions,
 } from '@/utils/cancellation';
 import {logError} from '@/utils/errors';
-import {createNameAllocator, removeExtension} from '@/utils/fileNames';
+import {createNameAllocator} from '@/utils/fileNames';
 
 import {getExportPolicy, type Selection} from './exportPolicy';
 import {runTasks, type ExportTask} from './exportTasks';

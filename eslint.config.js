@@ -74,6 +74,12 @@ const UI_LIBRARIES = {
   message: 'This layer is plain TypeScript.',
 };
 
+const UNGUARDED_CONTROLS = {
+  name: 'react-native',
+  importNames: ['Pressable', 'TouchableOpacity'],
+  message: 'Use components/common/Pressable, which counts a double tap once.',
+};
+
 const TEXT_OUTSIDE_APP_TEXT = {
   selector:
     ':matches(JSXFragment, JSXElement[openingElement.name.name!="AppText"])' +
@@ -176,9 +182,16 @@ module.exports = defineConfig(
   {
     files: toGlobs(UI_LAYERS),
     rules: {
-      'no-restricted-imports': ['error', {patterns: [DEVICE_LIBRARIES]}],
+      'no-restricted-imports': [
+        'error',
+        {paths: [UNGUARDED_CONTROLS], patterns: [DEVICE_LIBRARIES]},
+      ],
       'no-restricted-syntax': ['error', TEXT_OUTSIDE_APP_TEXT],
     },
+  },
+  {
+    files: ['components/common/Pressable.tsx'],
+    rules: {'no-restricted-imports': 'off'},
   },
   {
     files: toGlobs(PLAIN_LAYERS),

@@ -152,6 +152,19 @@ test('a search inside a collection does not reach Browse', async () => {
   await expectCellCount(3);
 });
 
+test('Compare shows each selected reference', async () => {
+  await launchApp({items: ITEMS});
+  await pressButtons(
+    'Select',
+    /^Photo, Villa/,
+    /^Photo, Town/,
+    'More',
+    'Compare',
+  );
+  await findHeading('Compare');
+  expect(await screen.findAllByText(/^Alvar Aalto · 19/)).toHaveLength(2);
+});
+
 describe('renaming an author to another author', () => {
   beforeEach(async () => {
     await launchApp({items: ITEMS});

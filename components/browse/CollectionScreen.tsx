@@ -16,6 +16,7 @@ import SelectionBar from '@/components/selection/SelectionBar';
 import {useActiveQuery, useScopedQuery} from '@/hooks/browse/useActiveQuery';
 import {useCollectionTabs} from '@/hooks/browse/useBrowseModes';
 import {useIsTablet} from '@/hooks/useIsTablet';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import type {ItemQuery} from '@/services/search/itemQuery';
 import {useSelectionStore} from '@/store/selectionStore';
 
@@ -53,7 +54,7 @@ function CollectionGrid({emptyMessage}: Pick<Props, 'emptyMessage'>) {
         <SelectableGrid query={query} emptyState={emptyState} />
       </View>
       {isSelecting && <ToastSlot />}
-      {isSelecting && <SelectionBar scope={query} />}
+      {isSelecting && <SelectionBar />}
     </>
   );
 }
@@ -68,6 +69,8 @@ export default function CollectionScreen({
   savedSearchId,
 }: Props) {
   const isTablet = useIsTablet();
+  const {isNarrow} = useWindowShape();
+  const noun = scope.projectId ? 'project' : 'collection';
   const tabs = useCollectionTabs(scope);
   const fill = isTablet ? 'bg-paper' : 'bg-sheet';
   const header = (
@@ -92,7 +95,7 @@ export default function CollectionScreen({
             <BarTextScope>
               <View className={isTablet ? 'pb-1 pt-3' : 'pb-1'}>
                 <SearchBar
-                  label={`Search this ${scope.projectId ? 'project' : 'collection'}`}
+                  label={isNarrow ? 'Search here' : `Search this ${noun}`}
                   fillClassName={fill}
                   header={header}
                 >

@@ -6,17 +6,17 @@ import Icon from '@/components/common/Icon';
 import Pressable from '@/components/common/Pressable';
 import {openCollection} from '@/hooks/browse/openCollection';
 import type {TreeRow} from '@/services/browse/referenceTree';
-import {combineQueries, type ItemQuery} from '@/services/search/itemQuery';
+import type {ItemQuery} from '@/services/search/itemQuery';
 import {useTreeStore} from '@/store/treeStore';
 import {formatCount, formatNumber} from '@/utils/format';
 
-import NodePreviews from './NodePreviews';
+import NodePreviews, {MAX_PREVIEW_COUNT} from './NodePreviews';
 
 const INDENT = 22;
 
 /** By window width over font scale, so that the label always has room. */
 const PREVIEW_LIMITS = [
-  {minWidth: 1000, maxCount: 8},
+  {minWidth: 1000, maxCount: MAX_PREVIEW_COUNT},
   {minWidth: 700, maxCount: 4},
   {minWidth: 360, maxCount: 3},
   {minWidth: 280, maxCount: 1},
@@ -77,10 +77,7 @@ function ReferenceRow({row, query}: Props) {
             {label}
           </AppText>
           {previewCount > 0 && (
-            <NodePreviews
-              query={combineQueries(query, row.scope)}
-              previewCount={previewCount}
-            />
+            <NodePreviews row={row} query={query} previewCount={previewCount} />
           )}
           <AppText
             variant="mono"

@@ -18,7 +18,7 @@ export default function ColourChoices({sheet}: Props) {
     const option = options.find(({value}) => value === colour);
     return (
       option && (
-        <SymbolOption key={colour} sheet={sheet} option={option}>
+        <SymbolOption key={colour} {...sheet.optionActions} option={option}>
           <View
             className={`rounded-full border-2 p-0.5 ${option.isSelected ? 'border-ink' : 'border-transparent'}`}
           >

@@ -10,6 +10,7 @@ type Props = {sheet: FilterSheetState; filterId: FilterId};
 
 /** A filter that shows its choices on request. */
 export default function FilterRow({sheet, filterId}: Props) {
+  const {toggleOpen} = sheet;
   const isOpen = sheet.openIds.includes(filterId);
   return (
     <View className={`border-b border-rule ${isOpen ? 'pb-2' : 'pb-0'}`}>
@@ -17,7 +18,7 @@ export default function FilterRow({sheet, filterId}: Props) {
         label={FILTERS[filterId].label}
         choices={sheet.choices.filter(({filter}) => filter === filterId)}
         isOpen={isOpen}
-        onPress={() => sheet.toggleOpen(filterId)}
+        onPress={() => toggleOpen(filterId)}
       />
       {isOpen && <OptionChips sheet={sheet} filterId={filterId} isInRow />}
     </View>

@@ -1,18 +1,22 @@
+import isEqual from 'lodash/isEqual';
+import {memo} from 'react';
+
 import Chip from '@/components/common/Chip';
-import type {FilterSheetState, Option} from '@/hooks/search/useFilterSheet';
+import type {OptionProps} from '@/hooks/search/useFilterSheet';
 import {formatNumber} from '@/utils/format';
 
-type Props = {sheet: FilterSheetState; option: Option};
-
-export default function OptionChip({sheet, option}: Props) {
+function OptionChip({option, onToggle, onNegate}: OptionProps) {
   const {label, itemCount, isSelected} = option;
   return (
     <Chip
       label={label}
       detail={itemCount === undefined ? undefined : formatNumber(itemCount)}
       selected={isSelected}
-      onPress={() => sheet.toggleChoice(option)}
-      onLongPress={() => sheet.negateChoice(option)}
+      onPress={() => onToggle(option)}
+      onLongPress={() => onNegate(option)}
     />
   );
 }
+
+// Options are built again at each tap, and most are unchanged.
+export default memo(OptionChip, isEqual);

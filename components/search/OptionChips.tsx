@@ -46,7 +46,11 @@ export default function OptionChips({
   return (
     <ChipGroup label={isInRow ? undefined : FILTERS[filterId].label}>
       {shownOptions.map(option => (
-        <OptionChip key={option.value} sheet={sheet} option={option} />
+        <OptionChip
+          key={option.value}
+          {...sheet.optionActions}
+          option={option}
+        />
       ))}
       {shownOptions.length < options.length && (
         <Chip

@@ -43,7 +43,11 @@ export default function RatingChoices({sheet}: Props) {
       : formatCount(Number(rating), 'star');
     const isFilled = selected !== undefined && rating <= selected.value;
     return (
-      <SymbolOption key={rating} sheet={sheet} option={{...option, label}}>
+      <SymbolOption
+        key={rating}
+        {...sheet.optionActions}
+        option={{...option, label}}
+      >
         <View className="py-1">
           <Icon name={isFilled ? 'star' : 'star-outline'} size={23} />
         </View>
@@ -60,7 +64,10 @@ export default function RatingChoices({sheet}: Props) {
         </View>
       )}
       {sheet.filterIds.includes('favourite') && (
-        <OptionChip sheet={sheet} option={getOption('favourite', FLAG_VALUE)} />
+        <OptionChip
+          {...sheet.optionActions}
+          option={getOption('favourite', FLAG_VALUE)}
+        />
       )}
     </View>
   );

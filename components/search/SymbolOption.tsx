@@ -3,13 +3,18 @@ import type {ReactNode} from 'react';
 import AppText from '@/components/common/AppText';
 import Pressable from '@/components/common/Pressable';
 import {getToggleProps} from '@/components/common/toggleProps';
-import type {FilterSheetState, Option} from '@/hooks/search/useFilterSheet';
+import type {OptionProps} from '@/hooks/search/useFilterSheet';
 import {formatNumber} from '@/utils/format';
 
-type Props = {sheet: FilterSheetState; option: Option; children: ReactNode};
+type Props = OptionProps & {children: ReactNode};
 
 /** A swatch or star, above its count. */
-export default function SymbolOption({sheet, option, children}: Props) {
+export default function SymbolOption({
+  option,
+  onToggle,
+  onNegate,
+  children,
+}: Props) {
   const {label, isSelected, isNegated, itemCount} = option;
   const count = itemCount === undefined ? ' ' : formatNumber(itemCount);
   const isExcluded = isSelected && isNegated;
@@ -19,8 +24,8 @@ export default function SymbolOption({sheet, option, children}: Props) {
       aria-label={label}
       accessibilityHint={count}
       {...getToggleProps(isSelected)}
-      onPress={() => sheet.toggleChoice(option)}
-      onLongPress={() => sheet.negateChoice(option)}
+      onPress={() => onToggle(option)}
+      onLongPress={() => onNegate(option)}
       className="min-h-11 min-w-11 items-center px-0.5 active:opacity-60"
     >
       {children}

@@ -16,7 +16,7 @@ export function useRowItems(
   const isLeading = itemIndex + itemCount <= leadingItems.length;
   const pageIndex = Math.floor(sectionOffset / PAGE_SIZE);
   const {data: pageItems = []} = useBrowseQuery(
-    ['sectionPage', query, section, pageIndex],
+    ['sectionPage', isLeading ? null : [query, section, pageIndex]],
     archive => listSectionPage(archive, query, section, pageIndex),
     {enabled: !isLeading},
   );

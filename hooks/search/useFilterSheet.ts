@@ -1,8 +1,10 @@
+import isEqual from 'lodash/isEqual';
 import xor from 'lodash/xor';
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 
-import {useActiveQuery} from '@/hooks/browse/useActiveQuery';
+import {useActiveQuery, useScopedQuery} from '@/hooks/browse/useActiveQuery';
 import {useBrowseQuery} from '@/hooks/browse/useBrowseQuery';
+import {useGridResults} from '@/hooks/browse/useGridResults';
 import {
   formatChoice,
   isFilterEnabled,
@@ -30,22 +32,34 @@ export type Option = Choice & {
   itemCount?: number;
 };
 
+export type OptionProps = {
+  option: Option;
+  onToggle: (option: Option) => void;
+  onNegate: (option: Option) => void;
+};
+
 export type FilterSheetState = ReturnType<typeof useFilterSheet>;
 
 /** Only the filters whose choices are in view are counted. */
 export function useFilterSheet() {
   const query = useActiveQuery();
   const scope = useScope();
+  const scopedQuery = useScopedQuery();
+  const results = useGridResults(scopedQuery);
   const context = useFilterContext();
   const {choices, selectChoice, deselectChoice, clearChoices} = useChoices();
   const [openIds, setOpenIds] = useState(PINNED_FILTER_IDS);
   const [isNegating, setIsNegating] = useState(false);
   const count = isNegating ? countNegatedChoices : countChoices;
-  const {data: countedChoices} = useBrowseQuery(
+  const {data} = useBrowseQuery(
     ['filterChoices', query, scope, openIds, isNegating],
     ({db}) => count(db, query, scope, openIds),
-    {keepPrevious: true},
+    // Counting first would hold up the grid, which shares the connection.
+    {keepPrevious: true, enabled: isEqual(results?.query, scopedQuery)},
   );
+
+  // Deferred, so that the grid is painted before every count is drawn again.
+  const countedChoices = useDeferredValue(data) ?? data;
 
   function listOptions(filterId: FilterId): Option[] {
     const selected = choices.filter(({filter}) => filter === filterId);
@@ -65,16 +79,15 @@ export function useFilterSheet() {
     return [...uncountedOptions, ...countedOptions];
   }
 
-  function negateChoice(choice: Choice) {
-    selectChoice({...choice, isNegated: true});
+  function onNegate(option: Option) {
+    selectChoice({...option, isNegated: true});
     setIsNegating(false);
   }
 
-  function toggleChoice(choice: Choice) {
-    if (isNegating) negateChoice(choice);
-    else if (choices.some(other => isSameValue(choice, other)))
-      deselectChoice(choice);
-    else selectChoice({...choice, isNegated: false});
+  function onToggle(option: Option) {
+    if (isNegating) onNegate(option);
+    else if (option.isSelected) deselectChoice(option);
+    else selectChoice({...option, isNegated: false});
   }
 
   return {
@@ -89,8 +102,7 @@ export function useFilterSheet() {
     setIsNegating,
     choices,
     listOptions,
-    toggleChoice,
-    negateChoice,
+    optionActions: {onToggle, onNegate},
     clearChoices,
   };
 }

@@ -8,8 +8,9 @@ import {formatNumber} from '@/utils/format';
 
 /** In alphabetical order. Undefined while loading. */
 export function useSavedSearches(): SavedSearch[] | undefined {
-  return useBrowseQuery(['savedSearches'], ({db}) => listSavedSearches(db))
-    .data;
+  return useBrowseQuery(['savedSearches'], ({db}) => listSavedSearches(db), {
+    isAffectedBy: ({next}) => next.record === 'savedSearch',
+  }).data;
 }
 
 /** The number of its results, formatted. Undefined while loading. */

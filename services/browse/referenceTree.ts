@@ -1,5 +1,6 @@
 /** The visible rows of the Reference tree, with their counts. */
 
+import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 
@@ -18,10 +19,15 @@ import {
   type ReferenceNode,
 } from './referenceNodes';
 
+const PREVIEW_GROUP_SIZE = 8;
+
 export type TreeRow = Omit<ReferenceNode, 'children'> & {
   depth: number;
   isExpandable: boolean;
   isExpanded: boolean;
+  /** The scopes of neighbours whose previews load in one query, and its own index. */
+  previewScopes: ItemQuery[];
+  previewIndex: number;
 };
 
 export type ReferenceTree = {
@@ -50,14 +56,21 @@ function flattenNodes(
   expandedIds: readonly string[],
   depth = 0,
 ): TreeRow[] {
-  return nodes.flatMap(({children, ...node}) => {
-    // A root's children are counted only once it is expanded.
-    const isExpandable = depth === 0 ? node.itemCount > 0 : children.length > 0;
-    const isExpanded = isExpandable && expandedIds.includes(node.id);
-    return [
-      {...node, depth, isExpandable, isExpanded},
-      ...(isExpanded ? flattenNodes(children, expandedIds, depth + 1) : []),
-    ];
+  return chunk(nodes, PREVIEW_GROUP_SIZE).flatMap(group => {
+    // An empty node's scope would scan the whole index.
+    const previewScopes = group.map(node =>
+      node.itemCount > 0 ? node.scope : {ids: []},
+    );
+    return group.flatMap(({children, ...node}, previewIndex) => {
+      // A root's children are counted only once it is expanded.
+      const isExpandable =
+        depth === 0 ? node.itemCount > 0 : children.length > 0;
+      const isExpanded = isExpandable && expandedIds.includes(node.id);
+      return [
+        {...node, depth, isExpandable, isExpanded, previewScopes, previewIndex},
+        ...(isExpanded ? flattenNodes(children, expandedIds, depth + 1) : []),
+      ];
+    });
   });
 }
 

@@ -5,12 +5,12 @@ import zipObject from 'lodash/zipObject';
 
 import type {Archive} from '@/services/archive/archive';
 import {itemIndex} from '@/services/database/schema/search';
-import {listEnabledFields} from '@/services/database/settingsRecord';
 import type {Field} from '@/services/records/field';
 import {ITEM_FIELDS} from '@/services/records/itemFields';
 import type {Item, Project} from '@/services/records/records';
 
 import {buildItemCondition, type ItemQuery} from './itemQuery';
+import {buildEnabledCondition} from './switchConditions';
 import {getOrder, listResults, selectRange} from './timeline';
 
 const CELL_FIELDS = [
@@ -33,6 +33,17 @@ export type GridItem = Pick<Item, 'id' | (typeof CELL_FIELDS)[number]> & {
   material?: string | null;
 };
 
+const selectIfEnabled = (expression: string, {switchId}: Partial<Field>) =>
+  switchId
+    ? sql`iif(${buildEnabledCondition(switchId)}, ${sql.raw(expression)}, NULL)`
+    : sql.raw(expression);
+
+const CELL_COLUMNS = [
+  sql`itemId`,
+  selectIfEnabled('materials->>0', {switchId: 'materials'}),
+  ...CELL_FIELDS.map(name => selectIfEnabled(name, ITEM_FIELDS[name])),
+];
+
 type Page = {limit: number; offset?: number};
 
 export async function listCells(
@@ -40,22 +51,12 @@ export async function listCells(
   query: ItemQuery,
   {limit, offset}: Page,
 ): Promise<GridItem[]> {
-  const enabledFields = await listEnabledFields(db);
-  const selectIfEnabled = (expression: string, switchId?: string) =>
-    !switchId || enabledFields.includes(switchId) ? expression : 'NULL';
-  const columns = [
-    'itemId',
-    selectIfEnabled('materials->>0', 'materials'),
-    ...CELL_FIELDS.map(name =>
-      selectIfEnabled(name, (ITEM_FIELDS[name] as Field).switchId),
-    ),
-  ];
   const condition = buildItemCondition(query);
   const order = getOrder(query);
   // Sorting ids first keeps the other columns out of the sorter.
   const ids = selectRange(sql`itemId`, {condition, order, limit, offset});
   const rows = await db.values<[string]>(
-    selectRange(sql.raw(`json_array(${columns.join()})`), {
+    selectRange(sql`json_array(${sql.join(CELL_COLUMNS, sql`, `)})`, {
       condition: sql`itemId IN (${ids})`,
       order,
       limit,
@@ -78,13 +79,22 @@ export async function listAspectRatios(
   return ratios.map(ratio => ratio / 1000);
 }
 
-/** The thumbnails of the first `limit` results. */
-export function listThumbNames(
-  archive: Archive,
-  query: ItemQuery,
+/** For each query, the thumbnails of its first `limit` results. */
+export async function listThumbNames(
+  {db}: Archive,
+  queries: ItemQuery[],
   limit: number,
-): Promise<(string | null)[]> {
-  return listResults(archive, query, sql`thumbName`, limit);
+): Promise<(string | null)[][]> {
+  const selects = queries.map(query => {
+    const range = {
+      condition: buildItemCondition(query),
+      order: getOrder(query),
+      limit,
+    };
+    return sql`SELECT json_group_array(result) FROM (${selectRange(sql`thumbName`, range)})`;
+  });
+  const rows = await db.values<[string]>(sql.join(selects, sql` UNION ALL `));
+  return rows.map(([json]) => JSON.parse(json) as (string | null)[]);
 }
 
 /** For each project, its chosen cover while that is in it, or else its newest item. */

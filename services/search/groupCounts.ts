@@ -29,14 +29,17 @@ function selectGroups(grouping: Grouping): SQL {
     : groups;
 }
 
-// SQLite scans for `matches` once, however many groupings read it.
-function selectCounts(groupings: Grouping[], condition = sql`TRUE`): SQL {
+function selectCounts(groupings: Grouping[], condition?: SQL): SQL {
   const columns = groupings.map(
     name => sql`${GROUPINGS[name].expression} AS ${sql.identifier(name)}`,
   );
+  const rows = sql`SELECT ${sql.join(columns, sql`, `)} FROM ${itemIndex}`;
+  // Materialized, so that all the groupings share one scan.
+  const matches = condition
+    ? sql`MATERIALIZED (${rows} WHERE ${condition})`
+    : sql`(${rows})`;
   return sql`
-    WITH matches AS (
-      SELECT ${sql.join(columns, sql`, `)} FROM ${itemIndex} WHERE ${condition})
+    WITH matches AS ${matches}
     ${sql.join(groupings.map(selectGroups), sql` UNION ALL `)}`;
 }
 
@@ -63,13 +66,11 @@ export async function countGroups(
   const results = await Promise.all(
     selects.map(select => db.values<[Grouping, SqlValue, number]>(select)),
   );
-  return results
-    .flat()
-    .map(([grouping, key, itemCount]) => ({
-      grouping,
-      key: String(key),
-      itemCount,
-    }));
+  return results.flat().map(([grouping, key, itemCount]) => ({
+    grouping,
+    key: String(key),
+    itemCount,
+  }));
 }
 
 export async function countItems(

@@ -48,19 +48,11 @@ export const INDEX_TABLES = {
   itemText: [
     `CREATE VIRTUAL TABLE itemText USING fts5(
       ${Object.keys(TEXT_COLUMNS).join()},
-      content = '', contentless_delete = 1, prefix = 1,
+      content = '', contentless_delete = 1,
       tokenize = "ascii tokenchars '${TOKEN_SYMBOLS}'"
     )`,
   ],
   itemWords: ['CREATE VIRTUAL TABLE itemWords USING fts5vocab(itemText, row)'],
-  itemTags: [
-    `CREATE VIEW itemTags AS ${['material', 'concept', 'keyword']
-      .map(
-        facet => `SELECT itemId, '${facet}' AS facet, tag.value AS value
-          FROM itemIndex, json_each(${facet}s) AS tag`,
-      )
-      .join(' UNION ALL ')}`,
-  ],
   projectIndex: [
     `CREATE TABLE projectIndex (
       projectId TEXT PRIMARY KEY NOT NULL,
@@ -71,9 +63,9 @@ export const INDEX_TABLES = {
   boardIndex: [
     'CREATE TABLE boardIndex (boardId TEXT PRIMARY KEY NOT NULL, itemIds TEXT)',
   ],
-  columnFilter: [
-    'CREATE TABLE columnFilter (expression TEXT NOT NULL)',
-    `INSERT INTO columnFilter VALUES ('')`,
+  indexSettings: [
+    'CREATE TABLE indexSettings (disabledFields TEXT, columnFilter TEXT)',
+    `INSERT INTO indexSettings VALUES ('[]', '')`,
   ],
   groupCounts: [
     `CREATE TABLE groupCounts (
@@ -84,6 +76,7 @@ export const INDEX_TABLES = {
     ) WITHOUT ROWID`,
     'CREATE INDEX emptyGroupCounts ON groupCounts (itemCount) WHERE itemCount = 0',
   ],
-  // Only release 1.0.0 used this, so a rebuild drops it and creates nothing.
+  // Only release 1.0.0 used these, so a rebuild drops them and creates nothing.
   disabledFields: [],
+  itemTags: [],
 };

@@ -29,10 +29,7 @@ export async function rebuildIndex(
   await database.runTransaction(async tx => {
     await setLocalValue(tx, SIGNATURE_KEY, '');
     for (const [name, statements] of Object.entries(INDEX_TABLES)) {
-      const [type] = await tx.values<[string]>(
-        sql`SELECT type FROM sqlite_schema WHERE name = ${name}`,
-      );
-      if (type) await tx.run(`DROP ${type[0]} ${name}`);
+      await tx.run(sql`DROP TABLE IF EXISTS ${sql.identifier(name)}`);
       for (const statement of statements) await tx.run(statement);
     }
   });

@@ -26,7 +26,22 @@ export function tokenizeText(text: string): string[] {
   return foldText(text).match(TOKEN_PATTERN) ?? [];
 }
 
+/** The tokens between spaces, for substring tests: " harbour baths ". */
+export function toPaddedText(text: string): string {
+  return ` ${tokenizeText(text).join(' ')} `;
+}
+
 /** Stands for a term or project. No typed token starts with an underscore. */
 export function toIdToken(id: string): string {
   return `_${id.replace(/\W/g, '_')}`;
+}
+
+/**
+ * Stands for every word that starts with `prefix`, if that is one ASCII letter.
+ * FTS5's own prefix index would store the position of every word a second time.
+ */
+export function toInitialToken(prefix: string): string | undefined {
+  return prefix.length === 1 && prefix >= 'a' && prefix <= 'z'
+    ? `__${prefix}`
+    : undefined;
 }

@@ -3,6 +3,7 @@
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
 import pickBy from 'lodash/pickBy';
+import sortBy from 'lodash/sortBy';
 
 import type {OptionalField} from '@/constants/fields';
 import {getTermLabel} from '@/constants/vocabulary';
@@ -12,7 +13,7 @@ import {ITEM_FIELDS} from '@/services/records/itemFields';
 import type {Item} from '@/services/records/records';
 
 import {listTagValues} from './indexColumns';
-import {toIdToken, tokenizeText} from './searchText';
+import {toIdToken, toInitialToken, tokenizeText} from './searchText';
 
 type TextColumn = {
   switchId?: OptionalField;
@@ -31,9 +32,15 @@ const createTermColumn = (
   listValues: TextColumn['listValues'],
 ): TextColumn => ({switchId, listValues, toTokens: toTermTokens});
 
+// FTS5 stores its first column most compactly, so that is the longest field.
+const SEARCHED_FIELDS = sortBy(
+  Object.entries<Field>(ITEM_FIELDS).filter(([, field]) => field.isSearched),
+  ([, {maxLength = 0}]) => -maxLength,
+);
+
 export const TEXT_COLUMNS: Record<string, TextColumn> = {
   ...mapValues(
-    pickBy<Field>(ITEM_FIELDS, field => field.isSearched),
+    Object.fromEntries(SEARCHED_FIELDS),
     ({switchId}, name): TextColumn => ({
       switchId,
       listValues: item => [item[name as keyof Item] as string | null],
@@ -76,11 +83,16 @@ export const TEXT_COLUMNS: Record<string, TextColumn> = {
 const COLUMNS = Object.values(TEXT_COLUMNS);
 
 export function toTextRow(item: Item): Record<string, string> {
-  return mapValues(TEXT_COLUMNS, ({listValues, toTokens}) =>
-    listValues(item)
+  return mapValues(TEXT_COLUMNS, ({listValues, toTokens}) => {
+    const text = listValues(item)
       .map(value => value && toTokens(value))
-      .join(' '),
-  );
+      .join(' ');
+    if (text === '') return text;
+    const initials = text
+      .split(' ')
+      .map(token => toInitialToken(token.charAt(0)));
+    return [text, ...new Set(initials)].join(' ');
+  });
 }
 
 /** The values of each column, before they are folded. */

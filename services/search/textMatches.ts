@@ -3,23 +3,22 @@
  * names and field switches are stored, so SQL completes the FTS5 expression.
  */
 
-import {sql, type SQL} from 'drizzle-orm';
+import {and, sql, type SQL} from 'drizzle-orm';
 import partition from 'lodash/partition';
+import without from 'lodash/without';
 
-import {expandTerm} from '@/constants/vocabulary';
-import {
-  columnFilter,
-  itemIndex,
-  projectIndex,
-} from '@/services/database/schema/search';
+import {expandTerm, getTermLabel} from '@/constants/vocabulary';
+import {itemIndex, projectIndex} from '@/services/database/schema/search';
 
 import {parseSearch, type SearchPart, type Word} from './parseSearch';
-import {toIdToken} from './searchText';
+import {toIdToken, toInitialToken, toPaddedText} from './searchText';
+import {buildEnabledCondition, COLUMN_FILTER} from './switchConditions';
 import {listInflections} from './wordMeanings';
 
-const COLUMN_FILTER = sql`(SELECT expression FROM ${columnFilter})`;
-
-function joinExpressions(operator: 'AND' | 'OR', expressions: SQL[]): SQL {
+function joinExpressions(
+  operator: 'AND' | 'OR' | 'NOT',
+  expressions: SQL[],
+): SQL {
   const separator = sql.raw(` || ' ${operator} ' || `);
   return sql`('(' || ${sql.join(expressions, separator)} || ')')`;
 }
@@ -32,7 +31,7 @@ function buildWordExpression({tokens, isPrefix}: Word): SQL {
     phrase => !(isPrefix && phrase.startsWith(typed)),
   );
   const inItems = [
-    ...prefixes.map(prefix => `"${prefix}"*`),
+    ...prefixes.map(prefix => toInitialToken(prefix) ?? `"${prefix}"*`),
     ...phrases.map(phrase => `"${phrase}"`),
   ];
   const inProjectName = [
@@ -44,27 +43,41 @@ function buildWordExpression({tokens, isPrefix}: Word): SQL {
     WHERE ${sql.join(inProjectName, sql` OR `)})) || ')')`;
 }
 
+function isInLabel({tokens}: Word, termId: string): boolean {
+  const label = toPaddedText(getTermLabel(termId));
+  return listInflections(tokens).some(phrase => label.includes(` ${phrase} `));
+}
+
 function buildPartExpression({words, terms = []}: SearchPart): SQL {
-  const termIds = terms.flatMap(term => expandTerm(term.id));
+  // Labels are indexed, so the words alone find a term that has them.
+  const termIds = terms
+    .flatMap(term => expandTerm(term.id))
+    .filter(id => !words.every(word => isInLabel(word, id)));
   return joinExpressions('OR', [
     joinExpressions('AND', words.map(buildWordExpression)),
     ...termIds.map(id => sql`${toIdToken(id)}`),
   ]);
 }
 
-function selectByText(parts: SearchPart[]): SQL {
-  const expression = joinExpressions('AND', parts.map(buildPartExpression));
+function selectByText(
+  required: SearchPart[],
+  excluded: SearchPart[] = [],
+): SQL {
+  const expression = joinExpressions('NOT', [
+    joinExpressions('AND', required.map(buildPartExpression)),
+    ...excluded.map(buildPartExpression),
+  ]);
   return sql`SELECT rowid AS searchId FROM itemText
     WHERE itemText MATCH ${COLUMN_FILTER} || ${expression}`;
 }
 
-/** The alternative conditions on `itemIndex` for a meaning that is not text. */
+/** The disjoint conditions on `itemIndex` for a meaning that is not text. */
 function listColumnConditions({years, month, colour}: SearchPart): SQL[] {
   if (month) return [sql`month = ${month}`];
   if (colour) return [sql`colours NOTNULL AND instr(colours, ${colour})`];
   if (!years) return [];
   const [first, last] = years;
-  const isEnabled = sql`NOT instr(${COLUMN_FILTER}, 'years')`;
+  const isEnabled = buildEnabledCondition('year');
   return [
     sql`${isEnabled} AND yearEnd ISNULL AND year BETWEEN ${first} AND ${last}`,
     sql`${isEnabled} AND yearEnd >= ${first} AND year <= ${last}`,
@@ -72,28 +85,38 @@ function listColumnConditions({years, month, colour}: SearchPart): SQL[] {
 }
 
 function selectByPart(part: SearchPart): SQL {
-  const selects = listColumnConditions(part).map(
-    condition => sql`SELECT searchId FROM ${itemIndex} WHERE ${condition}`,
+  const textMatches = selectByText([part]);
+  const otherMatches = listColumnConditions(part).map(
+    condition => sql`SELECT searchId FROM ${itemIndex}
+      WHERE ${condition} AND searchId NOT IN (${textMatches})`,
   );
-  const union = sql.join([selectByText([part]), ...selects], sql` UNION `);
-  return sql`SELECT searchId FROM (${union})`;
+  return sql.join([textMatches, ...otherMatches], sql` UNION ALL `);
+}
+
+const isTextOnly = (part: SearchPart) =>
+  listColumnConditions(part).length === 0;
+
+/** The matches of as many parts as one lookup can answer, and the other parts. */
+function selectCandidates(parts: SearchPart[]): [SQL, SearchPart[]] {
+  const [textParts, otherParts] = partition(parts, isTextOnly);
+  const [excluded, required] = partition(textParts, 'isExcluded');
+  if (required.length > 0)
+    return [selectByText(required, excluded), otherParts];
+  const first = parts.find(part => !part.isExcluded);
+  return first
+    ? [selectByPart(first), without(parts, first)]
+    : [sql`SELECT searchId FROM ${itemIndex}`, parts];
 }
 
 /** The items that match `parts` as they were typed. */
 export function selectExactMatches(parts: SearchPart[]): SQL {
-  const [excluded, required] = partition(parts, part => part.isExcluded);
-  const [textParts, otherParts] = partition(
-    required,
-    part => listColumnConditions(part).length === 0,
+  const [candidates, otherParts] = selectCandidates(parts);
+  // The plus stops SQLite from running the FTS5 query again for each id.
+  const conditions = otherParts.map(
+    part =>
+      sql`+searchId ${sql.raw(part.isExcluded ? 'NOT IN' : 'IN')} (${selectByPart(part)})`,
   );
-  const selects = otherParts.map(selectByPart);
-  if (textParts.length > 0) selects.unshift(selectByText(textParts));
-  if (required.length === 0)
-    selects.push(sql`SELECT searchId FROM ${itemIndex}`);
-  return sql.join(
-    [sql.join(selects, sql` INTERSECT `), ...excluded.map(selectByPart)],
-    sql` EXCEPT `,
-  );
+  return sql`SELECT searchId FROM (${candidates}) WHERE ${and(sql`TRUE`, ...conditions)}`;
 }
 
 export const canBroaden = (part: SearchPart) =>

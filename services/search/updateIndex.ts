@@ -4,7 +4,7 @@ import {insertRows} from '@/services/database/bulkSql';
 import type {Database} from '@/services/database/database';
 import {
   boardIndex,
-  columnFilter,
+  indexSettings,
   projectIndex,
 } from '@/services/database/schema/search';
 import {
@@ -14,7 +14,7 @@ import {
 } from '@/services/records/records';
 
 import {indexItems} from './indexItems';
-import {toIdToken, tokenizeText} from './searchText';
+import {toIdToken, toPaddedText} from './searchText';
 import {buildColumnFilter} from './textColumns';
 
 /** Runs in the write transaction, after the records have been stored. */
@@ -27,9 +27,7 @@ export async function updateIndex(
   const projectRows = filterChanges(changes, 'project').map(({next}) => ({
     projectId: next.id,
     token: toIdToken(next.id),
-    searchText: isActiveRecord(next)
-      ? ` ${tokenizeText(next.name).join(' ')} `
-      : null,
+    searchText: isActiveRecord(next) ? toPaddedText(next.name) : null,
   }));
   await insertRows(tx, projectIndex, projectRows);
 
@@ -40,7 +38,8 @@ export async function updateIndex(
   await insertRows(tx, boardIndex, boardRows);
 
   for (const {next} of filterChanges(changes, 'settings')) {
-    const expression = buildColumnFilter(next.disabledFields);
-    await tx.update(columnFilter).set({expression});
+    const {disabledFields} = next;
+    const columnFilter = buildColumnFilter(disabledFields);
+    await tx.update(indexSettings).set({disabledFields, columnFilter});
   }
 }

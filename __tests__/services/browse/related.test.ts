@@ -43,16 +43,21 @@ test('untagged items are not related', async () => {
 });
 
 test('an item and its label are linked in both directions', async () => {
-  await openWithItems({id: 'subject'}, {id: 'label', labelForId: 'subject'});
+  await openWithItems(
+    {id: 'subject'},
+    {
+      id: 'label',
+      type: 'graphic',
+      category: 'graphic.label',
+      labelForId: 'subject',
+    },
+  );
   expect(await listRelatedIds()).toEqual(['label']);
   expect(await listRelatedIds('label')).toEqual(['subject']);
 });
 
 test('deleted items are left out', async () => {
-  await openWithItems(
-    {id: 'subject', ...STAIR},
-    {id: 'other', ...STAIR, labelForId: 'subject'},
-  );
+  await openWithItems({id: 'subject', ...STAIR}, {id: 'other', ...STAIR});
   await trashItems(archive, ['other']);
   expect(await listRelatedIds()).toEqual([]);
 });

@@ -40,12 +40,6 @@ export const itemIndex = sqliteTable('itemIndex', {
   credit: text(),
 });
 
-export const itemTags = sqliteTable('itemTags', {
-  itemId: text().notNull(),
-  facet: text().notNull(),
-  value: text().notNull(),
-});
-
 /** Separate from the items' text, so a rename rewrites one row. */
 export const projectIndex = sqliteTable('projectIndex', {
   projectId: text().primaryKey(),
@@ -61,9 +55,11 @@ export const boardIndex = sqliteTable('boardIndex', {
   itemIds: text({mode: 'json'}).$type<string[]>(),
 });
 
-/** One row: the FTS5 column filter that hides the disabled fields. */
-export const columnFilter = sqliteTable('columnFilter', {
-  expression: text().notNull(),
+/** One row, through which queries follow the field switches. */
+export const indexSettings = sqliteTable('indexSettings', {
+  disabledFields: text({mode: 'json'}).$type<string[]>(),
+  /** The FTS5 prefix that hides their columns. */
+  columnFilter: text(),
 });
 
 /** The unfiltered number of items with each value of each counted column. */

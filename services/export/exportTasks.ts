@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import type {Item} from '@/services/records/records';
 
 // Each running task may hold a temporary copy, and a video's is large.
-const CONCURRENCY_BY_KIND = {photo: 4, video: 1};
+const CONCURRENCY_BY_KIND = {photo: 12, video: 1};
 
 export type ExportTask = {kind: Item['kind']; run: () => Promise<void>};
 

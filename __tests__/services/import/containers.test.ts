@@ -5,6 +5,7 @@ import mapValues from 'lodash/mapValues';
 
 import {REASONS} from '@/services/intake/import/outcomes';
 import {suggestProjects} from '@/services/intake/import/suggestedProjects';
+import {listItemIds} from '@/services/search/timeline';
 
 import {listCacheFiles, openExportServices} from '../../support/exportServices';
 import {createMarkerJpeg, createXmp} from '../../support/importFixtures';
@@ -132,6 +133,11 @@ test.each([
     {status: 'added'},
     {status},
   ]);
+});
+
+test('search finds a directory’s name', async () => {
+  await runTestImport(services, writeDirectory(await createJobs()));
+  expect(await listItemIds(services.archive, {text: 'evora'})).toHaveLength(1);
 });
 
 test('an undated ZIP entry takes its own date, as an estimate', async () => {

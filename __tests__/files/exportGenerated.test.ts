@@ -72,7 +72,7 @@ test('a JPEG holds a 10,000-character title and 1,000 long keywords', async () =
   };
   expect(await readExportedTags(await createJpeg(), fields)).toMatchObject({
     'XMP-dc:Title': [title],
-    'XMP-dc:Subject': [keywords.join(', ')],
+    'XMP-dc:Subject': [keywords.sort().join(', ')],
   });
 });
 

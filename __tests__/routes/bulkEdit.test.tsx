@@ -56,7 +56,7 @@ test('an unclear year is neither applied nor discarded unasked', async () => {
 test('the Tag form keeps its input when the edit fails', async () => {
   allowLoggedErrors(/disk I\/O error/);
   const {db} = await selectAllSamples(1);
-  await db.run(`CREATE TRIGGER failWrite BEFORE INSERT ON items
+  await db.run(`CREATE TRIGGER failWrite BEFORE INSERT ON changeQueue
     BEGIN SELECT RAISE(ABORT, 'disk I/O error'); END`);
   await pressButtons('Tag');
   await fillField('Title', 'Parthenon');

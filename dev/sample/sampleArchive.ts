@@ -3,10 +3,12 @@ import range from 'lodash/range';
 
 import type {Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
-import {items} from '@/services/database/schema/records';
+import {storeAnalyses} from '@/services/database/pictureAnalyses';
+import {countRecords} from '@/services/database/recordRows';
 import {
   createBlankRecord,
   type ArchiveRecord,
+  type Item,
   type Project,
 } from '@/services/records/records';
 import type {Services} from '@/services/services';
@@ -50,6 +52,16 @@ function insertRecords(archive: Archive, records: ArchiveRecord[]) {
   );
 }
 
+/** Spares the background task from analysing a shared picture once for each item. */
+function listAnalyses(items: Item[], pictures: SamplePicture[]) {
+  return items.flatMap(({id, thumbName}) => {
+    const picture = pictures.find(({media}) => media.thumbName === thumbName);
+    return picture && thumbName
+      ? {itemId: id, thumbName, ...picture.analysis}
+      : [];
+  });
+}
+
 /** Does nothing to an archive that already has items. */
 export async function fillSampleArchive(
   services: Services<'images'>,
@@ -61,11 +73,7 @@ export async function fillSampleArchive(
   }: SampleOptions,
 ): Promise<void> {
   const {archive} = services;
-  const existingRows = await archive.db
-    .select({id: items.id})
-    .from(items)
-    .limit(1);
-  if (existingRows.length > 0) return;
+  if ((await countRecords(archive.db, 'item')) > 0) return;
 
   const random = createRandom(seed);
   const pictures = await Promise.all(
@@ -96,5 +104,6 @@ export async function fillSampleArchive(
       archive,
       hasNewest ? addSampleVisits(random, batch.reverse()).reverse() : batch,
     );
+    await storeAnalyses(archive.db, listAnalyses(batch, pictures));
   }
 }

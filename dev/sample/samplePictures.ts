@@ -1,3 +1,7 @@
+import {
+  analysePicture,
+  ANALYSIS_EDGE,
+} from '@/services/analysis/analysePicture';
 import type {ImageFile} from '@/services/capabilities/media';
 import {getMediaUri} from '@/services/media/mediaFiles';
 import {createThumbnail} from '@/services/pictures/thumbnail';
@@ -11,6 +15,7 @@ export type SvgRasterizer = (svg: string) => Promise<ImageFile>;
 
 export type SamplePicture = {
   sceneName: SceneName;
+  analysis: ReturnType<typeof analysePicture>;
   media: Pick<
     Item,
     'fileName' | 'thumbName' | 'contentHash' | 'width' | 'height'
@@ -39,6 +44,9 @@ export async function createSamplePicture(
   await files.move(image.uri, uri);
   return {
     sceneName,
+    analysis: analysePicture(
+      await services.device.images.readPixels(uri, ANALYSIS_EDGE),
+    ),
     media: {
       ...size,
       fileName,

@@ -22,7 +22,7 @@ export function useDateForm(
   const [isShifting, setIsShifting] = useState(false);
   const [showsErrors, setShowsErrors] = useState(false);
   const [inputs, setInputs] = useState<Inputs>({
-    Date: formatDate(firstItem.capturedAt),
+    Date: isSingle ? formatDate(firstItem.capturedAt) : '',
     Time: isSingle ? firstItem.capturedAt.slice(11, 16) : '',
     Hours: '',
   });

@@ -1,8 +1,9 @@
 /** A few columns of many items, for work that does not need whole records. */
 
-import {and, isNull, sql} from 'drizzle-orm';
+import {and, isNull} from 'drizzle-orm';
 
 import {isOneOf} from '@/services/database/bulkSql';
+import {selectFieldJson} from '@/services/database/recordRows';
 import {items} from '@/services/database/schema/records';
 import type {Item} from '@/services/records/records';
 
@@ -53,20 +54,15 @@ export async function listItemPreviews({db}: Archive, ids: readonly string[]) {
     .orderBy(capturedAt, id);
 }
 
-/** The distinct combinations of `fields`. Null counts as a value. */
-export async function listDistinctFields<Field extends keyof Item>(
+/** Null counts as a value. */
+export async function listDistinctValues<Field extends keyof Item>(
   {db}: Archive,
   ids: readonly string[],
-  fields: Field[],
-): Promise<Pick<Item, Field>[]> {
-  const pairs = fields.map(
-    field => sql`${field}, ${items.otherFields} -> ${field}`,
-  );
+  field: Field,
+): Promise<Item[Field][]> {
   const rows = await db
-    .selectDistinct({
-      json: sql<string>`json_object(${sql.join(pairs, sql`, `)})`,
-    })
+    .selectDistinct({json: selectFieldJson(field)})
     .from(items)
     .where(isOneOf(items.id, ids));
-  return rows.map(row => JSON.parse(row.json) as Pick<Item, Field>);
+  return rows.map(row => JSON.parse(row.json) as Item[Field]);
 }

@@ -5,14 +5,12 @@ import type {Archive} from '@/services/archive/archive';
 import {getItem} from '@/services/archive/items';
 import {getTagKey} from '@/services/records/filing';
 import type {Tag} from '@/services/records/records';
-import {
-  countGroups,
-  countItems,
-  type GroupCount,
-} from '@/services/search/groupCounts';
-import type {ItemQuery} from '@/services/search/itemQuery';
+import type {GroupCount} from '@/services/search/groupCounts';
 import {
   countFilings,
+  countSelectedGroups,
+  toSelectionIds,
+  type SelectionIds,
   listUniformColumns,
   type FilingCount,
 } from '@/services/search/selectionGroups';
@@ -55,12 +53,12 @@ function sumTagCounts(groups: GroupCount[]) {
 
 async function findSharedValues(
   archive: Archive,
-  query: ItemQuery,
+  selection: SelectionIds,
   firstId = '',
 ): Promise<InputValues> {
   const firstItem = await getItem(archive, firstId);
   if (!firstItem) return {};
-  const fields = await listUniformColumns(archive.db, query, [
+  const fields = await listUniformColumns(archive.db, selection, [
     ...SINGLE_LINE_FIELDS,
     'yearEnd',
   ]);
@@ -79,10 +77,8 @@ export async function summarizeSelection(
   itemIds: readonly string[],
 ): Promise<SelectionSummary> {
   const {db} = archive;
-  const itemCount = itemIds.length;
-  // The counts of the whole archive are stored.
-  const query = itemCount === (await countItems(db, {})) ? {} : {ids: itemIds};
-  const groups = await countGroups(db, query, [
+  const selection = await toSelectionIds(archive, itemIds);
+  const groups = await countSelectedGroups(db, selection, [
     'materials',
     'concepts',
     'keywords',
@@ -90,12 +86,12 @@ export async function summarizeSelection(
   ]);
   const projectGroups = groups.filter(group => group.grouping === 'projectIds');
   return {
-    itemCount,
-    filings: await countFilings(db, query),
+    itemCount: itemIds.length,
+    filings: await countFilings(db, selection),
     tagCounts: sumTagCounts(groups),
     projectCounts: Object.fromEntries(
       projectGroups.map(group => [group.key, group.itemCount]),
     ),
-    sharedValues: await findSharedValues(archive, query, itemIds[0]),
+    sharedValues: await findSharedValues(archive, selection, itemIds[0]),
   };
 }

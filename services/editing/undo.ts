@@ -16,13 +16,9 @@ import type {JobOptions} from '@/utils/cancellation';
 
 export type UndoEntry = {itemId: string; changes: RegisterChange[]};
 
-export function createUndoEntry(before: Item, after: Item): UndoEntry {
-  return {itemId: after.id, changes: diffRegisters(before, after)};
-}
-
 export function listUndoEntries(changes: RecordChange<Item>[]): UndoEntry[] {
   return changes.flatMap(({previous, next}) =>
-    previous ? createUndoEntry(previous, next) : [],
+    previous ? {itemId: next.id, changes: diffRegisters(previous, next)} : [],
   );
 }
 

@@ -1,5 +1,7 @@
 /** A visit is a run of photos in capture order. It is computed, never stored. */
 
+import find from 'lodash/find';
+
 import {
   getDistanceMeters,
   hasRunEnded,
@@ -17,7 +19,7 @@ export type CapturePoint = Pick<
   'id' | 'capturedAt' | 'isDateEstimated' | 'lat' | 'lng'
 >;
 
-type Visit = {itemIds: string[]; run: Run; lastFix: Shot['fix']};
+type Visit = Run & {itemIds: string[]; startMs: number; lastFix: Shot['fix']};
 
 function toShot({id, capturedAt, lat, lng}: CapturePoint): Shot {
   return {
@@ -32,12 +34,13 @@ function isSameDay(firstMs: number, secondMs: number): boolean {
   return Math.floor(firstMs / MS_PER_DAY) === Math.floor(secondMs / MS_PER_DAY);
 }
 
-function canShareVisit(earlier: Shot, later: Shot): boolean {
+function hasIdleGap(earlier: Shot, later: Shot): boolean {
   const run = {lastActivityMs: earlier.timeMs, origin: null};
-  return (
-    isSameDay(earlier.timeMs, later.timeMs) ||
-    !hasRunEnded(run, later.timeMs, null)
-  );
+  return hasRunEnded(run, later.timeMs, null);
+}
+
+function canShareVisit(earlier: Shot, later: Shot): boolean {
+  return isSameDay(earlier.timeMs, later.timeMs) || !hasIdleGap(earlier, later);
 }
 
 /**
@@ -58,32 +61,57 @@ export function splitSegments(points: CapturePoint[]): Shot[][] {
   return segments;
 }
 
-function isReturnTo({run, lastFix}: Visit, {timeMs, fix}: Shot): boolean {
-  if (!fix || !isSameDay(run.lastActivityMs, timeMs)) return false;
+function isReturn(visit: Visit, {startMs, origin}: Visit): boolean {
+  if (!origin || !isSameDay(visit.lastActivityMs, startMs)) return false;
   // Otherwise a walk with a photo every 100 m would never end.
-  if (hasRunEnded({...run, lastActivityMs: timeMs}, timeMs, fix)) return false;
-  return [run.origin, lastFix].some(
-    visited => visited && getDistanceMeters(visited, fix) <= MAX_RETURN_METERS,
+  if (hasRunEnded(visit, visit.lastActivityMs, origin)) return false;
+  return [visit.origin, visit.lastFix].some(
+    fix => fix && getDistanceMeters(fix, origin) <= MAX_RETURN_METERS,
   );
+}
+
+/** True if the shot at `index` is amid `run`, and the next fix is back inside it. */
+function isOutlier(run: Run, shots: Shot[], index: number): boolean {
+  const [shot, next] = shots.slice(index, index + 2);
+  if (!shot || !next || hasIdleGap(shot, next)) return false;
+  const nextFix = find(shots, 'fix', index + 1)?.fix ?? null;
+  return nextFix !== null && !hasRunEnded(run, shot.timeMs, nextFix);
+}
+
+/** Cuts `shots` wherever Keep would end, except at a single distant fix. */
+function splitRuns(shots: Shot[]): Visit[] {
+  const runs: Visit[] = [];
+  shots.forEach(({id, timeMs, fix}, index) => {
+    const run = runs.at(-1);
+    const hasEnded = !run || hasRunEnded(run, timeMs, fix);
+    if (!run || (hasEnded && !isOutlier(run, shots, index))) {
+      runs.push({
+        itemIds: [id],
+        startMs: timeMs,
+        lastActivityMs: timeMs,
+        origin: fix,
+        lastFix: fix,
+      });
+      return;
+    }
+    run.itemIds.push(id);
+    run.lastActivityMs = timeMs;
+    run.origin ??= fix;
+    if (fix && !hasEnded) run.lastFix = fix;
+  });
+  return runs;
 }
 
 /** The item ids of each visit, in capture order. A lone photo is a list of one. */
 export function groupSegment(segment: Shot[]): string[][] {
   const visits: Visit[] = [];
-  let visit: Visit | undefined;
-  for (const shot of dropStrayFixes(segment)) {
-    const {id, timeMs, fix} = shot;
-    if (visit && hasRunEnded(visit.run, timeMs, fix)) {
-      visit = visits.findLast(earlier => isReturnTo(earlier, shot));
-    }
-    const run = {lastActivityMs: timeMs, origin: visit?.run.origin ?? fix};
+  for (const run of splitRuns(dropStrayFixes(segment))) {
+    const visit = visits.findLast(earlier => isReturn(earlier, run));
     if (visit) {
-      visit.itemIds.push(id);
-      visit.run = run;
-      visit.lastFix = fix ?? visit.lastFix;
+      visit.itemIds = visit.itemIds.concat(run.itemIds);
+      visit.lastActivityMs = run.lastActivityMs;
     } else {
-      visit = {itemIds: [id], run, lastFix: fix};
-      visits.push(visit);
+      visits.push(run);
     }
   }
   return visits.map(({itemIds}) => itemIds);

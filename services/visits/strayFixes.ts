@@ -25,7 +25,7 @@ function isUnreachable(shot: LocatedShot, neighbour?: LocatedShot): boolean {
   );
 }
 
-/** Far from both neighbours, which agree, or out of reach of two fixes that agree. */
+/** Far from both neighbours, and out of reach of two fixes that agree. */
 function isStray(
   shot: LocatedShot,
   index: number,
@@ -35,7 +35,6 @@ function isStray(
   const next = shots[index + 1];
   if (isSameRun(previous, shot) || isSameRun(shot, next)) return false;
   return (
-    isSameRun(previous, next) ||
     (isSameRun(shots[index - 2], previous) && isUnreachable(shot, previous)) ||
     (isSameRun(next, shots[index + 2]) && isUnreachable(shot, next))
   );

@@ -19,7 +19,11 @@ import {
 import {itemQuerySchema, type ItemQuery} from '@/services/search/itemQuery';
 import {listItemIds} from '@/services/search/timeline';
 
-import {addTestItem, openSampleServices} from '../../support/testServices';
+import {
+  addTestItem,
+  openSampleServices,
+  openTestServices,
+} from '../../support/testServices';
 
 const MAP_SIZE = {width: 350, height: 300};
 
@@ -141,4 +145,14 @@ test.each([
   expect(
     formatPinTitle(await countItemsByPlace(archive, {areas: [area]})),
   ).toMatch(expected);
+});
+
+test('a place typed in two cases without GPS is one row, counted once', async () => {
+  const services = await openTestServices();
+  await addTestItem(services.archive, {placeName: 'oslo'});
+  await addTestItem(services.archive, {placeName: 'Oslo'});
+  expect(await countItemsByPlace(services.archive, {})).toMatchObject({
+    places: [{name: 'Oslo', itemCount: 2}],
+    withoutLocationCount: 0,
+  });
 });

@@ -6,9 +6,10 @@ import Thumbnail from '@/components/common/Thumbnail';
 import {useSnapshotQuery} from '@/hooks/filing/useSnapshotQuery';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import type {GeoPoint} from '@/services/capabilities/places';
+import {findWorks} from '@/services/editing/workEdits';
 import {formatDistance} from '@/services/places/mapLabels';
 import {formatYears} from '@/services/records/caption';
-import {findWorks, listWorks, type Work} from '@/services/search/works';
+import {listWorks, type Work} from '@/services/search/works';
 
 import ScrollTarget from './ScrollTarget';
 

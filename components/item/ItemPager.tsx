@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
+import {useOriginalUri} from '@/hooks/capture/useOriginalUri';
 import type {ItemPages} from '@/hooks/item/useItemDetail';
 import {usePagerGesture} from '@/hooks/item/usePagerGesture';
 
@@ -23,12 +24,14 @@ export default function ItemPager({pages}: Props) {
   // Swiping from a zoomed photo to a video returns to the video's player.
   if (isZoomOpen && !isPhoto) setIsZoomOpen(false);
 
+  // An absent picture has a button over it, which must get the tap.
+  const hasOriginal = useOriginalUri(item) !== null;
   const openZoom = () => setIsZoomOpen(true);
   const gesture = Gesture.Race(
     panGesture,
     Gesture.Pinch().enabled(isPhoto).runOnJS(true).onStart(openZoom),
     Gesture.Tap()
-      .enabled(isPhoto)
+      .enabled(isPhoto && hasOriginal)
       .maxDistance(10)
       .runOnJS(true)
       .onStart(openZoom),

@@ -14,7 +14,7 @@ import EditActions from './EditActions';
 import MoreActions from './MoreActions';
 
 /** Two rows on a phone, and one where there is room. */
-export default function SelectionBar(_props: {scope?: object}) {
+export default function SelectionBar() {
   const {itemIds, outOfViewCount, selectAll, deselectAll, stopSelecting} =
     useSelectionBar();
   const actionProps = {itemIds, onDone: stopSelecting};

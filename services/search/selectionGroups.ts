@@ -29,6 +29,7 @@ export async function toSelectionIds(
 }
 
 function buildCondition({ids, isComplement}: SelectionIds) {
+  if (isComplement && ids.length === 0) return undefined;
   const isListed = isOneOf(itemIndex.itemId, ids);
   return isComplement ? not(isListed) : isListed;
 }

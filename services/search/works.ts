@@ -9,17 +9,11 @@ import {
   sql,
   type SQLWrapper,
 } from 'drizzle-orm';
-import sortBy from 'lodash/sortBy';
 
 import type {Archive} from '@/services/archive/archive';
-import type {GeoPoint} from '@/services/capabilities/places';
 import {itemIndex} from '@/services/database/schema/search';
-import {getDistanceMeters} from '@/services/intake/capture/runs';
-import {getPosition} from '@/services/places/positionEdits';
 
 import {toWordSearchText} from './termSearch';
-
-const MAX_MATCH_COUNT = 3;
 
 export type Work = Awaited<ReturnType<typeof listWorks>>[number];
 
@@ -47,27 +41,4 @@ export async function listWorks({db}: Archive, excludedItemId = '') {
     .groupBy(titleKey, authorKey)
     .orderBy(desc(count()), titleKey);
   return rows.map(row => ({...row, searchText: toWordSearchText(row.title)}));
-}
-
-/** The works with a word that starts with `text`, nearest to `position` first. */
-export function findWorks(
-  works: Work[],
-  text: string,
-  position: GeoPoint | null,
-) {
-  const query = toWordSearchText(text);
-  if (query === '') return [];
-  const matches = works
-    .filter(work => work.searchText.includes(query))
-    .map(work => {
-      const site = getPosition(work);
-      return {
-        work,
-        distanceMeters: position && site && getDistanceMeters(position, site),
-      };
-    });
-  return sortBy(matches, match => match.distanceMeters ?? Infinity).slice(
-    0,
-    MAX_MATCH_COUNT,
-  );
 }

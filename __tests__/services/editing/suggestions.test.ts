@@ -1,6 +1,7 @@
 import {addTestItem, openTestServices} from '@/__tests__/support/testServices';
 import {findCompletions, listCandidates} from '@/services/editing/completion';
-import {findWorks, listWorks} from '@/services/search/works';
+import {findWorks} from '@/services/editing/workEdits';
+import {listWorks} from '@/services/search/works';
 
 const BRICK = {facet: 'material', value: 'material.brick'};
 

@@ -10,8 +10,8 @@ import {
   deleteProject,
   renameProject,
   setProjectCover,
-  setProjectDescription,
 } from '@/services/archive/projects';
+import {setProjectDescription} from '@/services/editing/projectEdits';
 
 type EditStep = 'menu' | 'rename' | 'description' | 'cover' | 'send' | 'delete';
 

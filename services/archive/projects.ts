@@ -6,11 +6,9 @@ import {MAX_PROJECT_NAME_LENGTH} from '@/constants/limits';
 import type {Database} from '@/services/database/database';
 import {findRecords} from '@/services/database/recordRows';
 import {projects} from '@/services/database/schema/records';
-import {parseText} from '@/services/editing/textInput';
 import {
   createBlankRecord,
   isActiveRecord,
-  RECORD_FIELDS,
   type Project,
 } from '@/services/records/records';
 import {UserFacingError} from '@/utils/errors';
@@ -134,18 +132,6 @@ export async function setProjectCover(
   coverItemId: string,
 ): Promise<void> {
   await updateRecords(archive, 'project', [projectId], {coverItemId});
-}
-
-export async function setProjectDescription(
-  archive: Archive,
-  projectId: string,
-  text: string,
-): Promise<void> {
-  const {value, error} = parseText(RECORD_FIELDS.project.description, text);
-  if (error !== undefined) throw new UserFacingError(error);
-  await updateRecords(archive, 'project', [projectId], {
-    description: value ?? '',
-  });
 }
 
 /** Moves it to Recently deleted. Its items keep the id, which counts for nothing meanwhile. */

@@ -1,4 +1,9 @@
-import type {Item} from '@/services/records/records';
+import type {Archive} from '@/services/archive/archive';
+import {updateRecords} from '@/services/archive/recordEdits';
+import {RECORD_FIELDS, type Item} from '@/services/records/records';
+import {UserFacingError} from '@/utils/errors';
+
+import {parseText} from './textInput';
 
 /** By project id: true adds an item to the project, and false takes it out. */
 export type ProjectChanges = Record<string, boolean>;
@@ -16,4 +21,16 @@ export function applyProjectChanges(
       ...changedIds.filter(id => changes[id]),
     ],
   };
+}
+
+export async function setProjectDescription(
+  archive: Archive,
+  projectId: string,
+  text: string,
+): Promise<void> {
+  const {value, error} = parseText(RECORD_FIELDS.project.description, text);
+  if (error !== undefined) throw new UserFacingError(error);
+  await updateRecords(archive, 'project', [projectId], {
+    description: value ?? '',
+  });
 }

@@ -12,6 +12,9 @@ import type {Archive} from './archive';
 import {getItems, purgeItems, updateItems} from './items';
 import {getRemainingDays} from './trashExpiry';
 
+// Each commit rewrites many pages of the index of hashes, however few its rows.
+const PURGE_BATCH_SIZE = 1000;
+
 const IS_ITEM = eq(trashEntries.recordType, 'item');
 
 export type TrashedItem = {item: Item; remainingDays: number};
@@ -79,5 +82,8 @@ export function deleteItemsNow(
   ids: readonly string[],
   options?: JobOptions,
 ): Promise<void> {
-  return runInBatches(ids, batch => purgeItems(archive, batch), options);
+  return runInBatches(ids, batch => purgeItems(archive, batch), {
+    ...options,
+    batchSize: PURGE_BATCH_SIZE,
+  });
 }

@@ -59,6 +59,8 @@ export async function rebuildArchive(
   onProgress?: (progress: Progress) => void,
 ): Promise<RecoverySummary> {
   const {archive, device} = services;
+  // An unfinished database is discarded, so it needs no journal on disk.
+  await archive.db.run('PRAGMA journal_mode = MEMORY');
   const localFiles = await listLocalMedia(archive.files);
   const localPaths = new Set(localFiles.map(getMediaPath));
   const originalNames = localFiles

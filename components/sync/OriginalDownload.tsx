@@ -11,7 +11,7 @@ type Props = {itemId: string};
 export default function OriginalDownload({itemId}: Props) {
   const {message, action} = useOriginalDownload(itemId);
   return (
-    <View className="mx-5 max-w-[320px] gap-2 self-center rounded-sheet bg-black/70 px-3.5 py-2.5">
+    <View className="mx-14 max-w-[320px] gap-2 self-center rounded-sheet bg-black/70 px-3.5 py-2.5">
       <View role="status" className="flex-row items-center gap-2">
         <Icon
           name={action ? 'cloud-offline-outline' : 'cloud-download-outline'}

@@ -28,14 +28,22 @@ async function dropBetweenSyncs(services: SyncServices, options: JobOptions) {
   }
 }
 
-function describeDrop({freedBytes, unverifiedCount}: DropSummary) {
-  const freed =
+function describeDrop({
+  freedBytes,
+  unverifiedCount,
+  trashedCount,
+}: DropSummary) {
+  return [
     freedBytes > 0
       ? `Freed ${formatBytes(freedBytes)}.`
-      : 'Nothing was removed.';
-  return unverifiedCount === 0
-    ? freed
-    : `${freed} Kept ${formatCount(unverifiedCount, 'file')} that could not be verified in the folder.`;
+      : 'Nothing was removed.',
+    unverifiedCount > 0 &&
+      `Kept ${formatCount(unverifiedCount, 'file')} that could not be verified in the folder.`,
+    trashedCount > 0 &&
+      `Kept ${formatCount(trashedCount, 'file')} that had been in Recently deleted.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function useDropOriginals(onDone: () => void) {

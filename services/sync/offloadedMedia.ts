@@ -27,6 +27,8 @@ export type DropSummary = {
   freedBytes: number;
   /** Files that stay, because no intact copy could be read from the store. */
   unverifiedCount: number;
+  /** Files that stay, because their item has been in Recently deleted. */
+  trashedCount: number;
 };
 
 /** The paths of the full-size files of `itemIds` that only the store holds. */
@@ -93,12 +95,13 @@ export async function dropOriginals(
 ): Promise<DropSummary> {
   const {db, files} = archive;
   const candidates = await listReceivedFiles(db);
-  const summary = {freedBytes: 0, unverifiedCount: 0};
+  const summary = {freedBytes: 0, unverifiedCount: 0, trashedCount: 0};
   for (const [index, file] of candidates.entries()) {
     onProgress?.({completed: index, total: candidates.length});
     throwIfCancelled(signal);
-    if (await hasBeenTrashed(archive, file.itemId)) continue;
-    if (await isIntactInStore(archive, store, file)) {
+    if (await hasBeenTrashed(archive, file.itemId)) {
+      summary.trashedCount += 1;
+    } else if (await isIntactInStore(archive, store, file)) {
       const uri = getMediaUri(files, file);
       summary.freedBytes += (await files.getInfo(uri))?.size ?? 0;
       await files.remove(uri);

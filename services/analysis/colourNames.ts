@@ -21,21 +21,23 @@ function nameWarmColour(
   chroma: number,
   hue: number,
 ): Colour {
+  if (hue >= 36 && hue < 76 && chroma > 0.12 && lightness > 0.58)
+    return 'orange';
   if (hue < 42 || hue > 320) return chroma > 0.065 ? 'red' : 'brown';
-  if (hue < 76) return chroma > 0.115 && lightness > 0.58 ? 'orange' : 'brown';
-  return chroma > 0.065 && lightness > 0.66 ? 'yellow' : 'brown';
+  return hue >= 76 && chroma > 0.065 && lightness > 0.62 ? 'yellow' : 'brown';
 }
 
 function nameColour(lightness: number, chroma: number, hue: number): Colour {
   if (lightness < 0.2) return 'black';
-  const isGreen = hue >= 108 && hue < 200;
+  if (lightness > 0.9 && chroma < 0.07) return 'white';
   // Shade tints stone blue and lamps tint plaster warm, but nothing tints it green.
-  const minChroma = isGreen ? 0.025 : 0.018 + 0.028 * lightness;
-  if (chroma < minChroma) return nameNeutral(lightness);
-  if (isGreen) return 'green';
-  return hue >= 200 && hue <= 320
-    ? 'blue'
-    : nameWarmColour(lightness, chroma, hue);
+  if (hue >= 108 && hue < 200)
+    return chroma > 0.025 ? 'green' : nameNeutral(lightness);
+  if (hue >= 200 && hue <= 320)
+    return chroma > 0.025 + 0.05 * lightness ? 'blue' : nameNeutral(lightness);
+  return chroma > 0.018 + 0.028 * lightness
+    ? nameWarmColour(lightness, chroma, hue)
+    : nameNeutral(lightness);
 }
 
 /** `offset` is the index of the pixel's red byte in the sRGB `data`. */

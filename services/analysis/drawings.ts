@@ -15,6 +15,10 @@ const LEAD_IN_PX = 40;
 const MAX_STROKE_PX = 12;
 /** A drawing's frame crosses even its margins twice. */
 const MAX_MARGIN_STROKE_COUNT = 2;
+const MIN_STROKES_PER_PX = 0.003;
+/** Hatching and thick walls count as shade too. */
+const MAX_SHADE_PX_PER_STROKE = 12;
+const MIN_PAPER_OVER_SHADE = 0.3;
 
 // How much darker than the paper, as fractions of its level.
 const MAX_PAPER_CONTRAST = 0.03;
@@ -58,7 +62,10 @@ function countMarks(scanline: Uint8Array, paperLevel: number): Marks {
 
 /** The joints of tiles and cladding run off the picture, and leave none. */
 function hasMargin(scanlineMarks: Marks[]): boolean {
-  return scanlineMarks.some(marks => marks.strokes <= MAX_MARGIN_STROKE_COUNT);
+  return scanlineMarks.some(
+    ({paper, shade, strokes}) =>
+      paper > shade && strokes <= MAX_MARGIN_STROKE_COUNT,
+  );
 }
 
 /** The pixel widths suit an `image` of about 400 pixels a side. */
@@ -72,10 +79,10 @@ export function detectDrawing(image: RgbaImage): boolean {
   const sampleCount = sumBy([...rows, ...columns], 'length');
   const getShare = (kind: keyof Marks) =>
     sumBy([...rowMarks, ...columnMarks], kind) / sampleCount;
-  // Hatching counts as shade too, so more shade is allowed beside more strokes.
   return (
-    getShare('strokes') >= 0.003 + 0.1 * getShare('shade') &&
-    getShare('paper') >= 0.3 + getShare('shade') &&
+    getShare('strokes') >= MIN_STROKES_PER_PX &&
+    getShare('shade') <= MAX_SHADE_PX_PER_STROKE * getShare('strokes') &&
+    getShare('paper') - getShare('shade') >= MIN_PAPER_OVER_SHADE &&
     hasMargin(rowMarks) &&
     hasMargin(columnMarks)
   );

@@ -9,14 +9,20 @@ import type {RgbaImage} from '@/services/capabilities/media';
 import {namePixel} from './colourNames';
 import {listSamplePositions} from './sampling';
 
-const SAMPLES_PER_EDGE = 36;
-const SKY_WEIGHT = 0.15;
+const SAMPLES_PER_EDGE = 30;
+const SKY_WEIGHT = 0.2;
+/** So that a small detail against the sky does not become a main colour. */
+const MIN_TOTAL_WEIGHT = SAMPLES_PER_EDGE ** 2 / 2;
 /** Summed over the channels. A larger step from one sample to the next is a skyline. */
 const MAX_SKY_STEP = 110;
-const NEUTRALS: Colour[] = ['white', 'grey', 'black'];
-const MIN_SHARE = 0.15;
-// Nearly every photo has some shadow, glare and paving.
-const MIN_NEUTRAL_SHARE = 0.25;
+const MIN_SHARE = 0.13;
+// Nearly every photo has some sky, glare, paving and shadow.
+const HIGHER_MIN_SHARES: Partial<Record<Colour, number>> = {
+  blue: 0.2,
+  white: 0.25,
+  grey: 0.25,
+  black: 0.25,
+};
 
 function measureStep(data: Uint8Array, first: number, second: number): number {
   let step = 0;
@@ -54,12 +60,11 @@ function weighColours({data, width, height}: RgbaImage): Map<Colour, number> {
 /** The largest share first. */
 export function findMainColours(image: RgbaImage): Colour[] {
   const weights = weighColours(image);
-  const totalWeight = sum([...weights.values()]);
+  const totalWeight = Math.max(sum([...weights.values()]), MIN_TOTAL_WEIGHT);
   return orderBy([...weights], ([, weight]) => weight, 'desc')
     .filter(
       ([colour, weight]) =>
-        weight / totalWeight >=
-        (NEUTRALS.includes(colour) ? MIN_NEUTRAL_SHARE : MIN_SHARE),
+        weight / totalWeight >= (HIGHER_MIN_SHARES[colour] ?? MIN_SHARE),
     )
     .map(([colour]) => colour);
 }

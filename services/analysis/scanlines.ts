@@ -2,7 +2,7 @@ import type {RgbaImage} from '@/services/capabilities/media';
 
 import {listSamplePositions} from './sampling';
 
-const SCANLINES_PER_EDGE = 16;
+const SCANLINES_PER_EDGE = 14;
 /** Left out at each side, where a scan or a photo shows the table. */
 const BORDER_SHARE = 0.06;
 

@@ -71,13 +71,12 @@ export function storeAnalyses(
 
 /** Removes the rows of items that have no thumbnail, as after deletion. */
 export async function removeOrphanedAnalyses(db: Database): Promise<void> {
-  const developedItem = db
-    .select({id: items.id})
-    .from(items)
-    .where(
-      and(eq(items.id, pictureAnalyses.itemId), isNotNull(items.thumbName)),
-    );
-  await db.delete(pictureAnalyses).where(notExists(developedItem));
+  // With ORDER BY, SQLite merges two narrow indexes and reads no item.
+  await db.run(sql`
+    DELETE FROM ${pictureAnalyses} WHERE itemId IN (
+      SELECT itemId FROM ${pictureAnalyses}
+      EXCEPT SELECT id FROM ${items} WHERE thumbName IS NOT NULL
+      ORDER BY 1)`);
 }
 
 /** Those of `itemIds` that look like a line drawing or a page. */

@@ -30,7 +30,7 @@ export function getThumbnailEdge({width, height}: Size): number {
 export function renderThumbnail(
   images: ImageProcessor,
   imageUri: string,
-  size: Size = {width: THUMBNAIL_EDGE, height: THUMBNAIL_EDGE},
+  size: Size,
 ): Promise<ImageFile> {
   const options = {maxEdge: getThumbnailEdge(size), quality: THUMBNAIL_QUALITY};
   return enqueueDecode(() => images.renderJpeg(imageUri, options));

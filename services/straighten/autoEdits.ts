@@ -1,5 +1,6 @@
 /** Auto: the edits that make a photo's verticals upright. */
 
+import inRange from 'lodash/inRange';
 import round from 'lodash/round';
 
 import type {RgbaImage, Size} from '@/services/capabilities/media';
@@ -21,6 +22,8 @@ import {findTilt} from './findTilt';
 const ANALYSED_PIXEL_COUNT = 800 * 600;
 /** In degrees. Resampling costs more sharpness than a smaller correction is worth. */
 const MIN_TILT = 0.25;
+/** In degrees. Lines that meet nearer below are more often a soffit than a wall. */
+const MIN_PITCH = -32;
 /** In diagonals from the centre. A nearer vanishing point leaves only a sliver. */
 const MIN_VANISHING_DISTANCE = 0.6;
 
@@ -56,7 +59,7 @@ async function readSmallCopy(
 function isTooSteep(source: Size, edits: Edits): boolean {
   const {convergence} = getKeystone(source, edits);
   return (
-    Math.abs(edits.perspective) > 1 ||
+    !inRange(edits.perspective * MAX_PITCH, MIN_PITCH, MAX_PITCH) ||
     Math.abs(convergence) > 1 / MIN_VANISHING_DISTANCE
   );
 }

@@ -18,7 +18,7 @@ import {
 /** A segment that leans further from the verticals is a roof or a receding floor. */
 const MAX_RIVAL_RESIDUAL = Math.tan(toRadians(25));
 /** The share of their length that must agree rises as a point gets less likely. */
-const MIN_SHARE = 0.33;
+const MIN_SHARE = 0.38;
 const SUFFICIENT_SHARE = 0.5;
 /** Both sides of one leaning pole or trunk must not decide the result. */
 const OMITTED_SEGMENT_COUNT = 2;

@@ -13,10 +13,12 @@ import {fitLine} from './lineFit';
 const MAX_SEGMENT_COUNT = 500;
 const MIN_BAND_COUNT = 9;
 const MAX_DEVIATION_PX = 0.8;
+/** A short edge must be straighter, or foliage and cloth would pass. */
+const MAX_DEVIATION_PER_BAND_PX = 0.04;
 /** The error in the position of a segment's ends. */
 const END_ERROR_PX = 0.3;
 /** No wall is quite plumb, and no lens draws it quite straight. */
-const BASE_ANGLE_ERROR = toRadians(0.1);
+const BASE_ANGLE_ERROR = toRadians(0.2);
 
 /** In diagonals of the picture, from its centre, with y downwards. */
 export type Segment = {
@@ -37,7 +39,10 @@ function findStraightSpans(xs: number[], start: number, end: number): Span[] {
   if (end - start + 1 < MIN_BAND_COUNT) return [];
   const startX = xs[start] ?? 0;
   const step = ((xs[end] ?? 0) - startX) / (end - start);
-  let maxDeviation = MAX_DEVIATION_PX;
+  let maxDeviation = Math.min(
+    MAX_DEVIATION_PX,
+    MAX_DEVIATION_PER_BAND_PX * (end - start),
+  );
   let splitIndex = start;
   for (let index = start + 1; index < end; index++) {
     const deviation = Math.abs(

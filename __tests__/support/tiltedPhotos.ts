@@ -5,6 +5,16 @@
 
 import sharp from 'sharp';
 
+import {drawFacade} from './facades';
+
+export const TILTED_CAMERA = {
+  width: 800,
+  height: 600,
+  roll: 3,
+  pitch: 18,
+  focalLength: 26,
+};
+
 const toRadians = degrees => (degrees * Math.PI) / 180;
 
 function rotate(first, second, degrees) {
@@ -135,4 +145,11 @@ export function measureLean(
     return Math.abs(Math.atan2(bottom[0] - top[0], bottom[1] - top[1]));
   });
   return (Math.max(...leans) * 180) / Math.PI;
+}
+
+export async function photographFacade(camera = {}) {
+  return photographWall(await drawFacade(3, 1000), {
+    ...TILTED_CAMERA,
+    ...camera,
+  });
 }

@@ -14,6 +14,7 @@ import {getItem, purgeItems, trashItems} from '@/services/archive/items';
 import {getMediaUri, getOriginalFile} from '@/services/media/mediaFiles';
 import {adjustItem, developItem} from '@/services/pictures/develop';
 import {NO_ADJUSTMENTS} from '@/services/pictures/edits';
+import {describeError, isDiskFullError} from '@/utils/errors';
 
 const FADED = {look: 'faded', edits: null};
 const SQUARE_MONO = {aspect: '1:1', fields: {look: 'mono-grain'}};
@@ -62,6 +63,15 @@ describe('the develop queue', () => {
     expect(await runDevelopQueue(services)).toHaveLength(1);
     services = toCameraServices(await restartServices(services));
     expect(await runDevelopQueue(services)).toHaveLength(0);
+  });
+
+  test('does not describe a full disk as it does for an unsaved shot', async () => {
+    await shootPhoto(services);
+    services.device.images.renderJpeg = () =>
+      Promise.reject(new Error('ENOSPC'));
+    const [error] = await runDevelopQueue(services);
+    expect(isDiskFullError(error)).toBe(false);
+    expect(describeError(error)).toMatch(/original is safe/);
   });
 
   test('waits silently for an original that has not synced', async () => {

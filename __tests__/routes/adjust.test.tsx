@@ -1,4 +1,9 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 
 import {phoneDevice} from '@/device';
 
@@ -42,6 +47,7 @@ test('Auto sets both sliders, and Save stores them', async () => {
     40, 3,
   ]);
   await pressButtons('Save');
+  await waitForElementToBeRemoved(() => screen.queryByLabelText('Preview'));
   await expectStoredItem({
     edits: {perspective: expect.closeTo(0.4), horizon: expect.closeTo(3, 1)},
   });

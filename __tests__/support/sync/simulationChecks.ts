@@ -10,7 +10,8 @@ import {
   getOriginalFile,
   listMediaFiles,
 } from '@/services/media/mediaFiles';
-import {serializeRecord} from '@/services/records/recordText';
+import {hashText, serializeRecord} from '@/services/records/recordText';
+import {upgradeRecord} from '@/services/records/upgradeRecord';
 import {getMediaPath} from '@/services/sync/storePaths';
 
 import {listAllRecords} from './testItems';
@@ -103,6 +104,13 @@ function assertProjectsMerged(records) {
   }
 }
 
+/** A format 1 record that nobody has edited is not published again. */
+function toCurrentFormat([path, text]) {
+  return path.startsWith('records/released/') && path.includes(hashText(text))
+    ? serializeRecord(upgradeRecord(JSON.parse(text)))
+    : text;
+}
+
 export async function assertConverged(simulation) {
   const [records, ...others] = await Promise.all(
     simulation.devices.map(({archive}) => listAllRecords(archive)),
@@ -110,7 +118,7 @@ export async function assertConverged(simulation) {
   const texts = records.map(serializeRecord);
   for (const otherRecords of others)
     assert.deepEqual(otherRecords.map(serializeRecord), texts);
-  const storedTexts = new Set(simulation.cloud.files.values());
+  const storedTexts = new Set([...simulation.cloud.files].map(toCurrentFormat));
   assert.deepEqual(
     texts.filter(text => !storedTexts.has(text)),
     [],

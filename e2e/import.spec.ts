@@ -79,7 +79,7 @@ test('a sidecar’s keywords are found by search after a reload', async ({
   await page.getByRole('textbox', {name: 'Search'}).fill('timber');
 
   await expect(getCells(page)).toHaveCount(1);
-  await expect(getCells(page)).toHaveAccessibleName(/^Photo, Circulation/);
+  await expect(getCells(page)).toHaveAccessibleName(/^Photo, Stair/);
 });
 
 test('the summary names what was added, skipped and failed', async ({page}) => {

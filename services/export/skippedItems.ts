@@ -17,7 +17,7 @@ export type SkipReason = keyof typeof REASONS;
 /** `name` and `reason` are shown to users. */
 export type SkippedItem = {id: string; name: string; reason: string};
 
-export function getItemName(item: Item): string {
+function getItemName(item: Item): string {
   return [item.title, item.importedName, formatDateTime(item.capturedAt)]
     .filter(Boolean)
     .join(' · ');

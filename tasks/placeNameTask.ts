@@ -2,10 +2,10 @@
 
 import type {GeoPoint} from '@/services/capabilities/places';
 import {listEnabledFields} from '@/services/database/settingsRecord';
+import {listUnnamedPoints} from '@/services/database/unnamedItems';
 import {
   applyPlaceName,
   fetchPlaceName,
-  listUnnamedPoints,
   needsPlaceName,
 } from '@/services/places/placeNames';
 import {filterChanges} from '@/services/records/records';

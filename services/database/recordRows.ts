@@ -109,6 +109,19 @@ export async function forEachPage<Type extends RecordType>(
   }
 }
 
+/** Those of the file names `<id>.<extension>` whose id no item or tombstone has. */
+export async function filterNamesWithoutItem(
+  db: Database,
+  names: string[],
+): Promise<string[]> {
+  const rows = await db.values<[string]>(sql`
+    SELECT name.value FROM json_each(${JSON.stringify(names)}) AS name
+    WHERE NOT EXISTS (
+      SELECT 1 FROM ${items}
+      WHERE ${items.id} = substr(name.value, 1, instr(name.value, '.') - 1))`);
+  return rows.flat();
+}
+
 export async function countRecords(
   db: Database,
   type: RecordType,

@@ -1,13 +1,14 @@
 /** An original is saved before its row, so a crash can leave it without one. */
 
-import {sql} from 'drizzle-orm';
 import chunk from 'lodash/chunk';
 
 import {getTimestamp, type Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
 import type {Database} from '@/services/database/database';
-import {getRecords} from '@/services/database/recordRows';
-import {items} from '@/services/database/schema/records';
+import {
+  filterNamesWithoutItem,
+  getRecords,
+} from '@/services/database/recordRows';
 import {filterUnreferencedMedia} from '@/services/media/mediaCleanup';
 import {getMediaDirectoryUri, getMediaUri} from '@/services/media/mediaFiles';
 import {openByteReader} from '@/services/metadata/containers/byteReader';
@@ -32,12 +33,7 @@ export async function listOrphanedFiles({
   const names = await files.listNames(getMediaDirectoryUri(files, 'originals'));
   const unknownNames: string[] = [];
   for (const batch of chunk(names, NAMES_PER_STATEMENT)) {
-    const rows = await db.values<[string]>(sql`
-      SELECT name.value FROM json_each(${JSON.stringify(batch)}) AS name
-      WHERE NOT EXISTS (
-        SELECT 1 FROM ${items}
-        WHERE ${items.id} = substr(name.value, 1, instr(name.value, '.') - 1))`);
-    unknownNames.push(...rows.map(([name]) => name));
+    unknownNames.push(...(await filterNamesWithoutItem(db, batch)));
   }
   return unknownNames;
 }

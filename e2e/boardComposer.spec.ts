@@ -25,7 +25,9 @@ test('plates start in the order tapped, and edits survive a reload', async ({
   await startBoard(page, [2, 0, 1]);
   await expectPlates(page, [third, first, second]);
 
-  await page.getByRole('textbox', {name: 'Title'}).pressSequentially('Stairs');
+  await page
+    .getByRole('textbox', {name: 'Title', exact: true})
+    .pressSequentially('Stairs');
   await pressButtons(page, 'Options');
   await getSwitch(page, 'Captions').click();
   await pressButtons(page, /^Plate 1,/, 'Move later', /^Plate 3,/, 'Remove');

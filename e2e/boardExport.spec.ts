@@ -66,7 +66,9 @@ test('a B1 of 12 has a three-line footer, and a mark that can be turned off', as
 }) => {
   await openApp(page, '/?sample=12');
   await startBoard(page);
-  await page.getByRole('textbox', {name: 'Title'}).fill('<b>A & B</b>');
+  await page
+    .getByRole('textbox', {name: 'Title', exact: true})
+    .fill('<b>A & B</b>');
 
   const {text, ...pdf} = await exportPdf(page);
   expect(pdf).toEqual({

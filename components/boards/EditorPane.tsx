@@ -35,7 +35,7 @@ function EditorPane({content, layout, captureFeedImage, onSelect}: Props) {
   const {id, board, items} = content;
   const editor = useBoardEditor(id);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  // Rendering 48 draggable plates is slow, so the rest is painted first.
+  // Rendering 48 plates is slow, so the rest is painted first.
   const gridItems = useDeferredValue<typeof items | null>(items, null);
   const croppedIds = useMemo(
     () => listCroppedPlates(layout).map(plate => plate.item.id),

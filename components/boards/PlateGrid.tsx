@@ -1,4 +1,4 @@
-import {memo, useCallback} from 'react';
+import {memo, startTransition, useCallback, useEffect, useState} from 'react';
 import {View} from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type {AnimatedRef} from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import PlateCell from './PlateCell';
 /** More plates than this get smaller cells, so that the options stay near. */
 const MAX_FOUR_COLUMN_COUNT = 12;
 const CELL_GAP = 2;
+const SORTABLE_DELAY_MS = 400;
 
 type Props = {
   items: Item[];
@@ -22,6 +23,19 @@ type Props = {
 };
 
 function PlateGrid({items, scrollRef, onSelect, onMove}: Props) {
+  const hasManyPlates = items.length > MAX_FOUR_COLUMN_COUNT;
+  const columnCount = hasManyPlates ? 6 : 4;
+  // Many draggable cells mount slowly, so plain ones show until the screen is open.
+  const [isSortable, setIsSortable] = useState(!hasManyPlates);
+  useEffect(() => {
+    if (isSortable) return;
+    const timer = setTimeout(
+      () => startTransition(() => setIsSortable(true)),
+      SORTABLE_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isSortable]);
+
   // Stable, so that the grid renders only the plates that have moved.
   const renderPlate = useCallback<SortableGridRenderItem<Item>>(
     ({item, index}) => (
@@ -44,16 +58,26 @@ function PlateGrid({items, scrollRef, onSelect, onMove}: Props) {
 
   return (
     <View className="overflow-hidden rounded-card">
-      <Sortable.Grid
-        data={items}
-        columns={items.length > MAX_FOUR_COLUMN_COUNT ? 6 : 4}
-        columnGap={CELL_GAP}
-        rowGap={CELL_GAP}
-        overDrag="none"
-        scrollableRef={scrollRef}
-        renderItem={renderPlate}
-        onDragEnd={({key, toIndex}) => onMove(key, items[toIndex]?.id ?? key)}
-      />
+      {isSortable ? (
+        <Sortable.Grid
+          data={items}
+          columns={columnCount}
+          columnGap={CELL_GAP}
+          rowGap={CELL_GAP}
+          overDrag="none"
+          scrollableRef={scrollRef}
+          renderItem={renderPlate}
+          onDragEnd={({key, toIndex}) => onMove(key, items[toIndex]?.id ?? key)}
+        />
+      ) : (
+        <View className="-m-px flex-row flex-wrap">
+          {items.map((item, index) => (
+            <View key={item.id} className="w-[16.66%] p-px">
+              {renderPlate({item, index})}
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

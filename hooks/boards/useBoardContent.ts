@@ -31,9 +31,12 @@ export function useDrawingAnalysis({items}: BoardContent): void {
   });
 }
 
-/** Deferred, so that a control responds before the pages are laid out again. */
+/** Deferred, so that the composer opens and its controls respond before any layout. */
 export function useBoardLayout(content: BoardContent) {
-  const {board, items, drawingIds} = useDeferredValue(content);
+  const {board, items, drawingIds} = useDeferredValue(content, {
+    ...content,
+    items: [],
+  });
   return useMemo(
     () => layOutBoard(board, items, drawingIds),
     [board, items, drawingIds],

@@ -81,6 +81,7 @@ export function useBoardPreview(
     tapGesture: Gesture.Tap()
       .maxDistance(10)
       .runOnJS(true)
+      // eslint-disable-next-line react-hooks/refs -- The handler runs on a tap, not in render.
       .onStart(selectPlateAt),
     handleGestureEnd: () =>
       setSettledZoom(zoomRef.current?.getState().scale ?? 1),

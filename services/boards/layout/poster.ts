@@ -15,9 +15,11 @@ import {createPlates} from './plates';
 
 /** The gain in coverage from which landscape counts as cropping clearly less. */
 const MIN_LANDSCAPE_GAIN = 0.1;
+/** More plates than this cover an upright page too well for that gain. */
+const MAX_TURNED_COUNT = 24;
 
 export function isLandscapeBetter(board: BoardDesign, items: Item[]): boolean {
-  if (items.length === 0) return false;
+  if (items.length === 0 || items.length > MAX_TURNED_COUNT) return false;
   const plates = createPlates(board, items);
   function measureTurned(landscape: boolean) {
     const format = getBoardFormat({...board, landscape});
@@ -28,8 +30,7 @@ export function isLandscapeBetter(board: BoardDesign, items: Item[]): boolean {
       captionBand,
     });
   }
-  const requiredCoverage = measureTurned(false) + MIN_LANDSCAPE_GAIN;
-  return requiredCoverage <= 1 && measureTurned(true) >= requiredCoverage;
+  return measureTurned(true) - measureTurned(false) >= MIN_LANDSCAPE_GAIN;
 }
 
 export function layOutPoster(board: BoardDesign, plates: Plate[]): BoardPage[] {

@@ -21,7 +21,7 @@ const ARCH_GAP_EM = 0.25;
 /** The arch stands this far down its view box. */
 const ARCH_BASE_FRACTION = 23 / 24;
 
-export function placeSpans(
+function placeSpans(
   spans: TextSpan[],
   fontSize: number,
   {x, baseline, width}: LinePosition,

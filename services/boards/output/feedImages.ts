@@ -1,5 +1,5 @@
 import type {ImageFile, Size} from '@/services/capabilities/media';
-import {throwIfCancelled, type JobOptions} from '@/utils/cancellation';
+import type {JobOptions} from '@/utils/cancellation';
 
 import {
   listPictures,

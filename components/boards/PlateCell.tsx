@@ -36,12 +36,14 @@ function PlateCell({item, plateNumber, onPress}: Props) {
       className="active:opacity-80"
     >
       <Thumbnail thumbName={item.thumbName} className="aspect-square" />
-      <View className="absolute bottom-1 left-1 min-w-5 items-center rounded-full bg-black/70 px-1.5 py-0.5">
-        <AppText variant="badge" tone="white">
-          {plateNumber}
-        </AppText>
+      <View className="absolute inset-0 items-start justify-end p-1">
+        <View className="min-w-5 items-center rounded-full bg-black/70 px-1.5 py-0.5">
+          <AppText variant="badge" tone="white">
+            {plateNumber}
+          </AppText>
+        </View>
+        <CropBadge itemId={item.id} />
       </View>
-      <CropBadge itemId={item.id} />
     </Pressable>
   );
 }

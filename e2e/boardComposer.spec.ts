@@ -30,7 +30,14 @@ test('plates start in the order tapped, and edits survive a reload', async ({
     .pressSequentially('Stairs');
   await pressButtons(page, 'Options');
   await getSwitch(page, 'Captions').click();
-  await pressButtons(page, /^Plate 1,/, 'Move later', /^Plate 3,/, 'Remove');
+  await pressButtons(
+    page,
+    /^Plate 1,/,
+    'Move later',
+    'Done',
+    /^Plate 3,/,
+    'Remove',
+  );
   await pressButtons(page, 'Back', 'Boards', 'Stairs, Poster B1 · 2 photos');
   await page.reload();
 

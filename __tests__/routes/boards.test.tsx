@@ -33,7 +33,8 @@ test('a shot becomes a feed image in the share sheet', async () => {
   await pressButton('Export');
   // No native view loads here, so the test reports the picture as displayed.
   const picture = await waitFor(
-    () => screen.UNSAFE_getAllByProps({loading: 'eager'})[0],
+    () =>
+      screen.UNSAFE_getAllByProps({loading: 'eager', contentFit: 'fill'})[0],
   );
   fireEvent(picture, 'display');
 

@@ -1,4 +1,11 @@
-import {memo, startTransition, useCallback, useEffect, useState} from 'react';
+import {
+  memo,
+  startTransition,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {View} from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type {AnimatedRef} from 'react-native-reanimated';
@@ -36,12 +43,21 @@ function PlateGrid({items, scrollRef, onSelect, onMove}: Props) {
     return () => clearTimeout(timer);
   }, [isSortable]);
 
+  // The release that ends a drag can also count as a press on the plate.
+  const isDraggingRef = useRef(false);
+  const handlePress = useCallback(
+    (itemId: string) => {
+      if (!isDraggingRef.current) onSelect(itemId);
+    },
+    [onSelect],
+  );
+
   // Stable, so that the grid renders only the plates that have moved.
   const renderPlate = useCallback<SortableGridRenderItem<Item>>(
     ({item, index}) => (
-      <PlateCell item={item} plateNumber={index + 1} onPress={onSelect} />
+      <PlateCell item={item} plateNumber={index + 1} onPress={handlePress} />
     ),
-    [onSelect],
+    [handlePress],
   );
 
   if (items.length === 0) {
@@ -67,13 +83,19 @@ function PlateGrid({items, scrollRef, onSelect, onMove}: Props) {
           overDrag="none"
           scrollableRef={scrollRef}
           renderItem={renderPlate}
+          onDragStart={() => (isDraggingRef.current = true)}
+          onActiveItemDropped={() => (isDraggingRef.current = false)}
           onDragEnd={({key, toIndex}) => onMove(key, items[toIndex]?.id ?? key)}
         />
       ) : (
         <View className="-m-px flex-row flex-wrap">
           {items.map((item, index) => (
             <View key={item.id} className="w-[16.66%] p-px">
-              {renderPlate({item, index})}
+              <PlateCell
+                item={item}
+                plateNumber={index + 1}
+                onPress={onSelect}
+              />
             </View>
           ))}
         </View>

@@ -36,7 +36,7 @@ test('Next stays within the search results', async ({page}) => {
   await expect(getButton(page, 'Next')).toBeDisabled();
 });
 
-test('a missing file is shown as waiting', async ({page}) => {
+test('a missing file is reported over its thumbnail', async ({page}) => {
   await openApp(page, '/?sample=1');
   const [[fileName]] = await readItemColumns(page, 'fileName');
   await page.evaluate(name => {
@@ -46,7 +46,9 @@ test('a missing file is shown as waiting', async ({page}) => {
 
   await getCells(page).click();
 
-  await expect(page.getByText('Waiting for the full picture')).toBeVisible();
+  await expect(
+    page.getByText('The original is not on this device'),
+  ).toBeVisible();
 });
 
 test('a tablet shows the fields beside the picture', async ({page}) => {

@@ -70,8 +70,8 @@ test('a long grid keeps its position', async ({page}) => {
   });
 
   await test.step('Jump to year opens its newest month', async () => {
-    await pressButtons(page, 'Jump to year', '2024');
-    await expect(getMonthHeading('December 2024')).toBeInViewport();
+    await pressButtons(page, 'Jump to year', '2023');
+    await expect(getMonthHeading('December 2023')).toBeInViewport();
   });
 
   await expect.poll(() => getCellNameAt(page, GRID_CENTRE)).toMatch(/^Photo/);

@@ -28,7 +28,7 @@ export function useSearchField() {
 
   return {
     offersRecents: hasFocus && text === '',
-    repeatSearch(recentText: string) {
+    repeatSearch: (recentText: string) => {
       updateFilters({text: recentText});
       Keyboard.dismiss();
     },

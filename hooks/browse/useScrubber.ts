@@ -1,5 +1,4 @@
 import debounce from 'lodash/debounce';
-import throttle from 'lodash/throttle';
 import {
   useEffect,
   useImperativeHandle,
@@ -14,7 +13,8 @@ import {scheduleOnRN} from 'react-native-worklets';
 import type {GridListHandle} from './gridGeometry';
 
 const HIDE_DELAY_MS = 2000;
-const SCROLL_INTERVAL_MS = 60;
+const SCROLL_PAUSE_MS = 70;
+const SCROLL_INTERVAL_MS = 200;
 
 export type ScrubberHandle = {reportScroll: () => void};
 
@@ -38,14 +38,14 @@ export function useScrubber({ref, list, rowCount, trackLength}: Options) {
   );
   const scrollToRow = useMemo(
     () =>
-      throttle(
+      debounce(
         (index: number) => {
           // `scrollToIndex` would render several screens on the way.
           const offset = list.getLayout(index)?.y ?? 0;
           list.scrollToOffset({offset, animated: false});
         },
-        SCROLL_INTERVAL_MS,
-        {leading: false},
+        SCROLL_PAUSE_MS,
+        {maxWait: SCROLL_INTERVAL_MS},
       ),
     [list],
   );

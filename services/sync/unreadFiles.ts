@@ -33,7 +33,7 @@ function isTornRemnant(file: UnreadFile, record: ArchiveRecord): boolean {
   return (
     file.state === 'torn' &&
     record.deleted &&
-    file.updatedAtMs <= Date.parse(record.updatedAt)
+    Object.values(record.purgedVector ?? {}).some(at => file.updatedAtMs <= at)
   );
 }
 

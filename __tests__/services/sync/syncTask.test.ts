@@ -71,7 +71,7 @@ test.each([
     'signed out',
     'You are signed out of your cloud storage. Sign in, or reconnect it.',
   ],
-  ['folder gone', 'The sync folder is gone. Choose it again.'],
+  ['folder gone', 'Spolia’s folder in iCloud Drive is gone.'],
 ])(
   'a store that is %s pauses with its reason and a count',
   async (mode, message) => {

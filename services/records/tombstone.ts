@@ -1,4 +1,5 @@
 import {TRASH_GROUP} from './field';
+import {getStamp} from './header';
 import {createBlankRecord, type ArchiveRecord} from './records';
 import {mergeVectors} from './versionVectors';
 
@@ -10,7 +11,8 @@ export function createTombstone<Value extends ArchiveRecord>(
   record: Value,
 ): Value {
   const purgedVector = mergeVectors(record.versionVector, record.purgedVector);
-  const at = Math.max(0, ...Object.values(purgedVector));
+  // Not the latest edit's time, which could beat a restore that was not seen.
+  const {at} = getStamp(record, TRASH_GROUP);
   const updatedAt = new Date(at).toISOString();
   const blank = createBlankRecord(record.record, record.id) as Value;
   return {

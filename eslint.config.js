@@ -48,8 +48,27 @@ const SERVICE_ZONES = CORE_SERVICES.map((name, index) => ({
   except: [...CORE_SERVICES.slice(index), 'archive/archive.ts'],
 }));
 
+/** Beside `database/`, the service folders that may import each schema file. */
+const TABLE_OWNERS = {
+  records: 'archive',
+  search: 'search',
+  analysis: 'search',
+  media: 'media',
+  places: 'places',
+  sync: 'sync|media',
+};
+
+const TABLE_ZONES = Object.entries(TABLE_OWNERS).map(([schema, owners]) => ({
+  target: [
+    `services/!(database|${owners})/**`,
+    '{app,components,hooks,store,tasks}/**',
+  ],
+  from: `services/database/schema/${schema}.ts`,
+}));
+
 const IMPORT_ZONES = [
   ...SERVICE_ZONES,
+  ...TABLE_ZONES,
   ...LAYERS.map((target, index) => ({
     target,
     from: [...LAYERS.slice(0, index), ...TEST_DIRECTORIES],

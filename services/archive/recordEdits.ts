@@ -8,7 +8,6 @@ import type {
   RecordOf,
   RecordType,
 } from '@/services/records/records';
-import {createTombstone} from '@/services/records/tombstone';
 
 import type {Archive} from './archive';
 import {commitChanges} from './commitChanges';
@@ -44,19 +43,5 @@ export function updateRecords<Type extends RecordType>(
         const fields = typeof patch === 'function' ? patch(previous) : patch;
         return {previous, next: {...previous, ...fields}};
       });
-  });
-}
-
-/** Deletes records that have no files for good. */
-export async function purgeRecords(
-  archive: Archive,
-  type: Exclude<RecordType, 'item'>,
-  ids: readonly string[],
-): Promise<void> {
-  await commitChanges(archive, 'user', async tx => {
-    const records = await getRecords(tx, type, ids);
-    return records
-      .filter(record => !record.deleted)
-      .map(previous => ({previous, next: createTombstone(previous)}));
   });
 }

@@ -1,9 +1,10 @@
-import {and} from 'drizzle-orm';
+import {and, sql, type SQL} from 'drizzle-orm';
 
 import {RECORD_TYPES, type ArchiveRecord} from '@/services/records/records';
 
 import {insertRows, isOneOf} from './bulkSql';
 import type {Database} from './database';
+import {items, RECORD_TABLES} from './schema/records';
 import {changeQueue} from './schema/sync';
 
 export function enqueueRecords(
@@ -31,4 +32,25 @@ export async function dequeueRecords(
         isOneOf(changeQueue.recordId, ids),
       ),
     );
+}
+
+/** Without `ids`, queues every record. A version that the store holds is not written again. */
+export async function requeueRecords(
+  tx: Database,
+  ids?: string[],
+): Promise<void> {
+  for (const type of RECORD_TYPES) {
+    const table = RECORD_TABLES[type];
+    await tx.run(sql`
+      INSERT OR REPLACE INTO ${changeQueue} (recordType, recordId)
+      SELECT ${type}, id FROM ${table}
+      WHERE ${ids ? isOneOf(table.id, ids) : sql`TRUE`}`);
+  }
+}
+
+/** A subquery for the `recordId` of each queued item that is no tombstone. */
+export function selectQueuedItemIds(): SQL {
+  return sql`
+    SELECT recordId FROM ${changeQueue} CROSS JOIN ${items} ON items.id = recordId
+    WHERE recordType = 'item' AND NOT deleted`;
 }

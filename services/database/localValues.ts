@@ -1,6 +1,6 @@
-import {eq} from 'drizzle-orm';
+import {eq, like} from 'drizzle-orm';
 
-import {insertRows} from './bulkSql';
+import {insertRows, isOneOf} from './bulkSql';
 import type {Database} from './database';
 import {localValues} from './schema/records';
 
@@ -20,5 +20,26 @@ export function setLocalValue(
   key: string,
   value: string,
 ): Promise<void> {
-  return insertRows(db, localValues, [{key, value}]);
+  return setLocalValues(db, [{key, value}]);
+}
+
+export function setLocalValues(
+  db: Database,
+  entries: {key: string; value: string}[],
+): Promise<void> {
+  return insertRows(db, localValues, entries);
+}
+
+export function listLocalValues(db: Database, keyPrefix: string) {
+  return db
+    .select()
+    .from(localValues)
+    .where(like(localValues.key, `${keyPrefix}%`));
+}
+
+export async function deleteLocalValues(
+  db: Database,
+  keys: string[],
+): Promise<void> {
+  await db.delete(localValues).where(isOneOf(localValues.key, keys));
 }

@@ -109,6 +109,15 @@ export async function forEachPage<Type extends RecordType>(
   }
 }
 
+/** A condition that two partial indexes answer, with no scan. */
+export function isFileOfUndevelopedItem(name: SQL): SQL {
+  return sql`(
+    EXISTS (SELECT 1 FROM ${items} INDEXED BY itemsToDevelopByFile
+      WHERE fileName = ${name} AND thumbName IS NULL AND deleted = 0)
+    OR EXISTS (SELECT 1 FROM ${items} INDEXED BY itemsToDevelopByOriginal
+      WHERE originalName = ${name} AND thumbName IS NULL))`;
+}
+
 /** Those of the file names `<id>.<extension>` whose id no item or tombstone has. */
 export async function filterNamesWithoutItem(
   db: Database,

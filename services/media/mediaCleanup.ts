@@ -1,11 +1,15 @@
 /** Removes media files once no item names them. */
 
-import {like, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 
 import type {Archive} from '@/services/archive/archive';
-import {insertRows, isOneOf} from '@/services/database/bulkSql';
 import type {Database} from '@/services/database/database';
-import {items, localValues} from '@/services/database/schema/records';
+import {
+  deleteLocalValues,
+  listLocalValues,
+  setLocalValues,
+} from '@/services/database/localValues';
+import {isFileOfUndevelopedItem} from '@/services/database/recordRows';
 import {syncMedia} from '@/services/database/schema/sync';
 
 import {getMediaPath, getMediaUri, type MediaFile} from './mediaFiles';
@@ -27,10 +31,7 @@ export async function filterUnreferencedMedia(
     SELECT file.key FROM json_each(${JSON.stringify(keys)}) AS file
     WHERE NOT EXISTS (SELECT 1 FROM ${syncMedia}
       WHERE shard = file.value->>0 AND name = file.value->>1 AND state <> 'remove')
-    AND NOT EXISTS (SELECT 1 FROM ${items} INDEXED BY itemsToDevelopByFile
-      WHERE fileName = file.value->>1 AND thumbName IS NULL AND deleted = 0)
-    AND NOT EXISTS (SELECT 1 FROM ${items} INDEXED BY itemsToDevelopByOriginal
-      WHERE originalName = file.value->>1 AND thumbName IS NULL)`);
+    AND NOT ${isFileOfUndevelopedItem(sql`file.value->>1`)}`);
   return rows.flatMap(([index]) => candidates[index] ?? []);
 }
 
@@ -56,20 +57,17 @@ export function scheduleMediaRemoval(
     key: `${REMOVAL_KEY_PREFIX}${getMediaPath(file)}`,
     value: JSON.stringify(file),
   }));
-  return insertRows(tx, localValues, entries);
+  return setLocalValues(tx, entries);
 }
 
 /** Keeps a scheduled file that an item names again. Safe to repeat. */
 export async function removeScheduledMedia(archive: Archive): Promise<void> {
-  const entries = await archive.db
-    .select()
-    .from(localValues)
-    .where(like(localValues.key, `${REMOVAL_KEY_PREFIX}%`));
+  const entries = await listLocalValues(archive.db, REMOVAL_KEY_PREFIX);
   if (entries.length === 0) return;
   await removeUnreferencedMedia(
     archive,
     entries.map(({value}) => JSON.parse(value) as MediaFile),
   );
   const keys = entries.map(({key}) => key);
-  await archive.db.delete(localValues).where(isOneOf(localValues.key, keys));
+  await deleteLocalValues(archive.db, keys);
 }

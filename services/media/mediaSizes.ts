@@ -4,7 +4,7 @@ import type {Archive} from '@/services/archive/archive';
 import {runInBatches} from '@/services/database/batches';
 import {insertRows, isOneOf} from '@/services/database/bulkSql';
 import type {Database} from '@/services/database/database';
-import {mediaSizes} from '@/services/database/schema/records';
+import {mediaSizes} from '@/services/database/schema/media';
 import type {JobOptions} from '@/utils/cancellation';
 
 import {

@@ -2,8 +2,8 @@
 
 import {sql, type SQL} from 'drizzle-orm';
 
+import {selectQueuedItemIds} from '@/services/database/changeQueue';
 import type {Database} from '@/services/database/database';
-import {items} from '@/services/database/schema/records';
 import {
   changeQueue,
   pendingUploads,
@@ -40,9 +40,8 @@ function selectItemIds(state: 'upload' | 'download' | 'missing'): SQL {
 }
 
 const LOCAL_ONLY_IDS = sql`
-  SELECT items.id FROM ${changeQueue} CROSS JOIN ${items} ON items.id = recordId
-  WHERE recordType = 'item' AND NOT deleted
-    AND NOT EXISTS (SELECT 1 FROM ${syncFiles} WHERE syncFiles.recordId = items.id)
+  SELECT recordId FROM (${selectQueuedItemIds()}) AS queued
+  WHERE NOT EXISTS (SELECT 1 FROM ${syncFiles} WHERE recordId = queued.recordId)
   UNION ${selectItemIds('upload')}
   UNION SELECT recordId FROM ${pendingUploads} WHERE isMedia`;
 

@@ -5,11 +5,12 @@ import groupBy from 'lodash/groupBy';
 
 import type {Archive} from '@/services/archive/archive';
 import {isOneOf} from '@/services/database/bulkSql';
+import {requeueRecords} from '@/services/database/changeQueue';
 import type {Database} from '@/services/database/database';
 import {syncBuckets, syncFiles} from '@/services/database/schema/sync';
 import {requestMediaCheck} from '@/services/media/mediaTracking';
 
-import {getRecordsById, requeueRecords} from './recordQueries';
+import {getRecordsById} from './recordQueries';
 import type {KnownFile} from './scanBuckets';
 
 export async function deleteFileRows(

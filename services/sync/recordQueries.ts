@@ -1,13 +1,12 @@
 /** Queries by record id alone, since a file name does not give the type. */
 
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import union from 'lodash/union';
 
 import {isOneOf} from '@/services/database/bulkSql';
 import type {Database} from '@/services/database/database';
 import {getRecords} from '@/services/database/recordRows';
-import {RECORD_TABLES} from '@/services/database/schema/records';
-import {changeQueue, syncFiles} from '@/services/database/schema/sync';
+import {syncFiles} from '@/services/database/schema/sync';
 import {
   RECORD_TYPES,
   type ArchiveRecord,
@@ -37,18 +36,4 @@ export function listVerifiedFiles(db: Database, ids: string[]) {
     .where(
       and(isOneOf(syncFiles.recordId, ids), eq(syncFiles.state, 'verified')),
     );
-}
-
-/** Without `ids`, queues every record. A version that the store holds is not written again. */
-export async function requeueRecords(
-  tx: Database,
-  ids?: string[],
-): Promise<void> {
-  for (const type of RECORD_TYPES) {
-    const table = RECORD_TABLES[type];
-    await tx.run(sql`
-      INSERT OR REPLACE INTO ${changeQueue} (recordType, recordId)
-      SELECT ${type}, id FROM ${table}
-      WHERE ${ids ? isOneOf(table.id, ids) : sql`TRUE`}`);
-  }
 }

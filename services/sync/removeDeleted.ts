@@ -7,6 +7,7 @@ import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 
 import {insertRows, isOneOf} from '@/services/database/bulkSql';
+import {requeueRecords} from '@/services/database/changeQueue';
 import type {Database} from '@/services/database/database';
 import {syncFiles, syncMedia} from '@/services/database/schema/sync';
 import {filterUnreferencedMedia} from '@/services/media/mediaCleanup';
@@ -15,7 +16,7 @@ import {hashRecord} from '@/services/records/recordText';
 
 import {TRANSFER_ORDER} from './mediaRows';
 import {deleteFileRows} from './missingFiles';
-import {getRecordsById, requeueRecords} from './recordQueries';
+import {getRecordsById} from './recordQueries';
 import type {KnownFile} from './scanBuckets';
 import {
   getMarkerName,

@@ -2,6 +2,7 @@
 
 import type {Archive} from '@/services/archive/archive';
 import type {SyncLocation, SyncProvider} from '@/services/capabilities/sync';
+import {requeueRecords} from '@/services/database/changeQueue';
 import type {Database} from '@/services/database/database';
 import {getLocalValue, setLocalValue} from '@/services/database/localValues';
 import {
@@ -12,8 +13,6 @@ import {
 import {createTemporaryUri} from '@/services/media/mediaFiles';
 import {requestMediaCheck} from '@/services/media/mediaTracking';
 import {joinUri} from '@/utils/uri';
-
-import {requeueRecords} from './recordQueries';
 
 const SETTINGS_KEY = 'syncSettings';
 

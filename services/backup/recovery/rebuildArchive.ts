@@ -8,6 +8,7 @@ import {
   type RecordCounts,
 } from '@/services/archive/recordCounts';
 import {runInBatches} from '@/services/database/batches';
+import {requeueRecords} from '@/services/database/changeQueue';
 import {parseOriginalId} from '@/services/intake/orphanedFiles';
 import {
   getMediaPath,
@@ -19,7 +20,6 @@ import type {Services} from '@/services/services';
 import {connectStore, type SyncServices} from '@/services/sync/connectStore';
 import {markAsAddedHere} from '@/services/sync/offloadedMedia';
 import {pullRecords} from '@/services/sync/pullRecords';
-import {requeueRecords} from '@/services/sync/recordQueries';
 import {createSyncRun} from '@/services/sync/syncRun';
 import {recoverSyncSettings} from '@/services/sync/syncSettings';
 import {getPauseReason} from '@/services/sync/syncStatus';

@@ -55,7 +55,7 @@ export const projects = sqliteTable('projects', {
   coverItemId: text(),
 });
 
-export const boards = sqliteTable('boards', {
+const boards = sqliteTable('boards', {
   ...createCommonColumns(),
   itemIds: createJsonColumn<string[]>().notNull(),
 });
@@ -84,12 +84,6 @@ export const restoredRecords = sqliteTable('restoredRecords', {
   recordId: text().primaryKey(),
   /** When a sync first read the whole store afterwards. */
   joinedAt: text(),
-});
-
-/** A cache of the sizes of this device's media files. */
-export const mediaSizes = sqliteTable('mediaSizes', {
-  path: text().primaryKey(),
-  size: integer().notNull(),
 });
 
 /** Values that belong to this database and never sync. */

@@ -5,7 +5,11 @@ import isEqual from 'lodash/isEqual';
 import type {Archive} from '@/services/archive/archive';
 import {updateItems} from '@/services/archive/items';
 import {runInBatches} from '@/services/database/batches';
-import type {Item, RecordChange} from '@/services/records/records';
+import type {
+  ArchiveRecord,
+  Item,
+  RecordChange,
+} from '@/services/records/records';
 import {
   diffRegisters,
   readRegisters,
@@ -22,10 +26,13 @@ export function listUndoEntries(changes: RecordChange<Item>[]): UndoEntry[] {
   );
 }
 
-function revertChanges(item: Item, changes: RegisterChange[] = []): Item {
-  const registers = readRegisters(item);
+export function revertChanges<Value extends ArchiveRecord>(
+  record: Value,
+  changes: RegisterChange[] = [],
+): Value {
+  const registers = readRegisters(record);
   return writeRegisters(
-    item,
+    record,
     changes
       .filter(({key, after}) => isEqual(registers.get(key), after))
       .map(({key, before}) => ({key, value: before})),

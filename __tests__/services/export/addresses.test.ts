@@ -43,6 +43,30 @@ test.each([
   'GU1 2AB',
   '10115 Berlin',
   'Plano, IL 60545',
+  "48 Storey's Way",
+  '3 Church Path',
+  '17 Bankside',
+  'Kitchen at 27 Kingsway',
+  'No.12 Flask Walk',
+  '12FlaskWalk',
+  '12 M Street',
+  '14 route de Lyon',
+  'Im Winkel 3',
+  'Hauptstr.5',
+  'Damrak 1',
+  'Černopolní 45 kitchen',
+  'Marszałkowska 10/16',
+  'Knez Mihailova 6, Beograd',
+  'İstiklal Cd. No:12',
+  'Тверская ул., д. 7',
+  'רחוב דיזנגוף 50',
+  'شارع التحرير ١٢',
+  'Plot 12, Sector 17',
+  'Calle 26 # 13-19',
+  '4-2-8 Shibakoen, Minato-ku',
+  '南青山5-2-1',
+  '110 Sejong-daero',
+  'PO Box 123',
 ])('"%s" may be an address', text => {
   expect(classifyText(text)).toBe('uncertain');
 });
@@ -64,9 +88,26 @@ test.each([
   '///filled.count.soap',
   '29T 528553 4556526',
   'TQ 2653 8580',
+  '51.507 -0.128',
+  '-33.86, 151.21',
+  '51.5074, –0.1278',
+  '48.8584\t2.2945',
+  'x=2.2945 y=48.8584',
+  'Lat. 48.858 Long. 2.294',
+  '48°51\'30"n 2°17\'40"e',
+  '北緯35度39分31秒 東経139度44分44秒',
+  'https://maps.app.goo.gl/abc123',
+  'E 526530 N 185800',
 ])('"%s" holds coordinates', text => {
   expect(classifyText(text)).toBe('location');
 });
+
+test.each(['48.86, 2.29', '48.858 2.294', 'TQ 265 858'])(
+  '"%s" may hold coordinates',
+  text => {
+    expect(classifyText(text)).toBe('uncertain');
+  },
+);
 
 test.each([
   'Level 2 roof terrace',
@@ -104,6 +145,18 @@ test.each([
   '東京タワー',
   'https://doi.org/10.1080/13602365.2019.1671480',
   'Frampton, Modern Architecture, p. 214',
+  '+3.450, -0.150',
+  '2.400, 3.650',
+  '1.2500 x 2.5000',
+  'Kitchen 2',
+  '3 Red Doors',
+  'Siza 1999',
+  '2 Aerial View',
+  'Gravel Drive',
+  '200 space car park',
+  '250 going 175 rise',
+  'RAL 6005 Moss Green',
+  '© 2019 Richard Green',
 ])('"%s" raises no question', text => {
   expect(classifyText(text)).toBe('plain');
 });

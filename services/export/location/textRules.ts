@@ -8,7 +8,7 @@ import type {Item} from '@/services/records/records';
 import {removeExtension, splitWords} from '@/utils/fileNames';
 
 import {mayBeAddress} from './addresses';
-import {containsCoordinates} from './coordinates';
+import {containsCoordinates, mayBeCoordinates} from './coordinates';
 
 const NAME_SEPARATOR = /[,;·、，|/()]| [-–—] /;
 // House numbers and postcodes, before or after a name.
@@ -26,7 +26,7 @@ export type TextClassifier = (text: string) => TextClass;
 /** For a text that belongs to no item. */
 export const classifyText: TextClassifier = text => {
   if (containsCoordinates(text)) return 'location';
-  return mayBeAddress(text) ? 'uncertain' : 'plain';
+  return mayBeAddress(text) || mayBeCoordinates(text) ? 'uncertain' : 'plain';
 };
 
 const toKey = (text: string) => splitWords(text).join(' ');

@@ -10,6 +10,8 @@ import type {ItemMetadata} from '@/services/metadata/write/outputMetadata';
 import {mapXmpFields} from '@/services/metadata/xmpFields';
 import {formatCaption} from '@/services/records/caption';
 import {listFilingLabels} from '@/services/records/filing';
+import {getStamp} from '@/services/records/header';
+import {ITEM_FIELDS} from '@/services/records/itemFields';
 import type {Item} from '@/services/records/records';
 import {slugifyFileName} from '@/utils/fileNames';
 import {foldText} from '@/utils/foldText';
@@ -34,11 +36,16 @@ function formatFileStem(item: Item) {
   return `${item.capturedAt.slice(0, 10)}-${slug || item.kind}`;
 }
 
-/** The imported city, state and country, unless Place now says otherwise. */
-function getArea({importedPlaces, placeName}: Item): ItemMetadata['area'] {
+/** The imported city, state and country, unless the item is now elsewhere. */
+function getArea(item: Item): ItemMetadata['area'] {
+  const {importedPlaces, placeName} = item;
   const area = importedPlaces?.area ?? {};
   const name = foldText(area.city ?? area.state ?? area.country ?? '');
-  return placeName === null || foldText(placeName).includes(name) ? area : {};
+  const isInArea =
+    placeName === null
+      ? getStamp(item, ITEM_FIELDS.lat.mergeGroup).rank !== 'user'
+      : foldText(placeName).includes(name);
+  return isInArea ? area : {};
 }
 
 function toMetadata(item: Item, policy: ExportPolicy): ItemMetadata {

@@ -44,9 +44,10 @@ function fillFiling(item: Item, fields: Partial<Item>): Partial<Item> {
   return isCompatible ? pick(fields, names) : {};
 }
 
-/** True if the register `key` has been edited since the item was added. */
+/** True if the register `key` has an edit that no undone import has revised. */
 function isEdited(item: Item, key: string): boolean {
-  return getStamp(item, key).at !== getStamp(item, DEFAULT_STAMP_KEY).at;
+  const {at, revision} = getStamp(item, key);
+  return !revision && at !== getStamp(item, DEFAULT_STAMP_KEY).at;
 }
 
 function isBetterDate(item: Item, date: ImportedDate): boolean {
@@ -90,15 +91,15 @@ export function fillMissingFields(
   fields: Partial<Item>,
   date: ImportedDate,
 ): Partial<Item> {
+  const isMoved =
+    isEdited(item, ITEM_FIELDS.lat.mergeGroup) && item.lat !== fields.lat;
   const emptyNames = [
     ...FIELD_GROUPS,
     ...XMP_FIELDS.map(({name}) => [name] as const),
   ]
     .filter(([name]) => item[name] === ITEM_FIELDS[name].default)
     // A position or tag that the user removed stays removed.
-    .filter(
-      ([name]) => name !== 'lat' || !isEdited(item, ITEM_FIELDS.lat.mergeGroup),
-    )
+    .filter(([name]) => !(isMoved && ['lat', 'placeName'].includes(name)))
     .flat();
   const labels = listClassificationLabels(item);
   const newTags = differenceBy(fields.tags, item.tags, getTagKey).filter(

@@ -205,3 +205,14 @@ test.each([
     {name: 'a.zip', status: 'failed', reason},
   ]);
 });
+
+test('a ZIP entry’s Unicode name replaces its code page name', async () => {
+  const unicodePath = Uint8Array.from(Buffer.from('\x01\0\0\0\0Дача/1.jpg'));
+  const photo = Uint8Array.from(await createMarkerJpeg());
+  const zip = zipSync({'____/1.jpg': [photo, {extra: {0x7075: unicodePath}}]});
+  const [item] = await importTestFiles(
+    services,
+    writeTestFiles({'a.zip': zip}),
+  );
+  expect(item.importedFolder).toBe('Дача');
+});

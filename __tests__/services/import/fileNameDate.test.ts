@@ -21,6 +21,9 @@ test.each([
   'IMG_20210309_181502.jpg',
   'IMG20210309181502.jpg',
   '20210309_181502.jpg',
+  'DJI_20210309181502_0001_D.JPG',
+  'QQ截图20210309181502.png',
+  'Photo Mar 9 2021, 6 15 02 PM.jpg',
 ])('%s gives its date and time', name => {
   expect(parseName(name)).toEqual({
     capturedAt: '2021-03-09T18:15:02',
@@ -33,6 +36,10 @@ test.each([
   'VID-20190412-WA0001.mp4',
   'Site visit 2019-04-12.jpg',
   '20190412 site visit.jpg',
+  'Copy of IMG-20190412-WA0007.jpg',
+  'Scan 12 April 2019.jpg',
+  '2019年4月12日.jpg',
+  'site visit 20190412.jpg',
 ])('%s gives noon on its date', name => {
   expect(parseName(name)).toEqual({
     capturedAt: '2019-04-12T12:00:00',
@@ -51,8 +58,16 @@ test.each([
   'IMG_20190231_101530.jpg',
   'Masterplan 2040-01-01.jpg',
   'IMG_2019.jpg',
+  '20190412_10150212345678_1234_n.jpg',
+  '12-04-2019.jpg',
 ])('%s gives no date', name => {
   expect(parseName(name)).toBeUndefined();
+});
+
+test('a Japanese 12 AM is midnight', () => {
+  expect(parseName('2022-10-05 午前12.03.11.png').capturedAt).toBe(
+    '2022-10-05T00:03:11',
+  );
 });
 
 test('no run of nine or more digits is a date', () => {

@@ -45,9 +45,23 @@ test.each([
   ['a-edited.jpg', 'a.jpg.supplemental-metadata.json'],
   [`${LONG_STEM}.jpg`, `${LONG_STEM}.jpg.supplementa.json`],
   [`${'b'.repeat(47)}.jpg`, `${'b'.repeat(46)}.json`],
+  ['a.jpg', 'a.jpg.suppl.json'],
+  ['a(1).jpg', 'a.jpg.supplemental-me(1).json'],
+  [`${'c'.repeat(43)}-edi.jpg`, `${'c'.repeat(43)}.jp.json`],
 ])('%s takes its time from %s', async (name, sidecarName) => {
   const {capturedAt} = await importPair(name, sidecarName);
   expect(new Date(capturedAt)).toEqual(new Date('2009-11-16T12:51:58Z'));
+});
+
+test('a long numbered name does not take the first copy’s sidecar', async () => {
+  const stem = 'b'.repeat(46);
+  const paths = writeTestFiles({
+    [`${stem}b(1).jpg`]: await drawMarker().jpeg().toBuffer(),
+    [`${stem}.json`]: JSON.stringify({description: 'First copy'}),
+    [`${stem}(1).json`]: SIDECAR,
+  });
+  const [item] = await importTestFiles(await openTestServices(), paths);
+  expect(item.note).toBe('Cloister at dusk');
 });
 
 test('a camera time of the same instant keeps its wall clock', async () => {

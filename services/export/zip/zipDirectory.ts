@@ -15,6 +15,7 @@ import {decodeDosTime, decodeEntryName} from './zipText';
 const MAX_COMMENT_LENGTH = 0xffff;
 const MAX_DIRECTORY_BYTES = 128 * 1024 * 1024;
 const ZIP64_EXTRA_ID = 1;
+const UNICODE_PATH_EXTRA_ID = 0x7075;
 const ZIP64_MARKER = 0xffffffff;
 
 export type ZipEntry = {
@@ -79,18 +80,35 @@ async function locateDirectory(files: FileStore, uri: string) {
   return {length: getUint64(record, 40), offset: getUint64(record, 48)};
 }
 
-/** Yields the 64-bit values that replace a header's overflowed fields. */
-function* readZip64Values(view: DataView, start: number, end: number) {
-  for (let field = start; field + 4 <= end;) {
-    const fieldEnd = field + 4 + view.getUint16(field + 2, true);
-    if (view.getUint16(field, true) === ZIP64_EXTRA_ID) {
-      for (let offset = field + 4; offset + 8 <= fieldEnd; offset += 8) {
-        yield getUint64(view, offset);
-      }
-    }
-    field = fieldEnd;
+/** The data of the extra field `id`. Empty if `extraFields` lacks it. */
+function findExtraField(extraFields: Uint8Array, id: number): Uint8Array {
+  const view = toDataView(extraFields);
+  for (let start = 0; start + 4 <= extraFields.length;) {
+    const end = start + 4 + view.getUint16(start + 2, true);
+    if (view.getUint16(start, true) === id)
+      return extraFields.subarray(start + 4, end);
+    start = end;
   }
-  throw new ZipFormatError(`The extra field at ${start} lacks a ZIP64 value`);
+  return new Uint8Array();
+}
+
+/** Yields the 64-bit values that replace a header's overflowed fields. */
+function* readZip64Values(extraFields: Uint8Array) {
+  const view = toDataView(findExtraField(extraFields, ZIP64_EXTRA_ID));
+  for (let offset = 0; offset + 8 <= view.byteLength; offset += 8) {
+    yield getUint64(view, offset);
+  }
+  throw new ZipFormatError('The extra fields lack a ZIP64 value');
+}
+
+/** Windows archivers add the UTF-8 name to one in the system's code page. */
+function readPath(name: Uint8Array, extraFields: Uint8Array): string {
+  // The name follows a version byte and a checksum.
+  const unicodeName = findExtraField(
+    extraFields,
+    UNICODE_PATH_EXTRA_ID,
+  ).subarray(5);
+  return decodeEntryName(unicodeName.length > 0 ? unicodeName : name);
 }
 
 function parseDirectory(view: DataView, maxCount: number): ZipEntry[] {
@@ -103,13 +121,14 @@ function parseDirectory(view: DataView, maxCount: number): ZipEntry[] {
     const nameStart = start + CENTRAL_HEADER.length;
     const nameEnd = nameStart + view.getUint16(start + 28, true);
     const extraEnd = nameEnd + view.getUint16(start + 30, true);
-    const zip64Values = readZip64Values(view, nameEnd, extraEnd);
+    const extraFields = bytes.subarray(nameEnd, extraEnd);
+    const zip64Values = readZip64Values(extraFields);
     const readSize = (offset: number) => {
       const value = view.getUint32(offset, true);
       return value === ZIP64_MARKER ? Number(zip64Values.next().value) : value;
     };
     entries.push({
-      path: decodeEntryName(bytes.subarray(nameStart, nameEnd)),
+      path: readPath(bytes.subarray(nameStart, nameEnd), extraFields),
       modifiedAtMs: decodeDosTime(view.getUint32(start + 12, true)),
       isEncrypted: (view.getUint16(start + 8, true) & FLAG_ENCRYPTED) !== 0,
       method: view.getUint16(start + 10, true),

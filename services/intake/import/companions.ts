@@ -11,9 +11,10 @@ import type {SourceFile} from './sources/sourceFile';
 const TAKEOUT_SUFFIX = '.supplemental-metadata';
 /** Takeout cuts a sidecar's name to this length, before ".json". */
 const TAKEOUT_STEM_LENGTH = 46;
+const CUT_SUFFIX = /\.[a-z-]*(?=(?:\(\d+\))?\.json$)/;
 /** An edited copy shares the original's sidecar. */
 const EDITED_SUFFIX =
-  /-(edited|bearbeitet|modifié|editad[oa]|modificato|bewerkt|redigerad|edytowane|編集済み)/;
+  /-(edited|bearbeitet|modifié|editad[oa]|modificato|bewerkt|redigerad|edytowane|redigert|redigeret|muokattu|編集済み|ed?i?t?e?(?<=.{46})(?=\.\w+$))/;
 /** "a(1).jpg" has the sidecar "a.jpg(1).json". */
 const NUMBERED_NAME = /^(.*)(\(\d+\))(\.\w+)$/;
 /** Takeout's files about an album or an account. */
@@ -31,11 +32,17 @@ export type ImportEntry = {
 
 function listTakeoutNames(name: string): string[] {
   const [, stem, number, extension] = NUMBERED_NAME.exec(name) ?? [];
+  // Cut before its number, a name would match the first copy's sidecar.
+  const isNumberCut = stem !== undefined && stem.length >= TAKEOUT_STEM_LENGTH;
   const forms = [{base: name, suffix: ''}];
   if (number) forms.push({base: `${stem}${extension}`, suffix: number});
   return forms.flatMap(({base, suffix}) =>
     [base + TAKEOUT_SUFFIX, base, removeExtension(base)]
-      .flatMap(whole => [whole, whole.slice(0, TAKEOUT_STEM_LENGTH)])
+      .flatMap(whole =>
+        isNumberCut && !suffix
+          ? whole
+          : [whole, whole.slice(0, TAKEOUT_STEM_LENGTH)],
+      )
       .map(start => `${start}${suffix}.json`),
   );
 }
@@ -50,8 +57,13 @@ const SIDECAR_NAMES: ((name: string) => string[])[] = [
 
 /** File systems differ in case and in Unicode normalisation. */
 const foldName = (name: string) => name.normalize().toLowerCase();
+/** "a.jpg.suppl.json" gives "a.jpg.supplemental-metadata.json". */
+const completeSuffix = (name: string) =>
+  name.replace(CUT_SUFFIX, suffix =>
+    TAKEOUT_SUFFIX.startsWith(suffix) ? TAKEOUT_SUFFIX : suffix,
+  );
 const toPath = (file: SourceFile, name = foldName(file.name)) =>
-  `${file.directoryPath ?? ''}/${name}`;
+  `${file.directoryPath ?? ''}/${completeSuffix(name)}`;
 
 function groupByPath(files: SourceFile[]) {
   const groups = new Map<string, SourceFile[]>();

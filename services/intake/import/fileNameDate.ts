@@ -5,8 +5,12 @@ import {toLocalTimestamp} from '@/utils/dates';
 
 const YEAR = '((?:19|20)\\d\\d)';
 const SPACED_DATE = `(?:^|\\D)${YEAR}[-_. ](\\d\\d)[-_. ](\\d\\d)`;
+const EIGHT_DIGITS = `${YEAR}(\\d\\d)(\\d\\d)`;
+/** What cameras and apps put before a date. Other words may precede an id. */
+const PREFIX =
+  '(?:IMG|Image|VID|DOC|DSC|DJI|WP|BURST|^Photo|Screenshot|Scan|图片|截图)[-_ ]?';
 // Not inside a longer number, or a hash.
-const COMPACT_DATE = `(?:^|[^\\da-f])${YEAR}(\\d\\d)(\\d\\d)`;
+const COMPACT_DATE = `(?:^|[^\\da-f]|${PREFIX})${EIGHT_DIGITS}`;
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 /** The first match wins. Groups: year, month, day, hour, minute, second, AM or PM. */
@@ -18,15 +22,40 @@ const NAME_PATTERNS = [
   // Screenshot_20210309-181502, PXL_20210309_181502123
   `${COMPACT_DATE}[-_ T](\\d\\d)[-_.]?(\\d\\d)[-_.]?(\\d\\d)(?:\\d{3})?(?!\\d)`,
   // IMG20210309181502. Only the prefix tells it from a long number.
-  `^(?:IMG|VID|Screenshot|Scan|微信图片)_?${YEAR}(\\d\\d)(\\d\\d)(\\d\\d)(\\d\\d)(\\d\\d)(?!\\d)`,
+  `${PREFIX}${EIGHT_DIGITS}(\\d\\d)(\\d\\d)(\\d\\d)(?:\\d{3})?(?!\\d)`,
   // 2019-04-12 site visit
   `${SPACED_DATE}(?!\\d)`,
-  // IMG-20190412-WA0007, 20190412 site visit. Elsewhere eight digits may be an id.
-  `^(?:(?:IMG|VID|DOC|Photo|Screenshot|Scan)[-_ ]?)?${YEAR}(\\d\\d)(\\d\\d)(?!-[\\da-f]{4}-)(?:[-_. ]|$)`,
+  // DSC_20190412, 20190412 site visit. Elsewhere eight digits may be an id.
+  `(?:^| |${PREFIX})${EIGHT_DIGITS}(?!-[\\da-f]{4}-|_[\\da-f]{10})(?:[-_. ]|$)`,
+  // IMG-20190412-WA0007
+  `-${EIGHT_DIGITS}-WA\\d`,
 ].map(source => new RegExp(source, 'i'));
 
-/** Korean, Chinese and Japanese systems put "afternoon" before the time. */
+/** Korean, Chinese and Japanese systems put the period before the time. */
+const MORNING = /오전|上午|午前/;
 const AFTERNOON = /오후|下午|午後/;
+
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTH = `(?<month>${MONTHS.join('|')})(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?\\.?`;
+
+/** "12 Apr 2019", "April 12, 2019", "2019年4月12日" and "2019-4-12". */
+const WRITTEN_DATES = [
+  `(?<![\\da-z])(?<day>\\d\\d?)[-_ ]${MONTH},?[-_ ](?<year>\\d{4})(?!\\d)`,
+  `(?<![a-z])${MONTH}[-_ ](?<day>\\d\\d?),?[-_ ](?<year>\\d{4})(?!\\d)`,
+  '(?<year>\\d{4})[-年년] ?(?<month>\\d\\d?)[-月월] ?(?<day>\\d\\d?)(?!\\d)',
+].map(source => new RegExp(source, 'i'));
+
+/** `name` with its date in the form "2019-04-12". */
+function normalizeDate(name: string): string {
+  const match = WRITTEN_DATES.map(pattern => pattern.exec(name)).find(Boolean);
+  if (!match?.groups) return name;
+  const {year, month = '', day} = match.groups;
+  const monthNumber = MONTHS.indexOf(month.toLowerCase()) + 1 || month;
+  const parts = [year, monthNumber, day].map(part =>
+    String(part).padStart(2, '0'),
+  );
+  return name.replace(match[0], parts.join('-'));
+}
 
 export type NameDate = {capturedAt: string; hasTime: boolean};
 
@@ -35,7 +64,7 @@ function toNameDate(match: RegExpExecArray): NameDate | undefined {
     match;
   const isAfternoon = period?.toUpperCase() === 'P' || AFTERNOON.test(text);
   const hours =
-    period || isAfternoon
+    period || isAfternoon || MORNING.test(text)
       ? (Number(hour) % 12) + (isAfternoon ? 12 : 0)
       : Number(hour ?? 12);
   const capturedAt = parseTimestamp(
@@ -49,8 +78,9 @@ export function parseFileNameDate(
   name: string,
   nowMs: number,
 ): NameDate | undefined {
+  const normalizedName = normalizeDate(name.normalize());
   for (const pattern of NAME_PATTERNS) {
-    const match = pattern.exec(name);
+    const match = pattern.exec(normalizedName);
     const date = match && toNameDate(match);
     if (date && date.capturedAt < toLocalTimestamp(nowMs + MS_PER_DAY))
       return date;

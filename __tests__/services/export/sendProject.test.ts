@@ -8,6 +8,8 @@ import {createProject, listProjects} from '@/services/archive/projects';
 import {insertRecord} from '@/services/archive/recordEdits';
 import {findRecords} from '@/services/database/recordRows';
 import {getProjectContent, sendProject} from '@/services/export/sendProject';
+import {undoImport} from '@/services/intake/import/undoImport';
+import {isActiveRecord} from '@/services/records/records';
 
 import {
   addPhoto,
@@ -134,4 +136,28 @@ test('a project sent back makes no doubles', async () => {
   await runTestImport(receiver, [await sendOnlyProject()]);
   await runTestImport(sender, [await sendOnlyProject(receiver)]);
   expect(await countRecords(sender)).toEqual({items: 3, boards: 1});
+});
+
+test('Undo removes a received project with its references and Board', async () => {
+  const receiver = await openExportServices();
+  const {archive} = receiver;
+  await undoImport(
+    archive,
+    await runTestImport(receiver, [await sendOnlyProject()]),
+  );
+  for (const type of ['item', 'project', 'board']) {
+    expect(
+      (await findRecords(archive.db, type)).filter(isActiveRecord),
+    ).toEqual([]);
+  }
+});
+
+test('Undo leaves an existing project as it was', async () => {
+  const zipPath = await sendOnlyProject();
+  await updateItems(sender.archive, [itemIds[0]], {projectIds: []});
+  await undoImport(sender.archive, await runTestImport(sender, [zipPath]));
+  expect((await readOnlyProject(sender)).itemIds).toEqual([itemIds[1]]);
+  expect(await findRecords(sender.archive.db, 'board')).toMatchObject([
+    {deletedAt: null},
+  ]);
 });

@@ -34,11 +34,14 @@ function describeChange({
   next,
 }: RecordChange<Item>): DuplicateOutcome | undefined {
   if (!previous) return undefined;
-  if (previous.deletedAt) return {status: 'restored', reason: REASONS.restored};
-  const isVisible = diffRegisters(previous, next).some(
-    ({key}) => !BOOKKEEPING_KEYS.includes(key),
-  );
-  return isVisible ? {status: 'updated', reason: REASONS.updated} : undefined;
+  const changes = diffRegisters(previous, next);
+  const edits = [{itemId: next.id, changes}];
+  if (previous.deletedAt)
+    return {status: 'restored', reason: REASONS.restored, edits};
+  const isVisible = changes.some(({key}) => !BOOKKEEPING_KEYS.includes(key));
+  return isVisible
+    ? {status: 'updated', reason: REASONS.updated, edits}
+    : undefined;
 }
 
 /** Applies `duplicates` in one transaction, and returns the outcome of each. */
@@ -65,7 +68,7 @@ export async function applyDuplicates(
       groups[itemId]?.[0] === duplicate ? changesById[itemId] : undefined;
     const outcome = change && describeChange(change);
     if (isRepaired && outcome?.status !== 'restored') {
-      return {status: 'repaired', reason: REASONS.repaired};
+      return {...outcome, status: 'repaired', reason: REASONS.repaired};
     }
     return outcome ?? {status: 'skipped', reason: REASONS.duplicate};
   });

@@ -1,9 +1,11 @@
 /** What happened to each file of an import, and the reasons shown for it. */
 
 import {UnreadablePdfError} from '@/services/capabilities/media';
+import type {UndoEntry} from '@/services/editing/undo';
 import {ZipFormatError} from '@/services/export/zip/zipDirectory';
 import {MalformedFileError} from '@/services/metadata/containers/byteReader';
 import {UnsupportedFormatError} from '@/services/metadata/formats';
+import type {RegisterChange} from '@/services/records/registers';
 import {isDiskFullError, logError, UserFacingError} from '@/utils/errors';
 
 export const REASONS = {
@@ -53,6 +55,8 @@ export type ImportOutcome = {
   /** Set if the archive now has the file. */
   itemId?: string;
   directoryPath?: string;
+  /** What was filled in on an item that the archive had. */
+  edits?: UndoEntry[];
 };
 
 export type ImportedProject = {
@@ -60,6 +64,12 @@ export type ImportedProject = {
   name: string;
   itemCount: number;
   boardCount: number;
+  /** False if it joined a project of the same name. */
+  isNew: boolean;
+  /** What the import changed in the project's own record. */
+  changes: RegisterChange[];
+  itemEdits: UndoEntry[];
+  newBoardIds: string[];
 };
 
 export type ImportSummary = {

@@ -11,14 +11,15 @@ import {
   type SentBoard,
 } from '@/services/export/projectManifest';
 import {createBlankRecord, isActiveRecord} from '@/services/records/records';
+import {diffRegisters} from '@/services/records/registers';
 
 import {addToNamedProject} from '../namedProject';
 import type {ImportedProject} from '../outcomes';
 import {truncateText} from '../textLimits';
 
 /** A Board keeps its id, and one that is here already keeps the user's edits. */
-async function saveBoards(archive: Archive, boards: SentBoard[]) {
-  await commitChanges(archive, 'user', async tx => {
+function saveBoards(archive: Archive, boards: SentBoard[]) {
+  return commitChanges(archive, 'user', async tx => {
     const storedBoards = await findRecords(tx, 'board');
     return boards.flatMap(board => {
       const previous = storedBoards.find(({id}) => id === board.id) ?? null;
@@ -46,19 +47,30 @@ export async function saveSentProject(
     archive,
     manifest.references.map(({id}) => id),
   );
-  const id = await addToNamedProject(archive, name, [...itemIds.values()]);
-  await updateRecords(archive, 'project', [id], project => ({
-    description: project.description || manifest.description,
-    coverItemId:
-      project.coverItemId ?? itemIds.get(manifest.coverItemId ?? '') ?? null,
-  }));
-  await saveBoards(
+  const savedProject = await addToNamedProject(archive, name, [
+    ...itemIds.values(),
+  ]);
+  const [change] = await updateRecords(
+    archive,
+    'project',
+    [savedProject.id],
+    project => ({
+      description: project.description || manifest.description,
+      coverItemId:
+        project.coverItemId ?? itemIds.get(manifest.coverItemId ?? '') ?? null,
+    }),
+  );
+  const boardChanges = await saveBoards(
     archive,
     manifest.boards.map(board => mapPlateIds(board, itemIds)),
   );
   return {
-    id,
+    ...savedProject,
     name,
+    changes: change?.previous
+      ? diffRegisters(change.previous, change.next)
+      : [],
+    newBoardIds: boardChanges.map(({next}) => next.id),
     itemCount: itemIds.size,
     boardCount: manifest.boards.length,
   };

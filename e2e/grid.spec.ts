@@ -62,6 +62,15 @@ test('a long grid keeps its position', async ({page}) => {
   await openApp(page, '/?sample=900');
   const getMonthHeading = name => page.getByRole('heading', {name}).last();
 
+  await test.step('the scrubber stops at the month that it names', async () => {
+    await getCells(page).first().waitFor();
+    await holdScrubber(page, 200);
+    const monthLabel = page.getByTestId('year-scrubber').getByText(/\d{4}/);
+    const month = await monthLabel.innerText();
+    await page.mouse.up();
+    await expect(getMonthHeading(month)).toBeInViewport();
+  });
+
   await test.step('the scrubber reaches the oldest month', async () => {
     await getCells(page).first().waitFor();
     await holdScrubber(page, 580);

@@ -15,6 +15,15 @@ type Options = {
   isAffectedBy?: ChangeFilter;
 };
 
+/** The options that a prefetch has to share with `useArchiveQuery`. */
+export function createQueryOptions<Result>(
+  queryKey: QueryKey,
+  queryFn: () => Promise<Result>,
+  isAffectedBy?: ChangeFilter,
+) {
+  return {queryKey, queryFn, meta: {readsArchive: true, isAffectedBy}};
+}
+
 /**
  * Reads from the archive, and again after every write. `queryKey` must hold
  * each value that `read` uses. A failure is thrown to the error screen.
@@ -26,11 +35,9 @@ export function useArchiveQuery<Result>(
 ) {
   const {archive} = useServices();
   return useQuery({
-    queryKey,
-    queryFn: () => read(archive),
+    ...createQueryOptions(queryKey, () => read(archive), isAffectedBy),
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     throwOnError: true,
-    meta: {readsArchive: true, isAffectedBy},
   });
 }

@@ -1,4 +1,4 @@
-import {QueryClient, type Query} from '@tanstack/react-query';
+import {notifyManager, QueryClient, type Query} from '@tanstack/react-query';
 import throttle from 'lodash/throttle';
 import {useEffect, useState} from 'react';
 
@@ -19,6 +19,9 @@ const QUERY_DEFAULTS = {
   // Short, so that memory stays level while scrolling a large archive.
   gcTime: 10_000,
 } as const;
+
+// By default a result waits for a timer, which on a phone can be a frame away.
+notifyManager.setScheduler(queueMicrotask);
 
 function isQueryAffected({meta}: Query, changes: RecordChange[]): boolean {
   const isAffectedBy = meta?.isAffectedBy as ChangeFilter | undefined;

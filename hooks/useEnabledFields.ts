@@ -14,6 +14,7 @@ export function useEnabledFields() {
   );
   const enabledFields = data ?? NO_FIELDS;
   return {
+    isLoaded: data !== undefined,
     enabledFields,
     isFieldEnabled: (field: OptionalField) => enabledFields.includes(field),
   };

@@ -5,5 +5,7 @@ import {useArchiveQuery} from './useArchiveQuery';
 
 /** In alphabetical order. Undefined while loading. */
 export function useProjects(): Project[] | undefined {
-  return useArchiveQuery(['projects'], ({db}) => listProjects(db)).data;
+  return useArchiveQuery(['projects'], ({db}) => listProjects(db), {
+    isAffectedBy: ({next}) => next.record === 'project',
+  }).data;
 }

@@ -9,6 +9,7 @@ import SelectionBar from '@/components/selection/SelectionBar';
 import SyncReminder from '@/components/sync/SyncReminder';
 import {useBrowseModes} from '@/hooks/browse/useBrowseModes';
 import {useArchiveItemCount} from '@/hooks/browse/useGridResults';
+import {usePreloadedRoots} from '@/hooks/browse/useReferenceTree';
 import {useIsTablet} from '@/hooks/useIsTablet';
 import {useWindowShape} from '@/hooks/useWindowShape';
 import {useSelectionStore} from '@/store/selectionStore';
@@ -27,6 +28,7 @@ type Props = {children: ReactNode};
  */
 export default function BrowseFrame({children}: Props) {
   const {tabs, isTimeActive, isActiveModeDisabled, showTime} = useBrowseModes();
+  usePreloadedRoots();
   const isTablet = useIsTablet();
   const isSelecting = useSelectionStore(state => state.isSelecting);
   const itemCount = useArchiveItemCount() ?? 0;

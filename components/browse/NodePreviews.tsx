@@ -2,27 +2,16 @@ import times from 'lodash/times';
 import {View} from 'react-native';
 
 import Thumbnail from '@/components/common/Thumbnail';
-import {useBrowseQuery} from '@/hooks/browse/useBrowseQuery';
+import {usePreviews} from '@/hooks/browse/useReferenceTree';
 import {useIsTablet} from '@/hooks/useIsTablet';
 import type {TreeRow} from '@/services/browse/referenceTree';
-import {listThumbNames} from '@/services/search/cells';
-import {combineQueries, type ItemQuery} from '@/services/search/itemQuery';
-
-export const MAX_PREVIEW_COUNT = 8;
+import type {ItemQuery} from '@/services/search/itemQuery';
 
 type Props = {row: TreeRow; query: ItemQuery; previewCount: number};
 
 export default function NodePreviews({row, query, previewCount}: Props) {
   const shape = `rounded-md ${useIsTablet() ? 'h-14 w-14' : 'h-8 w-8'}`;
-  const {data: groups} = useBrowseQuery(
-    ['previews', query, row.previewScopes],
-    archive =>
-      listThumbNames(
-        archive,
-        row.previewScopes.map(scope => combineQueries(query, scope)),
-        MAX_PREVIEW_COUNT,
-      ),
-  );
+  const groups = usePreviews(query, row.previewScopes);
   const thumbNames = groups?.[row.previewIndex] ?? [];
   return (
     <View className="flex-row gap-0.5">

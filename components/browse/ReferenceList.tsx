@@ -4,6 +4,7 @@ import {Keyboard, View} from 'react-native';
 
 import SafeView from '@/components/common/SafeView';
 import SavedSearchList from '@/components/search/SavedSearchList';
+import {SINGLE_BATCH_PROPS} from '@/constants/lists';
 import type {ReferenceTree, TreeRow} from '@/services/browse/referenceTree';
 import {useTreeStore} from '@/store/treeStore';
 
@@ -33,6 +34,7 @@ export default function ReferenceList({tree}: Props) {
       ref={listRef}
       data={tree.rows}
       renderItem={({item}) => <ReferenceRow row={item} query={tree.query} />}
+      overrideProps={SINGLE_BATCH_PROPS}
       keyExtractor={row => row.id}
       ListHeaderComponent={
         <View className="pt-2">

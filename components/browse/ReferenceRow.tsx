@@ -5,12 +5,12 @@ import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
 import Pressable from '@/components/common/Pressable';
 import {openCollection} from '@/hooks/browse/openCollection';
-import type {TreeRow} from '@/services/browse/referenceTree';
+import {MAX_PREVIEW_COUNT, type TreeRow} from '@/services/browse/referenceTree';
 import type {ItemQuery} from '@/services/search/itemQuery';
 import {useTreeStore} from '@/store/treeStore';
 import {formatCount, formatNumber} from '@/utils/format';
 
-import NodePreviews, {MAX_PREVIEW_COUNT} from './NodePreviews';
+import NodePreviews from './NodePreviews';
 
 const INDENT = 22;
 

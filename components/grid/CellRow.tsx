@@ -1,4 +1,5 @@
 import times from 'lodash/times';
+import {memo} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
 import {useRowItems} from '@/hooks/browse/useRowItems';
@@ -20,7 +21,7 @@ type Props = {
   onLongPressItem?: (itemId: string) => void;
 };
 
-export default function CellRow({
+function CellRow({
   results,
   row,
   columnCount,
@@ -68,3 +69,5 @@ export default function CellRow({
     </View>
   );
 }
+
+export default memo(CellRow);

@@ -1,9 +1,10 @@
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 
 import SafeView from '@/components/common/SafeView';
+import {SINGLE_BATCH_PROPS} from '@/constants/lists';
 import {useGridList, type GridListOptions} from '@/hooks/browse/useGridList';
 import type {GridRow} from '@/services/browse/gridRows';
 
@@ -23,11 +24,17 @@ type Props = GridListOptions & {onLongPressItem?: (itemId: string) => void};
 
 function GridList(props: Props) {
   const {results, selectedIds, onChangeSelection, onLongPressItem} = props;
-  const {list, setList, layout, scrubberRef, ...grid} = useGridList(props);
+  const {list, setList, layout, scrubberRef, isRowBlank, ...grid} =
+    useGridList(props);
+  const [isScrubbing, setIsScrubbing] = useState(false);
+
+  function beginScrollDrag() {
+    Keyboard.dismiss();
+    grid.fillAllRows();
+  }
 
   function renderRow({item: row, index, target}: ListRenderItemInfo<GridRow>) {
-    if (row.kind === 'cells' && !row.shape && grid.isResizing) {
-      // These rows are only scrolled past, so they load and mount no cells.
+    if (row.kind === 'cells' && isRowBlank(row)) {
       const style = {aspectRatio: layout.columnCount};
       return <View className="w-full bg-stone" style={style} />;
     }
@@ -73,24 +80,32 @@ function GridList(props: Props) {
         <View collapsable={false} className="flex-1">
           <FlashList
             ref={setList}
-            data={layout.rows}
+            data={grid.rows}
             initialScrollIndex={grid.initialRowIndex}
             renderItem={renderRow}
             keyExtractor={grid.getRowKey}
             getItemType={getRowKind}
-            drawDistance={DRAW_DISTANCE}
-            stickyHeaderIndices={layout.headerIndexes}
+            drawDistance={isScrubbing ? 0 : DRAW_DISTANCE}
+            overrideProps={SINGLE_BATCH_PROPS}
+            stickyHeaderIndices={grid.headerIndexes}
             ListFooterComponent={FOOTER}
+            onCommitLayoutEffect={grid.handleLayoutCommit}
             onScroll={grid.handleScroll}
             scrollEnabled={grid.isScrollEnabled}
             showsVerticalScrollIndicator={false}
-            onScrollBeginDrag={() => Keyboard.dismiss()}
+            onScrollBeginDrag={beginScrollDrag}
             keyboardShouldPersistTaps="handled"
           />
         </View>
       </GestureDetector>
       {list && layout.rows.length >= MIN_SCRUBBER_ROW_COUNT && (
-        <YearScrubber ref={scrubberRef} list={list} layout={layout} />
+        <YearScrubber
+          ref={scrubberRef}
+          list={list}
+          results={results}
+          layout={layout}
+          onDraggingChange={setIsScrubbing}
+        />
       )}
     </View>
   );

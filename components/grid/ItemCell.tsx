@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
 import Pressable from '@/components/common/Pressable';
-import Thumbnail from '@/components/common/Thumbnail';
+import ThumbnailImage from '@/components/common/ThumbnailImage';
 import {getToggleProps} from '@/components/common/toggleProps';
 import {describeItem} from '@/services/records/itemDescription';
 import type {GridItem} from '@/services/search/cells';
@@ -33,12 +33,9 @@ function ItemCell({
       {...getToggleProps(isSelected)}
       onPress={() => onPress(item.id)}
       onLongPress={onLongPress && (() => onLongPress(item.id))}
-      className="flex-1 active:opacity-60"
+      className="flex-1 items-center justify-center bg-stone active:opacity-60"
     >
-      <Thumbnail
-        thumbName={item.thumbName}
-        className="pointer-events-none flex-1"
-      />
+      <ThumbnailImage thumbName={item.thumbName} />
       {isSelected && (
         <View className="absolute inset-0 border-[3px] border-accent bg-black/25" />
       )}

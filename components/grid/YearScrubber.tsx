@@ -8,25 +8,28 @@ import Icon from '@/components/common/Icon';
 import {FLOATING_SHADOW} from '@/constants/theme';
 import type {GridListHandle} from '@/hooks/browse/gridGeometry';
 import {useScrubber, type ScrubberHandle} from '@/hooks/browse/useScrubber';
-import {placeYearLabels, type GridLayout} from '@/services/browse/gridRows';
+import type {GridResults} from '@/services/browse/gridItems';
+import type {GridLayout} from '@/services/browse/gridRows';
+
+import YearLabels from './YearLabels';
 
 const THUMB_HEIGHT = 48;
-const MIN_LABEL_SPACING = 26;
 
 type Props = {
   ref: Ref<ScrubberHandle>;
   list: GridListHandle;
+  results: GridResults;
   layout: GridLayout;
+  onDraggingChange: (isDragging: boolean) => void;
 };
 
 /** Hidden from screen readers, which use "Jump to year". */
-export default function YearScrubber({ref, list, layout}: Props) {
+export default function YearScrubber({layout, ...options}: Props) {
   const [height, setHeight] = useState(0);
   const trackLength = Math.max(1, height - THUMB_HEIGHT);
   const {gesture, thumbStyle, isVisible, draggedRowIndex} = useScrubber({
-    ref,
-    list,
-    rowCount: layout.rows.length,
+    ...options,
+    rows: layout.rows,
     trackLength,
   });
   const draggedRow =
@@ -39,20 +42,7 @@ export default function YearScrubber({ref, list, layout}: Props) {
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
       className="absolute bottom-6 left-0 right-0 top-14 items-end"
     >
-      {draggedRow &&
-        placeYearLabels(layout, trackLength, MIN_LABEL_SPACING).map(
-          ({year, y}) => (
-            <View
-              key={year}
-              className="absolute right-11 mt-[13px] rounded-full bg-sheet px-2 py-0.5"
-              style={{top: y}}
-            >
-              <AppText variant="mono" maxFontSizeMultiplier={1.2}>
-                {year}
-              </AppText>
-            </View>
-          ),
-        )}
+      {draggedRow && <YearLabels layout={layout} trackLength={trackLength} />}
       {isVisible && (
         <GestureDetector gesture={gesture}>
           <Animated.View testID="year-scrubber" style={thumbStyle}>

@@ -6,7 +6,7 @@ import {COLOURS} from '@/constants/colours';
 import type {FilterSheetState} from '@/hooks/search/useFilterSheet';
 import {FILTERS} from '@/services/search/filters';
 
-import SymbolOption from './SymbolOption';
+import ColourOption from './ColourOption';
 
 type Props = {sheet: FilterSheetState};
 
@@ -18,16 +18,12 @@ export default function ColourChoices({sheet}: Props) {
     const option = options.find(({value}) => value === colour);
     return (
       option && (
-        <SymbolOption key={colour} {...sheet.optionActions} option={option}>
-          <View
-            className={`rounded-full border-2 p-0.5 ${option.isSelected ? 'border-ink' : 'border-transparent'}`}
-          >
-            <View
-              className="h-8 w-8 rounded-full border border-rule"
-              style={{backgroundColor: swatch}}
-            />
-          </View>
-        </SymbolOption>
+        <ColourOption
+          key={colour}
+          {...sheet.optionActions}
+          option={option}
+          swatch={swatch}
+        />
       )
     );
   }

@@ -1,83 +1,58 @@
-import {useWindowDimensions, View} from 'react-native';
+import {useContext} from 'react';
 
-import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
-import Chip from '@/components/common/Chip';
 import Sheet from '@/components/common/Sheet';
 import {useScreenResults} from '@/hooks/browse/useGridResults';
-import {useFilterSheet} from '@/hooks/search/useFilterSheet';
-import {useViewOptions} from '@/hooks/search/useViewOptions';
+import {FilterScopeContext} from '@/hooks/search/useFilters';
+import {
+  useChoiceCounts,
+  useFilterSheetView,
+} from '@/hooks/search/useFilterSheetView';
 import {formatCount} from '@/utils/format';
 
-import ColourChoices from './ColourChoices';
-import FilterRow from './FilterRow';
-import FilterRows from './FilterRows';
-import OptionChips from './OptionChips';
-import RatingChoices from './RatingChoices';
-import ViewOptions from './ViewOptions';
-
-// Below this, Materials and Colour would push Project out of view.
-const MIN_ROOMY_HEIGHT = 740;
+import FilterSheetContent from './FilterSheetContent';
+import FilterSheetHeader from './FilterSheetHeader';
 
 type Props = {onClose: () => void};
 
-export default function FilterSheet({onClose}: Props) {
-  const sheet = useFilterSheet();
-  const viewOptions = useViewOptions();
-  const results = useScreenResults();
-  const {height, fontScale} = useWindowDimensions();
-  if (!sheet.isLoaded || !results) return null;
-
-  const isRoomy = height / fontScale >= MIN_ROOMY_HEIGHT;
-  const appearanceFilters = (
-    <>
-      {sheet.filterIds.includes('material') && (
-        <OptionChips sheet={sheet} filterId="material" initialCount={5} />
-      )}
-      <ColourChoices sheet={sheet} />
-    </>
-  );
-  const header = (
-    <View className="flex-row flex-wrap items-center justify-end">
-      <AppText role="heading" variant="heading" className="mr-3">
-        Filter
-      </AppText>
-      <View className="grow items-start">
-        <Chip
-          label="Not"
-          selected={sheet.isNegating}
-          onPress={() => sheet.setIsNegating(!sheet.isNegating)}
-        />
-      </View>
-      <Button
-        label="Clear filters"
-        variant="link"
-        disabled={sheet.choices.length === 0}
-        onPress={sheet.clearChoices}
-      />
-      <Button label="Done" variant="link" onPress={onClose} className="-mr-2" />
-    </View>
-  );
-  const footer = (
+function ShowResultsButton({onClose}: Props) {
+  const itemCount = useScreenResults()?.itemCount ?? 0;
+  return (
     <Button
-      label={`Show ${formatCount(results.itemCount, 'reference')}`}
+      label={`Show ${formatCount(itemCount, 'reference')}`}
       onPress={onClose}
     />
   );
+}
+
+/**
+ * Each part reads the filters itself, so that a choice does not render the
+ * sheet again. The sheet's portal is outside the screen's filter scope.
+ */
+export default function FilterSheet({onClose}: Props) {
+  const filterScope = useContext(FilterScopeContext);
+  const view = useFilterSheetView();
+  const isLoaded = useChoiceCounts(view) !== undefined;
+  if (!isLoaded) return null;
 
   return (
-    <Sheet title="Filter" header={header} footer={footer} onClose={onClose}>
-      <OptionChips sheet={sheet} filterId="type" />
-      {isRoomy && appearanceFilters}
-      <RatingChoices sheet={sheet} />
-      <View className="-mt-2">
-        {sheet.filterIds.includes('project') && (
-          <FilterRow sheet={sheet} filterId="project" />
-        )}
-        {!isRoomy && <View className="gap-3 pt-3">{appearanceFilters}</View>}
-        <FilterRows sheet={sheet} />
-      </View>
-      <ViewOptions {...viewOptions} />
+    <Sheet
+      title="Filter"
+      onClose={onClose}
+      header={
+        <FilterScopeContext value={filterScope}>
+          <FilterSheetHeader view={view} onClose={onClose} />
+        </FilterScopeContext>
+      }
+      footer={
+        <FilterScopeContext value={filterScope}>
+          <ShowResultsButton onClose={onClose} />
+        </FilterScopeContext>
+      }
+    >
+      <FilterScopeContext value={filterScope}>
+        <FilterSheetContent view={view} />
+      </FilterScopeContext>
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import {FILTERS, RATINGS, type FilterId} from '@/services/search/filters';
 import {formatCount} from '@/utils/format';
 
 import OptionChip from './OptionChip';
-import SymbolOption from './SymbolOption';
+import StarOption from './StarOption';
 
 type Props = {sheet: FilterSheetState};
 
@@ -43,15 +43,12 @@ export default function RatingChoices({sheet}: Props) {
       : formatCount(Number(rating), 'star');
     const isFilled = selected !== undefined && rating <= selected.value;
     return (
-      <SymbolOption
+      <StarOption
         key={rating}
         {...sheet.optionActions}
         option={{...option, label}}
-      >
-        <View className="py-1">
-          <Icon name={isFilled ? 'star' : 'star-outline'} size={23} />
-        </View>
-      </SymbolOption>
+        isFilled={isFilled}
+      />
     );
   }
 

@@ -2,21 +2,20 @@ import Chip from '@/components/common/Chip';
 import ChipGroup from '@/components/common/ChipGroup';
 import SwitchRow from '@/components/common/SwitchRow';
 import {useGridColumns} from '@/hooks/browse/useGridColumns';
-import type {useViewOptions} from '@/hooks/search/useViewOptions';
+import {useViewOptions} from '@/hooks/search/useViewOptions';
 import {SORTS} from '@/services/search/sorts';
 
 const WHOLE_PICTURE_SIZES = ['Large', 'Medium', 'Small'];
 
-type Props = ReturnType<typeof useViewOptions>;
-
 /** Grid size does what a pinch on the grid does. */
-export default function ViewOptions({
-  sortIds,
-  sortId,
-  setSortId,
-  showsWholePictures,
-  setShowsWholePictures,
-}: Props) {
+export default function ViewOptions() {
+  const {
+    sortIds,
+    sortId,
+    setSortId,
+    showsWholePictures,
+    setShowsWholePictures,
+  } = useViewOptions();
   const {columnCounts, densityIndex, setDensityIndex} = useGridColumns();
   const sizeLabels = showsWholePictures
     ? WHOLE_PICTURE_SIZES

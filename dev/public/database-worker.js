@@ -4,19 +4,19 @@ import {AccessHandlePoolVFS} from '/__dev/vendor/examples/AccessHandlePoolVFS.js
 import * as SQLite from '/__dev/vendor/sqlite-api.js';
 import createModule from '/__dev/vendor/wa-sqlite.mjs';
 
-const POOL_DIRECTORY = self.name;
 const POOL_CAPACITY = 16;
 const FILE_SUFFIXES = ['', '-journal', '-wal'];
 const OPEN_FLAGS = SQLite.SQLITE_OPEN_MAIN_DB | SQLite.SQLITE_OPEN_READWRITE;
 // SQLite's own file ids are memory addresses.
 const FILE_ID = -1;
 
+const moduleLoaded = createModule();
 let sqlite;
 let vfs;
 
-async function openPool() {
-  const module = await createModule();
-  const pool = await AccessHandlePoolVFS.create(POOL_DIRECTORY, module);
+async function openPool(poolDirectory) {
+  const module = await moduleLoaded;
+  const pool = await AccessHandlePoolVFS.create(poolDirectory, module);
   await pool.addCapacity(POOL_CAPACITY - pool.getCapacity());
   sqlite = SQLite.Factory(module);
   sqlite.vfs_register(pool, true);
@@ -96,11 +96,14 @@ const METHODS = {
 };
 
 // The page sends one call at a time.
-self.addEventListener('message', async ({data: {method, args}}) => {
-  try {
-    if (!vfs) await openPool();
-    self.postMessage({result: await METHODS[method](...args)});
-  } catch (error) {
-    self.postMessage({errorMessage: error.message});
-  }
-});
+self.addEventListener(
+  'message',
+  async ({data: {poolDirectory, method, args}}) => {
+    try {
+      if (!vfs) await openPool(poolDirectory);
+      self.postMessage({result: await METHODS[method](...args)});
+    } catch (error) {
+      self.postMessage({errorMessage: error.message});
+    }
+  },
+);

@@ -5,6 +5,12 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <link rel="icon" href="data:," />
     <title>Spolia</title>
+    <script>
+      // Loads beside the bundle. A phone has SQLite ready at launch.
+      window.databaseWorker = new Worker('/database-worker.js', {
+        type: 'module',
+      });
+    </script>
     <style>
       html,
       body,

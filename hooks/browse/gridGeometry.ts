@@ -4,6 +4,9 @@ import clamp from 'lodash/clamp';
 import type {GridLayout, GridRow} from '@/services/browse/gridRows';
 import {findCellIndex} from '@/services/browse/justifyRows';
 
+// A bar that closes below the grid reveals this much more.
+const BOTTOM_MARGIN = 48;
+
 export type GridListHandle = FlashListRef<GridRow>;
 
 /** Relative to the grid's viewport. */
@@ -11,6 +14,15 @@ export type Point = {x: number; y: number};
 
 /** `y` is the top of the cell, relative to the viewport. */
 export type CellPosition = {itemIndex: number; y: number};
+
+export function listVisibleRows(list: GridListHandle, rows: GridRow[]) {
+  const {startIndex, endIndex} = list.computeVisibleIndices();
+  const bottom =
+    list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
+  const nextTop = list.getLayout(endIndex + 1)?.y ?? Infinity;
+  const lastIndex = nextTop < bottom + BOTTOM_MARGIN ? endIndex + 1 : endIndex;
+  return rows.slice(startIndex, lastIndex + 1);
+}
 
 /** The visible cell at or nearest to `point`. */
 export function findCellAt(

@@ -1,9 +1,8 @@
 import {router, useIsFocused, usePathname} from 'expo-router';
 import {useState} from 'react';
 
-import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import {useBackButton} from '@/hooks/useBackButton';
-import {listEnabledFields} from '@/services/database/settingsRecord';
+import {useEnabledFields} from '@/hooks/useEnabledFields';
 import type {ItemQuery} from '@/services/search/itemQuery';
 import {useSelectionStore} from '@/store/selectionStore';
 
@@ -35,12 +34,10 @@ export type ModeTabsProps = {
 };
 
 function useEnabledModes(): BrowseMode[] {
-  const {data: enabledFields} = useArchiveQuery(['settings'], ({db}) =>
-    listEnabledFields(db),
-  );
+  const {isLoaded, isFieldEnabled} = useEnabledFields();
   // Until the switches load every mode shows, so the tabs do not shift at launch.
   return BROWSE_MODES.filter(
-    ({field}) => !field || !enabledFields || enabledFields.includes(field),
+    ({field}) => !field || !isLoaded || isFieldEnabled(field),
   );
 }
 

@@ -7,14 +7,14 @@ import {buildGridLayout, type GridRow} from '@/services/browse/gridRows';
 import type {Selection} from '@/services/browse/selection';
 
 import type {GridListHandle} from './gridGeometry';
+import {useDeferredRows} from './useDeferredRows';
 import {useDragSelect} from './useDragSelect';
 import {useGridColumns} from './useGridColumns';
+import {TOP_ROW_COUNT, useListedRows} from './useListedRows';
 import {usePinchColumns} from './usePinchColumns';
 import {useSavedPosition} from './useSavedPosition';
 import {useScrollAnchor} from './useScrollAnchor';
 import type {ScrubberHandle} from './useScrubber';
-
-const TOP_ROW_COUNT = 24;
 
 // The first cell that is clear of the sticky month header.
 const DEFAULT_ANCHOR_POINT = {x: 0, y: 100};
@@ -46,12 +46,22 @@ export function useGridList({
   // True until the renders that scroll back to the anchor are over.
   const isResizing = useDeferredValue(columnCount) !== columnCount;
   const queryHash = hashKey([query]);
-  const anchorAt = useScrollAnchor(list, layout, queryHash);
   const {initialRowIndex, savePosition} = useSavedPosition(
     layout.rows,
     queryHash,
     restoresPosition,
   );
+  const {isRowDeferred, fillVisibleRows, fillAllRows} = useDeferredRows(
+    list,
+    layout,
+    queryHash,
+    isResizing,
+  );
+  const {rows, headerIndexes, hasAllRows, addRemainingRows} = useListedRows(
+    layout,
+    initialRowIndex === undefined,
+  );
+  const anchorAt = useScrollAnchor(list, layout, queryHash, hasAllRows);
   const pinch = usePinchColumns(anchorAt);
   const {gesture: dragGesture, isDragging} = useDragSelect({
     list,
@@ -80,6 +90,7 @@ export function useGridList({
   );
 
   function handleScroll() {
+    fillVisibleRows();
     anchorAt(DEFAULT_ANCHOR_POINT);
     if (list) savePosition(list.getFirstVisibleIndex());
     scrubberRef.current?.reportScroll();
@@ -91,7 +102,13 @@ export function useGridList({
     scrubberRef,
     layout,
     initialRowIndex,
-    isResizing,
+    rows,
+    headerIndexes,
+    /** Such a row loads and mounts no cells. Captions need measuring. */
+    isRowBlank: (row: GridRow) =>
+      !row.shape && (isResizing || isRowDeferred(row)),
+    fillAllRows,
+    handleLayoutCommit: hasAllRows ? fillVisibleRows : addRemainingRows,
     getRowKey,
     pressItem,
     handleScroll,

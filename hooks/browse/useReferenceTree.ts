@@ -1,19 +1,49 @@
 import {
   loadReferenceTree,
+  MAX_PREVIEW_COUNT,
   type ReferenceTree,
 } from '@/services/browse/referenceTree';
+import {listThumbNames} from '@/services/search/cells';
+import {combineQueries, type ItemQuery} from '@/services/search/itemQuery';
 import {useTreeStore} from '@/store/treeStore';
 
 import {useActiveQuery} from './useActiveQuery';
 import {useBrowseQuery} from './useBrowseQuery';
+import {useSettledValue} from './useSettledValue';
 
-/** Undefined while loading. */
-export function useReferenceTree(): ReferenceTree | undefined {
-  const query = useActiveQuery();
-  const expandedIds = useTreeStore(state => state.expandedIds);
+const PRELOAD_DELAY_MS = 1500;
+
+function useTree(query: ItemQuery, expandedIds: string[], enabled = true) {
   return useBrowseQuery(
     ['referenceTree', query, expandedIds],
     archive => loadReferenceTree(archive, query, expandedIds),
-    {keepPrevious: true},
+    {keepPrevious: true, enabled},
   ).data;
+}
+
+/** Undefined while loading. */
+export function useReferenceTree(): ReferenceTree | undefined {
+  const expandedIds = useTreeStore(state => state.expandedIds);
+  return useTree(useActiveQuery(), expandedIds);
+}
+
+/** The first thumbnails of each scope. Undefined while loading. */
+export function usePreviews(query: ItemQuery, scopes: ItemQuery[]) {
+  return useBrowseQuery(
+    ['previews', query, scopes],
+    archive =>
+      listThumbNames(
+        archive,
+        scopes.map(scope => combineQueries(query, scope)),
+        MAX_PREVIEW_COUNT,
+      ),
+    {enabled: scopes.length > 0},
+  ).data;
+}
+
+/** After launch, keeps the unfiltered roots loaded, so that their tab opens in one render. */
+export function usePreloadedRoots(): void {
+  const isLaunchOver = useSettledValue(true, PRELOAD_DELAY_MS) ?? false;
+  const tree = useTree({}, [], isLaunchOver);
+  usePreviews({}, tree?.rows[0]?.previewScopes ?? []);
 }

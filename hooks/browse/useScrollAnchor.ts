@@ -20,11 +20,13 @@ export function useScrollAnchor(
   list: GridListHandle | null,
   layout: GridLayout,
   queryHash: string,
+  hasAllRows: boolean,
 ) {
   const anchorRef = useRef<CellPosition | null>(null);
   const previousRef = useRef({queryHash, columnCount: layout.columnCount});
 
   useLayoutEffect(() => {
+    if (!hasAllRows) return;
     const {rows, columnCount} = layout;
     const previous = previousRef.current;
     previousRef.current = {queryHash, columnCount};
@@ -39,7 +41,7 @@ export function useScrollAnchor(
       viewOffset: anchor ? -anchor.y : 0,
       animated: false,
     });
-  }, [list, layout, queryHash]);
+  }, [list, layout, queryHash, hasAllRows]);
 
   return function anchorAt(point: Point) {
     anchorRef.current =

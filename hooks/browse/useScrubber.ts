@@ -10,24 +10,36 @@ import {Gesture} from 'react-native-gesture-handler';
 import {clamp, useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
+import type {GridResults} from '@/services/browse/gridItems';
+import type {GridRow} from '@/services/browse/gridRows';
+
 import type {GridListHandle} from './gridGeometry';
+import {useScrubJump} from './useScrubJump';
 
 const HIDE_DELAY_MS = 2000;
-const SCROLL_PAUSE_MS = 70;
-const SCROLL_INTERVAL_MS = 200;
 
 export type ScrubberHandle = {reportScroll: () => void};
 
 type Options = {
   ref: Ref<ScrubberHandle>;
   list: GridListHandle;
-  rowCount: number;
+  results: GridResults;
+  rows: GridRow[];
+  onDraggingChange: (isDragging: boolean) => void;
   /** How far the thumb can move. */
   trackLength: number;
 };
 
 /** A thumb that appears while the grid scrolls, and can be dragged through it. */
-export function useScrubber({ref, list, rowCount, trackLength}: Options) {
+export function useScrubber({
+  ref,
+  list,
+  results,
+  rows,
+  trackLength,
+  onDraggingChange,
+}: Options) {
+  const rowCount = rows.length;
   const [isScrolling, setIsScrolling] = useState(false);
   const [draggedRowIndex, setDraggedRowIndex] = useState<number | null>(null);
   const fraction = useSharedValue(0);
@@ -36,21 +48,8 @@ export function useScrubber({ref, list, rowCount, trackLength}: Options) {
     () => debounce(() => setIsScrolling(false), HIDE_DELAY_MS),
     [],
   );
-  const scrollToRow = useMemo(
-    () =>
-      debounce(
-        (index: number) => {
-          // `scrollToIndex` would render several screens on the way.
-          const offset = list.getLayout(index)?.y ?? 0;
-          list.scrollToOffset({offset, animated: false});
-        },
-        SCROLL_PAUSE_MS,
-        {maxWait: SCROLL_INTERVAL_MS},
-      ),
-    [list],
-  );
+  const jumpToRow = useScrubJump(list, results, rows);
   useEffect(() => () => hideLater.cancel(), [hideLater]);
-  useEffect(() => () => scrollToRow.cancel(), [scrollToRow]);
 
   function showBriefly() {
     setIsScrolling(true);
@@ -59,7 +58,11 @@ export function useScrubber({ref, list, rowCount, trackLength}: Options) {
 
   useImperativeHandle(ref, () => ({
     reportScroll() {
-      if (draggedRowIndex !== null) return;
+      if (draggedRowIndex !== null) {
+        // After a jump, FlashList may revise the row's estimated offset.
+        void jumpToRow(draggedRowIndex);
+        return;
+      }
       fraction.set(Math.max(0, list.getFirstVisibleIndex()) / (rowCount - 1));
       showBriefly();
     },
@@ -68,11 +71,19 @@ export function useScrubber({ref, list, rowCount, trackLength}: Options) {
   function dragTo(nextFraction: number) {
     const rowIndex = Math.round(nextFraction * (rowCount - 1));
     setDraggedRowIndex(rowIndex);
-    scrollToRow(rowIndex);
+    onDraggingChange(true);
+    void jumpToRow(rowIndex);
   }
 
-  function endDrag() {
-    scrollToRow.flush();
+  async function finishJump(index: number) {
+    await jumpToRow.flush();
+    await list.scrollToIndex({index, viewOffset: 1, animated: false});
+    onDraggingChange(false);
+  }
+
+  function endDrag(translationY: number) {
+    if (translationY !== 0 || draggedRowIndex !== null)
+      void finishJump(Math.round(fraction.get() * (rowCount - 1)));
     setDraggedRowIndex(null);
     showBriefly();
   }
@@ -84,7 +95,7 @@ export function useScrubber({ref, list, rowCount, trackLength}: Options) {
       fraction.set(nextFraction);
       scheduleOnRN(dragTo, nextFraction);
     })
-    .onFinalize(() => scheduleOnRN(endDrag));
+    .onFinalize(({translationY}) => scheduleOnRN(endDrag, translationY));
 
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{translateY: fraction.get() * trackLength}],

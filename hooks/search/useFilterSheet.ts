@@ -1,29 +1,16 @@
-import isEqual from 'lodash/isEqual';
-import xor from 'lodash/xor';
-import {useDeferredValue, useState} from 'react';
+import {useDeferredValue} from 'react';
 
-import {useActiveQuery, useScopedQuery} from '@/hooks/browse/useActiveQuery';
-import {useBrowseQuery} from '@/hooks/browse/useBrowseQuery';
-import {useGridResults} from '@/hooks/browse/useGridResults';
 import {
   formatChoice,
   isFilterEnabled,
   isSameValue,
   type Choice,
 } from '@/services/search/clauses';
-import {
-  countChoices,
-  countNegatedChoices,
-} from '@/services/search/filterChoices';
-import {
-  FILTER_IDS,
-  FILTERS,
-  PINNED_FILTER_IDS,
-  type FilterId,
-} from '@/services/search/filters';
+import {FILTER_IDS, FILTERS, type FilterId} from '@/services/search/filters';
 
 import {useChoices} from './useChoices';
-import {useFilterContext, useScope} from './useFilters';
+import {useFilterContext} from './useFilters';
+import {useChoiceCounts, type FilterSheetView} from './useFilterSheetView';
 
 export type Option = Choice & {
   label: string;
@@ -40,26 +27,12 @@ export type OptionProps = {
 
 export type FilterSheetState = ReturnType<typeof useFilterSheet>;
 
-/** Only the filters whose choices are in view are counted. */
-export function useFilterSheet() {
-  const query = useActiveQuery();
-  const scope = useScope();
-  const scopedQuery = useScopedQuery();
-  const results = useGridResults(scopedQuery);
+export function useFilterSheet(view: FilterSheetView) {
+  const {isNegating, setIsNegating} = view;
   const context = useFilterContext();
-  const {choices, selectChoice, deselectChoice, clearChoices} = useChoices();
-  const [openIds, setOpenIds] = useState(PINNED_FILTER_IDS);
-  const [isNegating, setIsNegating] = useState(false);
-  const count = isNegating ? countNegatedChoices : countChoices;
-  const {data} = useBrowseQuery(
-    ['filterChoices', query, scope, openIds, isNegating],
-    ({db}) => count(db, query, scope, openIds),
-    // Counting first would hold up the grid, which shares the connection.
-    {keepPrevious: true, enabled: isEqual(results?.query, scopedQuery)},
-  );
-
+  const {choices, selectChoice, deselectChoice} = useChoices();
   // Deferred, so that the grid is painted before every count is drawn again.
-  const countedChoices = useDeferredValue(data) ?? data;
+  const countedChoices = useDeferredValue(useChoiceCounts(view));
 
   function listOptions(filterId: FilterId): Option[] {
     const selected = choices.filter(({filter}) => filter === filterId);
@@ -91,18 +64,12 @@ export function useFilterSheet() {
   }
 
   return {
-    isLoaded: countedChoices !== undefined,
+    ...view,
     filterIds: FILTER_IDS.filter(
       id => FILTERS[id].grouping && isFilterEnabled(id, context),
     ),
-    openIds,
-    toggleOpen: (id: FilterId) => setOpenIds(ids => xor(ids, [id])),
-    /** The next choice becomes "not". */
-    isNegating,
-    setIsNegating,
     choices,
     listOptions,
     optionActions: {onToggle, onNegate},
-    clearChoices,
   };
 }

@@ -1,7 +1,6 @@
-import {useEffect, useState} from 'react';
-
 import {useActiveQuery} from '@/hooks/browse/useActiveQuery';
 import {useBrowseQuery} from '@/hooks/browse/useBrowseQuery';
+import {useSettledValue} from '@/hooks/browse/useSettledValue';
 import {combineQueries} from '@/services/search/itemQuery';
 import {suggestSearch} from '@/services/search/suggestSearch';
 
@@ -14,12 +13,7 @@ const TYPING_PAUSE_MS = 300;
 export function useSuggestedSearch(): string | null {
   const {text = '', ...filters} = useActiveQuery();
   const context = combineQueries(filters, useScope());
-  const [settledText, setSettledText] = useState('');
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledText(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const settledText = useSettledValue(text, TYPING_PAUSE_MS);
 
   const {data = null} = useBrowseQuery(
     ['suggestedSearch', text, context],

@@ -19,6 +19,8 @@ import {
   type ReferenceNode,
 } from './referenceNodes';
 
+export const MAX_PREVIEW_COUNT = 8;
+
 const PREVIEW_GROUP_SIZE = 8;
 
 export type TreeRow = Omit<ReferenceNode, 'children'> & {

@@ -1,4 +1,3 @@
-import once from 'lodash/once';
 import pLimit from 'p-limit';
 
 import type {
@@ -6,25 +5,28 @@ import type {
   SqlConnection,
 } from '@/services/capabilities/storage';
 
+/** Started by index.html. */
+declare const databaseWorker: Worker;
+
 type Reply<Result> = {result: Result; errorMessage?: string};
 
 // Release 1.0.0 stored browser archives in this directory, in the same format.
 const POOL_DIRECTORY = 'expo-sqlite';
 
 const enqueue = pLimit(1);
-const getWorker = once(
-  () =>
-    new Worker('/database-worker.js', {type: 'module', name: POOL_DIRECTORY}),
-);
 
 function callWorker<Result = void>(method: string, ...args: unknown[]) {
   return enqueue(async () => {
-    const worker = getWorker();
     const {data} = await new Promise<MessageEvent<Reply<Result>>>(
       (resolve, reject) => {
-        worker.onmessage = resolve;
-        worker.onerror = () => reject(new Error('database-worker.js failed'));
-        worker.postMessage({method, args});
+        databaseWorker.onmessage = resolve;
+        databaseWorker.onerror = () =>
+          reject(new Error('database-worker.js failed'));
+        databaseWorker.postMessage({
+          poolDirectory: POOL_DIRECTORY,
+          method,
+          args,
+        });
       },
     );
     if (data.errorMessage !== undefined) throw new Error(data.errorMessage);

@@ -76,7 +76,7 @@ for (const variant of VARIANTS) {
       test.slow();
       await openApp(page);
       await checkScreen(page, 'first-launch');
-      await openApp(page, `/?sample=14&pictures=${SCREENSHOTS_DIR ? 14 : 2}`);
+      await openApp(page, `/?sample=20&pictures=${SCREENSHOTS_DIR ? 20 : 2}`);
       await enterLongText(page);
 
       for (const [path, steps] of Object.entries(SCREEN_TOURS)) {

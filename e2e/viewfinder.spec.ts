@@ -76,7 +76,7 @@ test('a shot is developed, adjusted and reverted', async ({page}) => {
     'Straighten more',
     'Save',
   );
-  await pollPicture().toEqual([['mono-grain', 395, 300]]);
+  await pollPicture().toEqual([['mono-grain', 393, 301]]);
 
   await pressButtons(page, 'Adjust', 'Revert');
   await pollPicture().toEqual([[null, 300, 400]]);

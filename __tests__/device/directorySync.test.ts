@@ -90,7 +90,7 @@ test('a write without space pauses sync', async () => {
 test('an unavailable provider pauses sync', async () => {
   failNextCall('listDirectory', 'ERR_PROVIDER_UNAVAILABLE');
   await expect(store.listDirectory('records')).rejects.toMatchObject({
-    reason: 'offline',
+    reason: 'unresponsive',
   });
 });
 

@@ -13,8 +13,8 @@ import type {ChosenTrees} from '../storage/bookmarkedTrees';
 const NO_MEDIA_NAME = '.nomedia';
 
 function rethrowNativeError(error: unknown): never {
-  const isOffline = hasErrorCode(error, 'ERR_PROVIDER_UNAVAILABLE');
-  throw isOffline ? new SyncPausedError('offline', error) : error;
+  const isUnresponsive = hasErrorCode(error, 'ERR_PROVIDER_UNAVAILABLE');
+  throw isUnresponsive ? new SyncPausedError('unresponsive', error) : error;
 }
 
 function openStore(tree: ChosenTrees, treeUri: string): SyncStore {

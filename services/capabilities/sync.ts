@@ -1,7 +1,7 @@
 import type {Unsubscribe} from './system';
 
 export type StorePauseReason =
-  'full' | 'offline' | 'signedOut' | 'directoryGone';
+  'full' | 'offline' | 'unresponsive' | 'signedOut' | 'directoryGone';
 
 /** How a store rejects a call that can succeed once `reason` has passed. */
 export class SyncPausedError extends Error {

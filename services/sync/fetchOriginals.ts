@@ -30,6 +30,8 @@ const PAUSED_MESSAGE =
 export const FETCH_MESSAGES: Record<FetchFailure, string> = {
   notSetUp:
     'The original is not on this device. Restore a backup, or import it again.',
+  unresponsive:
+    'The original is in your sync folder, whose app is not responding.',
   offline: 'The original is in your sync folder, which is offline.',
   needsWifi: 'The original is in your sync folder, and waits for Wi-Fi.',
   notInStore: 'The original has not reached your sync folder yet.',

@@ -22,6 +22,7 @@ export const STATUS_TITLES: Record<SyncStatus['state'], string> = {
 const PAUSE_MESSAGES: Record<PauseReason, string> = {
   full: 'The sync folder is full.',
   offline: 'You are offline.',
+  unresponsive: 'The sync folder’s app is not responding. Open it once.',
   signedOut:
     'You are signed out of your cloud storage. Sign in, or reconnect it.',
   directoryGone: 'The sync folder is gone. Choose it again.',
@@ -37,9 +38,7 @@ const PROVIDER_PAUSE_MESSAGES: Record<
     full: 'iCloud Drive is full.',
     directoryGone: 'Spolia’s folder in iCloud Drive is gone.',
   },
-  directory: {
-    offline: 'You are offline, or the folder’s app is not responding.',
-  },
+  directory: {},
 };
 
 const PROGRESS_WORDS: Record<SyncProgress['phase'], [string, string]> = {

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
 import {mediaCapabilities} from '@/device/media';
+import {pdfs} from '@/device/media/pdfs';
 import {storageCapabilities} from '@/device/storage';
 
 import {testContract} from '../contracts/contract';
@@ -13,7 +14,7 @@ import {
 } from '../fakes/packages/expo-image-manipulator';
 import {createTestPhoto} from '../support/nodeImages';
 
-const {images, pdfs} = mediaCapabilities;
+const {images} = mediaCapabilities;
 const {files} = storageCapabilities;
 
 testContract(imagesContract, () => ({...storageCapabilities, images}));

@@ -55,15 +55,6 @@ function createFaultInjector(failingCall: number, mode: string) {
   return {state, injectInto};
 }
 
-// They guard against power loss, which no injected fault imitates.
-const disableDiskFlushes = connection => ({
-  ...connection,
-  execute: script =>
-    connection.execute(
-      script.replace('synchronous = FULL', 'synchronous = OFF'),
-    ),
-});
-
 /** The database passes its integrity check, and no row lacks a file. */
 export async function expectConsistentArchive({archive}: TestServices) {
   expect(await archive.db.values('PRAGMA integrity_check')).toEqual([['ok']]);
@@ -85,8 +76,7 @@ export async function runWithEachFault<Context>(
     const device = {
       ...base,
       files: injectInto(base.files),
-      openDatabase: async name =>
-        injectInto(disableDiskFlushes(await base.openDatabase(name))),
+      openDatabase: async name => injectInto(await base.openDatabase(name)),
     };
     const services = await openTestServices({device});
     const context = await scenario.arrange(services, injectInto);

@@ -9,6 +9,7 @@ import {
   fireEvent,
   render,
   screen,
+  waitFor,
 } from '@testing-library/react-native';
 import {registerRootComponent} from 'expo';
 
@@ -19,6 +20,7 @@ import * as develop from '@/services/pictures/develop';
 
 import {permissionStatuses, sandboxDirectory} from '../fakes/phoneState';
 import {createNodeFiles} from './nodeFiles';
+import {activeTags} from '../fakes/packages/expo-keep-awake';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
@@ -60,7 +62,10 @@ function resetStores() {
 
 /** Removes everything that the app has stored, as a new install does. */
 export async function resetPhone() {
-  await (await loadPhoneServices()).archive.close();
+  const {archive} = await loadPhoneServices();
+  // A job that the last test started keeps the screen awake until it ends.
+  await waitFor(() => expect(activeTags.size).toBe(0));
+  await archive.close();
   for (const name of readdirSync(sandboxDirectory)) {
     rmSync(path.join(sandboxDirectory, name), {recursive: true});
   }

@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+
 import {loggedErrors} from './loggedErrors';
 import {removeTemporaryDirectories} from './temporaryDirectory';
 
@@ -5,6 +7,9 @@ jest.mock('@/utils/errors', () => ({
   ...jest.requireActual('@/utils/errors'),
   logError: jest.requireActual('./loggedErrors').recordLoggedError,
 }));
+
+// SQLite's flushes guard against power loss, which no test imitates.
+fs.fsyncSync = () => {};
 
 afterEach(() => {
   const patterns = loggedErrors.allowedPatterns.splice(0);

@@ -10,6 +10,7 @@ import {
   restartServices,
 } from '@/__tests__/support/testServices';
 import {DATABASE_NAME} from '@/services/archive/openArchive';
+import {itemIndex} from '@/services/database/schema/search';
 import {createTemporaryUri} from '@/services/media/mediaFiles';
 
 const SCHEMA_DIRECTORY = path.resolve(
@@ -51,7 +52,7 @@ test('the migrations create the columns that the Drizzle schema declares', async
   const {archive} = await openTestServices();
   const tables = readdirSync(SCHEMA_DIRECTORY)
     .flatMap(name => Object.values(require(path.join(SCHEMA_DIRECTORY, name))))
-    .filter(value => is(value, SQLiteTable))
+    .filter(value => is(value, SQLiteTable) && value !== itemIndex)
     .map(getTableConfig);
 
   expect(tables.length).toBeGreaterThan(0);
@@ -67,4 +68,13 @@ test('the migrations create the columns that the Drizzle schema declares', async
       [name]: Object.fromEntries(expected),
     });
   }
+});
+
+test('the generated index table has every column that typed queries read', async () => {
+  const {archive} = await openTestServices();
+  const rows = await archive.db.values(
+    "SELECT name FROM pragma_table_xinfo('itemIndex')",
+  );
+  const declaredNames = getTableConfig(itemIndex).columns.map(({name}) => name);
+  expect(rows.flat()).toEqual(expect.arrayContaining(declaredNames));
 });

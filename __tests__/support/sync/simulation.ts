@@ -6,6 +6,7 @@ import {createRandom} from '@/dev/sample/random';
 import {subscribeToChanges} from '@/services/archive/archive';
 import {createBoard} from '@/services/boards/boardRecords';
 import {setLocalValue} from '@/services/database/localValues';
+import {hashText} from '@/services/records/recordText';
 import {setSyncPreferences} from '@/services/sync/syncSettings';
 
 import {publishFormat1Item} from './format1Device';
@@ -112,9 +113,20 @@ async function runScenario(simulation) {
 
   await syncUntilConverged(simulation);
   await assertNoEditLost(simulation);
+  // Its writer removes a torn file once, when the file's bucket has its turn.
+  const {files} = simulation.cloud;
+  const tornPaths = new Set(
+    files
+      .findPaths('records/', '.json')
+      .filter(path => !path.includes(hashText(files.get(path)))),
+  );
   for (let index = 0; index < IDLE_SYNC_COUNT; index += 1) {
+    const paths = await runReliableSync(
+      simulation,
+      devices[index % DEVICE_COUNT],
+    );
     assert.deepEqual(
-      await runReliableSync(simulation, devices[index % DEVICE_COUNT]),
+      paths.filter(path => !tornPaths.delete(path)),
       [],
     );
   }

@@ -9,7 +9,6 @@ import {
   createBlankRecord,
   filterChanges,
   isActiveRecord,
-  RECORD_TYPES,
   type ArchiveRecord,
   type RecordChange,
   type RecordOf,

@@ -25,7 +25,7 @@ import {recoverSyncSettings} from '@/services/sync/syncSettings';
 import {getPauseReason} from '@/services/sync/syncStatus';
 import type {Progress} from '@/utils/cancellation';
 
-import {adoptOriginals, queueMissingDerivedFiles} from './adoptOriginals';
+import {recoverOriginals, queueMissingDerivedFiles} from './recoverOriginals';
 import {forEachSalvagedPage} from './salvageRecords';
 import {SNAPSHOT_NAME} from './snapshot';
 
@@ -107,7 +107,7 @@ export async function rebuildArchive(
     const ids = names.flatMap(name => parseOriginalId(name) ?? []);
     await queueMissingDerivedFiles(archive, ids, localPaths);
     await markAsAddedHere(archive.db, ids);
-    const changes = await adoptOriginals(archive, names);
+    const changes = await recoverOriginals(archive, names);
     adoptedCount += changes.filter(({next}) => isActiveRecord(next)).length;
     reportProgress(names.length);
   });

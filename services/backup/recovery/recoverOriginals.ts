@@ -37,7 +37,7 @@ async function readItem(archive: Archive, name: string) {
  * Gives a record to each of the originals `names` that has none. One whose
  * record was deleted for good goes to Recently deleted.
  */
-export async function adoptOriginals(
+export async function recoverOriginals(
   archive: Archive,
   names: string[],
 ): Promise<RecordChange<Item>[]> {

@@ -86,6 +86,20 @@ test('Adjust draws its preview, with the camera stopped beneath it', async () =>
   await expectRunningHardware(0);
 });
 
+test("the previous shot's banner is hidden while the next one is saving", async () => {
+  await openCamera();
+  for (const name of ['Shutter', 'Building', 'Civic', 'Keep'])
+    await pressButton(name);
+  const resumePhoto = pauseNextPhoto();
+
+  await pressButton('Shutter');
+
+  expect(screen.queryByRole('button', {name: 'Add more'})).toBeNull();
+  resumePhoto();
+  await pressButton(/^Keeping/);
+  await closeCamera();
+});
+
 test('a tap just after a run ends takes a shot, while the last one is still saving', async () => {
   await openCamera();
   for (const name of ['Shutter', 'Building', 'Civic', 'Keep'])

@@ -63,6 +63,7 @@ export default function Viewfinder({isRunning, isTakingPhoto}: Props) {
       ) : (
         <ViewfinderChrome
           frameHeight={size.height}
+          isTakingPhoto={isTakingPhoto}
           isSilent={isLive && isVideo && isMuted}
         />
       )}

@@ -13,10 +13,14 @@ import ProjectChip from './ProjectChip';
 import ShotBanner from './ShotBanner';
 import ViewfinderChip from './ViewfinderChip';
 
-type Props = {frameHeight: number; isSilent: boolean};
+type Props = {frameHeight: number; isTakingPhoto: boolean; isSilent: boolean};
 
 /** The chips and the banner that float over the viewfinder. */
-export default function ViewfinderChrome({frameHeight, isSilent}: Props) {
+export default function ViewfinderChrome({
+  frameHeight,
+  isTakingPhoto,
+  isSilent,
+}: Props) {
   const {run, endRun} = useRun();
   const openSettings = useOpenSettings();
   const lastShot = useActiveItem(useCameraStore(state => state.lastShotId));
@@ -55,7 +59,8 @@ export default function ViewfinderChrome({frameHeight, isSilent}: Props) {
       <View pointerEvents="box-none" className="-mx-3">
         <ToastSlot />
       </View>
-      {hasBanner && lastShot && (
+      {/* Until a shot is saved, the banner's buttons would edit the one before it. */}
+      {hasBanner && !isTakingPhoto && lastShot && (
         <View
           pointerEvents="box-none"
           className="flex-1 items-center justify-end pb-3"

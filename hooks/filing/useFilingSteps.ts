@@ -8,10 +8,9 @@ import {
   type RecordChange,
 } from '@/services/records/records';
 import type {ItemQuery} from '@/services/search/itemQuery';
-import {listItemIds} from '@/services/search/timeline';
-import {listFilingSteps, type FilingStep} from '@/services/visits/filingSteps';
+import type {FilingStep} from '@/services/visits/filingSteps';
 
-import {useSnapshotQuery} from './useSnapshotQuery';
+import {useStepBatches} from './useStepBatches';
 
 /** Whether each item that entered or left Recently deleted since mounting is in it. */
 function useDeletions() {
@@ -35,20 +34,9 @@ function useDeletions() {
   return deletions;
 }
 
-/**
- * The steps for the items that were unfiled on mount. A filed step stays, so
- * that Previous works. All but the first wait for `loadRemainingSteps`.
- */
+/** The steps with the user's corrections. A filed step stays, so that Previous works. */
 export function useFilingSteps(query: ItemQuery) {
-  const initial = useSnapshotQuery(async archive => {
-    const ids = await listItemIds(archive, {...query, withoutCategory: true});
-    return {ids, steps: await listFilingSteps(archive, ids, 1)};
-  });
-  const [loadsAll, setLoadsAll] = useState(false);
-  const allSteps = useSnapshotQuery(
-    archive => listFilingSteps(archive, initial?.ids ?? []),
-    {enabled: loadsAll},
-  );
+  const {loadedSteps, isComplete, loadRemainingSteps} = useStepBatches(query);
   // By the index of a loaded step: the steps that the user has turned it into.
   const [corrections, setCorrections] = useState<Record<number, FilingStep[]>>(
     {},
@@ -56,11 +44,8 @@ export function useFilingSteps(query: ItemQuery) {
   const deletions = useDeletions();
 
   const groups = useMemo(
-    () =>
-      [...(initial?.steps ?? []), ...(allSteps?.slice(1) ?? [])].map(
-        (step, index) => corrections[index] ?? [step],
-      ),
-    [initial, allSteps, corrections],
+    () => loadedSteps.map((step, index) => corrections[index] ?? [step]),
+    [loadedSteps, corrections],
   );
   const steps = useMemo(
     () =>
@@ -80,10 +65,5 @@ export function useFilingSteps(query: ItemQuery) {
     setCorrections(changedGroups);
   }
 
-  return {
-    steps,
-    isComplete: allSteps !== undefined || initial?.ids.length === 0,
-    loadRemainingSteps: loadsAll ? undefined : () => setLoadsAll(true),
-    replaceSteps,
-  };
+  return {steps, isComplete, loadRemainingSteps, replaceSteps};
 }

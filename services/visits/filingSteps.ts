@@ -7,6 +7,8 @@ import type {Archive} from '@/services/archive/archive';
 
 import {listVisitsAround} from './findVisits';
 
+const BATCH_GROWTH = 8;
+
 export type FilingStep = {
   /** The whole visit, filed items included. */
   visitIds: string[];
@@ -36,6 +38,20 @@ export async function listFilingSteps(
     steps.push({visitIds, pendingIds});
   }
   return steps;
+}
+
+export type BatchRequest = {itemIds: string[]; limit: number};
+
+/** `nextRequest` is for a larger batch of the other items, or null after the last. */
+export async function loadStepBatch(
+  archive: Archive,
+  {itemIds, limit}: BatchRequest,
+): Promise<{steps: FilingStep[]; nextRequest: BatchRequest | null}> {
+  const steps = await listFilingSteps(archive, itemIds, limit);
+  const groupedIds = new Set(steps.flatMap(step => step.pendingIds));
+  const remainingIds = itemIds.filter(id => !groupedIds.has(id));
+  const nextRequest = {itemIds: remainingIds, limit: limit * BATCH_GROWTH};
+  return {steps, nextRequest: remainingIds.length > 0 ? nextRequest : null};
 }
 
 /** The step without `movedIds`, then a step of them. */

@@ -2,7 +2,7 @@ import {openSampleServices} from '@/__tests__/support/testServices';
 import {listCapturePoints} from '@/services/archive/itemColumns';
 import {updateItems} from '@/services/archive/items';
 import {listItemIds} from '@/services/search/timeline';
-import {listFilingSteps} from '@/services/visits/filingSteps';
+import {listFilingSteps, loadStepBatch} from '@/services/visits/filingSteps';
 import {listVisitsAround} from '@/services/visits/findVisits';
 import {groupSegment, splitSegments} from '@/services/visits/groupVisits';
 
@@ -32,6 +32,18 @@ test('every unfiled item waits in exactly one step', async () => {
   expect(steps.flatMap(step => step.pendingIds).sort()).toEqual(
     unfiledIds.sort(),
   );
+});
+
+test('batches add up to the steps of a single pass', async () => {
+  const itemIds = await listItemIds(archive, {withoutCategory: true});
+  const steps = [];
+  let request = {itemIds, limit: 1};
+  while (request) {
+    const batch = await loadStepBatch(archive, request);
+    steps.push(...batch.steps);
+    request = batch.nextRequest;
+  }
+  expect(steps).toEqual(await listFilingSteps(archive, itemIds));
 });
 
 test('items with an estimated date are steps of their own', async () => {

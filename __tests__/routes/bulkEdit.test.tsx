@@ -141,3 +141,11 @@ test('a selection is shifted by hours', async () => {
   await pressButtons('Apply');
   await expectItems([{capturedAt: '2026-05-15T06:00:00'}]);
 });
+
+test('closing the date form asks before discarding typed text', async () => {
+  await selectItems([{}]);
+  await pressButtons('More', 'Correct the date');
+  await fillField('Date', '3 May 2019');
+  await pressButtons('Close', 'Keep editing');
+  expect(await findField('Date')).toHaveDisplayValue('3 May 2019');
+});

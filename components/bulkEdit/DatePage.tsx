@@ -4,12 +4,14 @@ import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
 import Chip from '@/components/common/Chip';
 import ChipGroup from '@/components/common/ChipGroup';
+import DiscardDialog from '@/components/common/DiscardDialog';
 import FieldRow from '@/components/common/FieldRow';
 import Overlay from '@/components/common/Overlay';
 import TextField from '@/components/common/TextField';
 import FieldError from '@/components/filing/FieldError';
 import type {BulkFormProps} from '@/hooks/bulkEdit/useBulkActions';
 import {useDateForm} from '@/hooks/bulkEdit/useDateForm';
+import {useDiscardPrompt} from '@/hooks/useDiscardPrompt';
 import {useItem} from '@/hooks/useItem';
 import type {Item} from '@/services/records/records';
 import {formatDateTime} from '@/utils/dates';
@@ -42,12 +44,16 @@ function DateForm({
 }: BulkFormProps & {firstItem: Item}) {
   const isSingle = itemIds.length === 1;
   const form = useDateForm(firstItem, isSingle, onApply);
+  const {requestClose, dialogProps} = useDiscardPrompt(
+    form.hasChanges,
+    onClose,
+  );
   const subject = isSingle
     ? 'It'
     : `The first of ${formatCount(itemIds.length, 'reference')}`;
 
   return (
-    <FormPage title={TITLE} onApply={form.applyInputs} onClose={onClose}>
+    <FormPage title={TITLE} onApply={form.applyInputs} onClose={requestClose}>
       <ChipGroup>
         <Chip
           label="Set date"
@@ -82,6 +88,7 @@ function DateForm({
           {`${subject} will be dated ${formatDateTime(form.previewTimestamp)}.`}
         </AppText>
       )}
+      {dialogProps && <DiscardDialog {...dialogProps} />}
     </FormPage>
   );
 }

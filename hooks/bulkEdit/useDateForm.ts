@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import {useState} from 'react';
 
 import type {Patch} from '@/services/archive/recordEdits';
@@ -21,11 +22,12 @@ export function useDateForm(
 ) {
   const [isShifting, setIsShifting] = useState(false);
   const [showsErrors, setShowsErrors] = useState(false);
-  const [inputs, setInputs] = useState<Inputs>({
+  const [initialInputs] = useState<Inputs>({
     Date: isSingle ? formatDate(firstItem.capturedAt) : '',
     Time: isSingle ? firstItem.capturedAt.slice(11, 16) : '',
     Hours: '',
   });
+  const [inputs, setInputs] = useState(initialInputs);
   const results = {
     Date: parseDate(inputs.Date),
     Time: parseTime(inputs.Time),
@@ -50,6 +52,7 @@ export function useDateForm(
   return {
     isShifting,
     setIsShifting,
+    hasChanges: !isEqual(inputs, initialInputs),
     fields: labels.map(label => ({
       label,
       value: inputs[label],

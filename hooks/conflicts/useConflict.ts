@@ -1,19 +1,24 @@
-import {runAction} from '@/hooks/feedback';
+import {runAction, showToast} from '@/hooks/feedback';
 import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import {useProjects} from '@/hooks/useProjects';
 import {useServices} from '@/hooks/useServices';
+import type {Archive} from '@/services/archive/archive';
 import {
   getConflict,
   listJoinedTexts,
   resolveConflict,
+  type Conflict,
   type Resolution,
 } from '@/services/conflicts/conflicts';
 import {describeConflict} from '@/services/conflicts/conflictText';
+import {keepBothTexts} from '@/services/conflicts/keepBothTexts';
 import {
   listConflictedRecords,
   type RecordReference,
 } from '@/services/database/conflictRows';
 import type {RecordChange} from '@/services/records/records';
+
+const ERROR_TITLE = 'That choice was not saved';
 
 function affectsConflicts({previous, next}: RecordChange): boolean {
   return (
@@ -31,6 +36,15 @@ export function useConflictedRecords(): RecordReference[] | undefined {
   ).data;
 }
 
+// Sync never reopens a resolved edit, so this takes the place of Undo.
+function offerBothTexts(archive: Archive, conflict: Conflict) {
+  showToast('Only one of the two texts was kept', {
+    label: 'Keep both',
+    onPress: () =>
+      runAction(ERROR_TITLE, () => keepBothTexts(archive, conflict)),
+  });
+}
+
 /** Null unless an edit of the record lost to a concurrent one. */
 export function useConflict({type, id}: RecordReference) {
   const {archive} = useServices();
@@ -41,14 +55,17 @@ export function useConflict({type, id}: RecordReference) {
     {isAffectedBy: affectsConflicts},
   );
   if (!conflict || !projects) return null;
+  const canKeepBoth = listJoinedTexts(conflict).length > 0;
 
   return {
     record: conflict.record,
     lines: describeConflict(conflict, projects),
-    canKeepBoth: listJoinedTexts(conflict).length > 0,
+    canKeepBoth,
     applyResolution: (resolution: Resolution) =>
-      runAction('That choice was not saved', () =>
-        resolveConflict(archive, conflict, resolution),
-      ),
+      runAction(ERROR_TITLE, async () => {
+        await resolveConflict(archive, conflict, resolution);
+        if (canKeepBoth && resolution !== 'both')
+          offerBothTexts(archive, conflict);
+      }),
   };
 }

@@ -60,6 +60,13 @@ test('Save to Photos adds tagged copies without location', async () => {
   ).toMatchObject({title: 'Serralves', position: undefined});
 });
 
+test('Save to Photos under More ends a selection of one', async () => {
+  await launchWithPhotos({});
+  await pressButtons('Select', 'Select all', 'More', 'Save to Photos');
+  await screen.findByText('Saved to Photos');
+  expect(await findButton('Select')).toBeOnTheScreen();
+});
+
 test('Save to Photos offers Settings when it is refused', async () => {
   await launchWithPhotos({}, {});
   permissionStatuses.set('libraryWrite', 'denied');

@@ -8,9 +8,10 @@ import ProgressDialog from '@/components/common/ProgressDialog';
 import RowList from '@/components/common/RowList';
 import Sheet from '@/components/common/Sheet';
 import CompareOverlay from '@/components/compare/CompareOverlay';
-import SaveToPhotosButton from '@/components/export/SaveToPhotosButton';
+import ExportDialogs from '@/components/export/ExportDialogs';
 import {useStraightenSelection} from '@/hooks/adjust/useStraightenSelection';
 import {useBulkActions} from '@/hooks/bulkEdit/useBulkActions';
+import {useSelectionExport} from '@/hooks/export/useSelectionExport';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {formatCount} from '@/utils/format';
 
@@ -29,12 +30,13 @@ export default function MoreActions({itemIds, onDone}: SelectionActionProps) {
     itemIds,
     onDone,
   );
+  const {job, saveToLibrary} = useSelectionExport(itemIds, onDone);
 
   const canCompare = itemIds.length > 1 && itemIds.length <= MAX_COMPARED_COUNT;
 
-  function straightenItems() {
+  function closeAndRun(startJob: () => void) {
     closeAction();
-    startStraightening();
+    startJob();
   }
 
   return (
@@ -69,7 +71,7 @@ export default function MoreActions({itemIds, onDone}: SelectionActionProps) {
             <LinkRow
               label="Straighten"
               icon="color-wand-outline"
-              onPress={straightenItems}
+              onPress={() => closeAndRun(startStraightening)}
             />
             <LinkRow
               label="Correct the date"
@@ -83,9 +85,12 @@ export default function MoreActions({itemIds, onDone}: SelectionActionProps) {
                 onPress={() => setAction('position')}
               />
             )}
+            <LinkRow
+              label="Save to Photos"
+              icon="download-outline"
+              onPress={() => closeAndRun(saveToLibrary)}
+            />
           </RowList>
-          {/* Export offers it for several. */}
-          {itemIds.length === 1 && <SaveToPhotosButton itemIds={itemIds} />}
         </Sheet>
       )}
       {action === 'board' && (
@@ -100,6 +105,7 @@ export default function MoreActions({itemIds, onDone}: SelectionActionProps) {
       )}
       {action === 'date' && <DatePage {...getFormProps('Redated')} />}
       {action === 'position' && <PositionSheet {...getFormProps('Moved')} />}
+      <ExportDialogs job={job} isSingleItem={itemIds.length === 1} />
       <BatchProgressDialog {...progressProps} />
       {dialogProps && <ProgressDialog {...dialogProps} />}
     </>

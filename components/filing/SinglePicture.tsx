@@ -31,7 +31,7 @@ export default function SinglePicture({itemId}: Props) {
           onPress={() => setOverlay('zoom')}
         />
         <Button
-          label="Details"
+          label="Open reference"
           variant="link"
           onPress={() => openItem(itemId)}
         />

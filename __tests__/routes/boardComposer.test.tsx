@@ -70,3 +70,19 @@ test('a selection of 49 can be spread over two Boards', async () => {
   await pressButtons('Make 2 Boards');
   await expectButtonCount(/^References.* (25|24) photos$/, 2);
 });
+
+test('detail adds its photo to an existing Board', async () => {
+  await launchApp({items: [{title: 'Arch'}, {title: 'Door'}]});
+  await pressButtons('Select', /^Photo, Door/, 'Make Board');
+  await expectButtonCount(/^Plate \d/, 1);
+
+  await pressButtons(
+    'Back',
+    /^Photo, Arch/,
+    'Add to Board',
+    /^References/,
+    'Open',
+  );
+
+  await expectButtonCount(/^Plate \d/, 2);
+});

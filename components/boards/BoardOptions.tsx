@@ -25,7 +25,7 @@ function BoardOptions({board, onChange}: Props) {
 
   const renderTextRow = (
     name: 'title' | 'subtitle' | 'introduction',
-    placeholder?: string,
+    placeholder: string,
   ) => (
     <BoardTextRow
       field={BOARD_FIELDS[name]}
@@ -61,8 +61,8 @@ function BoardOptions({board, onChange}: Props) {
       )}
       <Card>
         {renderTextRow('title', DEFAULT_BOARD_TITLE)}
-        {renderTextRow('subtitle')}
-        {isPaged && renderTextRow('introduction')}
+        {renderTextRow('subtitle', 'Add subtitle')}
+        {isPaged && renderTextRow('introduction', 'Add introduction')}
         <BoardSwitches board={board} onChange={onChange} />
       </Card>
     </>

@@ -10,6 +10,7 @@ import SectionLabel from '@/components/common/SectionLabel';
 import ConflictNotice from '@/components/conflicts/ConflictNotice';
 import BlankTiles from '@/components/grid/BlankTiles';
 import {useBoardEditor} from '@/hooks/boards/useBoardEditor';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import type {BoardContent} from '@/services/boards/boardContent';
 import {
   listBoardNotices,
@@ -41,7 +42,9 @@ function EditorPane({content, layout, captureFeedImage, onSelect}: Props) {
     () => listCroppedPlates(layout).map(plate => plate.item.id),
     [layout],
   );
-  const reorderHint = items.length > 1 ? ' · drag to reorder' : '';
+  const {hasLargeText} = useWindowShape();
+  const reorderHint =
+    items.length > 1 && !hasLargeText ? ' · drag to reorder' : '';
 
   return (
     <KeyboardSafeView>

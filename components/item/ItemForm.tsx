@@ -36,7 +36,8 @@ export default function ItemForm({item: storedItem}: Props) {
   const {saveItem} = useItemEditor(item);
   const {isFieldEnabled} = useEnabledFields();
   const {getSectionState, jumpToTerm, clearHighlight} = useTagSections();
-  const isNarrow = useWindowShape().scaledWidth < RATING_ROW_WIDTH;
+  const {scaledWidth, hasLargeText} = useWindowShape();
+  const isNarrow = hasLargeText || scaledWidth < RATING_ROW_WIDTH;
   const adjustButton = item.kind === 'photo' && <AdjustButton item={item} />;
 
   return (

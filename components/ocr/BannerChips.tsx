@@ -5,6 +5,7 @@ import ChipGroup from '@/components/common/ChipGroup';
 import type {IconName} from '@/components/common/Icon';
 import IconButton from '@/components/common/IconButton';
 import {useFieldFilling} from '@/hooks/ocr/useFieldFilling';
+import {useWindowShape} from '@/hooks/useWindowShape';
 import type {SuggestedField, Suggestions} from '@/services/ocr/suggestions';
 
 import FillActions from './FillActions';
@@ -27,6 +28,7 @@ export default function BannerChips({
   targetItemId,
   onShowOthers,
 }: Props) {
+  const {isShort} = useWindowShape();
   const {options, best} = suggestions;
   const filling = useFieldFilling(targetItemId, suggestions);
   const {fields, hasValue, fillField} = filling;
@@ -37,7 +39,8 @@ export default function BannerChips({
   );
 
   return (
-    <View className="gap-1 py-2">
+    // A short banner scrolls, so "Use all" goes first there.
+    <View className={`gap-1 py-2 ${isShort ? 'flex-col-reverse' : 'flex-col'}`}>
       <View className="flex-row items-start">
         <View className="flex-1">
           <ChipGroup>

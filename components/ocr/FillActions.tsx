@@ -27,7 +27,6 @@ export default function FillActions({filling}: Props) {
         >
           <Button
             label="Use all"
-
             variant="compact"
             disabled={!canFill}
             onPress={filling.fillEmptyFields}
@@ -41,7 +40,6 @@ export default function FillActions({filling}: Props) {
         >
           <Button
             label="Replace"
-
             variant="compact"
             onPress={filling.replaceFields}
           />

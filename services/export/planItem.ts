@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import type {BytePlan} from '@/services/capabilities/exports';
 import type {FileStore} from '@/services/capabilities/storage';
 import {
@@ -20,6 +22,7 @@ import {enqueueDecode} from '@/services/pictures/decodeQueue';
 import type {Item} from '@/services/records/records';
 import type {Services} from '@/services/services';
 import {isDiskFullError} from '@/utils/errors';
+import {createYielder} from '@/utils/timeSlicing';
 
 import type {TextFilter} from './location/sharedItem';
 
@@ -37,6 +40,19 @@ export type ItemPlan = {plan: BytePlan; extension: string; mimeType: string};
 export function isContentError(error: unknown): boolean {
   return CONTENT_ERRORS.some(errorClass => error instanceof errorClass);
 }
+
+const planQueue = pLimit(1);
+const yieldIfDue = createYielder();
+
+/**
+ * Planning occupies the JavaScript thread. Interleaved plans would all finish
+ * together, with no write running and no touch served until then.
+ */
+const enqueuePlan: typeof planFile = (...args) =>
+  planQueue(async () => {
+    await yieldIfDue();
+    return planFile(...args);
+  });
 
 async function openSource(files: FileStore, uri: string) {
   const reader = await openByteReader(files, uri);
@@ -77,11 +93,15 @@ export async function planItem<Result>(
     const source = convertedUri
       ? await openSource(files, convertedUri)
       : display;
-    const {parts, mimeType} = await planFile(source.reader, source.metadata, {
-      ...metadata,
-      photographer: filterCredit(photographer),
-      copyright: filterCredit(copyright),
-    });
+    const {parts, mimeType} = await enqueuePlan(
+      source.reader,
+      source.metadata,
+      {
+        ...metadata,
+        photographer: filterCredit(photographer),
+        copyright: filterCredit(copyright),
+      },
+    );
     const {extension} = FORMATS[source.metadata.format];
     const plan = {sourceUri: source.uri, parts};
     return await consumePlan({plan, extension, mimeType});

@@ -31,7 +31,7 @@ const CLAUSE_END = '\\.?(?:$|[,;:|)]| [-–—(])';
 
 /** A number that measures or counts: "100 mm", "2 storey", "600 x 600". */
 const QUANTITY = new RegExp(
-  `\\d{1,6} ?[x×] ?\\d+|(?:©|\\bRAL) ?\\d{4}|\\b3D\\b(?= \\S+ view)|[\\d-]{1,5}階|\\d{1,6}[ -]?(?:[mck]?m[23]?|ft|inch|foot|feet|metre|meter|sq|%|°|store?y|floor|level|bed|bedroom|room|unit|car|year|roof|tennis|fire|access|service|parking|hour|minute|space|seat|lane|step|tread|riser|going|coat|ton|deep|wide|thick)s?(?![\\p{L}\\d'’])`,
+  `\\d{1,6} ?[x×] ?\\d+|(?:©|\\bRAL) ?\\d{4}|\\b3D\\b(?= \\S+ view)|[\\d-]{1,5}階|\\d{1,6}[ -]?(?:[mck]?m[23]?|ft|inch|foot|feet|metre|meter|sq|%|°|store?y|floor|level|bed|bedroom|room|unit|car|year|roof|tennis|fire|access|service|parking|hour|minute|space|seat|lane|step|tread|riser|going|coat|ton|tone|sided|deep|wide|thick)s?(?![\\p{L}\\d'’])`,
   'giu',
 );
 

@@ -6,18 +6,30 @@ import {TERMS} from '@/constants/vocabulary';
 import {splitWords} from '@/utils/fileNames';
 
 /** What people count or number, besides the words of the vocabulary. */
-const COMMON_WORDS =
-  'about after angle approx area before chapter copy day dimension draft edition entry example expo final grade group habitat idea image img issue item layer layout length line location lot meeting no note option pair panorama pavilion phase photo pic picture piece point project proposal ref reference rev revision riser rule sample scan scene scheme series set sheet shot side size slide span stage storey story sunrise sunset terminal test thing top total tower tread trip unit untitled variant version video visit vol volume week width wing year zone ' +
-  'january february march april may june july august september october november december';
+const COMMON_WORDS = `
+  about after alternative angle approx area attempt autumn before chapter
+  class colour concept copy crit day diameter dimension draft edition entry
+  example exercise experiment expo final finish gauge grade group habitat idea
+  image img issue item iteration layer layout length lesson line location lot
+  meeting mockup month no note option order pair panorama pavilion people
+  phase photo pic picture piece pitch point print project proof proposal
+  radius ref reference rev review revision riser round rule sample scan scene
+  scheme season series set sheet shot side size slide span spring stage storey
+  story summer sunrise sunset take team terminal test thickness thing top
+  total tower tread trip unit untitled variant variation version video visit
+  vol volume week weight width wing winter year zone january february march
+  april may june july august september october november december`;
 
-const CLAUSE_SEPARATOR = /[,;|()]|: | [-–—] | at /;
+const CLAUSE_SEPARATOR = /,(?! \d+$)|[;|()]|: | [-–—] | at /;
 const NAME_WORD = "\\p{Lu}[\\p{Ll}'’][\\p{L}'’-]{0,30}";
-const NAME = `${NAME_WORD}(?: (?:\\p{Ll}{1,3} ){0,2}${NAME_WORD}){0,3}`;
+// Without a capital, "3 lamps" and "3 sided" are counts.
+const UNCASED_NAME = '\\p{L}{5,30}(?<![sS]|ed)';
+const NAME = `${NAME_WORD}(?: (?:\\p{Ll}{1,3} ){0,2}${NAME_WORD}){0,3}|${UNCASED_NAME}`;
 // "Siza 1999" has a year.
 const HOUSE_NUMBER =
   '(?!(?:1[4-9]|20)\\d\\d)[1-9]\\d{0,3}[a-fA-F]?(?:[-/]\\d{1,3}){0,2}';
 const NUMBERED_NAME = new RegExp(
-  `^(?:${HOUSE_NUMBER} (${NAME})|(${NAME}) ${HOUSE_NUMBER}(?: \\p{L}+){0,2})$`,
+  `^(?:${HOUSE_NUMBER} (${NAME})|(?:\\p{Lu}\\. )?(${NAME}),? ${HOUSE_NUMBER}(?: \\p{L}+){0,2})$`,
   'u',
 );
 

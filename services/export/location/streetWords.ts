@@ -13,9 +13,9 @@ export const ABBREVIATED_SUFFIX =
   'St|Rd|Ave?|Blvd|Dr|Ln|Ct|Pl|Cres|Gdns|Terr?|Tce|Hwy|Pkwy';
 export const AMBIGUOUS_SUFFIX = `${ABBREVIATED_SUFFIX}|Sq|Alley|Broadway|Causeway|Chase|Circle|Circus|Close|Cottages|Court|Croft|Embankment|End|Esplanade|Gardens|Gate|Green|Grove|Heights|Highway|Hill|Loop|Mansions|Marg|Meadow|Parade|Park|Parkway|Place|Plaza|Quay|Rise|Row|Square|Terrace|Trail|Vale|Villas|Walk|Way|Wharf|Yard`;
 export const AMBIGUOUS_PREFIX =
-  'Piazza|Piazzale|Plaza|Plaça|Praça|Place|Largo|Campo|Rambla|Camino|Carrera|Alameda|Cours|Route|Am|Im|Zu[mr]|An der|Auf der|Unter den|Plac|Aleja|Náměstí|Odos|(?:[Aa]l|[Aa]v|[Aa]vda|[Bb]d|Cra|Jl|R)\\.|C/';
+  'Piazza|Piazzale|Plaza|Plaça|Praça|Place|Largo|Campo|Rambla|Camino|Carrera|Alameda|Cours|Route|Am|Im|Zu[mr]|An der|Auf der|Unter den|Plac|Aleja|Náměstí|Odos|(?:[Aa]l|[Aa]v|[Aa]vda|[Bb]d|Cra|Jl)\\.|C/';
 export const AMBIGUOUS_ENDING =
-  'str\\.?|weg|platz|damm|ufer|markt|plein|kade|dijk|singel|gata|gade|havn|vej|vei|vegur|torv|torget|plads|ntie|utca| út|ulic[ae]|cesta|náměstí|s gate|caddesi|sokak|sokağı| (?:cd|cad|sk|sok)\\.|улица|проспект';
+  'str\\.?|weg|platz|damm|ufer|markt|plein|kade|dijk|singel|gata|gade|havn|vej|vei|vegur|torv|torget|plads|ntie|utca| út|ulic[ae]|cesta|náměstí|s gate|caddesi|sokak|sokağı| (?:cd|cad|sk|sok)\\.|улица|проспект|переулок|набережная';
 
 /** So common in descriptions that they also need capitals: "8 Orchard View". */
 export const CAPITALIZED_SUFFIX =

@@ -1,4 +1,3 @@
-import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
 import Pressable from '@/components/common/Pressable';
 import RowText from '@/components/common/RowText';
@@ -35,10 +34,10 @@ export default function TrashedCollectionRow({
         size={24}
         tone={isSelected ? 'accent' : 'soft'}
       />
-      <RowText label={name} description={TYPE_LABELS[type]} />
-      <AppText variant="mono" tone="soft">
-        {remainingText}
-      </AppText>
+      <RowText
+        label={name}
+        description={`${TYPE_LABELS[type]} · ${remainingText}`}
+      />
     </Pressable>
   );
 }

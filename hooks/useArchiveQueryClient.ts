@@ -3,6 +3,7 @@ import throttle from 'lodash/throttle';
 import {useEffect, useState} from 'react';
 
 import {subscribeToChanges, type Archive} from '@/services/archive/archive';
+import {BATCH_SIZE} from '@/services/database/batches';
 import type {RecordChange} from '@/services/records/records';
 import {logError} from '@/utils/errors';
 import {createSerialRunner} from '@/utils/serialRunner';
@@ -64,9 +65,11 @@ export function useArchiveQueryClient(archive: Archive): QueryClient {
       for (const query of client.getQueryCache().getAll()) {
         if (isQueryAffected(query, changes)) staleQueries.add(query);
       }
-      // Inserts come in streams from an import; an edit must show at once.
+      // Imports and bulk edits come in streams; any other edit must show at once.
       const isEdit =
-        origin === 'user' && changes.some(change => change.previous);
+        origin === 'user' &&
+        changes.length < BATCH_SIZE &&
+        changes.some(change => change.previous);
       if (isEdit) requestRefetch();
       else requestThrottledRefetch();
     });

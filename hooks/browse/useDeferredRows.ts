@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 
 import type {GridLayout, GridRow} from '@/services/browse/gridRows';
 
@@ -15,30 +15,35 @@ export function useDeferredRows(
   list: GridListHandle | null,
   {rows, columnCount}: GridLayout,
   queryHash: string,
-  isResizing: boolean,
 ) {
   const content = useMemo(
     () => ({columnCount, queryHash}),
     [columnCount, queryHash],
   );
-  const settledContent = useSettledValue(content, DEFER_MS);
+  // A deferred render, so that a tap or keystroke can interrupt it.
+  const settledContent = useDeferredValue(useSettledValue(content, DEFER_MS));
   const [draggedContent, setDraggedContent] = useState<typeof content>();
   const isDeferring = content !== settledContent && content !== draggedContent;
-  const [firstKindIndex, setFirstKindIndex] = useState(0);
-  const [lastKindIndex, setLastKindIndex] = useState(-1);
+  const [filled, setFilled] = useState({
+    columnCount,
+    kindIndexes: [] as number[],
+  });
 
-  const isRowDeferred = ({kindIndex}: GridRow) =>
-    isDeferring && (kindIndex < firstKindIndex || kindIndex > lastKindIndex);
+  const isRowDeferred = (row: GridRow) =>
+    isDeferring &&
+    (filled.columnCount !== columnCount ||
+      !filled.kindIndexes.includes(row.kindIndex));
 
   function fillVisibleRows() {
-    if (!list || !isDeferring || isResizing) return;
+    if (!list || !isDeferring) return;
     const visibleRows = listVisibleRows(list, rows).filter(
       row => row.kind === 'cells',
     );
     if (!visibleRows.some(isRowDeferred)) return;
-    const kindIndexes = visibleRows.map(row => row.kindIndex);
-    setFirstKindIndex(Math.min(...kindIndexes));
-    setLastKindIndex(Math.max(...kindIndexes));
+    setFilled({
+      columnCount,
+      kindIndexes: visibleRows.map(row => row.kindIndex),
+    });
   }
 
   return {

@@ -55,7 +55,6 @@ export function useGridList({
     list,
     layout,
     queryHash,
-    isResizing,
   );
   const {rows, headerIndexes, hasAllRows, addRemainingRows} = useListedRows(
     layout,
@@ -89,6 +88,11 @@ export function useGridList({
     [isDragging, onPressItem],
   );
 
+  function handleLayoutCommit() {
+    if (!hasAllRows) addRemainingRows();
+    else if (!isResizing) fillVisibleRows();
+  }
+
   function handleScroll() {
     fillVisibleRows();
     anchorAt(DEFAULT_ANCHOR_POINT);
@@ -105,10 +109,9 @@ export function useGridList({
     rows,
     headerIndexes,
     /** Such a row loads and mounts no cells. Captions need measuring. */
-    isRowBlank: (row: GridRow) =>
-      !row.shape && (isResizing || isRowDeferred(row)),
+    isRowBlank: (row: GridRow) => !row.shape && isRowDeferred(row),
     fillAllRows,
-    handleLayoutCommit: hasAllRows ? fillVisibleRows : addRemainingRows,
+    handleLayoutCommit,
     getRowKey,
     pressItem,
     handleScroll,

@@ -5,6 +5,7 @@ import {
 } from '@/services/browse/referenceTree';
 import {listThumbNames} from '@/services/search/cells';
 import {combineQueries, type ItemQuery} from '@/services/search/itemQuery';
+import {useSelectionStore} from '@/store/selectionStore';
 import {useTreeStore} from '@/store/treeStore';
 
 import {useActiveQuery} from './useActiveQuery';
@@ -41,9 +42,12 @@ export function usePreviews(query: ItemQuery, scopes: ItemQuery[]) {
   ).data;
 }
 
-/** After launch, keeps the unfiltered roots loaded, so that their tab opens in one render. */
+/** Keeps the unfiltered roots loaded, so that their tab opens in one render. */
 export function usePreloadedRoots(): void {
   const isLaunchOver = useSettledValue(true, PRELOAD_DELAY_MS) ?? false;
-  const tree = useTree({}, [], isLaunchOver);
-  usePreviews({}, tree?.rows[0]?.previewScopes ?? []);
+  // A bulk edit would read them again after each batch.
+  const isSelecting = useSelectionStore(state => state.isSelecting);
+  const isEnabled = isLaunchOver && !isSelecting;
+  const firstRoot = useTree({}, [], isEnabled)?.rows[0];
+  usePreviews({}, isEnabled && firstRoot ? firstRoot.previewScopes : []);
 }

@@ -1,6 +1,5 @@
 import {View} from 'react-native';
 
-import Icon from '@/components/common/Icon';
 import SectionLabel from '@/components/common/SectionLabel';
 import type {FilterSheetState, Option} from '@/hooks/search/useFilterSheet';
 import {FLAG_VALUE} from '@/services/search/filterKinds';

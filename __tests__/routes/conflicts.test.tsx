@@ -11,28 +11,38 @@ import {
   readItems,
 } from '../support/routeSteps';
 
-beforeEach(async () => {
+async function reviewConflictIn(field: string) {
   const archive = await launchApp({items: [{}]});
   const [previous] = await readItems();
-  for (const [index, note] of ['Earlier', 'Later'].entries()) {
+  for (const [index, text] of ['Earlier', 'Later'].entries()) {
     const version = stampRecord(
-      {previous, next: {...previous, note}},
+      {previous, next: {...previous, [field]: text}},
       {origin: 'user', editor: `0000000${index}`, nowMs: Date.now() + index},
     );
     await act(() => mergeRecords(archive, [version], 'sync'));
   }
   await pressButtons('Settings', '1 edit to review');
-});
+}
 
 test('"Keep both" joins notes that were written on two devices', async () => {
+  await reviewConflictIn('note');
   await pressButtons('Keep both');
   await expectItems([{note: 'Earlier\n\nLater'}]);
 });
 
 test('both notes can still be kept after one was chosen', async () => {
+  await reviewConflictIn('note');
   await pressButtons('Bring mine back');
   await screen.findByText('Only one of the two texts was kept');
   await waitFor(() => expect(queryButton('Bring mine back')).toBeNull());
   await pressButtons('Keep both');
   await expectItems([{note: 'Earlier\n\nLater'}]);
+});
+
+test('bringing a title back can be undone', async () => {
+  await reviewConflictIn('title');
+  await pressButtons('Bring mine back');
+  await expectItems([{title: 'Earlier'}]);
+  await pressButtons('Undo');
+  await expectItems([{title: 'Later'}]);
 });

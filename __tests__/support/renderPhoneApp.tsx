@@ -16,11 +16,12 @@ import {registerRootComponent} from 'expo';
 import {phoneDevice} from '@/device';
 import '@/index';
 import {routeContext} from '@/routeContext';
-import * as develop from '@/services/pictures/develop';
+import {BACKGROUND_TASKS} from '@/tasks/backgroundTasks';
 
 import {permissionStatuses, sandboxDirectory} from '../fakes/phoneState';
 import {createNodeFiles} from './nodeFiles';
 import {activeTags} from '../fakes/packages/expo-keep-awake';
+import {allowLoggedErrors} from './loggedErrors';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
@@ -65,6 +66,7 @@ export async function resetPhone() {
   const {archive} = await loadPhoneServices();
   // A job that the last test started keeps the screen awake until it ends.
   await waitFor(() => expect(activeTags.size).toBe(0));
+  allowLoggedErrors(/Database already closed/);
   await archive.close();
   for (const name of readdirSync(sandboxDirectory)) {
     rmSync(path.join(sandboxDirectory, name), {recursive: true});
@@ -85,11 +87,16 @@ beforeEach(() => {
 // With a cold cache, transforming the routes would exceed a test's timeout.
 routeContext.keys().forEach(key => routeContext(key));
 
-// Unmounting stops the develop queue, but not the item that is in progress.
-const developItem = jest.spyOn(develop, 'developItem');
+// Unmounting stops each task, but not the step that is in progress.
+const taskSpies = BACKGROUND_TASKS.flatMap(task => [
+  jest.spyOn(task, 'listPendingKeys'),
+  jest.spyOn(task, 'runStep'),
+]);
 afterEach(async () => {
   cleanup();
-  await Promise.allSettled(developItem.mock.results.map(({value}) => value));
+  await Promise.allSettled(
+    taskSpies.flatMap(({mock}) => mock.results.map(({value}) => value)),
+  );
 });
 
 const PhoneApp = jest.mocked(registerRootComponent).mock.calls[0][0];

@@ -7,10 +7,10 @@ import {formatCount} from '@/utils/format';
 
 type Props = {summary: RecoverySummary; onContinue: () => void};
 
-function describeGaps({adoptedCount, isSyncPaused}: RecoverySummary) {
+function describeGaps({orphanCount, isSyncPaused}: RecoverySummary) {
   return [
-    adoptedCount > 0
-      ? `${formatCount(adoptedCount, 'reference')} came back with only the tags inside the original file. Restoring a backup adds the rest.`
+    orphanCount > 0
+      ? `${formatCount(orphanCount, 'reference')} came back with only the tags inside the original file. Restoring a backup adds the rest.`
       : 'Check your latest edits: those of the last day may be missing.',
     isSyncPaused &&
       'Your sync folder could not be read. What it holds comes back with the next sync.',

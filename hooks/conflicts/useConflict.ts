@@ -3,6 +3,7 @@ import {useArchiveQuery} from '@/hooks/useArchiveQuery';
 import {useProjects} from '@/hooks/useProjects';
 import {useServices} from '@/hooks/useServices';
 import type {Archive} from '@/services/archive/archive';
+import {updateRecords} from '@/services/archive/recordEdits';
 import {
   getConflict,
   listJoinedTexts,
@@ -16,7 +17,9 @@ import {
   listConflictedRecords,
   type RecordReference,
 } from '@/services/database/conflictRows';
+import {revertChanges} from '@/services/editing/undo';
 import type {RecordChange} from '@/services/records/records';
+import {diffRegisters} from '@/services/records/registers';
 
 const ERROR_TITLE = 'That choice was not saved';
 
@@ -45,6 +48,21 @@ function offerBothTexts(archive: Archive, conflict: Conflict) {
   });
 }
 
+function offerUndo(archive: Archive, {previous, next}: RecordChange) {
+  const changes = previous ? diffRegisters(previous, next) : [];
+  // The files of the other picture are gone.
+  if (changes.some(({key}) => key === 'picture')) return;
+  showToast('The replaced edit is back', {
+    label: 'Undo',
+    onPress: () =>
+      runAction(ERROR_TITLE, () =>
+        updateRecords(archive, next.record, [next.id], record =>
+          revertChanges(record, changes),
+        ),
+      ),
+  });
+}
+
 /** Null unless an edit of the record lost to a concurrent one. */
 export function useConflict({type, id}: RecordReference) {
   const {archive} = useServices();
@@ -63,9 +81,11 @@ export function useConflict({type, id}: RecordReference) {
     canKeepBoth,
     applyResolution: (resolution: Resolution) =>
       runAction(ERROR_TITLE, async () => {
-        await resolveConflict(archive, conflict, resolution);
+        const change = await resolveConflict(archive, conflict, resolution);
         if (canKeepBoth && resolution !== 'both')
           offerBothTexts(archive, conflict);
+        else if (change && resolution === 'replaced')
+          offerUndo(archive, change);
       }),
   };
 }

@@ -18,7 +18,7 @@ import {
 import {getUndevelopedNames, listMediaFiles} from '@/services/media/mediaFiles';
 import {getEditSwitch, listReplacedEdits} from '@/services/merge/replacedEdits';
 import type {RegisterEdit} from '@/services/records/header';
-import type {ArchiveRecord} from '@/services/records/records';
+import type {ArchiveRecord, RecordChange} from '@/services/records/records';
 import {
   getKeyField,
   readRegisters,
@@ -81,31 +81,36 @@ export async function resolveConflict(
   archive: Archive,
   conflict: Conflict,
   resolution: Resolution,
-): Promise<void> {
-  await commitChanges<ArchiveRecord>(archive, 'user', async tx => {
-    const {record: type, id} = conflict.record;
-    const stored = await getConflict(tx, {type, id});
-    if (stored === null) return [];
-    const previous = stored.record;
-    const edits = stored.edits.filter(edit =>
-      conflict.edits.some(shown => isEqual(shown, edit)),
-    );
-    const next = applyResolution({record: previous, edits}, resolution);
-    const isRewritten = (key: string) =>
-      resolution === 'replaced' && edits.some(edit => edit.key === key);
+): Promise<RecordChange | undefined> {
+  const [change] = await commitChanges<ArchiveRecord>(
+    archive,
+    'user',
+    async tx => {
+      const {record: type, id} = conflict.record;
+      const stored = await getConflict(tx, {type, id});
+      if (stored === null) return [];
+      const previous = stored.record;
+      const edits = stored.edits.filter(edit =>
+        conflict.edits.some(shown => isEqual(shown, edit)),
+      );
+      const next = applyResolution({record: previous, edits}, resolution);
+      const isRewritten = (key: string) =>
+        resolution === 'replaced' && edits.some(edit => edit.key === key);
 
-    if (next.record === 'project' && isRewritten('name'))
-      await assertNameAvailable(tx, next);
-    if (
-      next.record === 'item' &&
-      previous.record === 'item' &&
-      isRewritten('picture')
-    ) {
-      // The replaced picture's files are not kept, so it is developed again.
-      await scheduleMediaRemoval(tx, listMediaFiles(previous));
-      return [{previous, next: {...next, ...getUndevelopedNames(next)}}];
-    }
-    return [{previous, next}];
-  });
+      if (next.record === 'project' && isRewritten('name'))
+        await assertNameAvailable(tx, next);
+      if (
+        next.record === 'item' &&
+        previous.record === 'item' &&
+        isRewritten('picture')
+      ) {
+        // The replaced picture's files are not kept, so it is developed again.
+        await scheduleMediaRemoval(tx, listMediaFiles(previous));
+        return [{previous, next: {...next, ...getUndevelopedNames(next)}}];
+      }
+      return [{previous, next}];
+    },
+  );
   await removeScheduledMedia(archive);
+  return change;
 }

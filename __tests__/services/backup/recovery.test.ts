@@ -167,7 +167,7 @@ describe('without a snapshot', () => {
       author: 'Siza',
       rating: 4,
     });
-    expect(summary.adoptedCount).toBe(1);
+    expect(summary.orphanCount).toBe(1);
   });
 });
 

@@ -141,7 +141,7 @@ describe('after the app is killed before the commit', () => {
     );
   });
 
-  test('repeating the import completes the adopted original', async () => {
+  test('repeating the import completes the recovered original', async () => {
     await importAgain();
     expect(await findRecords(services.archive.db, 'item')).toMatchObject([
       SIDECAR_FIELDS,

@@ -37,7 +37,7 @@ export type RecoverySummary = {
   /** What Browse shows now. */
   counts: RecordCounts;
   /** Those references that have only what their original says of itself. */
-  adoptedCount: number;
+  orphanCount: number;
   /** Sync is set up, and its folder could not be read. */
   isSyncPaused: boolean;
 };
@@ -102,19 +102,19 @@ export async function rebuildArchive(
   await recoverSyncSettings(archive);
   const pauseReason = await pullFromStore(services);
 
-  let adoptedCount = 0;
+  let orphanCount = 0;
   await runInBatches(originalNames, async names => {
     const ids = names.flatMap(name => parseOriginalId(name) ?? []);
     await queueMissingDerivedFiles(archive, ids, localPaths);
     await markAsAddedHere(archive.db, ids);
     const changes = await recoverOriginals(archive, names);
-    adoptedCount += changes.filter(({next}) => isActiveRecord(next)).length;
+    orphanCount += changes.filter(({next}) => isActiveRecord(next)).length;
     reportProgress(names.length);
   });
   await mergeSameNamedProjects(archive);
   return {
     counts: await countActiveRecords(archive.db),
-    adoptedCount,
+    orphanCount,
     isSyncPaused: pauseReason !== null,
   };
 }

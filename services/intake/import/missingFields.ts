@@ -56,7 +56,7 @@ function isBetterDate(item: Item, date: ImportedDate): boolean {
   if (item.isDateEstimated)
     return !date.isDateEstimated || capturedAt < item.capturedAt;
   if (isEdited(item, ITEM_FIELDS.capturedAt.mergeGroup)) return false;
-  // Nobody supplied the values of an original that was adopted after a crash.
+  // Nobody supplied the values of an original that was recovered after a crash.
   if (getStamp(item, DEFAULT_STAMP_KEY).rank === 'none') return true;
   if (dateSource === 'sidecar')
     return Date.parse(capturedAt) !== Date.parse(item.capturedAt);

@@ -9,7 +9,7 @@ const DEFER_MS = 600;
 
 /**
  * After the query or the column count changes, only the rows in view get
- * cells. The rest follow after a pause, or as soon as the grid is dragged.
+ * cells. The rest follow after a pause, or as soon as the grid is scrolled.
  */
 export function useDeferredRows(
   list: GridListHandle | null,
@@ -22,8 +22,8 @@ export function useDeferredRows(
   );
   // A deferred render, so that a tap or keystroke can interrupt it.
   const settledContent = useDeferredValue(useSettledValue(content, DEFER_MS));
-  const [draggedContent, setDraggedContent] = useState<typeof content>();
-  const isDeferring = content !== settledContent && content !== draggedContent;
+  const [scrolledContent, setScrolledContent] = useState<typeof content>();
+  const isDeferring = content !== settledContent && content !== scrolledContent;
   const [filled, setFilled] = useState({
     columnCount,
     kindIndexes: [] as number[],
@@ -34,21 +34,27 @@ export function useDeferredRows(
     (filled.columnCount !== columnCount ||
       !filled.kindIndexes.includes(row.kindIndex));
 
-  function fillVisibleRows() {
-    if (!list || !isDeferring) return;
+  /** Returns whether any of them was deferred. */
+  function fillVisibleRows(): boolean {
+    if (!list || !isDeferring) return false;
     const visibleRows = listVisibleRows(list, rows).filter(
       row => row.kind === 'cells',
     );
-    if (!visibleRows.some(isRowDeferred)) return;
+    if (!visibleRows.some(isRowDeferred)) return false;
     setFilled({
       columnCount,
       kindIndexes: visibleRows.map(row => row.kindIndex),
     });
+    return true;
   }
 
-  return {
-    isRowDeferred,
-    fillVisibleRows,
-    fillAllRows: () => setDraggedContent(content),
-  };
+  const fillAllRows = () => setScrolledContent(content);
+
+  function fillScrolledRows() {
+    // The first scroll after a pinch only returns to its anchor.
+    const isAnchorScroll = filled.columnCount !== columnCount;
+    if (fillVisibleRows() && !isAnchorScroll) fillAllRows();
+  }
+
+  return {isRowDeferred, fillVisibleRows, fillScrolledRows, fillAllRows};
 }

@@ -51,11 +51,8 @@ export function useGridList({
     queryHash,
     restoresPosition,
   );
-  const {isRowDeferred, fillVisibleRows, fillAllRows} = useDeferredRows(
-    list,
-    layout,
-    queryHash,
-  );
+  const {isRowDeferred, fillVisibleRows, fillScrolledRows, fillAllRows} =
+    useDeferredRows(list, layout, queryHash);
   const {rows, headerIndexes, hasAllRows, addRemainingRows} = useListedRows(
     layout,
     initialRowIndex === undefined,
@@ -94,7 +91,7 @@ export function useGridList({
   }
 
   function handleScroll() {
-    fillVisibleRows();
+    fillScrolledRows();
     anchorAt(DEFAULT_ANCHOR_POINT);
     if (list) savePosition(list.getFirstVisibleIndex());
     scrubberRef.current?.reportScroll();

@@ -9,6 +9,7 @@ import {requeueRecords} from '@/services/database/changeQueue';
 import type {Database} from '@/services/database/database';
 import {syncBuckets, syncFiles} from '@/services/database/schema/sync';
 import {requestMediaCheck} from '@/services/media/mediaTracking';
+import {hashRecord} from '@/services/records/recordText';
 
 import {getRecordsById} from './recordQueries';
 import type {KnownFile} from './scanBuckets';
@@ -46,7 +47,10 @@ export async function requeueMissingFiles(
   });
 }
 
-/** A device that could not read a version may have removed it under a beaten tombstone. */
+/**
+ * A device that could not read a version may have removed it under an older
+ * tombstone. That version is a restore, or the current tombstone.
+ */
 export async function requeueWronglyRemovedFiles(
   archive: Archive,
   removedFiles: KnownFile[],
@@ -57,9 +61,10 @@ export async function requeueWronglyRemovedFiles(
   );
   await requeueMissingFiles(
     archive,
-    removedFiles.filter(({recordId}) => {
+    removedFiles.filter(({recordId, hash}) => {
       const record = recordsById.get(recordId);
-      return record?.purgedVector && !record.deleted;
+      if (!record?.purgedVector) return false;
+      return !record.deleted || hashRecord(record) === hash;
     }),
   );
 }

@@ -143,3 +143,19 @@ test.each(['downloading', 'torn'])(
     expect(await getItem(phone.archive, id)).toMatchObject({title: 'Unseen'});
   },
 );
+
+test('a tombstone that another device removed as torn is published again', async () => {
+  await updateItems(tablet.archive, [item.id], {title: 'Unseen'});
+  await purgeItems(tablet.archive, [item.id]);
+  await purgeOnPhone();
+  await tablet.runSync();
+  const [path] = directory.findPaths(tablet.archive.deviceId, item.id);
+  directory.set(path, '');
+
+  await syncInOrder(phone, tablet, phone);
+
+  const records = directory
+    .findPaths(item.id)
+    .map(path => JSON.parse(directory.get(path)));
+  expect(records).toMatchObject([{deleted: true}]);
+});

@@ -20,13 +20,11 @@ export function useImportSummary() {
   useEffect(() => {
     runAction('The last import could not be checked', async () => {
       if (!(await takeStaleImportMarker(archive))) return;
-      useImportStore
-        .getState()
-        .addSummary({
-          outcomes: [],
-          stopReason: 'interrupted',
-          remainingCount: 0,
-        });
+      useImportStore.getState().addSummary({
+        outcomes: [],
+        stopReason: 'interrupted',
+        remainingCount: 0,
+      });
     });
   }, [archive]);
 

@@ -7,18 +7,20 @@ import {splitWords} from '@/utils/fileNames';
 
 /** What people count or number, besides the words of the vocabulary. */
 const COMMON_WORDS = `
-  about after alternative angle approx area attempt autumn before chapter
-  class colour concept copy crit day diameter dimension draft edition entry
-  example exercise experiment expo final finish gauge grade group habitat idea
-  image img issue item iteration layer layout length lesson line location lot
-  meeting mockup month no note option order pair panorama pavilion people
-  phase photo pic picture piece pitch point print project proof proposal
-  radius ref reference rev review revision riser round rule sample scan scene
-  scheme season series set sheet shot side size slide span spring stage storey
-  story summer sunrise sunset take team terminal test thickness thing top
-  total tower tread trip unit untitled variant variation version video visit
-  vol volume week weight width wing winter year zone january february march
-  april may june july august september october november december`;
+  about after album alternative angle approx archive area attempt autumn batch
+  before board category chapter class client collection colour competition
+  concept copy crit day diameter dimension draft edition entry example
+  exercise experiment expo final finish folder gauge grade group habitat idea
+  image img issue item iteration keyword label layer layout lecture length
+  lesson line location lot meeting mockup month no note option order pair
+  panorama pavilion people phase photo pic picture piece pitch point precedent
+  print project proof proposal radius ref reference rev review revision riser
+  round rule sample scan scene scheme season semester series set sheet shot
+  side size slide span spring stage storey story summer sunrise sunset take
+  team terminal test theme thickness thing title top topic total tower tread
+  trip unit untitled variant variation version video visit vol volume week
+  weight width wing winter year zone january february march april may june
+  july august september october november december`;
 
 const CLAUSE_SEPARATOR = /,(?! \d+$)|[;|()]|: | [-–—] | at /;
 const NAME_WORD = "\\p{Lu}[\\p{Ll}'’][\\p{L}'’-]{0,30}";

@@ -7,13 +7,15 @@ const babelJest = require('babel-jest').default;
 
 exports.createTransformer = babelOptions => {
   const transformer = babelJest.createTransformer(babelOptions);
+  // A cache key includes the options, and `babelOptions` names the platform.
+  const {getCacheKey: getSharedKey} = babelJest.createTransformer();
 
   function getSharedPath(source, filePath, options) {
     // The one value that babel-preset-expo inlines for a platform under test.
     const configString = source.includes('EXPO_OS')
       ? babelOptions.caller.platform
       : '';
-    const key = transformer.getCacheKey(source, filePath, {
+    const key = getSharedKey(source, filePath, {
       ...options,
       configString,
     });

@@ -30,6 +30,8 @@ async function holdPlate(page: Page, plate: Locator) {
     );
   // The grid ignores a press for 100 ms after it has measured itself.
   await expect(async () => {
+    // A release over the plate would open it.
+    await page.mouse.move(0, 0);
     await page.mouse.up();
     await plate.hover();
     await page.mouse.down();

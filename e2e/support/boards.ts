@@ -28,15 +28,16 @@ async function holdPlate(page: Page, plate: Locator) {
     plate.evaluate(
       element => element.getBoundingClientRect().width / element.clientWidth,
     );
-  // The grid ignores a press for 100 ms after it has measured itself.
-  await expect(async () => {
-    // A release over the plate would open it.
-    await page.mouse.move(0, 0);
-    await page.mouse.up();
-    await plate.hover();
-    await page.mouse.down();
-    await expect.poll(getScale, {timeout: 3000}).toBeGreaterThan(1.05);
-  }).toPass();
+  // The grid starts no drag until it has positioned its cells absolutely.
+  const getCellWidthRatio = () =>
+    plate.evaluate((element: HTMLElement) => {
+      const cell = element.closest('[style*="position: absolute"]');
+      return cell && cell.clientWidth / element.clientWidth;
+    });
+  await expect.poll(getCellWidthRatio).toBe(1);
+  await plate.hover();
+  await page.mouse.down();
+  await expect.poll(getScale).toBeGreaterThan(1.05);
 }
 
 /** Drops `plate` once `target`, a later plate in its row, has made room. */

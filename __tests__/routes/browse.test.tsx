@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {ScreenStackItem} from 'react-native-screens';
 
 import {
   expectCellCount,
@@ -84,6 +85,12 @@ test('a project is created, renamed and deleted', async () => {
   await pressButtons('Edit project', 'Delete project', 'Delete');
   await findButton('Thesis');
   await waitFor(() => expect(queryButton(/^Boat/)).not.toBeOnTheScreen());
+});
+
+test('the back swipe starts only at the edge of a screen', async () => {
+  await launchApp();
+  const {props} = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+  expect(props.fullScreenSwipeEnabled).toBe(false);
 });
 
 test('a collection link with an invalid scope says so', async () => {

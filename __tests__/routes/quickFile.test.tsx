@@ -1,9 +1,12 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
+import {subscribeToChanges} from '@/services/archive/archive';
 import {listProjects} from '@/services/archive/projects';
+import {useCameraStore} from '@/store/cameraStore';
 
 import {countWatchers, emitLocation} from '../fakes/packages/expo-location';
 import {allowLoggedErrors} from '../support/loggedErrors';
+import {renderPhoneApp} from '../support/renderPhoneApp';
 import {
   expectItems,
   findButton,
@@ -100,6 +103,23 @@ test('a fix that arrives after the shutter is attached', async () => {
   await expectItems([{lat: null}]);
   emitLocation(60.17, 24.94);
   await expectItems([{lat: 60.17}]);
+});
+
+test('a shot that is saved after its screen has gone opens no sheet later', async () => {
+  const archive = await launchCamera();
+  // Android can destroy the views and keep the stores.
+  const unsubscribe = subscribeToChanges(archive, () => {
+    unsubscribe();
+    screen.unmount();
+  });
+  await pressButtons('Shutter');
+  await waitFor(() =>
+    expect(useCameraStore.getState().lastShotId).not.toBeNull(),
+  );
+
+  await renderPhoneApp();
+  await pressButtons(/^Capture/);
+  expect(await findButton('Shutter', {disabled: false})).toBeOnTheScreen();
 });
 
 test('a link creates its project once, then matches it loosely', async () => {

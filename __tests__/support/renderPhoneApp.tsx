@@ -2,6 +2,7 @@
 
 import {readdirSync, rmSync} from 'node:fs';
 import path from 'node:path';
+import {setImmediate} from 'node:timers/promises';
 
 import {
   cleanup,
@@ -92,11 +93,17 @@ const taskSpies = BACKGROUND_TASKS.flatMap(task => [
   jest.spyOn(task, 'listPendingKeys'),
   jest.spyOn(task, 'runStep'),
 ]);
+const hasPendingFileCall = () =>
+  process.getActiveResourcesInfo().some(name => /^(FS|Close)Req/.test(name));
+
 afterEach(async () => {
   cleanup();
   await Promise.allSettled(
     taskSpies.flatMap(({mock}) => mock.results.map(({value}) => value)),
   );
+  // A job that ended during the next test would write to that test's stores.
+  do await setImmediate();
+  while (hasPendingFileCall());
 });
 
 const PhoneApp = jest.mocked(registerRootComponent).mock.calls[0][0];

@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 
 import {navigateBack} from '@/hooks/navigation';
 import {useBackButton} from '@/hooks/useBackButton';
@@ -29,7 +29,11 @@ export function useCapture() {
   }
 
   useBackButton(closeCamera, shutter.isBusy);
-  useEffect(() => resetScreenState, []);
+  // A shot that is still being saved would open Quick File on the next visit.
+  const handleUnmount = useEffectEvent(
+    () => void shutter.finishShots().then(resetScreenState),
+  );
+  useEffect(() => () => handleUnmount(), []);
 
   return {
     isRefused: permission !== null && permission !== 'granted',

@@ -1,9 +1,9 @@
 import {notifyManager, QueryClient, type Query} from '@tanstack/react-query';
+import debounce from 'lodash/debounce';
 import throttle from 'lodash/throttle';
 import {useEffect, useState} from 'react';
 
 import {subscribeToChanges, type Archive} from '@/services/archive/archive';
-import {BATCH_SIZE} from '@/services/database/batches';
 import type {RecordChange} from '@/services/records/records';
 import {logError} from '@/utils/errors';
 import {createSerialRunner} from '@/utils/serialRunner';
@@ -11,6 +11,9 @@ import {createSerialRunner} from '@/utils/serialRunner';
 import type {ChangeFilter} from './useArchiveQuery';
 
 const BACKGROUND_REFETCH_INTERVAL_MS = 400;
+/** A write of this many records is taken for one batch of a long job. */
+const MIN_BATCH_CHANGE_COUNT = 100;
+const BATCH_REFETCH_INTERVAL_MS = 3000;
 
 const QUERY_DEFAULTS = {
   // Data is local, and changes only through the write path.
@@ -61,21 +64,26 @@ export function useArchiveQueryClient(archive: Archive): QueryClient {
       requestRefetch,
       BACKGROUND_REFETCH_INTERVAL_MS,
     );
+    const requestBatchRefetch = debounce(
+      requestRefetch,
+      BACKGROUND_REFETCH_INTERVAL_MS,
+      {leading: true, maxWait: BATCH_REFETCH_INTERVAL_MS},
+    );
     const unsubscribe = subscribeToChanges(archive, (changes, origin) => {
       for (const query of client.getQueryCache().getAll()) {
         if (isQueryAffected(query, changes)) staleQueries.add(query);
       }
       // Imports and bulk edits come in streams; any other edit must show at once.
       const isEdit =
-        origin === 'user' &&
-        changes.length < BATCH_SIZE &&
-        changes.some(change => change.previous);
-      if (isEdit) requestRefetch();
+        origin === 'user' && changes.some(change => change.previous);
+      if (changes.length >= MIN_BATCH_CHANGE_COUNT) requestBatchRefetch();
+      else if (isEdit) requestRefetch();
       else requestThrottledRefetch();
     });
     return () => {
       unsubscribe();
       requestThrottledRefetch.cancel();
+      requestBatchRefetch.cancel();
       client.clear();
     };
   }, [archive, client]);

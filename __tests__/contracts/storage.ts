@@ -107,6 +107,14 @@ export const databaseContract: Contract<Subject> = {
     expect(rows).toEqual([["'ż", 1.5, null]]);
   },
 
+  async 'query binds bytes, which can be read as UTF-8 text'(subject) {
+    const connection = await subject.openDatabase(`${subject.createId()}.db`);
+    const rows = await connection.query('SELECT CAST(? AS TEXT)', [
+      new TextEncoder().encode('Łódź'),
+    ]);
+    expect(rows).toEqual([['Łódź']]);
+  },
+
   async 'a failed statement rejects and leaves the connection usable'(subject) {
     const connection = await subject.openDatabase(`${subject.createId()}.db`);
     await expect(

@@ -1,10 +1,11 @@
 export type SqlValue = string | number | null;
+export type SqlParameter = SqlValue | Uint8Array;
 
 export type SqlConnection = {
   /** Runs a script of one or more statements without parameters. */
   execute(script: string): Promise<void>;
   /** Runs one statement and returns its rows as arrays of column values. */
-  query(statement: string, parameters: SqlValue[]): Promise<SqlValue[][]>;
+  query(statement: string, parameters: SqlParameter[]): Promise<SqlValue[][]>;
   close(): Promise<void>;
 };
 

@@ -25,9 +25,12 @@ async function runOverRows(
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
     // `->>` turns true into 1, and a nested object or array into its JSON text.
     const json = JSON.stringify(batch.map(row => keys.map(key => row[key])));
+    // Bytes are copied into SQLite, where a string would be transcoded.
+    const bytes = new TextEncoder().encode(json);
     // Materialized, or each `->>` would make `json_each` render its row again.
     const source = sql`(
-      WITH entries AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${json}))
+      WITH entries AS MATERIALIZED (
+        SELECT jsonb(value) AS value FROM json_each(CAST(${bytes} AS TEXT)))
       SELECT value FROM entries) AS entry`;
     await db.run(buildStatement(source));
   }

@@ -3,7 +3,11 @@
 import {drizzle, type SqliteRemoteDatabase} from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
 
-import type {SqlConnection, SqlValue} from '@/services/capabilities/storage';
+import type {
+  SqlConnection,
+  SqlParameter,
+  SqlValue,
+} from '@/services/capabilities/storage';
 import {logError} from '@/utils/errors';
 
 export type Database = SqliteRemoteDatabase;
@@ -37,7 +41,7 @@ export async function runInTransaction<Result>(
 }
 
 function createDrizzle(query: SqlConnection['query']): Database {
-  return drizzle(async (statement, parameters: SqlValue[], method) => {
+  return drizzle(async (statement, parameters: SqlParameter[], method) => {
     const rows = await query(statement, parameters);
     return {rows: method === 'get' ? (rows[0] as SqlValue[]) : rows};
   });

@@ -145,8 +145,8 @@ async function storeChangesOfType(
   const table = RECORD_TABLES[type];
   const names = Object.keys(getTableColumns(table));
   const defaults = createBlankRecord(type, '');
-  const toRows = (subset: RecordChange[]) =>
-    subset.map(({next}) => toRow(next, names, defaults));
+  const toRows = (subset: RecordChange[], columnNames: string[]) =>
+    subset.map(({next}) => toRow(next, columnNames, defaults));
   const [updates, inserts] = partition(
     changes,
     // The settings record has a `previous` even before it is first stored.
@@ -158,8 +158,8 @@ async function storeChangesOfType(
         (previous as Properties)[name] !== (next as Properties)[name],
     ),
   );
-  await insertRows(tx, table, toRows(inserts));
-  await updateRowsById(tx, table, toRows(updates), [
+  await insertRows(tx, table, toRows(inserts, names));
+  await updateRowsById(tx, table, toRows(updates, ['id', ...changedNames]), [
     ...changedNames,
     'otherFields',
     'replacedSwitches',

@@ -25,7 +25,7 @@ import {readShotJournal} from './shotJournal';
 const NAMES_PER_STATEMENT = 2000;
 const ORIGINAL_NAME = /^(\w[\w-]{0,63})\.\w{1,8}$/;
 
-/** The names `<id>.<extension>` whose id has no row, by primary key look-ups. */
+/** The names `<id>.<extension>` whose id has no row, and that no other item shares. */
 export async function listOrphanedFiles({
   db,
   files,
@@ -35,7 +35,11 @@ export async function listOrphanedFiles({
   for (const batch of chunk(names, NAMES_PER_STATEMENT)) {
     unknownNames.push(...(await filterNamesWithoutItem(db, batch)));
   }
-  return unknownNames;
+  const unreferencedFiles = await filterUnreferencedMedia(
+    db,
+    unknownNames.map(name => ({directory: 'originals', name})),
+  );
+  return unreferencedFiles.map(({name}) => name);
 }
 
 /** True for a tombstone's id too, so that a deleted item does not return. */

@@ -1,12 +1,16 @@
 /** What `itemIndex` stores for each item. Its table and rows come from here. */
 
-import mapValues from 'lodash/mapValues';
+import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
 
 import type {TagFacet} from '@/constants/fields';
 import type {SqlValue} from '@/services/capabilities/storage';
 import {getTypology} from '@/services/records/filing';
-import type {Item} from '@/services/records/records';
+import {
+  isActiveRecord,
+  type Item,
+  type RecordChange,
+} from '@/services/records/records';
 import {toNameKey} from '@/utils/foldText';
 
 const MAX_DECADE_COUNT = 500;
@@ -130,10 +134,36 @@ export type IndexRow = Record<ColumnName, SqlValue>;
 export const INDEX_COLUMNS: Record<ColumnName, IndexColumn> = COLUMNS;
 export const COLUMN_NAMES = Object.keys(COLUMNS) as ColumnName[];
 
-export function toIndexRow(item: Item): IndexRow {
-  return mapValues(INDEX_COLUMNS, ({getValue}, name) => {
-    const value = getValue ? getValue(item) : item[name as keyof Item];
-    if (!Array.isArray(value)) return value as SqlValue;
-    return value.length > 0 ? JSON.stringify(value) : null;
-  });
+function readColumn(item: Item, name: ColumnName) {
+  const {getValue} = INDEX_COLUMNS[name];
+  return getValue ? getValue(item) : (item[name as keyof Item] as SqlValue);
+}
+
+/** Only the columns in `names` are set. */
+export function toIndexRow(item: Item, names: ColumnName[]): IndexRow {
+  const row = {} as IndexRow;
+  for (const name of names) {
+    const value = readColumn(item, name);
+    if (!Array.isArray(value)) row[name] = value;
+    else row[name] = value.length > 0 ? JSON.stringify(value) : null;
+  }
+  return row;
+}
+
+/**
+ * The columns that identify a row and those that `changes` alter. It is every
+ * column if a row is added, is removed or moves to another month.
+ */
+export function listAffectedColumns(
+  changes: RecordChange<Item>[],
+): ColumnName[] {
+  const names = COLUMN_NAMES.filter(name =>
+    changes.some(
+      ({previous, next}) =>
+        previous === null ||
+        isActiveRecord(previous) !== isActiveRecord(next) ||
+        !isEqual(readColumn(previous, name), readColumn(next, name)),
+    ),
+  );
+  return names.includes('month') ? COLUMN_NAMES : ['month', 'itemId', ...names];
 }

@@ -16,14 +16,18 @@ import {
   type RecordChange,
 } from '@/services/records/records';
 
-import {COLUMN_NAMES, toIndexRow, type IndexRow} from './indexColumns';
+import {
+  COLUMN_NAMES,
+  listAffectedColumns,
+  toIndexRow,
+  type ColumnName,
+  type IndexRow,
+} from './indexColumns';
 import {assignSearchIds, type StoredRow} from './searchIds';
 import {updateStoredCounts} from './storedCounts';
 import {listSearchedValues, TEXT_COLUMNS, toTextRow} from './textColumns';
 
 type RowUpdate = {before: StoredRow; after: StoredRow};
-
-const STORED_NAMES = ['searchId', ...COLUMN_NAMES];
 
 const defineUntypedTable = (name: string, columnNames: string[]) =>
   sqliteTable(
@@ -31,7 +35,10 @@ const defineUntypedTable = (name: string, columnNames: string[]) =>
     Object.fromEntries(columnNames.map(key => [key, text().$type<SqlValue>()])),
   );
 
-const ROW_TABLE = defineUntypedTable('itemIndex', STORED_NAMES);
+const ROW_TABLE = defineUntypedTable('itemIndex', [
+  'searchId',
+  ...COLUMN_NAMES,
+]);
 const TEXT_TABLE = defineUntypedTable('itemText', [
   'rowid',
   ...Object.keys(TEXT_COLUMNS),
@@ -43,11 +50,16 @@ const hasItemIdOf = (rows: IndexRow[]) =>
     rows.map(row => String(row.itemId)),
   );
 
-async function readRows(tx: Database, itemIds: string[]) {
+async function readRows(
+  tx: Database,
+  itemIds: string[],
+  columnNames: ColumnName[],
+) {
+  const names = ['searchId', ...columnNames];
   const rows = await tx.values<SqlValue[]>(sql`
-    SELECT ${sql.raw(STORED_NAMES.join())} FROM ${itemIndex}
+    SELECT ${sql.raw(names.join())} FROM ${itemIndex}
     WHERE ${isOneOf(itemIndex.itemId, itemIds)}`);
-  return rows.map(values => zipObject(STORED_NAMES, values) as StoredRow);
+  return rows.map(values => zipObject(names, values) as StoredRow);
 }
 
 async function removeRows(tx: Database, rows: StoredRow[]) {
@@ -101,13 +113,14 @@ export async function indexItems(
   const changesById = new Map<SqlValue, RecordChange<Item>>(
     changes.map(change => [change.next.id, change]),
   );
+  const names = listAffectedColumns(changes);
   const newRows = new Map<SqlValue, IndexRow>();
   for (const {next} of changesById.values()) {
-    if (isActiveRecord(next)) newRows.set(next.id, toIndexRow(next));
+    if (isActiveRecord(next)) newRows.set(next.id, toIndexRow(next, names));
   }
   const ids = changes.map(({next}) => next.id);
-  const oldRows = await readRows(tx, ids);
-  await updateStoredCounts(tx, oldRows, [...newRows.values()]);
+  const oldRows = await readRows(tx, ids, names);
+  await updateStoredCounts(tx, names, oldRows, [...newRows.values()]);
 
   // A row that changes month needs a new search id, so it is added again.
   const removedRows: StoredRow[] = [];

@@ -45,3 +45,9 @@ export function toInitialToken(prefix: string): string | undefined {
     ? `__${prefix}`
     : undefined;
 }
+
+/** The distinct initial tokens of `tokens`, which are separated by spaces. */
+export function listInitialTokens(tokens: string): string[] {
+  const initials = new Set(tokens.match(/(?<![^ ])[a-z]/g));
+  return [...initials].flatMap(initial => toInitialToken(initial) ?? []);
+}

@@ -17,35 +17,41 @@ export const COUNTED_COLUMNS = COLUMN_NAMES.filter(
   name => INDEX_COLUMNS[name].isCounted,
 );
 
+function listKeys(name: ColumnName, value: SqlValue): string[] {
+  if (value === null) return [];
+  return INDEX_COLUMNS[name].type === 'LIST'
+    ? (JSON.parse(String(value)) as string[])
+    : [String(value)];
+}
+
 function listDeltas(
   name: ColumnName,
   oldRows: IndexRow[],
   newRows: IndexRow[],
 ) {
-  const deltas = new Map<SqlValue, number>();
-  const addDelta = (row: IndexRow, delta: number) =>
-    deltas.set(row[name], (deltas.get(row[name]) ?? 0) + delta);
+  const deltas = new Map<string, number>();
+  function addDelta(row: IndexRow, delta: number) {
+    for (const key of listKeys(name, row[name])) {
+      deltas.set(key, (deltas.get(key) ?? 0) + delta);
+    }
+  }
   for (const row of oldRows) addDelta(row, -1);
   for (const row of newRows) addDelta(row, 1);
-
-  return [...deltas].flatMap(([value, delta]) => {
-    if (value === null || delta === 0) return [];
-    const keys =
-      INDEX_COLUMNS[name].type === 'LIST'
-        ? (JSON.parse(String(value)) as string[])
-        : [String(value)];
-    return keys.map(key => [name, key, delta]);
-  });
+  return [...deltas]
+    .filter(([, delta]) => delta !== 0)
+    .map(([key, delta]) => [name, key, delta]);
 }
 
+/** `names` are the columns that the rows hold. */
 export async function updateStoredCounts(
   tx: Database,
+  names: ColumnName[],
   oldRows: IndexRow[],
   newRows: IndexRow[],
 ): Promise<void> {
-  const deltas = COUNTED_COLUMNS.flatMap(name =>
-    listDeltas(name, oldRows, newRows),
-  );
+  const deltas = names
+    .filter(name => INDEX_COLUMNS[name].isCounted)
+    .flatMap(name => listDeltas(name, oldRows, newRows));
   if (deltas.length === 0) return;
   // Without a WHERE, SQLite parses ON CONFLICT as a join constraint.
   await tx.run(sql`

@@ -13,7 +13,7 @@ import {ITEM_FIELDS} from '@/services/records/itemFields';
 import type {Item} from '@/services/records/records';
 
 import {listTagValues} from './indexColumns';
-import {toIdToken, toInitialToken, tokenizeText} from './searchText';
+import {listInitialTokens, toIdToken, tokenizeText} from './searchText';
 
 type TextColumn = {
   switchId?: OptionalField;
@@ -87,11 +87,7 @@ export function toTextRow(item: Item): Record<string, string> {
     const text = listValues(item)
       .map(value => value && toTokens(value))
       .join(' ');
-    if (text === '') return text;
-    const initials = text
-      .split(' ')
-      .map(token => toInitialToken(token.charAt(0)));
-    return [text, ...new Set(initials)].join(' ');
+    return text && [text, ...listInitialTokens(text)].join(' ');
   });
 }
 

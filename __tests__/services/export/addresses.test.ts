@@ -46,6 +46,10 @@ test.each([
   "48 Storey's Way",
   '3 Church Path',
   '17 Bankside',
+  'Kitchen 17 Bankside',
+  '17a Bankside rear extension',
+  'New stair for Damrak 1',
+  'View from 9 Kingsway towards the river',
   'Kitchen at 27 Kingsway',
   'No.12 Flask Walk',
   '12FlaskWalk',
@@ -113,6 +117,9 @@ test.each(['48.86, 2.29', '48.858 2.294', 'TQ 265 858'])(
 
 test.each([
   'Level 2 roof terrace',
+  'Dining room with 3 Eames chairs',
+  '3 Vaulted Ceilings',
+  'Sketch 2 by Siza',
   'Level 2 Roof Terrace',
   'Level 3 garden terrace',
   '100 mm square tiles',

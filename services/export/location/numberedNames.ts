@@ -35,21 +35,47 @@ const NUMBERED_NAME = new RegExp(
   'u',
 );
 
+const WORD = /\p{L}[\p{L}'’-]*/gu;
+// The letter is that of "17a".
+const NAME_PART = /^(?:\p{Lu}|[a-f]$)/u;
+const QUALIFIED_NOUN = /\d{1,4} \p{L}{1,30} (\p{Lu}\p{L}*|\p{L}*s(?!\p{L}))/gu;
+
 const getDescriptiveWords = once(() => {
   const names = TERMS.flatMap(({label, aliases}) => [label, ...aliases]);
   return new Set([COMMON_WORDS, ...names].flatMap(splitWords));
 });
 
-function isDescriptive(word: string): boolean {
+function hasDescriptiveWord(text: string): boolean {
   const words = getDescriptiveWords();
-  return words.has(word) || words.has(word.replace(/s$/, ''));
+  return splitWords(text).some(
+    word => words.has(word) || words.has(word.replace(/s$/, '')),
+  );
+}
+
+function isNumberedName(clause: string): boolean {
+  const match = NUMBERED_NAME.exec(clause);
+  const name = match?.[1] ?? match?.[2];
+  return name !== undefined && !hasDescriptiveWord(name);
+}
+
+/** The runs of numbers and proper names: "17 Bankside" in "Kitchen 17 Bankside". */
+function listNameRuns(clause: string): string[] {
+  // In "3 Eames chairs" and "2 Aerial View", the number belongs to the noun.
+  const uncountedText = clause.replace(
+    QUALIFIED_NOUN,
+    (phrase, noun: string) => (hasDescriptiveWord(noun) ? '|' : phrase),
+  );
+  return uncountedText
+    .replace(WORD, word =>
+      NAME_PART.test(word) && !hasDescriptiveWord(word) ? word : '|',
+    )
+    .split('|');
 }
 
 /** False for "Kitchen 2" and "3 Red Doors", whose words describe. */
 export function containsNumberedName(text: string): boolean {
-  return text.split(CLAUSE_SEPARATOR).some(clause => {
-    const match = NUMBERED_NAME.exec(clause.trim());
-    const name = match?.[1] ?? match?.[2];
-    return name !== undefined && !splitWords(name).some(isDescriptive);
-  });
+  return text
+    .split(CLAUSE_SEPARATOR)
+    .flatMap(clause => [clause, ...listNameRuns(clause)])
+    .some(clause => isNumberedName(clause.trim()));
 }

@@ -1,8 +1,9 @@
 /** Names a pixel's colour by its lightness, chroma and hue in OKLCH. */
 
-import {oklch} from 'culori';
+import {convertRgbToOklab} from 'culori';
 
 import type {Colour} from '@/constants/colours';
+import {toDegrees} from '@/utils/angles';
 
 /** Channels are cut to their top five bits, so that names can be cached. */
 const DROPPED_BIT_COUNT = 3;
@@ -48,17 +49,13 @@ export function namePixel(data: Uint8Array, offset: number): Colour {
   const key = (red * LEVEL_COUNT + green) * LEVEL_COUNT + blue;
   let name = cachedNames.get(key);
   if (!name) {
-    const {
-      l,
-      c,
-      h = 0,
-    } = oklch({
-      mode: 'rgb',
+    const {l, a, b} = convertRgbToOklab({
       r: (red + 0.5) / LEVEL_COUNT,
       g: (green + 0.5) / LEVEL_COUNT,
       b: (blue + 0.5) / LEVEL_COUNT,
     });
-    name = nameColour(l, c, h);
+    const hue = (toDegrees(Math.atan2(b, a)) + 360) % 360;
+    name = nameColour(l, Math.hypot(a, b), hue);
     cachedNames.set(key, name);
   }
   return name;

@@ -5,12 +5,16 @@
  */
 
 import type {View} from 'react-native';
-import {captureRef} from 'react-native-view-shot';
 
 import {FEED_JPEG_QUALITY} from '@/constants/boardFormats';
 import type {ImageFile, Size} from '@/services/capabilities/media';
 
 import {readBlob, writeCacheFile} from '../storage/blobs';
+
+async function loadFromObjectUrl(image: HTMLImageElement) {
+  image.src = URL.createObjectURL(await readBlob(image.src));
+  await image.decode();
+}
 
 export async function captureView(
   view: View,
@@ -20,10 +24,8 @@ export async function captureView(
   const images = Array.from(copy.querySelectorAll('img'));
   document.getElementById('root')?.setAttribute('data-html2canvas-ignore', '');
   try {
-    for (const image of images) {
-      image.src = URL.createObjectURL(await readBlob(image.src));
-      await image.decode();
-    }
+    await Promise.all(images.map(loadFromObjectUrl));
+    const {captureRef} = await import('react-native-view-shot');
     // Before the app's root, so that the app covers it.
     document.body.prepend(copy);
     const dataUri = await captureRef(

@@ -76,6 +76,7 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves a core idle, which is half of a two-core machine.
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/__tests__/support/sequencer.js',
   projects: [
     ...['services', 'files', 'phones'].map(createNodeProject),
     ...['ios', 'android'].map(createPhoneProject),

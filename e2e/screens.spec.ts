@@ -48,7 +48,10 @@ async function enterLongText(page: Page) {
 }
 
 async function listSeriousViolations(page: Page) {
-  const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
+  const {violations} = await new AxeBuilder({page})
+    .options({resultTypes: ['violations']})
+    .setLegacyMode()
+    .analyze();
   return violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) =>

@@ -1,11 +1,15 @@
 /** The real services over a real SQLite and real files, for tests and benchmarks. */
 
 import {randomUUID} from 'node:crypto';
+import {existsSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
+
+import once from 'lodash/once';
 
 import {fillSampleArchive} from '@/dev/sample/sampleArchive';
 import type {Archive} from '@/services/archive/archive';
-import {openArchive} from '@/services/archive/openArchive';
+import {DATABASE_NAME, openArchive} from '@/services/archive/openArchive';
+import {deleteLocalValues} from '@/services/database/localValues';
 import {addItem} from '@/services/intake/addItem';
 import {createTemporaryUri} from '@/services/media/mediaFiles';
 import type {Item} from '@/services/records/records';
@@ -31,10 +35,23 @@ export function createTestDevice(rootDirectory = createTemporaryDirectory()) {
 
 export type TestServices = Awaited<ReturnType<typeof openTestServices>>;
 
+// Running every migration takes longer than most tests.
+const createTemplateDatabase = once(async () => {
+  const device = createTestDevice();
+  const archive = await openArchive(device);
+  await deleteLocalValues(archive.db, ['deviceId']);
+  await archive.close();
+  return readFileSync(path.join(device.rootDirectory, DATABASE_NAME));
+});
+
 export async function openTestServices({
   device = createTestDevice(),
   getTime = () => Date.now(),
 } = {}) {
+  const databasePath = path.join(device.rootDirectory, DATABASE_NAME);
+  if (!existsSync(databasePath)) {
+    writeFileSync(databasePath, await createTemplateDatabase());
+  }
   return {device, archive: await openArchive(device, getTime)};
 }
 

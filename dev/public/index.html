@@ -20,6 +20,8 @@
       }
       #root {
         display: flex;
+        /* As on a phone, a double tap selects no label or picture. */
+        user-select: none;
       }
       /* Tailwind's block images make view-shot measure text baselines low. */
       body > div > img {

@@ -3,6 +3,8 @@ import {rmSync} from 'node:fs';
 import {act, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
+import {getSyncSettings} from '@/services/sync/syncSettings';
+
 import {
   BackgroundTaskResult,
   runRegisteredTasks,
@@ -10,7 +12,7 @@ import {
 import {setNetworkStateType} from '../fakes/packages/expo-network';
 import {directorySelection} from '../fakes/pickerState';
 import {pressButton, renderPhoneApp} from '../support/renderPhoneApp';
-import {launchApp, pressButtons} from '../support/routeSteps';
+import {launchApp, pressButtons, toggleSwitch} from '../support/routeSteps';
 import {createTemporaryDirectory} from '../support/temporaryDirectory';
 
 afterEach(() => setNetworkStateType('WIFI'));
@@ -33,6 +35,16 @@ test('sync is set up, paused and disconnected from Settings', async () => {
   await pressButton('Disconnect');
   await screen.findByText('One archive everywhere');
   expect(await runRegisteredTasks()).toEqual([]);
+});
+
+test('downloading on demand can be chosen before the first sync', async () => {
+  directorySelection.push(createTemporaryDirectory());
+  const {db} = await launchApp();
+  await pressButtons('Settings', 'Set up sync');
+  await toggleSwitch('Download originals when needed');
+  await pressButtons('Choose folder');
+  await screen.findByText('Up to date');
+  expect(await getSyncSettings(db)).toMatchObject({downloadsOnDemand: true});
 });
 
 test('a sync folder that is gone marks Settings, where it is chosen again', async () => {

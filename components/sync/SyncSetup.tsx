@@ -8,6 +8,7 @@ import RowText from '@/components/common/RowText';
 import {useSyncActions} from '@/hooks/sync/useSyncActions';
 import {useServices} from '@/hooks/useServices';
 
+import OnDemandSwitch from './OnDemandSwitch';
 import {PROVIDER_TEXT} from './providerText';
 
 const BENEFITS = [
@@ -28,7 +29,9 @@ const BENEFITS = [
   },
 ] as const;
 
-export default function SyncSetup() {
+type Props = {downloadsOnDemand: boolean};
+
+export default function SyncSetup({downloadsOnDemand}: Props) {
   const {isBusy, connectSync} = useSyncActions();
   const {syncProviders} = useServices().device;
 
@@ -45,6 +48,9 @@ export default function SyncSetup() {
             <RowText label={label} description={description} />
           </View>
         ))}
+      </Card>
+      <Card>
+        <OnDemandSwitch value={downloadsOnDemand} />
       </Card>
       {syncProviders.map((provider, index) => {
         const text = PROVIDER_TEXT[provider.kind];

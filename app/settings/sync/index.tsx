@@ -10,7 +10,9 @@ export default function SyncScreen() {
   return (
     <ScrollScreen title="Sync">
       <ConflictsRow />
-      {settings?.location === null && <SyncSetup />}
+      {settings?.location === null && (
+        <SyncSetup downloadsOnDemand={settings.downloadsOnDemand} />
+      )}
       {settings?.location && (
         <SyncOptions
           locationName={settings.location.name}

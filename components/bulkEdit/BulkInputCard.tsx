@@ -4,7 +4,7 @@ import ProjectRow from '@/components/filing/ProjectRow';
 import type {TagDraftState} from '@/hooks/bulkEdit/useTagDraft';
 import type {GeoPoint} from '@/services/capabilities/places';
 import {getProjectCoverage} from '@/services/editing/tagDraft';
-import type {SingleLineField} from '@/services/editing/textInput';
+import type {SingleLineField} from '@/services/records/lineFields';
 
 type Props = {
   form: TagDraftState;

@@ -11,7 +11,8 @@ import type {TagDraftState} from '@/hooks/bulkEdit/useTagDraft';
 import type {GeoPoint} from '@/services/capabilities/places';
 import {getSharedTermId} from '@/services/editing/draftFiling';
 import {getTermCoverage} from '@/services/editing/tagDraft';
-import {SINGLE_LINE_FIELDS, WORK_FIELDS} from '@/services/editing/textInput';
+import {WORK_FIELDS} from '@/services/editing/textInput';
+import {SINGLE_LINE_FIELDS} from '@/services/records/lineFields';
 
 import BulkInputCard from './BulkInputCard';
 import BulkKeywords from './BulkKeywords';

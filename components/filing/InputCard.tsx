@@ -2,10 +2,8 @@ import {Fragment, type ReactNode} from 'react';
 
 import Card from '@/components/common/Card';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
-import {
-  isInputEnabled,
-  type SingleLineField,
-} from '@/services/editing/textInput';
+import {isInputEnabled} from '@/services/editing/textInput';
+import type {SingleLineField} from '@/services/records/lineFields';
 
 type Props = {
   fields: SingleLineField[];

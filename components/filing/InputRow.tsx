@@ -4,10 +4,8 @@ import {View, type TextInputProps} from 'react-native';
 import FieldRow from '@/components/common/FieldRow';
 import TextField from '@/components/common/TextField';
 import type {GeoPoint} from '@/services/capabilities/places';
-import {
-  getInputLabel,
-  type SingleLineField,
-} from '@/services/editing/textInput';
+import {getInputLabel} from '@/services/editing/textInput';
+import type {SingleLineField} from '@/services/records/lineFields';
 import type {Work} from '@/services/search/works';
 
 import CompletionChips from './CompletionChips';

@@ -5,9 +5,9 @@ import SourceLink from '@/components/import/SourceLink';
 import {FIELD_LABELS} from '@/constants/fields';
 import {useFieldInput} from '@/hooks/item/useFieldInput';
 import {useItemEditor} from '@/hooks/item/useItemEditor';
-import type {SingleLineField} from '@/services/editing/textInput';
 import {applyWork} from '@/services/editing/workEdits';
 import {getPosition} from '@/services/places/positionEdits';
+import type {SingleLineField} from '@/services/records/lineFields';
 import type {Item} from '@/services/records/records';
 
 type Props = {item: Item; fields: SingleLineField[]; showsProjects?: boolean};

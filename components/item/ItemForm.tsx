@@ -10,7 +10,8 @@ import {useItemEditor, useOptimisticItem} from '@/hooks/item/useItemEditor';
 import {useTagSections} from '@/hooks/item/useTagSections';
 import {useEnabledFields} from '@/hooks/useEnabledFields';
 import {useWindowShape} from '@/hooks/useWindowShape';
-import {SINGLE_LINE_FIELDS, WORK_FIELDS} from '@/services/editing/textInput';
+import {WORK_FIELDS} from '@/services/editing/textInput';
+import {SINGLE_LINE_FIELDS} from '@/services/records/lineFields';
 import type {Item} from '@/services/records/records';
 
 import FieldsCard from './FieldsCard';

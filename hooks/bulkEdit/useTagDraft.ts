@@ -17,10 +17,10 @@ import {
   formatInput,
   parseKeywords,
   setInputValues,
-  type SingleLineField,
 } from '@/services/editing/textInput';
 import {formatYears} from '@/services/records/caption';
 import {getTypology} from '@/services/records/filing';
+import type {SingleLineField} from '@/services/records/lineFields';
 import type {Item, Tag} from '@/services/records/records';
 import type {Work} from '@/services/search/works';
 

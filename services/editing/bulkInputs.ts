@@ -1,10 +1,10 @@
-import type {SelectionSummary} from './selectionSummary';
 import {
-  parseInput,
   SINGLE_LINE_FIELDS,
-  type InputValues,
   type SingleLineField,
-} from './textInput';
+} from '@/services/records/lineFields';
+
+import type {SelectionSummary} from './selectionSummary';
+import {parseInput, type InputValues} from './textInput';
 
 /** The text of each field that was typed into. */
 export type BulkInputs = Partial<Record<SingleLineField, string>>;

@@ -4,6 +4,7 @@ import {FIELD_BY_TAG_FACET, TAG_FACETS} from '@/constants/fields';
 import type {Archive} from '@/services/archive/archive';
 import {getItem} from '@/services/archive/items';
 import {getTagKey} from '@/services/records/filing';
+import {SINGLE_LINE_FIELDS} from '@/services/records/lineFields';
 import type {Tag} from '@/services/records/records';
 import type {GroupCount} from '@/services/search/groupCounts';
 import {
@@ -15,7 +16,7 @@ import {
   type FilingCount,
 } from '@/services/search/selectionGroups';
 
-import {getInputValue, SINGLE_LINE_FIELDS, type InputValues} from './textInput';
+import {getInputValue, type InputValues} from './textInput';
 
 /** True for all items of the selection, "mixed" for some, false for none. */
 export type Coverage = boolean | 'mixed';

@@ -1,11 +1,10 @@
 /** The rules for each typed field, shared by item detail and bulk tagging. */
 
-import pickBy from 'lodash/pickBy';
-
 import {MAX_KEYWORD_LENGTH, MAX_KEYWORDS_PER_ENTRY} from '@/constants/limits';
 import {formatYears} from '@/services/records/caption';
-import type {Field, FieldName} from '@/services/records/field';
+import type {FieldName} from '@/services/records/field';
 import {ITEM_FIELDS} from '@/services/records/itemFields';
+import type {SingleLineField} from '@/services/records/lineFields';
 import type {Item, Tag} from '@/services/records/records';
 import {formatNumber} from '@/utils/format';
 
@@ -13,13 +12,8 @@ import type {ParseResult} from './parseResult';
 import {parseYear, type YearRange} from './yearInput';
 
 export type InputField = FieldName<typeof ITEM_FIELDS, {input: string}>;
-export type SingleLineField = FieldName<typeof ITEM_FIELDS, {input: 'line'}>;
 export type InputValue = Item[InputField] | YearRange;
 export type InputValues = Partial<Record<InputField, InputValue>>;
-
-export const SINGLE_LINE_FIELDS = Object.keys(
-  pickBy<Field>(ITEM_FIELDS, field => field.input === 'line'),
-) as SingleLineField[];
 
 /** The fields that say what a reference shows. The rest follow its tags. */
 export const WORK_FIELDS: SingleLineField[] = ['title', 'author', 'year'];

@@ -7,6 +7,10 @@ import type {TagFacet} from '@/constants/fields';
 import type {SqlValue} from '@/services/capabilities/storage';
 import {getTypology} from '@/services/records/filing';
 import {
+  SINGLE_LINE_FIELDS,
+  type SingleLineField,
+} from '@/services/records/lineFields';
+import {
   isActiveRecord,
   type Item,
   type RecordChange,
@@ -124,15 +128,24 @@ const COLUMNS = {
   height: INTEGER,
   durationSec: REAL,
   thumbName: TEXT,
-  sourceText: {...TEXT, getValue: item => trimName(item.sourceText)},
-  credit: {...TEXT, getValue: item => trimName(item.credit)},
 } satisfies Record<string, IndexColumn>;
 
-export type ColumnName = keyof typeof COLUMNS;
+// The Tag form compares each single-line field across a selection.
+const OTHER_LINE_COLUMNS = SINGLE_LINE_FIELDS.filter(
+  name => !(name in COLUMNS),
+).map(name => [
+  name,
+  {...TEXT, getValue: (item: Item) => trimName(item[name] as string | null)},
+]);
+
+export type ColumnName = keyof typeof COLUMNS | SingleLineField;
 export type IndexRow = Record<ColumnName, SqlValue>;
 
-export const INDEX_COLUMNS: Record<ColumnName, IndexColumn> = COLUMNS;
-export const COLUMN_NAMES = Object.keys(COLUMNS) as ColumnName[];
+export const INDEX_COLUMNS = {
+  ...COLUMNS,
+  ...Object.fromEntries(OTHER_LINE_COLUMNS),
+} as Record<ColumnName, IndexColumn>;
+export const COLUMN_NAMES = Object.keys(INDEX_COLUMNS) as ColumnName[];
 
 function readColumn(item: Item, name: ColumnName) {
   const {getValue} = INDEX_COLUMNS[name];

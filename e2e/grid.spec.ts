@@ -108,6 +108,13 @@ test('a long grid keeps its position', async ({page}) => {
     await expect(getButton(page, cellName)).toBeInViewport();
   });
 
+  await test.step('a search starts at the top, and can jump at once', async () => {
+    await page.getByRole('textbox', {name: 'Search'}).fill('-zzz');
+    await expect(getMonthHeading('May 2026')).toBeInViewport();
+    await pressButtons(page, 'Jump to year', '2022');
+    await expect(getMonthHeading('December 2022')).toBeInViewport();
+  });
+
   await test.step('the column count survives a reload', async () => {
     await page.reload();
     await expect.poll(() => getColumnCount(page)).toBe(4);

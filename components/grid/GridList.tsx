@@ -33,6 +33,11 @@ function GridList(props: Props) {
     grid.fillAllRows();
   }
 
+  function handleScrubbingChange(isDragging: boolean) {
+    grid.addRemainingRows();
+    setIsScrubbing(isDragging);
+  }
+
   function renderRow({item: row, index, target}: ListRenderItemInfo<GridRow>) {
     if (row.kind === 'cells' && isRowBlank(row)) {
       const style = {aspectRatio: layout.columnCount};
@@ -59,7 +64,11 @@ function GridList(props: Props) {
         isCovered={index === 0 && !isSticky}
       >
         {isSticky && layout.yearStarts.length > 1 && (
-          <YearJumpButton list={list} yearStarts={layout.yearStarts} />
+          <YearJumpButton
+            list={list}
+            yearStarts={layout.yearStarts}
+            onOpen={grid.addRemainingRows}
+          />
         )}
         {selectedIds && onChangeSelection && (
           <SectionSelectButton
@@ -104,7 +113,7 @@ function GridList(props: Props) {
           list={list}
           results={results}
           layout={layout}
-          onDraggingChange={setIsScrubbing}
+          onDraggingChange={handleScrubbingChange}
         />
       )}
     </View>

@@ -9,11 +9,20 @@ import type {YearStart} from '@/services/browse/gridRows';
 
 const LABEL = 'Jump to year';
 
-type Props = {list: GridListHandle | null; yearStarts: YearStart[]};
+type Props = {
+  list: GridListHandle | null;
+  yearStarts: YearStart[];
+  onOpen: () => void;
+};
 
 /** Does what the year scrubber does, without a drag. */
-export default function YearJumpButton({list, yearStarts}: Props) {
+export default function YearJumpButton({list, yearStarts, onOpen}: Props) {
   const [isOpen, setIsOpen] = useState(false);
+
+  function openSheet() {
+    onOpen();
+    setIsOpen(true);
+  }
 
   function jumpToRow(index: number) {
     setIsOpen(false);
@@ -27,7 +36,7 @@ export default function YearJumpButton({list, yearStarts}: Props) {
         label={LABEL}
         icon="calendar-outline"
         tone="soft"
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       {isOpen && (
         <Sheet

@@ -15,6 +15,9 @@ export type Point = {x: number; y: number};
 /** `y` is the top of the cell, relative to the viewport. */
 export type CellPosition = {itemIndex: number; y: number};
 
+export const isScrolled = (list: GridListHandle) =>
+  list.getAbsoluteLastScrollOffset() > 0;
+
 export function listVisibleRows(list: GridListHandle, rows: GridRow[]) {
   const {startIndex, endIndex} = list.computeVisibleIndices();
   const bottom =

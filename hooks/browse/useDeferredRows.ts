@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 
 import type {GridLayout, GridRow} from '@/services/browse/gridRows';
 
@@ -7,6 +7,9 @@ import {useSettledValue} from './useSettledValue';
 
 const DEFER_MS = 600;
 
+/** A new object for each change of either value. */
+export type GridContent = {columnCount: number; queryHash: string};
+
 /**
  * After the query or the column count changes, only the rows in view get
  * cells. The rest follow after a pause, or as soon as the grid is scrolled.
@@ -14,12 +17,8 @@ const DEFER_MS = 600;
 export function useDeferredRows(
   list: GridListHandle | null,
   {rows, columnCount}: GridLayout,
-  queryHash: string,
+  content: GridContent,
 ) {
-  const content = useMemo(
-    () => ({columnCount, queryHash}),
-    [columnCount, queryHash],
-  );
   // A deferred render, so that a tap or keystroke can interrupt it.
   const settledContent = useDeferredValue(useSettledValue(content, DEFER_MS));
   const [scrolledContent, setScrolledContent] = useState<typeof content>();
@@ -56,5 +55,11 @@ export function useDeferredRows(
     if (fillVisibleRows() && !isAnchorScroll) fillAllRows();
   }
 
-  return {isRowDeferred, fillVisibleRows, fillScrolledRows, fillAllRows};
+  return {
+    isDeferring,
+    isRowDeferred,
+    fillVisibleRows,
+    fillScrolledRows,
+    fillAllRows,
+  };
 }

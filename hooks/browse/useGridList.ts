@@ -6,7 +6,7 @@ import type {GridResults} from '@/services/browse/gridItems';
 import {buildGridLayout, type GridRow} from '@/services/browse/gridRows';
 import type {Selection} from '@/services/browse/selection';
 
-import type {GridListHandle} from './gridGeometry';
+import {isScrolled, type GridListHandle} from './gridGeometry';
 import {useDeferredRows} from './useDeferredRows';
 import {useDragSelect} from './useDragSelect';
 import {useGridColumns} from './useGridColumns';
@@ -51,10 +51,20 @@ export function useGridList({
     queryHash,
     restoresPosition,
   );
-  const {isRowDeferred, fillVisibleRows, fillScrolledRows, fillAllRows} =
-    useDeferredRows(list, layout, queryHash);
+  const content = useMemo(
+    () => ({columnCount, queryHash}),
+    [columnCount, queryHash],
+  );
+  const {
+    isDeferring,
+    isRowDeferred,
+    fillVisibleRows,
+    fillScrolledRows,
+    fillAllRows,
+  } = useDeferredRows(list, layout, content);
   const {rows, headerIndexes, hasAllRows, addRemainingRows} = useListedRows(
     layout,
+    content,
     initialRowIndex === undefined,
   );
   const anchorAt = useScrollAnchor(list, layout, queryHash, hasAllRows);
@@ -86,11 +96,13 @@ export function useGridList({
   );
 
   function handleLayoutCommit() {
-    if (!hasAllRows) addRemainingRows();
+    // After a pinch, the anchor can be in any row.
+    if (!hasAllRows && (isResizing || !isDeferring)) addRemainingRows();
     else if (!isResizing) fillVisibleRows();
   }
 
   function handleScroll() {
+    if (!hasAllRows && list && isScrolled(list)) addRemainingRows();
     fillScrolledRows();
     anchorAt(DEFAULT_ANCHOR_POINT);
     if (list) savePosition(list.getFirstVisibleIndex());
@@ -107,6 +119,7 @@ export function useGridList({
     headerIndexes,
     /** Such a row loads and mounts no cells. Captions need measuring. */
     isRowBlank: (row: GridRow) => !row.shape && isRowDeferred(row),
+    addRemainingRows,
     fillAllRows,
     handleLayoutCommit,
     getRowKey,

@@ -2,18 +2,24 @@ import {useMemo, useState} from 'react';
 
 import type {GridLayout} from '@/services/browse/gridRows';
 
+import type {GridContent} from './useDeferredRows';
+
 export const TOP_ROW_COUNT = 24;
 
 /**
- * FlashList estimates a row's offset when the row is added, and corrects wrong
- * offsets only 250 a render. So for each column count it gets the top rows
- * first, and the rest once it has measured those.
+ * For each `content`, FlashList gets the top rows first. Adding thousands takes
+ * longer than painting a screen, and it estimates their offsets from the rows
+ * that it has measured, correcting only 250 a render.
  */
-export function useListedRows(layout: GridLayout, startsAtTop: boolean) {
-  const [measuredColumnCount, setMeasuredColumnCount] = useState(
-    startsAtTop ? null : layout.columnCount,
+export function useListedRows(
+  layout: GridLayout,
+  content: GridContent,
+  startsAtTop: boolean,
+) {
+  const [listedContent, setListedContent] = useState(
+    startsAtTop ? null : content,
   );
-  const hasAllRows = measuredColumnCount === layout.columnCount;
+  const hasAllRows = listedContent === content;
   const {rows, headerIndexes} = useMemo(
     () =>
       hasAllRows
@@ -30,6 +36,6 @@ export function useListedRows(layout: GridLayout, startsAtTop: boolean) {
     rows,
     headerIndexes,
     hasAllRows,
-    addRemainingRows: () => setMeasuredColumnCount(layout.columnCount),
+    addRemainingRows: () => setListedContent(content),
   };
 }

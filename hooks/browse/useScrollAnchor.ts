@@ -4,13 +4,11 @@ import {findRowIndex, type GridLayout} from '@/services/browse/gridRows';
 
 import {
   findCellAt,
+  isScrolled,
   type CellPosition,
   type GridListHandle,
   type Point,
 } from './gridGeometry';
-
-const isScrolled = (list: GridListHandle) =>
-  list.getAbsoluteLastScrollOffset() > 0;
 
 /**
  * Scrolls to the top for a new query, and keeps the anchor cell at its height
@@ -26,9 +24,9 @@ export function useScrollAnchor(
   const previousRef = useRef({queryHash, columnCount: layout.columnCount});
 
   useLayoutEffect(() => {
-    if (!hasAllRows) return;
     const {rows, columnCount} = layout;
     const previous = previousRef.current;
+    if (!hasAllRows && queryHash === previous.queryHash) return;
     previousRef.current = {queryHash, columnCount};
     if (queryHash !== previous.queryHash) anchorRef.current = null;
     else if (columnCount === previous.columnCount) return;

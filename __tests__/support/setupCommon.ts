@@ -9,7 +9,13 @@ jest.mock('@/utils/errors', () => ({
 }));
 
 // SQLite's flushes guard against power loss, which no test imitates.
+const {fsyncSync} = fs;
 fs.fsyncSync = () => {};
+
+// Suites share `fs`, so the stub would keep each one's sandbox in memory.
+afterAll(() => {
+  fs.fsyncSync = fsyncSync;
+});
 
 afterEach(() => {
   const patterns = loggedErrors.allowedPatterns.splice(0);

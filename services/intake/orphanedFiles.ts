@@ -25,7 +25,7 @@ import {readShotJournal} from './shotJournal';
 const NAMES_PER_STATEMENT = 2000;
 const ORIGINAL_NAME = /^(\w[\w-]{0,63})\.\w{1,8}$/;
 
-/** The names `<id>.<extension>` whose id has no row, and that no other item shares. */
+/** The names `<id>.<extension>` whose id has no row, and that no item uses. */
 export async function listOrphanedFiles({
   db,
   files,

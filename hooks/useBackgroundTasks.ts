@@ -1,3 +1,4 @@
+import {useQueryClient, type QueryCache} from '@tanstack/react-query';
 import {usePathname} from 'expo-router';
 import partition from 'lodash/partition';
 import {useEffect, useMemo} from 'react';
@@ -18,19 +19,28 @@ const [PAUSING_TASKS, OTHER_TASKS] = partition(
   'pausesForCamera',
 );
 
-function startTasks(tasks: BackgroundTask[], context: TaskContext) {
+function startTasks(
+  tasks: BackgroundTask[],
+  context: TaskContext,
+  queryCache: QueryCache,
+) {
   const cleanups = tasks.flatMap(task => {
-    const {scheduleRun, stopTask} = startTask(task, context);
-    const unsubscribe = useSyncStore.subscribe(({status}, previous) => {
+    const {scheduleRun, postponeRun, stopTask} = startTask(task, context);
+    const unsubscribeFromSync = useSyncStore.subscribe(({status}, previous) => {
       if (task.isTriggeredBySync && status !== previous.status) scheduleRun();
     });
-    return [unsubscribe, stopTask];
+    // Typing, scrolling and opening a screen all add query observers.
+    const unsubscribeFromQueries = queryCache.subscribe(({type}) => {
+      if (type === 'observerAdded') postponeRun();
+    });
+    return [unsubscribeFromSync, unsubscribeFromQueries, stopTask];
   });
   return () => cleanups.forEach(cleanup => cleanup());
 }
 
 export function useBackgroundTasks(): void {
   const services = useServices();
+  const queryCache = useQueryClient().getQueryCache();
   const isCameraOpen = usePathname().startsWith('/capture');
   const context = useMemo(
     () => ({
@@ -42,8 +52,11 @@ export function useBackgroundTasks(): void {
     [services],
   );
 
-  useEffect(() => startTasks(OTHER_TASKS, context), [context]);
+  useEffect(
+    () => startTasks(OTHER_TASKS, context, queryCache),
+    [context, queryCache],
+  );
   useEffect(() => {
-    if (!isCameraOpen) return startTasks(PAUSING_TASKS, context);
-  }, [context, isCameraOpen]);
+    if (!isCameraOpen) return startTasks(PAUSING_TASKS, context, queryCache);
+  }, [context, queryCache, isCameraOpen]);
 }

@@ -25,6 +25,7 @@ export const analysisTask: BackgroundTask = {
   // A synced thumbnail arrives after its record.
   retryDelayMs: 3 * 60_000,
   pausesForCamera: true,
+  waitsForIdle: true,
   isTriggeredBy: changes =>
     filterChanges(changes, 'item').some(
       ({previous, next}) => previous?.thumbName !== next.thumbName,

@@ -15,6 +15,7 @@ export const orphanedFilesTask: BackgroundTask = {
   name: 'orphanedFiles',
   startDelayMs: 1500,
   retryDelayMs: 24 * 60 * 60_000,
+  waitsForIdle: true,
   async listPendingKeys({archive}, skippedNames, signal) {
     if (skippedNames.length > 0) return [];
     const names = await listOrphanedFiles(archive);

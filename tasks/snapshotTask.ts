@@ -6,8 +6,9 @@ export const snapshotTask: BackgroundTask = {
   name: 'snapshot',
   startDelayMs: 10_000,
   retryDelayMs: 60 * 60_000,
-  // Every write waits while the database is copied.
+  // Every statement waits while the database is copied.
   pausesForCamera: true,
+  waitsForIdle: true,
   isTriggeredBy: changes => changes.length > 0,
   listPendingKeys: async ({archive}) =>
     (await isSnapshotDue(archive)) ? ['database'] : [],

@@ -7,6 +7,8 @@ import type {SyncStatus} from '@/services/sync/syncStatus';
 import {logError} from '@/utils/errors';
 import {createSerialRunner} from '@/utils/serialRunner';
 
+const MAX_POSTPONEMENT_MS = 60_000;
+
 export type TaskContext = Services & {
   launchedAtMs: number;
   getSyncStatus: () => SyncStatus;
@@ -20,6 +22,8 @@ export type BackgroundTask = {
   /** From the end of a run to the next, which retries the skipped keys. */
   retryDelayMs: number;
   pausesForCamera?: boolean;
+  /** For a task whose statements hold up screens: using the app restarts its delay. */
+  waitsForIdle?: boolean;
   isTriggeredBy?: (changes: RecordChange[]) => boolean;
   isTriggeredBySync?: boolean;
   /**
@@ -81,6 +85,7 @@ export function startTask(task: BackgroundTask, context: TaskContext) {
   const {signal} = controller;
   const skippedKeys = new Set<string>();
   let startTimer: ReturnType<typeof setTimeout> | undefined;
+  let scheduledAtMs = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   const startRun = createSerialRunner(
@@ -91,11 +96,23 @@ export function startTask(task: BackgroundTask, context: TaskContext) {
     error => logError(`Task ${task.name} stopped until its next run`, error),
   );
 
-  function scheduleRun() {
-    startTimer ??= setTimeout(() => {
+  function resetStartTimer() {
+    clearTimeout(startTimer);
+    startTimer = setTimeout(() => {
       startTimer = undefined;
       startRun();
     }, task.startDelayMs);
+  }
+
+  function scheduleRun() {
+    if (startTimer !== undefined) return;
+    scheduledAtMs = Date.now();
+    resetStartTimer();
+  }
+
+  function postponeRun() {
+    if (!task.waitsForIdle || startTimer === undefined) return;
+    if (Date.now() - scheduledAtMs < MAX_POSTPONEMENT_MS) resetStartTimer();
   }
 
   function scheduleRetry() {
@@ -118,5 +135,5 @@ export function startTask(task: BackgroundTask, context: TaskContext) {
     clearTimeout(retryTimer);
     unsubscribe();
   }
-  return {scheduleRun, stopTask};
+  return {scheduleRun, postponeRun, stopTask};
 }

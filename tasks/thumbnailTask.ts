@@ -17,6 +17,7 @@ export const thumbnailTask: BackgroundTask = {
   // More can arrive by sync or from a backup.
   retryDelayMs: 10 * 60_000,
   pausesForCamera: true,
+  waitsForIdle: true,
 
   listPendingKeys: ({archive}) => listUncheckedElongatedIds(archive.db),
 

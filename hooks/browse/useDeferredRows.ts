@@ -55,11 +55,5 @@ export function useDeferredRows(
     if (fillVisibleRows() && !isAnchorScroll) fillAllRows();
   }
 
-  return {
-    isDeferring,
-    isRowDeferred,
-    fillVisibleRows,
-    fillScrolledRows,
-    fillAllRows,
-  };
+  return {isRowDeferred, fillVisibleRows, fillScrolledRows, fillAllRows};
 }

@@ -55,13 +55,8 @@ export function useGridList({
     () => ({columnCount, queryHash}),
     [columnCount, queryHash],
   );
-  const {
-    isDeferring,
-    isRowDeferred,
-    fillVisibleRows,
-    fillScrolledRows,
-    fillAllRows,
-  } = useDeferredRows(list, layout, content);
+  const {isRowDeferred, fillVisibleRows, fillScrolledRows, fillAllRows} =
+    useDeferredRows(list, layout, content);
   const {rows, headerIndexes, hasAllRows, addRemainingRows} = useListedRows(
     layout,
     content,
@@ -95,9 +90,13 @@ export function useGridList({
     [isDragging, onPressItem],
   );
 
+  const isLastTopRowVisible = () =>
+    list?.computeVisibleIndices().endIndex === TOP_ROW_COUNT - 1;
+
   function handleLayoutCommit() {
     // After a pinch, the anchor can be in any row.
-    if (!hasAllRows && (isResizing || !isDeferring)) addRemainingRows();
+    if (!hasAllRows && (isResizing || isLastTopRowVisible()))
+      addRemainingRows();
     else if (!isResizing) fillVisibleRows();
   }
 

@@ -7,9 +7,9 @@ import type {GridContent} from './useDeferredRows';
 export const TOP_ROW_COUNT = 24;
 
 /**
- * For each `content`, FlashList gets the top rows first. Adding thousands takes
- * longer than painting a screen, and it estimates their offsets from the rows
- * that it has measured, correcting only 250 a render.
+ * For each `content`, FlashList gets only the top rows until the rest are
+ * needed. Adding thousands is slow without a JIT, and it estimates their offsets
+ * from the rows that it has measured, correcting only 250 a render.
  */
 export function useListedRows(
   layout: GridLayout,

@@ -47,6 +47,7 @@ test.each([
   '3 Church Path',
   '17 Bankside',
   'Kitchen 17 Bankside',
+  '17 Bankside Kitchen',
   '17a Bankside rear extension',
   'New stair for Damrak 1',
   'View from 9 Kingsway towards the river',

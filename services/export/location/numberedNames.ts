@@ -7,8 +7,8 @@ import {splitWords} from '@/utils/fileNames';
 
 /** What people count or number, besides the words of the vocabulary. */
 const COMMON_WORDS = `
-  about after album alternative angle approx archive area attempt autumn batch
-  before board category chapter class client collection colour competition
+  about aerial after album alternative angle approx archive area attempt autumn
+  batch before board category chapter class client collection colour competition
   concept copy crit day diameter dimension draft edition entry example
   exercise experiment expo final finish folder gauge grade group habitat idea
   image img issue item iteration keyword label layer layout lecture length
@@ -38,7 +38,7 @@ const NUMBERED_NAME = new RegExp(
 const WORD = /\p{L}[\p{L}'’-]*/gu;
 // The letter is that of "17a".
 const NAME_PART = /^(?:\p{Lu}|[a-f]$)/u;
-const QUALIFIED_NOUN = /\d{1,4} \p{L}{1,30} (\p{Lu}\p{L}*|\p{L}*s(?!\p{L}))/gu;
+const COUNTED_PLURAL = /\d{1,4} \p{L}{1,30} (\p{L}{1,30}s)(?!\p{L})/gu;
 
 const getDescriptiveWords = once(() => {
   const names = TERMS.flatMap(({label, aliases}) => [label, ...aliases]);
@@ -60,9 +60,9 @@ function isNumberedName(clause: string): boolean {
 
 /** The runs of numbers and proper names: "17 Bankside" in "Kitchen 17 Bankside". */
 function listNameRuns(clause: string): string[] {
-  // In "3 Eames chairs" and "2 Aerial View", the number belongs to the noun.
+  // In "3 Eames chairs", the number belongs to the noun.
   const uncountedText = clause.replace(
-    QUALIFIED_NOUN,
+    COUNTED_PLURAL,
     (phrase, noun: string) => (hasDescriptiveWord(noun) ? '|' : phrase),
   );
   return uncountedText

@@ -9,6 +9,7 @@ import type {FilingWithTypology} from '@/services/records/filing';
 
 import {countGroups, countItems, type GroupCount} from './groupCounts';
 import type {Grouping} from './groupings';
+import type {ColumnName} from './indexColumns';
 import {listItemIds} from './timeline';
 
 export type FilingCount = FilingWithTypology & {itemCount: number};
@@ -77,11 +78,13 @@ export async function countFilings(
 }
 
 /** Those of `names` whose column has one value, or null, in every selected item. */
-export async function listUniformColumns<
-  Name extends keyof typeof itemIndex.$inferSelect,
->(db: Database, selection: SelectionIds, names: Name[]): Promise<Name[]> {
+export async function listUniformColumns<Name extends ColumnName>(
+  db: Database,
+  selection: SelectionIds,
+  names: Name[],
+): Promise<Name[]> {
   const flags = names.map(name => {
-    const column = itemIndex[name];
+    const column = sql.identifier(name);
     const isUniform = sql`count(${column}) IN (0, count(*)) AND min(${column}) IS max(${column})`;
     return [name, isUniform.as(name)] as const;
   });

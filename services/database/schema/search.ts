@@ -36,8 +36,6 @@ export const itemIndex = sqliteTable('itemIndex', {
   authorKey: text(),
   year: integer(),
   yearEnd: integer(),
-  sourceText: text(),
-  credit: text(),
 });
 
 /** Separate from the items' text, so a rename rewrites one row. */

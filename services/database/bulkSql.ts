@@ -62,8 +62,9 @@ export function insertRows<Table extends SQLiteTable>(
 export function updateRowsById<Table extends SQLiteTable>(
   db: Database,
   table: Table,
-  rows: (Table['$inferInsert'] & {id: string})[],
+  rows: Table['$inferInsert'][],
   keys: string[],
+  idKey = 'id',
 ): Promise<void> {
   const assignments = keys.map(
     (key, index) => `"${key}" = entry.value->>${index + 1}`,
@@ -71,9 +72,9 @@ export function updateRowsById<Table extends SQLiteTable>(
   return runOverRows(
     db,
     rows,
-    ['id', ...keys],
+    [idKey, ...keys],
     source => sql`
     UPDATE ${table} SET ${sql.raw(assignments.join())}
-    FROM ${source} WHERE ${table}.id = entry.value->>0`,
+    FROM ${source} WHERE ${table}.${sql.identifier(idKey)} = entry.value->>0`,
   );
 }

@@ -7,7 +7,7 @@ import sortBy from 'lodash/sortBy';
 import zipObject from 'lodash/zipObject';
 
 import type {SqlValue} from '@/services/capabilities/storage';
-import {insertRows, isOneOf} from '@/services/database/bulkSql';
+import {insertRows, isOneOf, updateRowsById} from '@/services/database/bulkSql';
 import type {Database} from '@/services/database/database';
 import {itemIndex} from '@/services/database/schema/search';
 import {
@@ -85,17 +85,8 @@ async function updateRows(tx: Database, updates: RowUpdate[]) {
     updates.some(({before, after}) => before[name] !== after[name]),
   );
   if (names.length === 0) return;
-  const assignments = names.map(
-    (name, index) => `"${name}" = source.value->>${index + 1}`,
-  );
-  const values = updates.map(({after}) => [
-    after.itemId,
-    ...names.map(name => after[name]),
-  ]);
-  await tx.run(sql`
-    UPDATE ${itemIndex} SET ${sql.raw(assignments.join())}
-    FROM json_each(${JSON.stringify(values)}) AS source
-    WHERE ${itemIndex.itemId} = source.value->>0`);
+  const rows = updates.map(({after}) => after);
+  await updateRowsById(tx, ROW_TABLE, rows, names, 'itemId');
 }
 
 function hasSameText({previous, next}: RecordChange<Item>): boolean {

@@ -3,11 +3,12 @@ import once from 'lodash/once';
 import pLimit from 'p-limit';
 
 import type {ImageProcessor, RgbaImage} from '@/services/capabilities/media';
-import type {ByteReader} from '@/services/metadata/containers/byteReader';
+import {openByteReader} from '@/services/metadata/containers/byteReader';
 import {detectFormat} from '@/services/metadata/formats';
 import {readMetadata} from '@/services/metadata/readMetadata';
 
 import {readBlob} from '../storage/blobs';
+import {files} from '../storage/files';
 import type {JpegBlob} from './drawJpeg';
 import {saveJpeg} from './encodeJpeg';
 import type {RenderOutput, RenderRequest, RenderResponse} from './imageWorker';
@@ -37,18 +38,10 @@ async function readColorSpace(blob: Blob): Promise<PredefinedColorSpace> {
   return profileName?.includes('P3') ? 'display-p3' : 'srgb';
 }
 
-function createBlobReader(blob: Blob): ByteReader {
-  return {
-    size: blob.size,
-    read: async ({offset, length}) =>
-      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
-  };
-}
-
 async function renderInWorker(uri: string, output: RenderOutput) {
-  const blob = await readBlob(uri);
-  const reader = createBlobReader(blob);
+  const reader = await openByteReader(files, uri);
   const format = await detectFormat(reader);
+  const blob = await readBlob(uri);
   const request = {
     blob,
     heicColorSpace: format === 'heic' ? await readColorSpace(blob) : null,

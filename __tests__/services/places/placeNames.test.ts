@@ -145,8 +145,10 @@ test('the task retries a new item after a failed lookup', async () => {
   allowLoggedErrors(/Network unavailable/);
   reverseGeocode.mockRejectedValueOnce(new Error('Network unavailable'));
   const {stopTask} = startTask(QUICK_TASK, getServices());
+  // The write can come before `addTestItem` resolves.
+  const backgroundWrite = waitForBackgroundWrite();
   const {id} = await addTestItem(archive, OPERA_HOUSE);
-  await waitForBackgroundWrite();
+  await backgroundWrite;
   stopTask();
   expect(await getPlaceName(id)).toBe('Oslo, Norway');
 });

@@ -1,6 +1,6 @@
 /** Recognises what may be a street address, by its form alone. */
 
-import {containsNumberedName} from './numberedNames';
+import {containsHouseName} from './houseNames';
 import {
   ABBREVIATED_SUFFIX,
   AMBIGUOUS_ENDING,
@@ -119,6 +119,6 @@ export function mayBeAddress(text: string): boolean {
     NUMBERED_STREET.test(spacedText) ||
     CAPITALIZED_PATTERNS.some(pattern => pattern.test(words)) ||
     ANY_CASE_PATTERNS.some(pattern => pattern.test(unlabelledWords)) ||
-    containsNumberedName(unlabelledWords)
+    containsHouseName(unlabelledWords)
   );
 }

@@ -1,4 +1,4 @@
-/** Recognises an address with no street word: "17 Bankside", "Damrak 1". */
+/** Recognises an address with no street word: "17 Bankside", "Rose Cottage". */
 
 import once from 'lodash/once';
 
@@ -38,7 +38,25 @@ const NUMBERED_NAME = new RegExp(
 const WORD = /\p{L}[\p{L}'’-]*/gu;
 // The letter is that of "17a".
 const NAME_PART = /^(?:\p{Lu}|[a-f]$)/u;
-const COUNTED_PLURAL = /\d{1,4} \p{L}{1,30} (\p{L}{1,30}s)(?!\p{L})/gu;
+// "with 3 Eames chairs", "4 Doric columns" and "3 Red Doors" are counts.
+// "17 Bankside stairs" may not be one.
+const COUNTS = [
+  '(?:with|and) \\d{1,4} \\p{L}{1,30}',
+  '\\d{1,4} \\p{L}{1,30}(?:ic|an|esque|ese|ish|ist|ed)',
+  '\\b\\d \\p{L}{1,30}(?= \\p{Lu})',
+];
+const COUNTED_PLURAL = new RegExp(
+  `(?:${COUNTS.join('|')}) (\\p{L}{1,30}s)(?!\\p{L})`,
+  'gu',
+);
+
+// "House" and "Villa" are left out, since most famous works are named so.
+const HOUSE_WORD =
+  'Barn|Bungalow|Cottages?|Croft|Farm|Farmhouse|Grange|Lodge|Manor|Manse|Oast|Parsonage|Rectory|Vicarage';
+const HOUSE_NAME = new RegExp(
+  `${NAME_WORD}(?<!The|An) (?:${HOUSE_WORD})(?!\\p{L})`,
+  'u',
+);
 
 const getDescriptiveWords = once(() => {
   const names = TERMS.flatMap(({label, aliases}) => [label, ...aliases]);
@@ -60,7 +78,6 @@ function isNumberedName(clause: string): boolean {
 
 /** The runs of numbers and proper names: "17 Bankside" in "Kitchen 17 Bankside". */
 function listNameRuns(clause: string): string[] {
-  // In "3 Eames chairs", the number belongs to the noun.
   const uncountedText = clause.replace(
     COUNTED_PLURAL,
     (phrase, noun: string) => (hasDescriptiveWord(noun) ? '|' : phrase),
@@ -73,7 +90,8 @@ function listNameRuns(clause: string): string[] {
 }
 
 /** False for "Kitchen 2" and "3 Red Doors", whose words describe. */
-export function containsNumberedName(text: string): boolean {
+export function containsHouseName(text: string): boolean {
+  if (HOUSE_NAME.test(text)) return true;
   return text
     .split(CLAUSE_SEPARATOR)
     .flatMap(clause => [clause, ...listNameRuns(clause)])

@@ -3,6 +3,8 @@ import {logError} from '@/utils/errors';
 
 let runningJobCount = 0;
 
+export const isJobRunning = () => runningJobCount > 0;
+
 /** Prevents the screen lock, which suspends the app, while any job runs. */
 export async function runWithScreenAwake<Result>(
   device: Pick<Device, 'setKeepAwake'>,

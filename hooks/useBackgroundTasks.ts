@@ -12,6 +12,7 @@ import {
 } from '@/tasks/taskRunner';
 
 import {showError} from './feedback';
+import {isJobRunning} from './screenAwake';
 import {useServices} from './useServices';
 
 const [PAUSING_TASKS, OTHER_TASKS] = partition(
@@ -47,6 +48,7 @@ export function useBackgroundTasks(): void {
       ...services,
       launchedAtMs: services.archive.getTime(),
       getSyncStatus: () => useSyncStore.getState().status,
+      isJobRunning,
       showError,
     }),
     [services],

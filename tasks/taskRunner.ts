@@ -12,6 +12,8 @@ const MAX_POSTPONEMENT_MS = 60_000;
 export type TaskContext = Services & {
   launchedAtMs: number;
   getSyncStatus: () => SyncStatus;
+  /** Whether the user is waiting for an import, an export or the like. */
+  isJobRunning: () => boolean;
   showError: (title: string, error: unknown) => void;
 };
 
@@ -22,7 +24,7 @@ export type BackgroundTask = {
   /** From the end of a run to the next, which retries the skipped keys. */
   retryDelayMs: number;
   pausesForCamera?: boolean;
-  /** For a task whose statements hold up screens: using the app restarts its delay. */
+  /** For a task that holds up screens: activity or a running job restarts its delay. */
   waitsForIdle?: boolean;
   isTriggeredBy?: (changes: RecordChange[]) => boolean;
   isTriggeredBySync?: boolean;
@@ -99,6 +101,7 @@ export function startTask(task: BackgroundTask, context: TaskContext) {
   function resetStartTimer() {
     clearTimeout(startTimer);
     startTimer = setTimeout(() => {
+      if (task.waitsForIdle && context.isJobRunning()) return resetStartTimer();
       startTimer = undefined;
       startRun();
     }, task.startDelayMs);
@@ -120,7 +123,7 @@ export function startTask(task: BackgroundTask, context: TaskContext) {
     retryTimer ??= setTimeout(() => {
       retryTimer = undefined;
       skippedKeys.clear();
-      startRun();
+      scheduleRun();
     }, task.retryDelayMs);
   }
 

@@ -1,17 +1,19 @@
 import {startTask} from '@/tasks/taskRunner';
 
 const START_DELAY_MS = 10_000;
+const RETRY_DELAY_MS = 3_600_000;
 
 function startTestTask(waitsForIdle: boolean) {
   const listPendingKeys = jest.fn(async () => []);
+  const isJobRunning = jest.fn(() => false);
   const {postponeRun} = startTask(
     {
       startDelayMs: START_DELAY_MS,
-      retryDelayMs: 3_600_000,
+      retryDelayMs: RETRY_DELAY_MS,
       waitsForIdle,
       listPendingKeys,
     },
-    {archive: {changeListeners: new Set()}},
+    {archive: {changeListeners: new Set()}, isJobRunning},
   );
 
   async function simulateActivity(durationMs: number) {
@@ -20,7 +22,7 @@ function startTestTask(waitsForIdle: boolean) {
       postponeRun();
     }
   }
-  return {listPendingKeys, simulateActivity};
+  return {listPendingKeys, isJobRunning, simulateActivity};
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -43,5 +45,23 @@ test('continuous activity postpones a task by at most a minute', async () => {
 test('activity does not postpone a task without waitsForIdle', async () => {
   const {listPendingKeys, simulateActivity} = startTestTask(false);
   await simulateActivity(START_DELAY_MS);
+  expect(listPendingKeys).toHaveBeenCalledTimes(1);
+});
+
+test('a task with waitsForIdle starts only after a running job', async () => {
+  const {listPendingKeys, isJobRunning} = startTestTask(true);
+  isJobRunning.mockReturnValue(true);
+  await jest.advanceTimersByTimeAsync(100 * START_DELAY_MS);
+  expect(listPendingKeys).not.toHaveBeenCalled();
+  isJobRunning.mockReturnValue(false);
+  await jest.advanceTimersByTimeAsync(START_DELAY_MS);
+  expect(listPendingKeys).toHaveBeenCalledTimes(1);
+});
+
+test('a retry also waits for a running job', async () => {
+  const {listPendingKeys, isJobRunning} = startTestTask(true);
+  await jest.advanceTimersByTimeAsync(START_DELAY_MS);
+  isJobRunning.mockReturnValue(true);
+  await jest.advanceTimersByTimeAsync(2 * RETRY_DELAY_MS);
   expect(listPendingKeys).toHaveBeenCalledTimes(1);
 });

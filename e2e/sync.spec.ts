@@ -75,7 +75,7 @@ test('a second device restores the archive, and an edit that lost comes back', a
   await pressButtons(phone, /^Photo, Typed on the tablet/);
   await expect(phone.getByText('Also edited on another device')).toBeVisible();
 
-  await pressButtons(phone, 'Bring mine back');
+  await pressButtons(phone, 'Use replaced');
   await expect(getField(phone, 'Title')).toHaveValue('Typed on the phone');
   await pressButtons(phone, 'Back');
   await syncNow(phone);

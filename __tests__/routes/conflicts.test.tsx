@@ -32,16 +32,16 @@ test('"Keep both" joins notes that were written on two devices', async () => {
 
 test('both notes can still be kept after one was chosen', async () => {
   await reviewConflictIn('note');
-  await pressButtons('Bring mine back');
+  await pressButtons('Use replaced');
   await screen.findByText('Only one of the two texts was kept');
-  await waitFor(() => expect(queryButton('Bring mine back')).toBeNull());
+  await waitFor(() => expect(queryButton('Use replaced')).toBeNull());
   await pressButtons('Keep both');
   await expectItems([{note: 'Earlier\n\nLater'}]);
 });
 
 test('bringing a title back can be undone', async () => {
   await reviewConflictIn('title');
-  await pressButtons('Bring mine back');
+  await pressButtons('Use replaced');
   await expectItems([{title: 'Earlier'}]);
   await pressButtons('Undo');
   await expectItems([{title: 'Later'}]);

@@ -44,7 +44,7 @@ export default function ConflictNotice({
             <View key={label + replaced + current} className="gap-1">
               <SectionLabel>{label}</SectionLabel>
               <AppText variant="note" numberOfLines={8}>
-                Now: {current}
+                Current: {current}
               </AppText>
               <AppText variant="note" tone="soft" numberOfLines={8}>
                 Replaced: {replaced}
@@ -54,12 +54,12 @@ export default function ConflictNotice({
         </View>
         <View className="-mx-2 flex-row flex-wrap justify-end py-0.5">
           <Button
-            label="Discard mine"
+            label="Keep current"
             variant="plain"
             onPress={() => applyResolution('current')}
           />
           <Button
-            label="Bring mine back"
+            label="Use replaced"
             variant="link"
             onPress={() => applyResolution('replaced')}
           />

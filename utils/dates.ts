@@ -18,7 +18,8 @@ export const MONTH_NAMES = [
   'December',
 ];
 
-const MS_PER_MINUTE = 60_000;
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_DAY = 86_400_000;
 
 function formatUtcOffset(offsetMinutes: number): string {
   const magnitude = Math.abs(offsetMinutes);

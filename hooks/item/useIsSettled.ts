@@ -1,17 +1,11 @@
 import {useIsFocused} from 'expo-router';
-import {useEffect, useState} from 'react';
+
+import {useSettledValue} from '@/hooks/browse/useSettledValue';
 
 const SETTLE_DELAY_MS = 400;
 
 /** True once swiping has stopped on `itemId`. Slower queries wait for it. */
 export function useIsSettled(itemId: string): boolean {
-  const isFocused = useIsFocused();
-  const [settledId, setSettledId] = useState<string>();
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledId(itemId), SETTLE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [itemId]);
-
-  return isFocused && settledId === itemId;
+  const settledId = useSettledValue(itemId, SETTLE_DELAY_MS);
+  return useIsFocused() && settledId === itemId;
 }

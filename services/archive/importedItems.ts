@@ -52,11 +52,6 @@ export async function mapOriginIds(
   const rows = await db
     .select({id: items.id, originId})
     .from(items)
-    .where(
-      and(
-        eq(items.deleted, false),
-        sql`${originId} IN (SELECT value FROM json_each(${JSON.stringify(originIds)}))`,
-      ),
-    );
+    .where(and(eq(items.deleted, false), isOneOf(originId, originIds)));
   return new Map(rows.map(row => [row.originId, row.id]));
 }

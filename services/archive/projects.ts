@@ -13,26 +13,20 @@ import {
 } from '@/services/records/records';
 import {UserFacingError} from '@/utils/errors';
 import {foldText} from '@/utils/foldText';
+import {normalizeLine} from '@/utils/normalizeLine';
 
 import {getTimestamp, type Archive} from './archive';
 import {commitChanges} from './commitChanges';
 import {updateRecords} from './recordEdits';
 
-export function normalizeProjectName(name: string): string {
-  return name
-    .normalize('NFC')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
-}
-
 /** Equal for names that count as the same project. */
 export function getProjectNameKey(name: string): string {
-  return normalizeProjectName(name).toLowerCase();
+  return normalizeLine(name).toLowerCase();
 }
 
 /** The message to show for an invalid name, or null for a valid one. */
 export function validateProjectName(name: string): string | null {
-  const length = [...normalizeProjectName(name)].length;
+  const length = [...normalizeLine(name)].length;
   if (length === 0) return 'Give the project a name.';
   if (length > MAX_PROJECT_NAME_LENGTH) {
     return `A project name can have up to ${MAX_PROJECT_NAME_LENGTH} characters.`;
@@ -98,7 +92,7 @@ export async function createProject(
 ): Promise<string> {
   const project: Project = {
     ...createBlankRecord('project', archive.createId()),
-    name: normalizeProjectName(name),
+    name: normalizeLine(name),
     createdAt: getTimestamp(archive),
   };
   await commitChanges(archive, 'user', async tx => {
@@ -117,7 +111,7 @@ export async function renameProject(
     const group = await listSameNamedProjects(tx, projectId);
     const changes = group.map(previous => ({
       previous,
-      next: {...previous, name: normalizeProjectName(name)},
+      next: {...previous, name: normalizeLine(name)},
     }));
     if (!changes[0])
       throw new UserFacingError('This project has been deleted.');

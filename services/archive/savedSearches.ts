@@ -10,6 +10,7 @@ import {
 } from '@/services/records/records';
 import {UserFacingError} from '@/utils/errors';
 import {toNameKey} from '@/utils/foldText';
+import {normalizeLine} from '@/utils/normalizeLine';
 
 import {getTimestamp, type Archive} from './archive';
 import {insertRecord, updateRecords} from './recordEdits';
@@ -25,10 +26,7 @@ export async function listSavedSearches(db: Database): Promise<SavedSearch[]> {
 }
 
 async function parseName({db}: Archive, id: string, input: string) {
-  const name = input
-    .normalize('NFC')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+  const name = normalizeLine(input);
   if (name === '') throw new UserFacingError('Give the search a name.');
   if ([...name].length > MAX_SEARCH_NAME_LENGTH) {
     throw new UserFacingError(

@@ -8,11 +8,10 @@ import {runInBatches} from '@/services/database/batches';
 import {trashEntries} from '@/services/database/schema/records';
 import {removeScheduledMedia} from '@/services/media/mediaCleanup';
 import {RECORD_TYPES} from '@/services/records/records';
+import {MS_PER_DAY} from '@/utils/dates';
 
 import {getTimestamp, type Archive} from './archive';
 import {purgeTrashedRecords} from './purge';
-
-export const MS_PER_DAY = 86_400_000;
 
 export function getRemainingDays(archive: Archive, seenAt: string): number {
   const elapsedDays = (archive.getTime() - Date.parse(seenAt)) / MS_PER_DAY;

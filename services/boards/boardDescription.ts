@@ -9,8 +9,7 @@ import {
 import type {Board} from '@/services/records/records';
 import {slugifyFileName} from '@/utils/fileNames';
 import {formatCount} from '@/utils/format';
-
-import {normalizeLine} from './text/normalizeLine';
+import {normalizeLine} from '@/utils/normalizeLine';
 
 type PageFields = Pick<Board, 'format' | 'landscape'>;
 

@@ -1,7 +1,7 @@
 /** Corrects capture times. They are wall-clock times, and each keeps its UTC offset. */
 
 import type {Item} from '@/services/records/records';
-import {MONTH_NAMES} from '@/utils/dates';
+import {MONTH_NAMES, MS_PER_MINUTE} from '@/utils/dates';
 import {foldText} from '@/utils/foldText';
 
 import type {ParseResult} from './parseResult';
@@ -9,7 +9,6 @@ import type {ParseResult} from './parseResult';
 const MIN_PHOTO_YEAR = 1800;
 const MAX_PHOTO_YEAR = 2200;
 const MAX_SHIFT_HOURS = 1_000_000;
-const MS_PER_MINUTE = 60_000;
 
 const YEAR_FIRST = /^(\d{4})[-./: ](\d\d?)[-./: ](\d\d?)$/;
 const DAY_FIRST =

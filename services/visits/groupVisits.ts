@@ -8,11 +8,11 @@ import {
   type Run,
 } from '@/services/intake/capture/runs';
 import type {Item} from '@/services/records/records';
+import {MS_PER_DAY} from '@/utils/dates';
 
 import {dropStrayFixes, type Shot} from './strayFixes';
 
 const MAX_RETURN_METERS = 100;
-const MS_PER_DAY = 86_400_000;
 
 export type CapturePoint = Pick<
   Item,

@@ -23,9 +23,9 @@ import {applyLook} from '@/__tests__/support/sync/testItems';
 import {isDamageError} from '@/services/archive/databaseDamage';
 import {getItem, purgeItems, updateItems} from '@/services/archive/items';
 import {DATABASE_NAME} from '@/services/archive/openArchive';
-import {MS_PER_DAY} from '@/services/archive/trashExpiry';
 import {isSnapshotDue, saveSnapshot} from '@/services/backup/recovery/snapshot';
 import {createServicesLoader} from '@/services/services';
+import {MS_PER_DAY} from '@/utils/dates';
 
 import {
   addDevelopedItem,

@@ -4,12 +4,12 @@ import {sql} from 'drizzle-orm';
 
 import {getTimestamp, type Archive} from '@/services/archive/archive';
 import {DATABASE_NAME} from '@/services/archive/openArchive';
-import {MS_PER_DAY} from '@/services/archive/trashExpiry';
 import type {DatabaseFiles} from '@/services/capabilities/storage';
 import {getLocalValue, setLocalValue} from '@/services/database/localValues';
 import {countRecords} from '@/services/database/recordRows';
 import {assertFreeSpace} from '@/services/media/freeSpace';
 import type {Services} from '@/services/services';
+import {MS_PER_DAY} from '@/utils/dates';
 
 export const SNAPSHOT_NAME = 'snapshot.db';
 const PARTIAL_NAME = 'snapshot-partial.db';

@@ -1,12 +1,11 @@
 /** The user edits that put a backup's version in place, and their Undo. */
 
-import isEqual from 'lodash/isEqual';
-
 import type {Archive} from '@/services/archive/archive';
 import {commitChanges} from '@/services/archive/commitChanges';
 import {listReplacedFiles} from '@/services/archive/mergeRecords';
 import {mergeSameNamedProjects} from '@/services/archive/projectMerge';
 import {runInBatches} from '@/services/database/batches';
+import {revertChanges} from '@/services/editing/undo';
 import {
   removeScheduledMedia,
   scheduleMediaRemoval,
@@ -15,6 +14,7 @@ import {getUndevelopedNames} from '@/services/media/mediaFiles';
 import {TRASH_GROUP} from '@/services/records/field';
 import type {ArchiveRecord, RecordChange} from '@/services/records/records';
 import {
+  diffRegisters,
   readRegisters,
   writeRegisters,
   type RegisterChange,
@@ -73,13 +73,12 @@ export function reviveRecord(
 
 function undoChanges(current: ArchiveRecord, changes: RegisterChange[]) {
   if (current.deleted) return current;
-  const registers = readRegisters(current);
-  const undone = changes
-    .filter(({key, after}) => isEqual(registers.get(key), after))
-    .map(({key, before}) => ({key, value: before}));
-  const next = writeRegisters(current, undone);
+  const next = revertChanges(current, changes);
+  const hasNewPicture = diffRegisters(current, next).some(
+    ({key}) => key === 'picture',
+  );
   // The files of the replaced picture are gone, and developing makes them again.
-  return next.record === 'item' && undone.some(({key}) => key === 'picture')
+  return next.record === 'item' && hasNewPicture
     ? {...next, ...getUndevelopedNames(next)}
     : next;
 }

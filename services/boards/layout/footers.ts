@@ -1,13 +1,13 @@
 /** The footers of posters and feed images. Long text shrinks, and is never cut. */
 
 import {BOARD_COLORS} from '@/constants/boardFormats';
+import {normalizeLine} from '@/utils/normalizeLine';
 
 import {getBoardFormat, getBoardTitle} from '../boardDescription';
 import type {BoardDesign} from '../boardDesign';
 import {formatDateRange} from '../text/dateRange';
 import {EN_SPACE, flowPhrases, type Phrase} from '../text/flowPhrases';
 import type {Font} from '../text/measureText';
-import {normalizeLine} from '../text/normalizeLine';
 import {shrinkToFit} from '../text/wrapText';
 import {
   getPictureArea,

@@ -4,10 +4,10 @@ import {textEncode} from '@borewit/text-codec';
 import {unparse} from 'papaparse';
 
 import type {Item} from '@/services/records/records';
+import {normalizeLine} from '@/utils/normalizeLine';
 
 import {formatPlateNumber} from '../layout/captions';
 import {joinCaptionGroup, listCaptionParts} from '../text/captionParts';
-import {normalizeLine} from '../text/normalizeLine';
 
 export type CaptionRow = {
   plateNumber: number;

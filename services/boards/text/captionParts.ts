@@ -3,9 +3,9 @@
 import {getTermLabel} from '@/constants/vocabulary';
 import {formatCaption} from '@/services/records/caption';
 import type {Item} from '@/services/records/records';
+import {normalizeLine} from '@/utils/normalizeLine';
 
 import type {BoardDesign} from '../boardDesign';
-import {normalizeLine} from './normalizeLine';
 
 export type CaptionPart = {
   /** What the composer calls it when it has no room. */

@@ -1,7 +1,8 @@
 /** Wrapping text to a width. Nothing here drops a character. */
 
+import {normalizeLine} from '@/utils/normalizeLine';
+
 import {measurePrefix, measureText, type Font} from './measureText';
-import {normalizeLine} from './normalizeLine';
 
 /** A word, or one character of a script that is written without spaces. */
 const UNBREAKABLE_RUN = /[^\s\u0E00-\u0E7F\u2E80-\u9FFF\uF900-\uFAFF]+|\S/gu;

@@ -4,7 +4,6 @@ import type {Archive} from '@/services/archive/archive';
 import {
   getProjectNameKey,
   listProjects,
-  normalizeProjectName,
   validateProjectName,
 } from '@/services/archive/projects';
 import type {Database} from '@/services/database/database';
@@ -13,6 +12,7 @@ import {listEnabledFields} from '@/services/database/settingsRecord';
 import {isActiveRecord, type Project} from '@/services/records/records';
 import {UserFacingError} from '@/utils/errors';
 import {foldText} from '@/utils/foldText';
+import {normalizeLine} from '@/utils/normalizeLine';
 
 async function isProjectFieldEnabled(db: Database) {
   return (await listEnabledFields(db)).includes('project');
@@ -49,5 +49,5 @@ export async function resolveProjectName(
   const project =
     findProject(getProjectNameKey) ??
     findProject(name => foldText(getProjectNameKey(name)));
-  return {name: normalizeProjectName(linkName), projectId: project?.id ?? null};
+  return {name: normalizeLine(linkName), projectId: project?.id ?? null};
 }

@@ -1,7 +1,7 @@
 /** The dates that phones, messengers and scanners put in file names. */
 
 import {parseTimestamp} from '@/services/metadata/read/fields';
-import {toLocalTimestamp} from '@/utils/dates';
+import {MS_PER_DAY, toLocalTimestamp} from '@/utils/dates';
 
 const YEAR = '((?:19|20)\\d\\d)';
 const SPACED_DATE = `(?:^|\\D)${YEAR}[-_. ](\\d\\d)[-_. ](\\d\\d)`;
@@ -11,7 +11,6 @@ const PREFIX =
   '(?:IMG|Image|VID|DOC|DSC|DJI|WP|BURST|^Photo|Screenshot|Scan|图片|截图)[-_ ]?';
 // Not inside a longer number, or a hash.
 const COMPACT_DATE = `(?:^|[^\\da-f]|${PREFIX})${EIGHT_DIGITS}`;
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 /** The first match wins. Groups: year, month, day, hour, minute, second, AM or PM. */
 const NAME_PATTERNS = [

@@ -3,7 +3,7 @@
 import countBy from 'lodash/countBy';
 
 import {MAX_PROJECT_NAME_LENGTH} from '@/constants/limits';
-import {normalizeProjectName} from '@/services/archive/projects';
+import {normalizeLine} from '@/utils/normalizeLine';
 
 import type {ImportOutcome} from './outcomes';
 import {truncateText} from './textLimits';
@@ -24,7 +24,7 @@ export function suggestProjects(outcomes: ImportOutcome[]): SuggestedProject[] {
   for (const {directoryPath, itemId} of outcomes) {
     if (!directoryPath || !itemId) continue;
     directoryPath.split('/').forEach((segment, index, segments) => {
-      if (GENERATED_NAME.test(normalizeProjectName(segment))) return;
+      if (GENERATED_NAME.test(normalizeLine(segment))) return;
       const path = segments.slice(0, index + 1).join('/');
       idsByPath.set(
         path,
@@ -34,7 +34,7 @@ export function suggestProjects(outcomes: ImportOutcome[]): SuggestedProject[] {
   }
 
   const getName = (path: string, depth: number) =>
-    normalizeProjectName(path.split('/').slice(-depth).join(' / '));
+    normalizeLine(path.split('/').slice(-depth).join(' / '));
   const nameCounts = countBy([...idsByPath.keys()], path => getName(path, 1));
   return [...idsByPath].map(([directoryPath, ids]) => {
     // Every job has a directory called "Site".

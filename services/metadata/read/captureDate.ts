@@ -1,8 +1,7 @@
 /** Decides which of a file's dates is the time of capture. */
 
-import {toLocalTimestamp} from '@/utils/dates';
+import {MS_PER_MINUTE, toLocalTimestamp} from '@/utils/dates';
 
-const MS_PER_MINUTE = 60_000;
 const MAX_OFFSET_MINUTES = 14 * 60;
 const OFFSET_STEP_MINUTES = 15;
 const WALL_CLOCK_LENGTH = 19;

@@ -1,12 +1,12 @@
 /** The cover's text, and the room that it leaves for the first plate. */
 
 import type {Rect} from '@/services/capabilities/media';
+import {normalizeLine} from '@/utils/normalizeLine';
 
 import {getBoardFormat, getBoardTitle} from '../../boardDescription';
 import type {BoardDesign} from '../../boardDesign';
 import {formatDateRange} from '../../text/dateRange';
 import type {Font} from '../../text/measureText';
-import {normalizeLine} from '../../text/normalizeLine';
 import {shrinkToFit, wrapLine, wrapText} from '../../text/wrapText';
 import {getAreaBelow, getBottom, type PlacedText, type Plate} from '../page';
 import {BASELINE_OFFSET_EM, placeText} from '../textLines';

@@ -1,26 +1,36 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {mergeRecords} from '@/services/archive/mergeRecords';
+import {findRecords} from '@/services/database/recordRows';
 import {stampRecord} from '@/services/merge/stampRecord';
 
 import {
   expectItems,
+  fillField,
+  findField,
   launchApp,
   pressButtons,
   queryButton,
   readItems,
 } from '../support/routeSteps';
 
+async function mergeRemoteEdit(archive, previous, fields, editorIndex = 0) {
+  const version = stampRecord(
+    {previous, next: {...previous, ...fields}},
+    {
+      origin: 'user',
+      editor: `0000000${editorIndex}`,
+      nowMs: Date.now() + editorIndex,
+    },
+  );
+  await act(() => mergeRecords(archive, [version], 'sync'));
+}
+
 async function reviewConflictIn(field: string) {
   const archive = await launchApp({items: [{}]});
-  const [previous] = await readItems();
-  for (const [index, text] of ['Earlier', 'Later'].entries()) {
-    const version = stampRecord(
-      {previous, next: {...previous, [field]: text}},
-      {origin: 'user', editor: `0000000${index}`, nowMs: Date.now() + index},
-    );
-    await act(() => mergeRecords(archive, [version], 'sync'));
-  }
+  const [item] = await readItems();
+  await mergeRemoteEdit(archive, item, {[field]: 'Earlier'}, 0);
+  await mergeRemoteEdit(archive, item, {[field]: 'Later'}, 1);
   await pressButtons('Settings', '1 edit to review');
 }
 
@@ -45,4 +55,33 @@ test('bringing a title back can be undone', async () => {
   await expectItems([{title: 'Earlier'}]);
   await pressButtons('Undo');
   await expectItems([{title: 'Later'}]);
+});
+
+test('leaving a note keeps an edit that synced in while it had the focus', async () => {
+  const archive = await launchApp({items: [{}]});
+  await pressButtons(/^Photo,/);
+  await fillField('Note', 'Brick');
+  await expectItems([{note: 'Brick'}]);
+  const [item] = await readItems();
+
+  await mergeRemoteEdit(archive, item, {note: 'Brick, lime mortar'});
+  await screen.findByDisplayValue('Brick, lime mortar');
+  fireEvent(await findField('Note'), 'blur');
+
+  expect(await readItems()).toMatchObject([{note: 'Brick, lime mortar'}]);
+});
+
+test('a focused Board title shows an edit that syncs in', async () => {
+  const archive = await launchApp({items: [{type: 'building'}]});
+  await pressButtons('Select', 'Select all', 'Make Board');
+  await fillField('Title', 'Stairs');
+  const board = await waitFor(async () => {
+    const [stored] = await findRecords(archive.db, 'board');
+    expect(stored.title).toBe('Stairs');
+    return stored;
+  });
+
+  await mergeRemoteEdit(archive, board, {title: 'Stairs and ramps'});
+
+  expect(await screen.findByDisplayValue('Stairs and ramps')).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
 import FieldRow from '@/components/common/FieldRow';
 import TextField from '@/components/common/TextField';
+import {useFieldDraft} from '@/hooks/useFieldDraft';
 
 type Props = {
   field: {label: string; maxLength: number; input?: string};
@@ -23,12 +23,14 @@ export default function BoardTextRow({
   onChange,
 }: Props) {
   // While typing, the saved value is a moment behind and would move the cursor.
-  const [draft, setDraft] = useState<string | null>(null);
+  const {draft, setDraft, markSaved} = useFieldDraft<string>(value);
   const isParagraph = field.input === 'paragraph';
 
   function changeText(text: string) {
+    const nextValue = isParagraph ? text : text.replace(/\s/g, ' ');
     setDraft(text);
-    onChange(isParagraph ? text : text.replace(/\s/g, ' '));
+    markSaved(text, nextValue);
+    onChange(nextValue);
   }
 
   return (

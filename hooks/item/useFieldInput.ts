@@ -1,6 +1,7 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 
 import {showToast} from '@/hooks/feedback';
+import {useFieldDraft} from '@/hooks/useFieldDraft';
 import {
   formatInput,
   getInputLabel,
@@ -29,7 +30,7 @@ export function useFieldInput(item: Item, field: InputField) {
     label,
     storedText,
   );
-  const [draft, setDraft] = useState<Draft | null>(null);
+  const {draft, setDraft, markSaved} = useFieldDraft<Draft>(storedText);
 
   // A finished draft stays until `item` has caught up, or the old value would flash.
   if (draft && !draft.isEditing) {
@@ -37,9 +38,11 @@ export function useFieldInput(item: Item, field: InputField) {
     if (unsavedInput || formatInput(value) === storedText) setDraft(null);
   }
 
-  function saveDraft({text, initialValue}: Draft) {
+  function saveDraft(nextDraft: Draft) {
+    const {text, initialValue} = nextDraft;
     // Invalid text reverts the valid prefixes that were saved while typing it.
     const {value = initialValue, error} = parseInput(field, text, initialValue);
+    markSaved(nextDraft, formatInput(value));
     saveInput(
       text,
       error,

@@ -98,3 +98,23 @@ test('a collection link with an invalid scope says so', async () => {
   await openLink('collection?title=Stairs&scope=%7B');
   expect(await findHeading('This link does not work')).toBeOnTheScreen();
 });
+
+test('deleting a project can be undone', async () => {
+  await launchApp();
+  await openTab('Project');
+  await pressButtons('New project');
+  await fillField('Project name', 'Boat house');
+  await pressButtons(
+    'Create',
+    'Boat house',
+    'Edit project',
+    'Delete project',
+    'Delete',
+  );
+  await screen.findByText('Project deleted');
+  await waitFor(() => expect(queryButton('Boat house')).toBeNull());
+
+  await pressButtons('Undo');
+
+  expect(await findButton('Boat house')).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import {useLocalSearchParams} from 'expo-router';
 import {useState} from 'react';
 
-import {showToast} from '@/hooks/feedback';
+import {runAction, showToast} from '@/hooks/feedback';
 import {navigateBack} from '@/hooks/navigation';
 import {useJob} from '@/hooks/useJob';
 import {useProjects} from '@/hooks/useProjects';
@@ -11,6 +11,7 @@ import {
   renameProject,
   setProjectCover,
 } from '@/services/archive/projects';
+import {untrashCollections} from '@/services/archive/trashedCollections';
 import {setProjectDescription} from '@/services/editing/projectEdits';
 
 type EditStep = 'menu' | 'rename' | 'description' | 'cover' | 'send' | 'delete';
@@ -43,12 +44,21 @@ export function useProjectScreen() {
     });
   }
 
+  function undoDelete(ids: string[]) {
+    runAction('The project was not restored', () =>
+      untrashCollections(archive, [{type: 'project', ids}]),
+    );
+  }
+
   function confirmDelete() {
     startJob('The project was not deleted', async () => {
-      await deleteProject(archive, id);
+      const ids = await deleteProject(archive, id);
       closeStep();
       navigateBack();
-      showToast('Project deleted');
+      showToast('Project deleted', {
+        label: 'Undo',
+        onPress: () => undoDelete(ids),
+      });
     });
   }
 

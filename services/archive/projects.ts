@@ -128,16 +128,18 @@ export async function setProjectCover(
   await updateRecords(archive, 'project', [projectId], {coverItemId});
 }
 
-/** Moves it to Recently deleted. Its items keep the id, which counts for nothing meanwhile. */
+/**
+ * Moves it to Recently deleted, and returns the ids of its records. Its items
+ * keep the id, which counts for nothing meanwhile.
+ */
 export async function deleteProject(
   archive: Archive,
   projectId: string,
-): Promise<void> {
+): Promise<string[]> {
   const group = await listSameNamedProjects(archive.db, projectId);
-  await updateRecords(
-    archive,
-    'project',
-    group.map(({id}) => id),
-    {deletedAt: getTimestamp(archive)},
-  );
+  const ids = group.map(({id}) => id);
+  await updateRecords(archive, 'project', ids, {
+    deletedAt: getTimestamp(archive),
+  });
+  return ids;
 }

@@ -57,7 +57,7 @@ export async function listTrashedCollections(
 /** A project whose name has been used again joins the project of that name. */
 export async function untrashCollections(
   archive: Archive,
-  collections: TrashedCollection[],
+  collections: Pick<TrashedCollection, 'type' | 'ids'>[],
 ): Promise<void> {
   if (collections.length === 0) return;
   for (const {type, ids} of collections) {

@@ -74,7 +74,7 @@ test('Paste says when the clipboard holds no picture', async () => {
   await launchApp();
   clipboard.image = null;
   await pressButtons('Import', 'Paste');
-  expect(await screen.findByText(/no picture to paste/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Nothing was pasted/)).toBeOnTheScreen();
 });
 
 test('a video in an album is imported with the album’s name', async () => {

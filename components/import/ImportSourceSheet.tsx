@@ -44,7 +44,7 @@ export default function ImportSourceSheet() {
   const sources = useImportSources();
   const hint =
     sources.problem === 'nothingCopied'
-      ? 'There is no picture to paste. Copy one first.'
+      ? 'Nothing was pasted. Copy a picture, and allow Spolia to paste it.'
       : 'Dates, places and keywords come along.';
   return (
     <Sheet title="Import from" closeLabel="Cancel" onClose={sources.closeSheet}>

@@ -2,6 +2,7 @@ import union from 'lodash/union';
 import {useState} from 'react';
 import {View} from 'react-native';
 
+import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
 import Dialog from '@/components/common/Dialog';
 import LinkRow from '@/components/common/LinkRow';
@@ -81,6 +82,12 @@ export default function SyncOptions({locationName, settings}: Props) {
           onPress={() => setIsConfirming(true)}
         />
       </Card>
+      {downloadsOnDemand && (
+        <AppText variant="note" tone="soft">
+          Originals that you have not downloaded stay in “{locationName}”.
+          Download them all before you change to another folder.
+        </AppText>
+      )}
       {isConfirming && (
         <Dialog
           title="Disconnect sync?"

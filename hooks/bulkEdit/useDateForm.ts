@@ -51,7 +51,10 @@ export function useDateForm(
   const labels: (keyof Inputs)[] = isShifting ? ['Hours'] : ['Date', 'Time'];
   return {
     isShifting,
-    setIsShifting,
+    setIsShifting: (value: boolean) => {
+      setIsShifting(value);
+      setShowsErrors(false);
+    },
     hasChanges: !isEqual(inputs, initialInputs),
     fields: labels.map(label => ({
       label,

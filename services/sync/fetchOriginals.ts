@@ -29,7 +29,7 @@ const PAUSED_MESSAGE =
 
 export const FETCH_MESSAGES: Record<FetchFailure, string> = {
   notSetUp:
-    'The original is not on this device. Restore a backup, or import it again.',
+    'The original is not on this device. Set up sync, restore a backup or import it again.',
   unresponsive:
     'The original is in your sync folder, whose app is not responding.',
   offline: 'The original is in your sync folder, which is offline.',

@@ -1,9 +1,10 @@
-import {useQueryClient, type QueryCache} from '@tanstack/react-query';
+import {useQueryClient} from '@tanstack/react-query';
 import {usePathname} from 'expo-router';
 import partition from 'lodash/partition';
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 
 import {useSyncStore} from '@/store/syncStore';
+import {createActivityMonitor} from '@/tasks/activityMonitor';
 import {BACKGROUND_TASKS} from '@/tasks/backgroundTasks';
 import {
   startTask,
@@ -20,45 +21,48 @@ const [PAUSING_TASKS, OTHER_TASKS] = partition(
   'pausesForCamera',
 );
 
-function startTasks(
-  tasks: BackgroundTask[],
-  context: TaskContext,
-  queryCache: QueryCache,
-) {
+function startTasks(tasks: BackgroundTask[], context: TaskContext) {
   const cleanups = tasks.flatMap(task => {
-    const {scheduleRun, postponeRun, stopTask} = startTask(task, context);
+    const {scheduleRun, stopTask} = startTask(task, context);
     const unsubscribeFromSync = useSyncStore.subscribe(({status}, previous) => {
       if (task.isTriggeredBySync && status !== previous.status) scheduleRun();
     });
-    // Typing, scrolling and opening a screen all add query observers.
-    const unsubscribeFromQueries = queryCache.subscribe(({type}) => {
-      if (type === 'observerAdded') postponeRun();
-    });
-    return [unsubscribeFromSync, unsubscribeFromQueries, stopTask];
+    return [unsubscribeFromSync, stopTask];
   });
   return () => cleanups.forEach(cleanup => cleanup());
 }
 
+function useActivityMonitor() {
+  const queryCache = useQueryClient().getQueryCache();
+  const [monitor] = useState(() => createActivityMonitor(isJobRunning));
+  useEffect(
+    () =>
+      // Typing, scrolling and opening a screen all add query observers.
+      queryCache.subscribe(({type}) => {
+        if (type === 'observerAdded') monitor.recordActivity();
+      }),
+    [queryCache, monitor],
+  );
+  return monitor;
+}
+
 export function useBackgroundTasks(): void {
   const services = useServices();
-  const queryCache = useQueryClient().getQueryCache();
+  const {waitUntilIdle} = useActivityMonitor();
   const isCameraOpen = usePathname().startsWith('/capture');
   const context = useMemo(
     () => ({
       ...services,
       launchedAtMs: services.archive.getTime(),
       getSyncStatus: () => useSyncStore.getState().status,
-      isJobRunning,
+      waitUntilIdle,
       showError,
     }),
-    [services],
+    [services, waitUntilIdle],
   );
 
-  useEffect(
-    () => startTasks(OTHER_TASKS, context, queryCache),
-    [context, queryCache],
-  );
+  useEffect(() => startTasks(OTHER_TASKS, context), [context]);
   useEffect(() => {
-    if (!isCameraOpen) return startTasks(PAUSING_TASKS, context, queryCache);
-  }, [context, queryCache, isCameraOpen]);
+    if (!isCameraOpen) return startTasks(PAUSING_TASKS, context);
+  }, [context, isCameraOpen]);
 }

@@ -18,10 +18,11 @@ const IDS_PER_KEY = 240;
 const IDS_PER_WRITE = 20;
 /** Between pictures, so that most frames have no analysis in them. */
 const PAUSE_MS = 30;
+const IDLE_MS = 2000;
 
 export const analysisTask: BackgroundTask = {
   name: 'analysis',
-  startDelayMs: 2000,
+  startDelayMs: IDLE_MS,
   // A synced thumbnail arrives after its record.
   retryDelayMs: 3 * 60_000,
   pausesForCamera: true,
@@ -42,6 +43,7 @@ export const analysisTask: BackgroundTask = {
   async runStep(context, key, signal) {
     async function pauseAndCheckSignal() {
       await waitUnlessAborted(PAUSE_MS, signal);
+      await context.waitUntilIdle(IDLE_MS, signal);
       return !signal.aborted;
     }
 

@@ -7,13 +7,10 @@ import type {SyncStatus} from '@/services/sync/syncStatus';
 import {logError} from '@/utils/errors';
 import {createSerialRunner} from '@/utils/serialRunner';
 
-const MAX_POSTPONEMENT_MS = 60_000;
-
 export type TaskContext = Services & {
   launchedAtMs: number;
   getSyncStatus: () => SyncStatus;
-  /** Whether the user is waiting for an import, an export or the like. */
-  isJobRunning: () => boolean;
+  waitUntilIdle: (idleMs: number, signal: AbortSignal) => Promise<void>;
   showError: (title: string, error: unknown) => void;
 };
 
@@ -24,7 +21,7 @@ export type BackgroundTask = {
   /** From the end of a run to the next, which retries the skipped keys. */
   retryDelayMs: number;
   pausesForCamera?: boolean;
-  /** For a task that holds up screens: activity or a running job restarts its delay. */
+  /** For a task that holds up screens: a run waits for a pause of `startDelayMs`. */
   waitsForIdle?: boolean;
   isTriggeredBy?: (changes: RecordChange[]) => boolean;
   isTriggeredBySync?: boolean;
@@ -87,35 +84,24 @@ export function startTask(task: BackgroundTask, context: TaskContext) {
   const {signal} = controller;
   const skippedKeys = new Set<string>();
   let startTimer: ReturnType<typeof setTimeout> | undefined;
-  let scheduledAtMs = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
+  async function runTask() {
+    if (task.waitsForIdle)
+      await context.waitUntilIdle(task.startDelayMs, signal);
+    await runPendingSteps(task, context, signal, skippedKeys);
+  }
+
   const startRun = createSerialRunner(
-    () =>
-      runPendingSteps(task, context, signal, skippedKeys).finally(
-        scheduleRetry,
-      ),
+    () => runTask().finally(scheduleRetry),
     error => logError(`Task ${task.name} stopped until its next run`, error),
   );
 
-  function resetStartTimer() {
-    clearTimeout(startTimer);
-    startTimer = setTimeout(() => {
-      if (task.waitsForIdle && context.isJobRunning()) return resetStartTimer();
+  function scheduleRun() {
+    startTimer ??= setTimeout(() => {
       startTimer = undefined;
       startRun();
     }, task.startDelayMs);
-  }
-
-  function scheduleRun() {
-    if (startTimer !== undefined) return;
-    scheduledAtMs = Date.now();
-    resetStartTimer();
-  }
-
-  function postponeRun() {
-    if (!task.waitsForIdle || startTimer === undefined) return;
-    if (Date.now() - scheduledAtMs < MAX_POSTPONEMENT_MS) resetStartTimer();
   }
 
   function scheduleRetry() {
@@ -123,7 +109,7 @@ export function startTask(task: BackgroundTask, context: TaskContext) {
     retryTimer ??= setTimeout(() => {
       retryTimer = undefined;
       skippedKeys.clear();
-      scheduleRun();
+      startRun();
     }, task.retryDelayMs);
   }
 
@@ -138,5 +124,5 @@ export function startTask(task: BackgroundTask, context: TaskContext) {
     clearTimeout(retryTimer);
     unsubscribe();
   }
-  return {scheduleRun, postponeRun, stopTask};
+  return {scheduleRun, stopTask};
 }

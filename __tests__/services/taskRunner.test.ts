@@ -1,3 +1,4 @@
+import {createActivityMonitor} from '@/tasks/activityMonitor';
 import {startTask} from '@/tasks/taskRunner';
 
 const START_DELAY_MS = 10_000;
@@ -6,20 +7,21 @@ const RETRY_DELAY_MS = 3_600_000;
 function startTestTask(waitsForIdle: boolean) {
   const listPendingKeys = jest.fn(async () => []);
   const isJobRunning = jest.fn(() => false);
-  const {postponeRun} = startTask(
+  const {recordActivity, waitUntilIdle} = createActivityMonitor(isJobRunning);
+  startTask(
     {
       startDelayMs: START_DELAY_MS,
       retryDelayMs: RETRY_DELAY_MS,
       waitsForIdle,
       listPendingKeys,
     },
-    {archive: {changeListeners: new Set()}, isJobRunning},
+    {archive: {changeListeners: new Set()}, waitUntilIdle},
   );
 
   async function simulateActivity(durationMs: number) {
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 1000) {
       await jest.advanceTimersByTimeAsync(1000);
-      postponeRun();
+      recordActivity();
     }
   }
   return {listPendingKeys, isJobRunning, simulateActivity};

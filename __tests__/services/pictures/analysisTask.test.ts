@@ -37,8 +37,8 @@ const getThumbnailUri = () =>
   getMediaUri(services.archive.files, getThumbnailFile(item));
 
 /** Returns each stored row's colours. */
-async function runAnalysis() {
-  await runPendingSteps(analysisTask, services);
+async function runAnalysis(waitUntilIdle = async () => {}) {
+  await runPendingSteps(analysisTask, {...services, waitUntilIdle});
   const rows = await services.archive.db.select().from(pictureAnalyses);
   return rows.map(row => row.colours);
 }
@@ -64,6 +64,16 @@ test('decodes a picture once', async () => {
   await runAnalysis();
   await runAnalysis();
   expect(readPixels).toHaveBeenCalledTimes(1);
+});
+
+test('waits for a pause in use before each picture', async () => {
+  await shootGreenWall();
+  const readPixels = jest.spyOn(services.device.images, 'readPixels');
+  const decodeCounts = [];
+  await runAnalysis(async () => {
+    decodeCounts.push(readPixels.mock.calls.length);
+  });
+  expect(decodeCounts).toEqual([0, 1]);
 });
 
 test('analyses an adjusted photo again', async () => {

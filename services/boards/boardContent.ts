@@ -71,16 +71,23 @@ export function listUntypedIds(items: Item[]): string[] {
 }
 
 /** Waits for the analysis of pictures that the background task has not reached. */
-export async function getExportContent(
+export async function analysePlates(
   services: Services<'images'>,
-  id: string,
+  content: BoardContent,
 ): Promise<BoardContent> {
-  const content = await getBoardContent(services.archive, id);
-  if (!content) throw new UserFacingError('This Board has been deleted.');
   const untypedIds = listUntypedIds(content.items);
   await analyseItems(services, untypedIds);
   return {
     ...content,
     drawingIds: await listDrawingIds(services.archive.db, untypedIds),
   };
+}
+
+export async function getExportContent(
+  services: Services<'images'>,
+  id: string,
+): Promise<BoardContent> {
+  const content = await getBoardContent(services.archive, id);
+  if (!content) throw new UserFacingError('This Board has been deleted.');
+  return analysePlates(services, content);
 }

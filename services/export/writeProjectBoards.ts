@@ -2,6 +2,7 @@ import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 
 import {
+  analysePlates,
   getBoardContent,
   type BoardContent,
 } from '@/services/boards/boardContent';
@@ -62,7 +63,11 @@ export async function writeProjectBoards(
     const content = storedContent && toSharedContent(storedContent, output);
     if (!content?.items.length) continue;
 
-    const {uri, name} = await printBoard(services, content, options);
+    const {uri, name} = await printBoard(
+      services,
+      await analysePlates(services, content),
+      options,
+    );
     try {
       const path = `${BOARDS_DIRECTORY}/${allocateStem(removeExtension(name))}.pdf`;
       await output.zip.copyFile(

@@ -22,8 +22,13 @@ import {
   toExportServices,
 } from '../../support/exportServices';
 import {importTestFiles, runTestImport} from '../../support/importTestFiles';
+import {rasterizeSvg} from '../../support/nodeImages';
 
 const BOARD_TITLE = 'Thresholds';
+const PLAN_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="700">
+  <rect width="900" height="700" fill="white"/>
+  <path d="M100 100H800V600H100ZM450 100V600M100 350H800" fill="none" stroke="black" stroke-width="8"/>
+</svg>`;
 
 let sender;
 let itemIds: string[];
@@ -104,6 +109,28 @@ test('notes and location go out when asked for', async () => {
       note: 'Private note',
       placeName: 'Porto, Portugal',
     }),
+  );
+});
+
+test('a drawing that has not been analysed yet prints uncropped', async () => {
+  const {archive, device} = sender;
+  const {project} = await readOnlyProject(sender);
+  const drawing = await addPhoto(
+    sender,
+    {projectIds: [project.id]},
+    await rasterizeSvg(device.files.cacheUri, PLAN_SVG),
+  );
+  await insertRecord(
+    archive,
+    buildBoard({itemIds: [drawing.id], cropToFill: true}),
+  );
+  const renderJpeg = jest.spyOn(device.images, 'renderJpeg');
+
+  await sendOnlyProject();
+
+  expect(renderJpeg).toHaveBeenCalledWith(
+    expect.any(String),
+    expect.objectContaining({crop: {x: 0, y: 0, width: 900, height: 700}}),
   );
 });
 

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {mergeRecords} from '@/services/archive/mergeRecords';
+import {createProject} from '@/services/archive/projects';
 import {findRecords} from '@/services/database/recordRows';
 import {stampRecord} from '@/services/merge/stampRecord';
 
@@ -9,6 +10,7 @@ import {
   fillField,
   findField,
   launchApp,
+  openTab,
   pressButtons,
   queryButton,
   readItems,
@@ -84,4 +86,36 @@ test('a focused Board title shows an edit that syncs in', async () => {
   await mergeRemoteEdit(archive, board, {title: 'Stairs and ramps'});
 
   expect(await screen.findByDisplayValue('Stairs and ramps')).toBeOnTheScreen();
+});
+
+describe('a description that syncs in while its dialog is open', () => {
+  async function saveOverRemoteEdit() {
+    const archive = await launchApp({items: [{}]});
+    await act(() => createProject(archive, 'Kiln'));
+    const readProject = async () =>
+      (await findRecords(archive.db, 'project'))[0];
+    await openTab('Project');
+    await pressButtons('Kiln', 'Edit project', 'Description');
+    await fillField('Description', 'Local');
+    await mergeRemoteEdit(archive, await readProject(), {
+      description: 'Remote',
+    });
+    await screen.findByText('Remote', {includeHiddenElements: true});
+    await pressButtons('Save');
+    await screen.findByText(/Changed on another device: “Remote”/);
+    return readProject;
+  }
+
+  test('is shown, and kept, by the first Save', async () => {
+    const readProject = await saveOverRemoteEdit();
+    expect((await readProject()).description).toBe('Remote');
+  });
+
+  test('is replaced by the second Save', async () => {
+    const readProject = await saveOverRemoteEdit();
+    await pressButtons('Save');
+    await waitFor(async () =>
+      expect((await readProject()).description).toBe('Local'),
+    );
+  });
 });

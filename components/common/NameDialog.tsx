@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import truncate from 'lodash/truncate';
 
 import {useJob} from '@/hooks/useJob';
 import {UserFacingError} from '@/utils/errors';
@@ -7,6 +8,8 @@ import AppText from './AppText';
 import Dialog from './Dialog';
 import TextField from './TextField';
 
+const EXCERPT_OPTIONS = {length: 200, omission: '…'};
+
 type Props = {
   title: string;
   message?: string;
@@ -14,6 +17,8 @@ type Props = {
   submitLabel: string;
   /** Says what failed, for an error that is not about the name. */
   errorTitle: string;
+  /** What saving replaces. A sync can change it while the dialog is open. */
+  storedName?: string;
   initialName?: string;
   multiline?: boolean;
   /** A `UserFacingError` that it throws is shown under the field. */
@@ -25,13 +30,17 @@ export default function NameDialog({
   fieldLabel = 'Name',
   submitLabel,
   errorTitle,
-  initialName = '',
+  storedName = '',
+  initialName = storedName,
   multiline = false,
   onSubmit,
   ...dialogProps
 }: Props) {
   // Not state: a dialog's props arrive a render late, through its portal.
   const nameRef = useRef(initialName);
+  // On a phone, a new `defaultValue` would replace what has been typed.
+  const [defaultName] = useState(initialName);
+  const shownStoredNameRef = useRef(storedName);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const {startJob} = useJob();
 
@@ -41,6 +50,13 @@ export default function NameDialog({
   }
 
   function submitName() {
+    if (storedName !== shownStoredNameRef.current && storedName !== '') {
+      shownStoredNameRef.current = storedName;
+      const excerpt = truncate(storedName, EXCERPT_OPTIONS);
+      return setErrorMessage(
+        `Changed on another device: “${excerpt}”\nSave again to replace it.`,
+      );
+    }
     startJob(errorTitle, () =>
       onSubmit(nameRef.current).catch((error: unknown) => {
         if (!(error instanceof UserFacingError)) throw error;
@@ -58,7 +74,7 @@ export default function NameDialog({
         autoFocus
         label={fieldLabel}
         placeholder={fieldLabel}
-        defaultValue={initialName}
+        defaultValue={defaultName}
         onChangeText={changeName}
         {...(multiline
           ? {multiline, textAlignVertical: 'top'}

@@ -56,7 +56,7 @@ export default function ProjectEditSteps({project, editor}: Props) {
           errorTitle="The project was not saved"
           title="Rename project"
           submitLabel="Save"
-          initialName={project.name}
+          storedName={project.name}
           onSubmit={editor.saveName}
           onClose={closeStep}
         />
@@ -69,7 +69,7 @@ export default function ProjectEditSteps({project, editor}: Props) {
           fieldLabel="Description"
           multiline
           submitLabel="Save"
-          initialName={project.description}
+          storedName={project.description}
           onSubmit={editor.saveDescription}
           onClose={closeStep}
         />

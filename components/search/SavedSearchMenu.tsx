@@ -54,7 +54,7 @@ export default function SavedSearchMenu({
           title="Rename saved search"
           submitLabel="Save"
           errorTitle="The search was not renamed"
-          initialName={name}
+          storedName={name}
           onSubmit={newName => onRename(newName).then(closeStep)}
           onClose={closeStep}
         />

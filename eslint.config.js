@@ -230,6 +230,12 @@ module.exports = defineConfig(
     },
   },
   {
+    // These are not type-checked, so nothing else finds a missing import.
+    files: toGlobs(TEST_DIRECTORIES),
+    languageOptions: {globals: {...globals.jest, ...globals.browser}},
+    rules: {'no-undef': 'error'},
+  },
+  {
     files: toGlobs(['dev/server']),
     rules: {
       'no-restricted-syntax': [

@@ -45,7 +45,7 @@ const REQUIRED_REASON_APIS = {
 const config: ExpoConfig = {
   name: APP_NAME,
   slug: 'spolia',
-  version: '2.0.0',
+  version: '2.0.1',
   scheme: 'spolia',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',

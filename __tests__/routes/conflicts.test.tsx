@@ -51,7 +51,7 @@ test('both notes can still be kept after one was chosen', async () => {
   await expectItems([{note: 'Earlier\n\nLater'}]);
 });
 
-test('bringing a title back can be undone', async () => {
+test('"Use replaced" can be undone', async () => {
   await reviewConflictIn('title');
   await pressButtons('Use replaced');
   await expectItems([{title: 'Earlier'}]);
